@@ -1,0 +1,29 @@
+/** An sRGB color as 0xRRGGBB. */
+export type Color = number;
+
+export const BLACK: Color = 0x000000;
+export const WHITE: Color = 0xffffff;
+
+/** Each channel is an integer from 0 to 255. */
+export interface ColorChannels {
+  red: number;
+  green: number;
+  blue: number;
+}
+
+export function createColor(red: number, green: number, blue: number): Color {
+  return (red << 16) | (green << 8) | blue;
+}
+
+export function getColorChannels(color: Color): ColorChannels {
+  return { red: color >> 16, green: (color >> 8) & 0xff, blue: color & 0xff };
+}
+
+/** Returns undefined unless `text` has the form `#RRGGBB`. */
+export function parseHexColor(text: string): Color | undefined {
+  return /^#[0-9a-f]{6}$/i.test(text) ? parseInt(text.slice(1), 16) : undefined;
+}
+
+export function formatHexColor(color: Color): string {
+  return `#${color.toString(16).padStart(6, '0')}`;
+}

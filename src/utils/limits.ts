@@ -1,0 +1,25 @@
+/** Upper bounds on what one file can make the engine allocate or compute. */
+export const LIMITS = {
+  inflatedPartBytes: 200 * 1024 * 1024,
+  nestingDepth: 100,
+  shapesPerPage: 200_000,
+  instancedShapesPerPage: 500_000,
+  imagePixels: 100_000_000,
+} as const;
+
+export type LimitName = keyof typeof LIMITS;
+
+export class LimitExceededError extends Error {
+  override readonly name = 'LimitExceededError';
+
+  constructor(
+    readonly limitName: LimitName,
+    value: number,
+  ) {
+    super(`${limitName} ${value} exceeds the limit of ${LIMITS[limitName]}`);
+  }
+}
+
+export function enforceLimit(limitName: LimitName, value: number): void {
+  if (value > LIMITS[limitName]) throw new LimitExceededError(limitName, value);
+}

@@ -1,0 +1,42 @@
+import type { DisplayList } from '../graphics/displayList';
+import type { RenderWarning } from '../graphics/RenderWarning';
+import type { ImageProcessor } from '../images/ImageProcessor';
+import type { FontLibrary } from '../text/FontLibrary';
+
+export type DiagramFormat = 'vsd' | 'vdx' | 'vsdx';
+
+/** What the engine needs from its host: the app, a script or a test. */
+export interface EngineEnvironment {
+  fontLibrary: FontLibrary;
+  imageProcessor: ImageProcessor;
+  yieldToEventLoop: () => Promise<void>;
+}
+
+export interface PageSummary {
+  name: string;
+  /** The printed size, after the page's drawing scale. */
+  widthIn: number;
+  heightIn: number;
+}
+
+export interface RenderOptions {
+  /** `print` omits non-printing layers and shapes. */
+  target: 'screen' | 'print';
+  /** Replaces the layer visibility that the file stores for the foreground page. */
+  visibleLayerIds?: readonly number[];
+  /** `white` omits the page color and background-page fills that cover the page. Defaults to `asDrawn`. */
+  background?: 'white' | 'asDrawn';
+  signal?: AbortSignal;
+}
+
+export interface RenderedPage {
+  displayList: DisplayList;
+  warnings: RenderWarning[];
+}
+
+/** An open Visio file of any format. A `pageIndex` counts foreground pages from 0. */
+export interface Diagram {
+  readonly visioVersion: string | null;
+  readonly pages: readonly PageSummary[];
+  buildDisplayList(pageIndex: number, options: RenderOptions): Promise<RenderedPage>;
+}

@@ -1,0 +1,14 @@
+import type { RenderWarning } from '../../graphics/RenderWarning';
+import type { ImageProcessor } from '../../images/ImageProcessor';
+import type { TimeSlicer } from '../../tasks/TimeSlicer';
+import type { FontLibrary } from '../../text/FontLibrary';
+
+/** What the geometry, text and picture renderers share while one page is drawn. */
+export interface RenderContext {
+  fontLibrary: FontLibrary;
+  imageProcessor: ImageProcessor;
+  timeSlicer: TimeSlicer;
+  /** The foreground page, also while its background is drawn, because fields on a background refer to it. */
+  page: { name: string; pageNumber: number; pageCount: number };
+  addWarning(warning: RenderWarning): void;
+}

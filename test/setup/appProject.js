@@ -1,0 +1,3 @@
+// The mocks that the UI libraries ship for their native halves. Device services are injected, not mocked.
+jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
+jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'));
