@@ -1,0 +1,35 @@
+/**
+ * A path relative to app storage, with `/` separators. Paths below `cache/` are in the system's cache directory, which
+ * the system may empty at any time.
+ */
+export type StoragePath = string;
+
+export const CACHE_DIRECTORY: StoragePath = 'cache';
+
+export interface DirectoryEntry {
+  name: string;
+  isDirectory: boolean;
+  sizeBytes: number;
+  modifiedAtMs: number;
+}
+
+/** Every write creates missing parent directories and replaces an existing file. */
+export interface FileSystem {
+  readFile(path: StoragePath): Promise<Uint8Array>;
+  /** Returns fewer than `length` bytes at the end of the file. */
+  readRange(path: StoragePath, offset: number, length: number): Promise<Uint8Array>;
+  readText(path: StoragePath): Promise<string>;
+  /** A string is written as UTF-8. */
+  writeFile(path: StoragePath, contents: Uint8Array | string): Promise<void>;
+  copyFile(sourcePath: StoragePath, destinationPath: StoragePath): Promise<void>;
+  moveFile(sourcePath: StoragePath, destinationPath: StoragePath): Promise<void>;
+  /** Removes a file, or a directory with its contents. A missing path is no error. */
+  removePath(path: StoragePath): Promise<void>;
+  /** Returns undefined when the file does not exist. */
+  getFileSize(path: StoragePath): Promise<number | undefined>;
+  /** Returns no entries when the directory does not exist. */
+  listDirectory(path: StoragePath): Promise<DirectoryEntry[]>;
+  /** Returns a URI that native views can load. It changes between launches, so it is never stored. */
+  getFileUri(path: StoragePath): string;
+  getFreeBytes(): Promise<number>;
+}

@@ -1,0 +1,28 @@
+import type { StoragePath } from './FileSystem';
+
+export interface OutgoingFile {
+  /** Below `cache/`, because Android exposes no other directory. The last segment is the name that recipients see. */
+  path: StoragePath;
+  mimeType: string;
+}
+
+export interface SystemShare {
+  /** Also resolves when the user cancels. The receiving app may read the file later. */
+  shareFile(file: OutgoingFile): Promise<void>;
+}
+
+export interface MailDraft {
+  recipient?: string;
+  subject: string;
+  body: string;
+  attachment: OutgoingFile;
+}
+
+export interface Mailer {
+  openDraft(draft: MailDraft): Promise<'opened' | 'noMailAccount'>;
+}
+
+export interface Printer {
+  /** Opens the system print dialog. Also resolves when the user cancels. */
+  printPdf(path: StoragePath, jobName: string): Promise<void>;
+}
