@@ -1,0 +1,81 @@
+// The attributes of sheets, shapes, rows, pages and masters, which VSDX and VDX write alike.
+
+import type { XmlAttributes } from '../../xml/ElementReader';
+import type { Row, Shape, ShapeType, Sheet, StyleSheet } from '../model/shapeSheet';
+import type { Master, Page } from '../model/VisioDocument';
+
+export type PageHeader = Omit<Page, 'loadContents'>;
+export type MasterHeader = Omit<Master, 'loadContents'>;
+
+const SHAPE_TYPES: readonly ShapeType[] = ['Shape', 'Group', 'Foreign', 'Guide'];
+
+export function parseInteger(text: string | undefined): number | undefined {
+  if (text === undefined) return undefined;
+  const value = parseInt(text, 10);
+  return Number.isNaN(value) ? undefined : value;
+}
+
+export function parseBoolean(text: string | undefined): boolean {
+  return text === '1' || text === 'true';
+}
+
+export function createSheet(attributes: XmlAttributes): Sheet {
+  return {
+    cells: new Map(),
+    sections: [],
+    lineStyleId: parseInteger(attributes.LineStyle),
+    fillStyleId: parseInteger(attributes.FillStyle),
+    textStyleId: parseInteger(attributes.TextStyle),
+  };
+}
+
+export function createStyleSheet(attributes: XmlAttributes): StyleSheet {
+  return {
+    ...createSheet(attributes),
+    id: parseInteger(attributes.ID) ?? 0,
+    name: attributes.NameU ?? attributes.Name,
+  };
+}
+
+export function createShape(attributes: XmlAttributes): Shape {
+  return {
+    ...createSheet(attributes),
+    id: parseInteger(attributes.ID) ?? 0,
+    name: attributes.Name ?? attributes.NameU,
+    type: SHAPE_TYPES.find(type => type === attributes.Type),
+    masterId: parseInteger(attributes.Master),
+    masterShapeId: parseInteger(attributes.MasterShape),
+    isDeleted: parseBoolean(attributes.Del),
+    children: [],
+  };
+}
+
+export function createRow(attributes: XmlAttributes, name: string | undefined, type: string | undefined): Row {
+  return {
+    index: parseInteger(attributes.IX),
+    name,
+    type: type === 'PolyLineTo' ? 'PolylineTo' : type,
+    isDeleted: parseBoolean(attributes.Del),
+    cells: new Map(),
+  };
+}
+
+export function createPageHeader(attributes: XmlAttributes, pageIndex: number): PageHeader {
+  return {
+    id: parseInteger(attributes.ID) ?? pageIndex,
+    name: attributes.Name || attributes.NameU || `Page-${pageIndex + 1}`,
+    universalName: attributes.NameU,
+    isBackground: parseBoolean(attributes.Background),
+    backgroundPageId: parseInteger(attributes.BackPage),
+    pageSheet: createSheet({}),
+  };
+}
+
+export function createMasterHeader(attributes: XmlAttributes): MasterHeader {
+  return {
+    id: parseInteger(attributes.ID) ?? 0,
+    name: attributes.Name ?? attributes.NameU,
+    universalName: attributes.NameU,
+    patternFlags: parseInteger(attributes.PatternFlags) ?? 0,
+  };
+}

@@ -1,0 +1,91 @@
+import { enforceLimit } from '../../limits';
+import type { TimeSlicer } from '../../tasks/TimeSlicer';
+import { createListReader, type ElementReader, type XmlAttributes } from '../../xml/ElementReader';
+import { parseXml } from '../../xml/parseXml';
+import { XmlSyntaxError } from '../../xml/XmlSyntaxError';
+import { VisioFormatError } from '../errors';
+import type { ForeignData, Shape } from '../model/shapeSheet';
+import type { PageContents } from '../model/VisioDocument';
+import { createShape, parseInteger } from './attributes';
+import { ShapeTextReader } from './ShapeTextReader';
+import type { SheetSyntax } from './SheetSyntax';
+
+const FOREIGN_DATA_TYPES: readonly ForeignData['type'][] = ['Bitmap', 'EnhMetaFile', 'MetaFile', 'Object', 'Ink'];
+
+/** Reads the `Shapes` and `Connects` children of the root element. Damaged XML yields the shapes before the damage. */
+export async function readPageContents(
+  xml: string,
+  syntax: SheetSyntax,
+  timeSlicer: TimeSlicer,
+): Promise<PageContents> {
+  const contents: PageContents = { shapes: [], connections: [] };
+  try {
+    await parseXml(xml, { readChild: () => new PageContentsReader(contents, syntax) }, timeSlicer);
+  } catch (error) {
+    if (!(error instanceof XmlSyntaxError) || contents.shapes.length === 0) throw error;
+    contents.damageReason = error.message;
+  }
+  return contents;
+}
+
+class PageContentsReader implements ElementReader {
+  private shapeCount: number = 0;
+
+  constructor(
+    private readonly contents: PageContents,
+    private readonly syntax: SheetSyntax,
+  ) {}
+
+  readChild(name: string): ElementReader | undefined {
+    if (name === 'Shapes') return this.createShapeListReader(this.contents.shapes, 1);
+    if (name === 'Connects') return createListReader('Connect', attributes => this.addConnection(attributes));
+    return undefined;
+  }
+
+  private createShapeListReader(shapes: Shape[], depth: number): ElementReader {
+    return createListReader('Shape', attributes => {
+      enforceLimit('nestingDepth', depth);
+      enforceLimit('shapesPerPage', ++this.shapeCount);
+      const shape = createShape(attributes);
+      shapes.push(shape);
+      return { readChild: (name, getAttributes) => this.readShapeChild(shape, depth, name, getAttributes) };
+    });
+  }
+
+  private readShapeChild(
+    shape: Shape,
+    depth: number,
+    name: string,
+    getAttributes: () => XmlAttributes,
+  ): ElementReader | undefined {
+    switch (name) {
+      case 'Shapes':
+        return this.createShapeListReader(shape.children, depth + 1);
+      case 'Text':
+        shape.text = [];
+        return new ShapeTextReader(shape.text);
+      case 'ForeignData':
+        return this.createForeignDataReader(shape, getAttributes());
+      default:
+        return this.syntax.readSheetChild(shape, name, getAttributes);
+    }
+  }
+
+  private createForeignDataReader(shape: Shape, attributes: XmlAttributes): ElementReader {
+    const foreignData: ForeignData = {
+      type: FOREIGN_DATA_TYPES.find(type => type === attributes.ForeignType) ?? 'Bitmap',
+      loadBytes: () => Promise.reject(new VisioFormatError(`ForeignData of shapeId ${shape.id} has no content`)),
+    };
+    shape.foreignData = foreignData;
+    return this.syntax.createForeignDataReader(loadBytes => {
+      foreignData.loadBytes = loadBytes;
+    });
+  }
+
+  private addConnection(attributes: XmlAttributes): void {
+    const fromShapeId = parseInteger(attributes.FromSheet);
+    const toShapeId = parseInteger(attributes.ToSheet);
+    if (fromShapeId === undefined || toShapeId === undefined) return;
+    this.contents.connections.push({ fromShapeId, fromCellName: attributes.FromCell ?? '', toShapeId });
+  }
+}

@@ -1,0 +1,49 @@
+import type { TimeSlicer } from '../../tasks/TimeSlicer';
+import { createListReader, getLocalName, type XmlAttributes } from '../../xml/ElementReader';
+import type { ForeignData } from '../model/shapeSheet';
+import type { PageContents } from '../model/VisioDocument';
+import { readPageContents } from '../sheetXml/readPageContents';
+import type { SheetSyntax } from '../sheetXml/SheetSyntax';
+import type { OpcPackage } from './OpcPackage';
+import { readSheetChild } from './readSheetChild';
+
+/** Reads a page or master part. */
+export async function readContentsPart(
+  opcPackage: OpcPackage,
+  partName: string,
+  timeSlicer: TimeSlicer,
+): Promise<PageContents> {
+  const picturesByRelationshipId = new Map<string | undefined, Promise<Uint8Array>>();
+
+  // Shapes that show the same picture receive the same array, so that it is inflated and embedded once.
+  function createPictureLoader(relationshipId: string | undefined): ForeignData['loadBytes'] {
+    return () => {
+      const picture = picturesByRelationshipId.get(relationshipId) ?? loadPicture(opcPackage, partName, relationshipId);
+      picturesByRelationshipId.set(relationshipId, picture);
+      return picture;
+    };
+  }
+
+  const syntax: SheetSyntax = {
+    readSheetChild,
+    createForeignDataReader: setLoader =>
+      createListReader('Rel', attributes => setLoader(createPictureLoader(getRelationshipId(attributes)))),
+  };
+  return readPageContents(await opcPackage.readXml(partName, timeSlicer), syntax, timeSlicer);
+}
+
+/** Returns the `r:id` attribute of a `Rel` element, whatever its prefix. */
+export function getRelationshipId(attributes: XmlAttributes): string | undefined {
+  return Object.entries(attributes).find(([name]) => getLocalName(name) === 'id')?.[1];
+}
+
+async function loadPicture(
+  opcPackage: OpcPackage,
+  sourcePartName: string,
+  relationshipId: string | undefined,
+): Promise<Uint8Array> {
+  const { partName } = await opcPackage.getRelationship(sourcePartName, relationshipId);
+  // An embedded object refers to its preview picture.
+  const [previewPartName] = await opcPackage.findRelatedParts(partName, 'image');
+  return opcPackage.readBytes(previewPartName ?? partName);
+}

@@ -1,0 +1,11 @@
+// saxen ships no types. These cover the part of its documented API that parseXml uses.
+declare module 'saxen' {
+  export class Parser {
+    on(event: 'openTag', listener: (name: string, getAttributes: () => Record<string, string>) => void): this;
+    on(event: 'closeTag', listener: () => void): this;
+    on(event: 'text' | 'cdata', listener: (text: string) => void): this;
+    on(event: 'error', listener: (error: Error) => void): this;
+    write(chunk: string): this;
+    end(): void;
+  }
+}
