@@ -2,6 +2,7 @@ import type { DisplayList } from '../graphics/displayList';
 import type { RenderWarning } from '../graphics/RenderWarning';
 import type { ImageProcessor } from '../images/ImageProcessor';
 import type { FontLibrary } from '../text/FontLibrary';
+import type { DiagramComment, LinkArea, PageIndex } from './inspect/PageIndex';
 
 export type DiagramFormat = 'vsd' | 'vdx' | 'vsdx';
 
@@ -29,9 +30,14 @@ export interface RenderOptions {
   signal?: AbortSignal;
 }
 
-export interface RenderedPage {
+export interface PageDrawing {
   displayList: DisplayList;
   warnings: RenderWarning[];
+}
+
+export interface RenderedPage extends PageDrawing {
+  /** The links of the shapes that were drawn, back to front. */
+  links: LinkArea[];
 }
 
 /** An open Visio file of any format. A `pageIndex` counts foreground pages from 0. */
@@ -39,4 +45,8 @@ export interface Diagram {
   readonly visioVersion: string | null;
   readonly pages: readonly PageSummary[];
   buildDisplayList(pageIndex: number, options: RenderOptions): Promise<RenderedPage>;
+  /** Directly before or after `buildDisplayList` for the same page, it does not parse the page again. */
+  indexPage(pageIndex: number, signal?: AbortSignal): Promise<PageIndex>;
+  /** Ordered by page, then by date. */
+  loadComments(): Promise<DiagramComment[]>;
 }

@@ -7,7 +7,7 @@ import { createListReader, type ElementReader } from '../../xml/ElementReader';
 import { parseXml } from '../../xml/parseXml';
 import { VisioFormatError } from '../errors';
 import { inflateEntry } from './inflateEntry';
-import { listZipEntries, normalizePartName } from './listZipEntries';
+import { listZipEntries, normalizePartName } from './zipDirectory';
 
 interface Relationship {
   /** The last segment of the type URI, such as `page` or `image`. */

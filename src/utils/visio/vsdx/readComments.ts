@@ -1,7 +1,7 @@
 import { createListReader, createTextReader, type XmlAttributes } from '../../xml/ElementReader';
 import type { VisioComment } from '../model/VisioDocument';
 import { parseInteger } from '../sheetXml/attributes';
-import { DOCUMENT_PART_NAME } from './listZipEntries';
+import { DOCUMENT_PART_NAME } from './zipDirectory';
 import type { OpcPackage } from './OpcPackage';
 
 export async function readComments(opcPackage: OpcPackage): Promise<VisioComment[]> {

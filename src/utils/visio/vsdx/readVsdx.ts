@@ -12,7 +12,7 @@ import {
 } from '../sheetXml/attributes';
 import { createDocumentTables, createDocumentTablesReader } from '../sheetXml/documentTables';
 import { createSheetReader } from '../sheetXml/SheetSyntax';
-import { DOCUMENT_PART_NAME } from './listZipEntries';
+import { DOCUMENT_PART_NAME } from './zipDirectory';
 import { OpcPackage } from './OpcPackage';
 import { readComments } from './readComments';
 import { getRelationshipId, readContentsPart } from './readContentsPart';

@@ -1,0 +1,82 @@
+import type { Point, Rect } from '../../graphics/geometry';
+
+/**
+ * What find and tap need to know about one page. It is plain JSON, so it can be stored and used without the engine.
+ * Coordinates are those of the page's display list.
+ */
+export interface PageIndex {
+  /** The layers that at least one shape of the page belongs to. */
+  layers: PageLayer[];
+  /** Back to front, each group before its members. It includes the objects of the background pages. */
+  objects: PageObject[];
+}
+
+export interface PageLayer {
+  id: number;
+  name: string;
+  /** As the file stores it. */
+  isVisible: boolean;
+  isPrintable: boolean;
+}
+
+/** A shape or group that the user sees as one thing. */
+export interface PageObject {
+  /** The index in `PageIndex.objects`. */
+  id: number;
+  /** The nearest object that contains this one. */
+  parentId?: number;
+  /** Absent on a background page. */
+  shapeId?: number;
+  /** The best short label: the start of the text, or else the shape's or the master's name. It can be empty. */
+  name: string;
+  text: string;
+  masterName?: string;
+  bounds: Rect;
+  /** A polygon, or the route of a line or connector when `isLine` is set. */
+  outline: Point[];
+  isLine: boolean;
+  /** Empty when the object is on no layer. Otherwise it is shown while any of them is visible. */
+  layerIds: number[];
+  data: ShapeDataRow[];
+  links: ShapeLink[];
+  neighbors: Neighbor[];
+  /** The text, data values and master name after `normalizeSearchText`, one to a line. */
+  searchText: string;
+}
+
+export interface ShapeDataRow {
+  label: string;
+  /** Formatted for display. */
+  value: string;
+}
+
+/** A `url` has the scheme `http`, `https`, `mailto` or `tel`. */
+export type LinkTarget = { type: 'page'; pageIndex: number } | { type: 'url'; url: string };
+
+export interface ShapeLink {
+  /** The link's description, or else its address or page name. */
+  label: string;
+  target: LinkTarget;
+}
+
+export interface LinkArea {
+  rect: Rect;
+  target: LinkTarget;
+}
+
+/** An object at the other end of a connector. A connector's own neighbors are the objects at its two ends. */
+export interface Neighbor {
+  objectId: number;
+  /** The text of the connector between the two objects. */
+  connectorText?: string;
+}
+
+export interface DiagramComment {
+  pageIndex: number;
+  /** Matches `PageObject.shapeId`. Absent for a comment on the page. */
+  shapeId?: number;
+  authorName?: string;
+  /** ISO 8601, in the author's local time unless it has an offset. */
+  createdAt?: string;
+  text: string;
+}

@@ -1,0 +1,45 @@
+// JSZip does not expose an entry's size before it is inflated, so these functions read the directory with fflate.
+
+import { unzipSync, type UnzipFileInfo } from 'fflate';
+import { getErrorMessage } from '../../errors';
+import { decodeXml } from '../../xml/decodeXml';
+import { VisioFormatError } from '../errors';
+
+export const DOCUMENT_PART_NAME = 'visio/document.xml';
+const CONTENT_TYPES_PART_NAME = '[content_types].xml';
+const MAX_CONTENT_TYPES_BYTES = 1024 * 1024;
+
+/** Part names are case-insensitive, and some ZIP writers on Windows separate them with backslashes. */
+export function normalizePartName(path: string): string {
+  return path
+    .replace(/\\/g, '/')
+    .replace(/^\.?\//, '')
+    .toLowerCase();
+}
+
+/** Returns the inflated size of each part by normalized name. It inflates nothing. */
+export function listZipEntries(bytes: Uint8Array): Map<string, number> {
+  const sizesByPartName = new Map<string, number>();
+  readXmlEntries(bytes, ({ name, originalSize }) => {
+    sizesByPartName.set(normalizePartName(name), originalSize);
+    return false;
+  });
+  return sizesByPartName;
+}
+
+/** Returns the XML that lists the package's content types, or an empty string. */
+export function readContentTypes(bytes: Uint8Array): string {
+  const [xml = ''] = readXmlEntries(
+    bytes,
+    entry => normalizePartName(entry.name) === CONTENT_TYPES_PART_NAME && entry.originalSize <= MAX_CONTENT_TYPES_BYTES,
+  );
+  return xml;
+}
+
+function readXmlEntries(bytes: Uint8Array, filter: (entry: UnzipFileInfo) => boolean): string[] {
+  try {
+    return Object.values(unzipSync(bytes, { filter })).map(decodeXml);
+  } catch (error) {
+    throw new VisioFormatError(`ZIP archive cannot be read: ${getErrorMessage(error)}`);
+  }
+}
