@@ -26,6 +26,8 @@ export interface ResolvedSheet extends ResolvedCells {
   getRows(sectionName: string): readonly ResolvedRow[];
 }
 
+export type TextSectionName = 'Character' | 'Paragraph' | 'Tabs';
+
 export interface ResolvedShape extends ResolvedSheet {
   readonly id: number;
   readonly name?: string;
@@ -36,5 +38,5 @@ export interface ResolvedShape extends ResolvedSheet {
   readonly children: readonly ResolvedShape[];
   getGeometrySections(): readonly ResolvedSection[];
   /** Returns the formatting that a text token selects. A row that the shape lacks comes from its text style. */
-  getTextRow(sectionName: 'Character' | 'Paragraph' | 'Tabs', rowIndex: number): ResolvedCells;
+  getTextRow(sectionName: TextSectionName, rowIndex: number): ResolvedCells;
 }

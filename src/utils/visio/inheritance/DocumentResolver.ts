@@ -1,0 +1,112 @@
+import { enforceLimit } from '../../limits';
+import type { TimeSlicer } from '../../tasks/TimeSlicer';
+import type { Sheet } from '../model/shapeSheet';
+import type { Connection, Master, Page, VisioDocument } from '../model/VisioDocument';
+import { ThemeResolver } from '../theme/ThemeResolver';
+import { ColorTable } from './ColorTable';
+import { InheritedCells } from './InheritedCells';
+import { InheritedShape } from './InheritedShape';
+import { InheritedSheet, type ThemeContext } from './InheritedSheet';
+import { MasterLibrary } from './MasterLibrary';
+import { getRecoverableErrorMessage } from './recoverableErrors';
+import type { ResolvedShape, ResolvedSheet } from './ResolvedShape';
+import { countShapes, type ShapeChain } from './ShapeChain';
+import { SheetChain } from './SheetChain';
+import { StyleResolver } from './StyleResolver';
+
+export interface ResolvedDrawing {
+  pageSheet: ResolvedSheet;
+  /** Back to front. */
+  shapes: readonly ResolvedShape[];
+  /** Set when the page, a master that it uses or the theme could not be read completely. */
+  damageReason?: string;
+}
+
+export interface ResolvedPage extends ResolvedDrawing {
+  connections: readonly Connection[];
+}
+
+/** Applies inheritance to the pages of one document. Masters, styles and themes are cached; pages are not. */
+export interface DocumentResolver {
+  readonly document: VisioDocument;
+  resolvePage(page: Page, timeSlicer: TimeSlicer): Promise<ResolvedPage>;
+  /** Returns the drawing of a master that defines a custom pattern or line end. */
+  resolveMaster(master: Master, timeSlicer: TimeSlicer): Promise<ResolvedDrawing>;
+}
+
+interface LoadedThemes {
+  themeResolver: ThemeResolver;
+  damageReason?: string;
+}
+
+export function createDocumentResolver(document: VisioDocument): DocumentResolver {
+  const styleResolver = new StyleResolver(document.styleSheetsById, new ColorTable(document.colorsByIndex));
+  const masterLibrary = new MasterLibrary(document.mastersById, styleResolver);
+  let themesPromise: Promise<LoadedThemes> | undefined;
+
+  async function loadThemes(): Promise<LoadedThemes> {
+    const rootStyleSheet = styleResolver.getRootStyleSheet();
+    try {
+      return { themeResolver: new ThemeResolver(await document.loadThemes(), rootStyleSheet) };
+    } catch (error) {
+      const damageReason = `theme is unreadable: ${getRecoverableErrorMessage(error)}`;
+      return { themeResolver: new ThemeResolver([], rootStyleSheet), damageReason };
+    }
+  }
+
+  async function applyTheme(
+    pageSheet: Sheet,
+    shapeChains: readonly ShapeChain[],
+    timeSlicer: TimeSlicer,
+  ): Promise<ResolvedDrawing> {
+    const { themeResolver, damageReason } = await (themesPromise ??= loadThemes());
+    const pageChain = new SheetChain(pageSheet, undefined, styleResolver);
+    const pageCells = new InheritedCells(pageSheet.cells, pageChain.inheritedCells, styleResolver.colorTable);
+    const themeContext = { themeResolver, pageCells };
+    return {
+      pageSheet: new InheritedSheet(pageChain, themeContext),
+      shapes: await instantiateShapes(shapeChains, themeContext, timeSlicer),
+      damageReason,
+    };
+  }
+
+  return {
+    document,
+    async resolvePage(page, timeSlicer) {
+      const contents = await page.loadContents(timeSlicer);
+      const linked = await masterLibrary.linkShapes(contents.shapes, timeSlicer);
+      const drawing = await applyTheme(page.pageSheet, linked.shapes, timeSlicer);
+      const damageReason = contents.damageReason ?? linked.damageReason ?? drawing.damageReason;
+      return { ...drawing, connections: contents.connections, damageReason };
+    },
+    async resolveMaster(master, timeSlicer) {
+      const { topLevelShapes, damageReason } = await masterLibrary.loadMaster(master.id, timeSlicer);
+      const pageSheet = master.pageSheet ?? { cells: new Map(), sections: [] };
+      return { ...(await applyTheme(pageSheet, topLevelShapes, timeSlicer)), damageReason };
+    },
+  };
+}
+
+async function instantiateShapes(
+  shapeChains: readonly ShapeChain[],
+  themeContext: ThemeContext,
+  timeSlicer: TimeSlicer,
+): Promise<ResolvedShape[]> {
+  enforceLimit('instancedShapesPerPage', countShapes(shapeChains));
+
+  /** A subshape that exists only in the master has no id on the page, so it takes `instanceId`. */
+  function instantiateShape(chain: ShapeChain, instanceId: number | undefined, depth: number): ResolvedShape {
+    enforceLimit('nestingDepth', depth);
+    const id = instanceId ?? chain.id;
+    const childInstanceId = chain.hasMasterChildren ? id : instanceId;
+    const children = chain.children.map(child => instantiateShape(child, childInstanceId, depth + 1));
+    return new InheritedShape(id, chain, children, themeContext);
+  }
+
+  const shapes: ResolvedShape[] = [];
+  for (const chain of shapeChains) {
+    if (timeSlicer.isSliceExpired()) await timeSlicer.startNextSlice();
+    shapes.push(instantiateShape(chain, undefined, 1));
+  }
+  return shapes;
+}

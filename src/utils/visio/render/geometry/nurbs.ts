@@ -1,0 +1,84 @@
+import type { Point } from '../../../graphics/geometry';
+import type { Path, PathSegment } from '../../../graphics/path';
+
+export interface ControlPoint extends Point {
+  knot: number;
+  weight: number;
+}
+
+/** Visio stores one knot with each control point. `lastKnot` repeats to complete the knot vector. */
+export interface Nurbs {
+  degree: number;
+  controlPoints: readonly ControlPoint[];
+  lastKnot: number;
+}
+
+/** The highest degree that Visio accepts. */
+const MAX_DEGREE = 25;
+/** A knot span of a rational curve, or of one above degree 3, is not a cubic curve, so several approximate it. */
+const CURVES_PER_INEXACT_SPAN = 4;
+
+/** Returns the segments from the first control point to the last. */
+export function createNurbsPath({ degree: storedDegree, controlPoints, lastKnot }: Nurbs): Path {
+  if (!(storedDegree >= 1 && storedDegree <= MAX_DEGREE)) {
+    throw new RangeError(`NURBS degree ${storedDegree} is outside 1 to ${MAX_DEGREE}`);
+  }
+  const degree = Math.min(Math.floor(storedDegree), controlPoints.length - 1);
+  const knots = controlPoints.map(point => point.knot).concat(new Array<number>(degree + 1).fill(lastKnot));
+  const isCubic = degree <= 3 && controlPoints.every(point => point.weight === controlPoints[0].weight);
+  const curveCount = isCubic ? 1 : CURVES_PER_INEXACT_SPAN;
+
+  const path: Path = [];
+  for (let span = degree; span < controlPoints.length; span++) {
+    const step = (knots[span + 1] - knots[span]) / curveCount;
+    if (!(step > 0)) continue;
+    for (let curveIndex = 0; curveIndex < curveCount; curveIndex++) {
+      const samples = [0, 1 / 3, 2 / 3, 1].map(fraction =>
+        evaluateSpan(controlPoints, knots, degree, span, knots[span] + step * (curveIndex + fraction)),
+      );
+      path.push(fitCubic(samples));
+    }
+  }
+  const { x, y } = controlPoints[controlPoints.length - 1];
+  return path.length > 0 ? path : [{ type: 'line', x, y }];
+}
+
+/** De Boor's algorithm, in homogeneous coordinates. */
+function evaluateSpan(
+  controlPoints: readonly ControlPoint[],
+  knots: readonly number[],
+  degree: number,
+  span: number,
+  parameter: number,
+): Point {
+  const firstIndex = span - degree;
+  const points = controlPoints
+    .slice(firstIndex, span + 1)
+    .map(({ x, y, weight }) => ({ x: x * weight, y: y * weight, weight }));
+  for (let level = 1; level <= degree; level++) {
+    for (let index = degree; index >= level; index--) {
+      const lowKnot = knots[firstIndex + index];
+      const ratio = (parameter - lowKnot) / (knots[span + 1 + index - level] - lowKnot);
+      const previous = points[index - 1];
+      const point = points[index];
+      point.x = previous.x + (point.x - previous.x) * ratio;
+      point.y = previous.y + (point.y - previous.y) * ratio;
+      point.weight = previous.weight + (point.weight - previous.weight) * ratio;
+    }
+  }
+  const { x, y, weight } = points[degree];
+  return { x: x / weight, y: y / weight };
+}
+
+/** Returns the cubic curve that passes through four points at the parameters 0, 1/3, 2/3 and 1. */
+function fitCubic([start, first, second, end]: Point[]): PathSegment {
+  return {
+    type: 'cubic',
+    x1: (-5 * start.x + 18 * first.x - 9 * second.x + 2 * end.x) / 6,
+    y1: (-5 * start.y + 18 * first.y - 9 * second.y + 2 * end.y) / 6,
+    x2: (2 * start.x - 9 * first.x + 18 * second.x - 5 * end.x) / 6,
+    y2: (2 * start.y - 9 * first.y + 18 * second.y - 5 * end.y) / 6,
+    x: end.x,
+    y: end.y,
+  };
+}

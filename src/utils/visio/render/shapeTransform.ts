@@ -1,0 +1,26 @@
+import type { Rect } from '../../graphics/geometry';
+import { multiplyMatrices, type Matrix } from '../../graphics/matrix';
+import type { ResolvedCells } from '../inheritance/ResolvedShape';
+
+/** Returns the shape's alignment box in its local coordinates. */
+export function getShapeBox(shape: ResolvedCells): Rect {
+  return { x: 0, y: 0, width: shape.getNumber('Width', 0), height: shape.getNumber('Height', 0) };
+}
+
+/** Maps the shape's local coordinates to the page, given the same for its parent ([MS-VSDX] 2.2.3.2.1). */
+export function getShapeToPage(shape: ResolvedCells, parentToPage: Matrix): Matrix {
+  const angle = shape.getNumber('Angle', 0);
+  const cosine = Math.cos(angle);
+  const sine = Math.sin(angle);
+  const signX = shape.getBoolean('FlipX') ? -1 : 1;
+  const signY = shape.getBoolean('FlipY') ? -1 : 1;
+  const a = cosine * signX;
+  const b = sine * signX;
+  const c = -sine * signY;
+  const d = cosine * signY;
+  const localPinX = shape.getNumber('LocPinX', shape.getNumber('Width', 0) / 2);
+  const localPinY = shape.getNumber('LocPinY', shape.getNumber('Height', 0) / 2);
+  const e = shape.getNumber('PinX', 0) - a * localPinX - c * localPinY;
+  const f = shape.getNumber('PinY', 0) - b * localPinX - d * localPinY;
+  return multiplyMatrices(parentToPage, { a, b, c, d, e, f });
+}
