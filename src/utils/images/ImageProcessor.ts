@@ -6,6 +6,14 @@ export interface EncodedImage extends Size {
   bytes: Uint8Array;
 }
 
+/** A bitmap as PDF stores it: zlib streams of 8-bit samples, row by row from the top. */
+export interface ImageSamples extends Size {
+  /** One sample per pixel with `isGrayscale`, otherwise red, green and blue. */
+  colorBytes: Uint8Array;
+  /** Absent when every pixel is opaque. */
+  alphaBytes?: Uint8Array;
+}
+
 export interface TranscodeOptions {
   /** A larger image is downscaled to this size. A smaller one keeps its size. */
   maxLongSidePx: number;
@@ -13,11 +21,17 @@ export interface TranscodeOptions {
   signal?: AbortSignal;
 }
 
-/** Pixel work that is too slow for Hermes. The app runs it in the rasterizer's WebView. */
+/** An image is downscaled to this size before it is embedded in a PDF. */
+export const MAX_EMBEDDED_LONG_SIDE_PX = 2048;
+
+/**
+ * Pixel work that is too slow for Hermes. The app runs it in the rasterizer's WebView.
+ * Both methods decode a PNG, JPEG, GIF, BMP or WebP file and apply its EXIF orientation. They reject with
+ * `ImageFormatError` when they cannot decode it.
+ */
 export interface ImageProcessor {
-  /**
-   * Decodes a PNG, JPEG, GIF, BMP or WebP file, applies its EXIF orientation and encodes it again without metadata.
-   * A JPEG stays a JPEG, and every other format becomes a PNG.
-   */
+  /** Encodes the image again without metadata. A JPEG stays a JPEG, and every other format becomes a PNG. */
   transcodeImage(bytes: Uint8Array, options: TranscodeOptions): Promise<EncodedImage>;
+  /** Returns the result of `splitImageSamples` for the image's pixels. */
+  extractSamples(bytes: Uint8Array, options: TranscodeOptions): Promise<ImageSamples>;
 }

@@ -1,0 +1,46 @@
+import { ByteReader } from '../binary/ByteReader';
+import { BLACK, WHITE } from '../graphics/color';
+import { decodeDib } from './decodeDib';
+import { detectPictureFormat } from './detectPictureFormat';
+import { ALPHA_32_BIT_MASKS, DIB_COMPRESSIONS, getRowByteCount, readDib } from './dib';
+import { encodePng } from './encodePng';
+import type { RgbaPixels } from './pixelOperations';
+
+const IMAGE_COUNT_OFFSET = 4;
+/** A directory entry describes the image in these bytes, and then gives its size and offset. */
+const ENTRY_DESCRIPTION_BYTES = 8;
+
+function findLargestImage(bytes: Uint8Array): Uint8Array {
+  const reader = new ByteReader(bytes).seek(IMAGE_COUNT_OFFSET);
+  let largestImage = bytes.subarray(0, 0);
+  for (let remainingCount = reader.readUint16(); remainingCount > 0; remainingCount--) {
+    const byteCount = reader.skip(ENTRY_DESCRIPTION_BYTES).readUint32();
+    const offset = reader.readUint32();
+    if (byteCount > largestImage.length) largestImage = bytes.subarray(offset, offset + byteCount);
+  }
+  return largestImage;
+}
+
+/** An icon's DIB declares twice its height, because a 1-bit transparency mask follows the colors. */
+function decodeIconDib(bytes: Uint8Array): RgbaPixels {
+  const storedDib = readDib(bytes);
+  const dib = { ...storedDib, height: Math.ceil(storedDib.height / 2) };
+  if (dib.bitsPerPixel === 32) return decodeDib({ ...dib, channelMasks: ALPHA_32_BIT_MASKS });
+
+  const pixels = decodeDib(dib);
+  const mask = decodeDib({
+    ...dib,
+    bitsPerPixel: 1,
+    compression: DIB_COMPRESSIONS.none,
+    palette: [WHITE, BLACK],
+    pixelBytes: dib.pixelBytes.subarray(getRowByteCount(dib.width, dib.bitsPerPixel) * dib.height),
+  });
+  for (let offset = 0; offset < pixels.data.length; offset += 4) pixels.data[offset + 3] = mask.data[offset];
+  return pixels;
+}
+
+/** Returns the most detailed image of a Windows icon file as a PNG file. */
+export function convertIcoToPng(bytes: Uint8Array): Uint8Array {
+  const imageBytes = findLargestImage(bytes);
+  return detectPictureFormat(imageBytes) === 'png' ? imageBytes : encodePng(decodeIconDib(imageBytes)).bytes;
+}

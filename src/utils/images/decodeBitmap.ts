@@ -1,0 +1,68 @@
+import { enforceLimit } from '../limits';
+import { convertIcoToPng } from './convertIcoToPng';
+import { decodeDib } from './decodeDib';
+import { detectPictureFormat } from './detectPictureFormat';
+import { DIB_COMPRESSIONS, readBmpFile, readDib, writeBmpFile, type Dib } from './dib';
+import { encodePng } from './encodePng';
+import { ImageFormatError } from './ImageFormatError';
+import type { EncodedImage, ImageProcessor } from './ImageProcessor';
+import { readJpegInfo, removeJpegExif } from './jpegSegments';
+import { readPngInfo } from './readPngInfo';
+
+/** A square of this size is the largest canvas that iOS allows. */
+const MAX_LONG_SIDE_PX = 4096;
+/** Up to this size, converting a DIB on Hermes is faster than a round trip to the image processor. */
+const MAX_INLINE_DIB_PIXELS = 128 * 128;
+
+function transcodeImage(bytes: Uint8Array, imageProcessor: ImageProcessor): Promise<EncodedImage> {
+  return imageProcessor.transcodeImage(bytes, { maxLongSidePx: MAX_LONG_SIDE_PX });
+}
+
+async function limitImageSize(image: EncodedImage, imageProcessor: ImageProcessor): Promise<EncodedImage> {
+  const { width, height } = image;
+  if (!(width > 0 && height > 0)) throw new ImageFormatError(`image has width ${width} and height ${height}`);
+  enforceLimit('imagePixels', width * height);
+  return Math.max(width, height) > MAX_LONG_SIDE_PX ? transcodeImage(image.bytes, imageProcessor) : image;
+}
+
+export async function convertDib(dib: Dib, imageProcessor: ImageProcessor): Promise<EncodedImage> {
+  if (dib.compression === DIB_COMPRESSIONS.jpeg) return prepareJpeg(dib.pixelBytes, imageProcessor);
+  if (dib.compression === DIB_COMPRESSIONS.png) return preparePng(dib.pixelBytes, imageProcessor);
+  if (dib.width * dib.height <= MAX_INLINE_DIB_PIXELS) return encodePng(decodeDib(dib));
+  return transcodeImage(writeBmpFile(dib), imageProcessor);
+}
+
+function preparePng(bytes: Uint8Array, imageProcessor: ImageProcessor): Promise<EncodedImage> {
+  const { width, height } = readPngInfo(bytes);
+  return limitImageSize({ mimeType: 'image/png', bytes, width, height }, imageProcessor);
+}
+
+function prepareJpeg(bytes: Uint8Array, imageProcessor: ImageProcessor): Promise<EncodedImage> {
+  const { width, height } = readJpegInfo(bytes);
+  return limitImageSize({ mimeType: 'image/jpeg', bytes: removeJpegExif(bytes), width, height }, imageProcessor);
+}
+
+/** Converts a bitmap file of any format to one that the writers embed. PNG and JPEG data is not decoded. */
+export async function decodeBitmap(bytes: Uint8Array, imageProcessor: ImageProcessor): Promise<EncodedImage> {
+  switch (detectPictureFormat(bytes)) {
+    case 'png':
+      return preparePng(bytes, imageProcessor);
+    case 'jpeg':
+      return prepareJpeg(bytes, imageProcessor);
+    case 'gif':
+    case 'webp':
+      return transcodeImage(bytes, imageProcessor);
+    case 'bmp':
+      return convertDib(readBmpFile(bytes), imageProcessor);
+    case 'dib':
+      return convertDib(readDib(bytes), imageProcessor);
+    case 'ico':
+      return preparePng(convertIcoToPng(bytes), imageProcessor);
+    case 'tiff': {
+      const { decodeTiff } = await import('./decodeTiff');
+      return limitImageSize(encodePng(decodeTiff(bytes)), imageProcessor);
+    }
+    default:
+      throw new ImageFormatError(`picture of ${bytes.length} bytes has no known signature`);
+  }
+}

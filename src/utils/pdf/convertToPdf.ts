@@ -1,0 +1,96 @@
+import { PDFDocument } from 'pdf-lib';
+import type { DisplayList } from '../graphics/displayList';
+import type { Size } from '../graphics/geometry';
+import { createTranslation } from '../graphics/matrix';
+import { AbortError, throwIfAborted } from '../tasks/abort';
+import { TimeSlicer } from '../tasks/TimeSlicer';
+import type { FontLibrary } from '../text/FontLibrary';
+import type { Diagram, EngineEnvironment } from '../visio/Diagram';
+import type { ConvertSettings } from './convertSettings';
+import { addBookmarks, addLinks, type ConvertedPage } from './navigation';
+import { computePageLayout, getDrawingSize } from './pageLayout';
+import { PdfWriter } from './PdfWriter';
+
+export interface ConvertRequest {
+  /** At least one page, in output order. */
+  pageIndexes: readonly number[];
+  settings: Omit<ConvertSettings, 'pageRange'>;
+  title: string;
+  /** Stands on the output page of a page that cannot be drawn, in the user's language. */
+  failedPageText: string;
+  /** A page without an entry has the layer visibility that the file stores. */
+  visibleLayerIdsByPageIndex?: ReadonlyMap<number, readonly number[]>;
+  signal?: AbortSignal;
+  onProgress?: (completedPageCount: number) => void;
+  /** Called for each page that shows `failedPageText`. */
+  onPageError?: (pageIndex: number, error: unknown) => void;
+}
+
+const PRODUCER_NAME = 'Foldout';
+const FAILED_PAGE_TEXT_COLOR = 0x595959;
+const FAILED_PAGE_FONT_SIZE_PER_SHORT_SIDE = 1 / 30;
+
+async function buildFailedPage({ width, height }: Size, text: string, fontLibrary: FontLibrary): Promise<DisplayList> {
+  const { layoutTextParagraphs } = await import('../text/layoutPlainText');
+  const fontSize = Math.min(width, height) * FAILED_PAGE_FONT_SIZE_PER_SHORT_SIDE;
+  const style = { family: 'Arial', fontSize, color: FAILED_PAGE_TEXT_COLOR };
+  const layout = await layoutTextParagraphs(fontLibrary, text, style, { width, alignment: 'center' });
+  const transform = createTranslation(0, (height - layout.height) / 2);
+  return { width, height, items: [{ type: 'group', transform, items: layout.items }] };
+}
+
+async function convertPage(
+  diagram: Diagram,
+  pageIndex: number,
+  { request, writer, fontLibrary }: { request: ConvertRequest; writer: PdfWriter; fontLibrary: FontLibrary },
+): Promise<ConvertedPage> {
+  const { name } = diagram.pages[pageIndex];
+  const drawingSize = getDrawingSize(diagram.pages[pageIndex]);
+  const layout = computePageLayout(drawingSize, request.settings);
+  try {
+    const { displayList, links } = await diagram.buildDisplayList(pageIndex, {
+      target: 'print',
+      visibleLayerIds: request.visibleLayerIdsByPageIndex?.get(pageIndex),
+      background: request.settings.background,
+      signal: request.signal,
+    });
+    return { ...(await writer.addPage(displayList, layout)), pageIndex, name, links };
+  } catch (error) {
+    if (error instanceof AbortError) throw error;
+    request.onPageError?.(pageIndex, error);
+    const displayList = await buildFailedPage(drawingSize, request.failedPageText, fontLibrary);
+    return { ...(await writer.addPage(displayList, layout)), pageIndex, name, links: [] };
+  }
+}
+
+export async function convertToPdf(
+  diagram: Diagram,
+  request: ConvertRequest,
+  { fontLibrary, imageProcessor, yieldToEventLoop }: EngineEnvironment,
+): Promise<Uint8Array> {
+  const { pageIndexes, settings, signal } = request;
+  if (pageIndexes.length === 0) throw new RangeError('pageIndexes is empty');
+
+  const document = await PDFDocument.create({ updateMetadata: false });
+  document.setTitle(request.title);
+  document.setProducer(PRODUCER_NAME);
+  document.setCreationDate(new Date());
+
+  const timeSlicer = new TimeSlicer(yieldToEventLoop, signal);
+  const writer = new PdfWriter(document, {
+    imageProcessor,
+    timeSlicer,
+    isGrayscale: settings.colorMode === 'grayscale',
+  });
+  const pages: ConvertedPage[] = [];
+  for (const pageIndex of pageIndexes) {
+    pages.push(await convertPage(diagram, pageIndex, { request, writer, fontLibrary }));
+    request.onProgress?.(pages.length);
+    throwIfAborted(signal);
+  }
+  await writer.finish();
+  addLinks(document, pages);
+  if (settings.bookmarks) addBookmarks(document, pages);
+  // pdf-lib yields through timers, which Android stops while the app is in the background.
+  return document.save({ useObjectStreams: false, updateFieldAppearances: false, objectsPerTick: Infinity });
+}

@@ -1,0 +1,92 @@
+import { toBase64 } from '@exodus/bytes/base64.js';
+import { formatHexColor } from '../graphics/color';
+import type {
+  DisplayList,
+  FillRule,
+  GradientStop,
+  LinearGradientPaint,
+  PatternPaint,
+  RadialGradientPaint,
+} from '../graphics/displayList';
+import { formatMatrix, formatNumber } from '../graphics/formatNumber';
+import type { Path } from '../graphics/path';
+import type { EncodedImage } from '../images/ImageProcessor';
+import type { FontFace } from '../text/FontFace';
+import { formatPathData } from './formatPathData';
+
+function formatStop({ offset, color, opacity }: GradientStop): string {
+  const opacityAttribute = opacity === 1 ? '' : ` stop-opacity="${formatNumber(opacity)}"`;
+  return `<stop offset="${formatNumber(offset)}" stop-color="${formatHexColor(color)}"${opacityAttribute}/>`;
+}
+
+/** The content of an SVG file's `defs` element. Each `define` method returns the id to refer to. */
+export class SvgDefinitions {
+  readonly elements: string[] = [];
+  /** The pattern tiles in use. The writer adds a group with each tile's id and items to `elements`. */
+  readonly idsByTile = new Map<DisplayList, string>();
+  private readonly idsByImage = new Map<EncodedImage, string>();
+  private readonly glyphIdsByFont = new Map<FontFace, Map<number, string | null>>();
+  private idCount = 0;
+
+  /** Returns null for a glyph without an outline, such as a space. */
+  defineGlyph(font: FontFace, glyphId: number): string | null {
+    let idsByGlyphId = this.glyphIdsByFont.get(font);
+    if (!idsByGlyphId) {
+      idsByGlyphId = new Map();
+      this.glyphIdsByFont.set(font, idsByGlyphId);
+    }
+    let id = idsByGlyphId.get(glyphId);
+    if (id === undefined) {
+      const path = font.getGlyphPath(glyphId);
+      id = path.length === 0 ? null : this.addElement('path', `d="${formatPathData(path)}"`);
+      idsByGlyphId.set(glyphId, id);
+    }
+    return id;
+  }
+
+  /** The image measures one unit per pixel. */
+  defineImage(image: EncodedImage): string {
+    let id = this.idsByImage.get(image);
+    if (id === undefined) {
+      const dataUrl = `data:${image.mimeType};base64,${toBase64(image.bytes)}`;
+      const size = `width="${image.width}" height="${image.height}"`;
+      id = this.addElement('image', `${size} preserveAspectRatio="none" href="${dataUrl}"`);
+      this.idsByImage.set(image, id);
+    }
+    return id;
+  }
+
+  defineClipPath(path: Path, fillRule: FillRule): string {
+    return this.addElement('clipPath', `clip-rule="${fillRule}"`, `<path d="${formatPathData(path)}"/>`);
+  }
+
+  defineGradient({ type, stops, transform }: LinearGradientPaint | RadialGradientPaint): string {
+    const geometry = type === 'linearGradient' ? 'x1="0" y1="0" x2="1" y2="0"' : 'cx="0" cy="0" r="1"';
+    return this.addElement(
+      type,
+      `${geometry} gradientUnits="userSpaceOnUse" gradientTransform="matrix(${formatMatrix(transform)})"`,
+      stops.map(formatStop).join(''),
+    );
+  }
+
+  definePattern({ tile, transform }: PatternPaint): string {
+    const tileId = this.idsByTile.get(tile) ?? this.createId();
+    this.idsByTile.set(tile, tileId);
+    const size = `width="${formatNumber(tile.width)}" height="${formatNumber(tile.height)}"`;
+    return this.addElement(
+      'pattern',
+      `${size} patternUnits="userSpaceOnUse" patternTransform="matrix(${formatMatrix(transform)})"`,
+      `<use href="#${tileId}"/>`,
+    );
+  }
+
+  private addElement(tagName: string, attributes: string, content: string = ''): string {
+    const id = this.createId();
+    this.elements.push(`<${tagName} id="${id}" ${attributes}>${content}</${tagName}>`);
+    return id;
+  }
+
+  private createId(): string {
+    return `d${this.idCount++}`;
+  }
+}
