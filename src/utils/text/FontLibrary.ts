@@ -1,0 +1,42 @@
+import type { FontLoader } from './FontFace';
+import type { FontkitFace } from './FontkitFace';
+import type { FontRequest } from './richText';
+import type { SubstituteFont } from './substitution/SubstituteFont';
+
+/** The bundled fonts. Each file, and the code that reads it, loads on first use. */
+export class FontLibrary {
+  private readonly facesByName: Map<string, Promise<FontkitFace>> = new Map();
+  private readonly fontsByKey: Map<string, Promise<SubstituteFont>> = new Map();
+
+  constructor(private readonly fontLoader: FontLoader) {}
+
+  loadFace(postScriptName: string): Promise<FontkitFace> {
+    return loadOnce(this.facesByName, postScriptName, async () => {
+      const [bytes, { FontkitFace }] = await Promise.all([
+        this.fontLoader(`${postScriptName}.ttf`),
+        import('./FontkitFace'),
+      ]);
+      return new FontkitFace(postScriptName, bytes);
+    });
+  }
+
+  /** Returns the substitute for the font that a document names. */
+  loadFont(request: FontRequest): Promise<SubstituteFont> {
+    const key = `${request.isBold ? 'bold' : ''}/${request.isItalic ? 'italic' : ''}/${request.family}`;
+    return loadOnce(this.fontsByKey, key, async () => {
+      const { SubstituteFont } = await import('./substitution/SubstituteFont');
+      return new SubstituteFont(request, postScriptName => this.loadFace(postScriptName));
+    });
+  }
+}
+
+/** A rejected load leaves the cache, so that the next call retries it. */
+function loadOnce<T>(cache: Map<string, Promise<T>>, key: string, load: () => Promise<T>): Promise<T> {
+  let promise = cache.get(key);
+  if (!promise) {
+    promise = load();
+    cache.set(key, promise);
+    promise.catch(() => cache.delete(key));
+  }
+  return promise;
+}

@@ -1,0 +1,124 @@
+import './installTextCodecs';
+import { create, type Font, type PathCommand } from 'fontkit';
+import type { Rect } from '../graphics/geometry';
+import type { Path } from '../graphics/path';
+import type { FontFace, FontSubset } from './FontFace';
+
+// fontkit 2 has these signatures, and @types/fontkit lacks them.
+declare module 'fontkit' {
+  function create(bytes: Uint8Array): Font;
+  interface Subset {
+    includeGlyph(glyphId: number): number;
+  }
+}
+
+export interface ShapedGlyph {
+  glyphId: number;
+  /** The characters that the glyph stands for. It is empty for the second glyph of one character. */
+  text: string;
+  advance: number;
+  offsetX: number;
+  /** Positive above the baseline. */
+  offsetY: number;
+}
+
+export class FontkitFace implements FontFace {
+  readonly unitsPerEm: number;
+  readonly ascent: number;
+  readonly descent: number;
+  readonly capHeight: number;
+  readonly italicAngle: number;
+  readonly bounds: Rect;
+  private readonly font: Font;
+
+  constructor(
+    readonly postScriptName: string,
+    bytes: Uint8Array,
+  ) {
+    this.font = create(bytes);
+    const { unitsPerEm, hhea, bbox, capHeight } = this.font;
+    this.unitsPerEm = unitsPerEm;
+    this.ascent = hhea.ascent;
+    this.descent = hhea.descent;
+    // An OS/2 table older than version 2 has no cap height.
+    this.capHeight = capHeight || hhea.ascent;
+    // `font.italicAngle` decodes every glyph name in the `post` table, which takes up to 55 ms on Hermes.
+    this.italicAngle = (Math.atan2(-hhea.caretSlopeRun, hhea.caretSlopeRise) * 180) / Math.PI;
+    this.bounds = { x: bbox.minX, y: bbox.minY, width: bbox.width, height: bbox.height };
+  }
+
+  findGlyphId(codePoint: number): number | undefined {
+    return this.font.glyphForCodePoint(codePoint).id || undefined;
+  }
+
+  getAdvanceWidth(glyphId: number): number {
+    return this.font.getGlyph(glyphId).advanceWidth;
+  }
+
+  getGlyphPath(glyphId: number): Path {
+    return convertOutline(this.font.getGlyph(glyphId).path.commands);
+  }
+
+  createSubset(): FontSubset {
+    return this.font.createSubset();
+  }
+
+  /** Applies the font's OpenType rules to a word in one script. The result is in logical order and font units. */
+  shapeWord(word: string): ShapedGlyph[] {
+    const { glyphs, positions, direction } = this.font.layout(word);
+    if (direction === 'rtl') {
+      glyphs.reverse();
+      positions.reverse();
+    }
+    const texts = distributeCharacters(
+      word,
+      glyphs.map(glyph => String.fromCodePoint(...glyph.codePoints)),
+    );
+    return positions.map(({ xAdvance, xOffset, yOffset }, index) => ({
+      glyphId: glyphs[index].id,
+      text: texts[index],
+      advance: xAdvance,
+      offsetX: xOffset,
+      offsetY: yOffset,
+    }));
+  }
+}
+
+/**
+ * Splits `word` into one part per glyph, so that the parts in order spell `word`. `glyphTexts` is only a hint, because
+ * fontkit keeps the code points of a glyph's first use, and Indic scripts reorder their glyphs.
+ */
+function distributeCharacters(word: string, glyphTexts: readonly string[]): string[] {
+  let offset = 0;
+  return glyphTexts.map((glyphText, index) => {
+    const remainingGlyphCount = glyphTexts.length - index;
+    if (remainingGlyphCount === 1) return word.slice(offset);
+    if (remainingGlyphCount > word.length - offset && !word.startsWith(glyphText, offset)) return '';
+    const text = word.slice(offset, offset + glyphText.length);
+    offset += text.length;
+    return text;
+  });
+}
+
+/** TrueType outlines consist of lines and quadratic curves. */
+function convertOutline(commands: readonly PathCommand[]): Path {
+  let x = 0;
+  let y = 0;
+  return commands.map(({ command, args }) => {
+    if (command === 'closePath') return { type: 'close' };
+    const startX = x;
+    const startY = y;
+    x = args[args.length - 2];
+    y = args[args.length - 1];
+    if (command !== 'quadraticCurveTo') return { type: command === 'moveTo' ? 'move' : 'line', x, y };
+    return {
+      type: 'cubic',
+      x1: (startX + 2 * args[0]) / 3,
+      y1: (startY + 2 * args[1]) / 3,
+      x2: (x + 2 * args[0]) / 3,
+      y2: (y + 2 * args[1]) / 3,
+      x,
+      y,
+    };
+  });
+}

@@ -1,0 +1,48 @@
+import type { RenderWarning } from '../../graphics/RenderWarning';
+import type { FontLibrary } from '../FontLibrary';
+import type { Paragraph, ParagraphStyle, TextSpan } from '../richText';
+import { ARABIC_RANGES, HEBREW_RANGES } from '../scripts';
+import type { BidiParagraph } from './BidiParagraph';
+import { createLayoutGlyphs, type LayoutGlyph, type SpanFormat } from './LayoutGlyph';
+
+const RIGHT_TO_LEFT_PATTERN = new RegExp(`[${ARABIC_RANGES}${HEBREW_RANGES}]`);
+
+/** A paragraph whose fonts are loaded, so that the rest of layout is synchronous. */
+export interface ShapedParagraph {
+  style: ParagraphStyle;
+  /** In logical order. */
+  glyphs: LayoutGlyph[];
+  bulletGlyphs: LayoutGlyph[];
+  /** The format of the last span, which sets the height of an empty line. */
+  endFormat: SpanFormat;
+  /** Absent if the whole paragraph runs from left to right. */
+  bidi?: BidiParagraph;
+  warnings: RenderWarning[];
+}
+
+export async function shapeParagraph(fontLibrary: FontLibrary, { spans, style }: Paragraph): Promise<ShapedParagraph> {
+  const glyphs: LayoutGlyph[] = [];
+  const bulletGlyphs: LayoutGlyph[] = [];
+  const formats: SpanFormat[] = [];
+  const warnings: RenderWarning[] = [];
+  const allSpans: TextSpan[] = style.bullet ? [style.bullet, ...spans] : spans;
+  for (const span of allSpans) {
+    const font = await fontLibrary.loadFont(span.style);
+    const spanGlyphs = font.findCachedGlyphs(span.text) ?? (await font.loadGlyphs(span.text));
+    const format = { style: span.style, font };
+    formats.push(format);
+    appendAll(span === style.bullet ? bulletGlyphs : glyphs, createLayoutGlyphs(spanGlyphs, format));
+    appendAll(warnings, font.getWarnings(spanGlyphs));
+  }
+  const paragraph: ShapedParagraph = { style, glyphs, bulletGlyphs, endFormat: formats[formats.length - 1], warnings };
+  if (style.direction === 'rtl' || spans.some(span => RIGHT_TO_LEFT_PATTERN.test(span.text))) {
+    const { BidiParagraph } = await import('./BidiParagraph');
+    paragraph.bidi = new BidiParagraph(glyphs, style.direction);
+  }
+  return paragraph;
+}
+
+/** Unlike `push(...elements)`, this cannot overflow the stack. */
+function appendAll<T>(target: T[], elements: readonly T[]): void {
+  for (let index = 0; index < elements.length; index++) target.push(elements[index]);
+}

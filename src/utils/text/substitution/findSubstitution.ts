@@ -1,0 +1,38 @@
+import { CONDENSED_SCALE, SUBSTITUTION_TABLE, type Substitution } from './substitutionTable';
+
+/** Endings that a PostScript name or the name of a single weight adds to a family name. */
+const NAME_SUFFIXES: readonly { pattern: RegExp; adjustment?: Partial<Substitution> }[] = [
+  { pattern: /((semi|demi|extra)?bold|demi|black|heavy)$/, adjustment: { isBold: true } },
+  { pattern: /(italic|oblique)$/, adjustment: { isItalic: true } },
+  { pattern: /(narrow|condensed|cond)$/, adjustment: { horizontalScale: CONDENSED_SCALE, widths: undefined } },
+  { pattern: /(regular|roman|book|medium|(semi|extra)?light|thin)$/ },
+  // Foundry and character set tags, and the counter that a PDF import appends.
+  { pattern: /(mt|ps|lt|std|pro|ui|cyr|ce|baltic|greek|tur|_\d+)$/ },
+];
+
+const substitutionsByName = new Map<string, Substitution>(
+  SUBSTITUTION_TABLE.flatMap(([familyNames, substitution]) =>
+    familyNames.split(',').map(familyName => [normalizeName(familyName), substitution] as const),
+  ),
+);
+
+/** Other producers write `family` as a CSS list, such as `"Helvetica Neue", Arial`. Its first known name counts. */
+export function findSubstitution(family: string): Substitution | undefined {
+  return family
+    .split(',')
+    .map(familyName => findByNormalizedName(normalizeName(familyName)))
+    .find(substitution => substitution !== undefined);
+}
+
+/** Windows prefixes the vertical variant of a font with `@`. */
+function normalizeName(familyName: string): string {
+  return familyName.toLowerCase().replace(/[\s'"@-]/g, '');
+}
+
+function findByNormalizedName(name: string): Substitution | undefined {
+  const substitution = substitutionsByName.get(name);
+  if (substitution) return substitution;
+  const suffix = NAME_SUFFIXES.find(({ pattern }) => pattern.test(name));
+  const baseSubstitution = suffix && findByNormalizedName(name.replace(suffix.pattern, ''));
+  return baseSubstitution && { ...baseSubstitution, ...suffix.adjustment };
+}

@@ -1,0 +1,157 @@
+import {
+  ARIMO,
+  CALADEA,
+  CARLITO,
+  COUSINE,
+  DEJAVU_SANS,
+  INTER,
+  LIBERATION_SERIF,
+  OPEN_SANS,
+  ROBOTO,
+  SELAWIK,
+  type BundledFamily,
+  type StyleVariants,
+} from './bundledFamilies';
+import {
+  COMIC_SANS_WIDTHS,
+  CORDIA_WIDTHS,
+  GEORGIA_WIDTHS,
+  SEGOE_UI_SEMIBOLD_WIDTHS,
+  SEGOE_UI_WIDTHS,
+  SYMBOL_WIDTHS,
+  TAHOMA_WIDTHS,
+  TREBUCHET_WIDTHS,
+  VERDANA_WIDTHS,
+  type WidthTable,
+} from './originalWidths';
+
+/** How a bundled family stands in for an original font. */
+export interface Substitution {
+  family: BundledFamily;
+  /** Tried first for the characters that `family` lacks. */
+  fallbackFamily?: BundledFamily;
+  /** The original's ascent and descent on Windows, in em. Both are positive. */
+  ascent: number;
+  descent: number;
+  widths?: StyleVariants<WidthTable>;
+  sizeScale?: number;
+  /** Approximates the original's widths where `widths` has no table. */
+  horizontalScale?: number;
+  /** The original is bold or italic in its regular style. */
+  isBold?: boolean;
+  isItalic?: boolean;
+  /** The original draws symbols and general punctuation one em wide. */
+  hasFullWidthSymbols?: boolean;
+  /** The original has its own character codes instead of Unicode. */
+  symbolEncoding?: string;
+}
+
+const HALF_WIDTH_ASCII: WidthTable = { 0x20: new Array<number>(95).fill(500) };
+
+/** The width of Arial Narrow relative to Arial. */
+export const CONDENSED_SCALE = 0.82;
+
+export const ARIAL: Substitution = { family: ARIMO, ascent: 0.905, descent: 0.212 };
+const CALIBRI: Substitution = { family: CARLITO, ascent: 0.952, descent: 0.269 };
+const CAMBRIA: Substitution = { family: CALADEA, fallbackFamily: LIBERATION_SERIF, ascent: 0.95, descent: 0.222 };
+const COURIER: Substitution = { family: COUSINE, ascent: 0.833, descent: 0.3 };
+const SEGOE_UI: Substitution = { family: SELAWIK, fallbackFamily: OPEN_SANS, ascent: 1.079, descent: 0.251 };
+const TIMES: Substitution = { family: LIBERATION_SERIF, ascent: 0.891, descent: 0.216 };
+const VERDANA: Substitution = { family: DEJAVU_SANS, ascent: 1.005, descent: 0.21 };
+const DINGBATS: Substitution = { family: DEJAVU_SANS, ascent: 0.899, descent: 0.211 };
+const HALF_WIDTH_EAST_ASIAN: Substitution = {
+  family: COUSINE,
+  fallbackFamily: DEJAVU_SANS,
+  ascent: 0.859,
+  descent: 0.141,
+  widths: { regular: HALF_WIDTH_ASCII, bold: HALF_WIDTH_ASCII },
+  hasFullWidthSymbols: true,
+};
+
+/** Each entry lists the family names that share a substitution, separated by commas. */
+export const SUBSTITUTION_TABLE: readonly (readonly [familyNames: string, substitution: Substitution])[] = [
+  // The substitute has the original's widths.
+  ['Arial, Arial Unicode MS, Helvetica, Helv, Arimo, Liberation Sans, Nimbus Sans, sans, sans-serif', ARIAL],
+  ['Calibri, Carlito', CALIBRI],
+  ['Cambria, Cambria Math, Caladea', CAMBRIA],
+  ['Courier New, Courier, Cousine, Liberation Mono, Lucida Console, Lucida Sans Typewriter, monospace', COURIER],
+  ['Andale Mono, DejaVu Sans Mono, Menlo, Monaco, Roboto Mono, Source Code Pro, Fira Code, JetBrains Mono', COURIER],
+  ['Times New Roman, Times, Tms Rmn, Tinos, Liberation Serif, Nimbus Roman, serif', TIMES],
+  ['Segoe UI Light', { ...SEGOE_UI, family: { regular: 'Selawik-Light' } }],
+  ['Segoe UI Semilight', { ...SEGOE_UI, family: { regular: 'Selawik-Semilight' } }],
+  ['DejaVu Sans, Bitstream Vera Sans', { family: DEJAVU_SANS, ascent: 0.928, descent: 0.236 }],
+  ['Inter', { family: INTER, ascent: 0.969, descent: 0.241 }],
+  ['Open Sans, Noto Sans', { family: OPEN_SANS, ascent: 1.069, descent: 0.293 }],
+  ['Roboto', { family: ROBOTO, ascent: 0.95, descent: 0.25 }],
+
+  // A table has the original's widths.
+  ['Segoe UI, Segoe UI Symbol, Segoe UI Emoji, Segoe UI Historic, Selawik', { ...SEGOE_UI, widths: SEGOE_UI_WIDTHS }],
+  ['Segoe UI Semibold', { ...SEGOE_UI, family: { regular: 'Selawik-Semibold' }, widths: SEGOE_UI_SEMIBOLD_WIDTHS }],
+  ['Verdana, MS Reference Sans Serif', { ...VERDANA, widths: VERDANA_WIDTHS }],
+  ['Tahoma, MS Shell Dlg 2', { family: DEJAVU_SANS, ascent: 1, descent: 0.207, widths: TAHOMA_WIDTHS }],
+  ['Trebuchet MS', { family: OPEN_SANS, ascent: 0.939, descent: 0.222, widths: TREBUCHET_WIDTHS }],
+  ['Comic Sans MS', { ...SEGOE_UI, family: OPEN_SANS, widths: COMIC_SANS_WIDTHS }],
+  ['Georgia', { ...CAMBRIA, ascent: 0.917, descent: 0.219, widths: GEORGIA_WIDTHS }],
+  [
+    `SimSun, NSimSun, SimHei, KaiTi, FangSong, KaiTi_GB2312, FangSong_GB2312, LiSu, YouYuan, MingLiU, DFKai-SB,
+     MS Gothic, MS Mincho, BatangChe, DotumChe, GulimChe, 宋体, 新宋体, 黑体, 楷体, 仿宋, 楷体_GB2312, 仿宋_GB2312,
+     隶书, 幼圆, 細明體, 標楷體, ＭＳ ゴシック, ＭＳ 明朝, 바탕체, 돋움체, 굴림체`,
+    HALF_WIDTH_EAST_ASIAN,
+  ],
+  [
+    'Cordia New, CordiaUPC, Browallia New, BrowalliaUPC, TH Sarabun New, TH SarabunPSK, FreesiaUPC, IrisUPC',
+    { family: ARIMO, ascent: 0.893, descent: 0.254, sizeScale: 0.7, widths: CORDIA_WIDTHS },
+  ],
+
+  // Symbol fonts.
+  ['Symbol', { ...TIMES, ascent: 1.005, descent: 0.22, widths: SYMBOL_WIDTHS, symbolEncoding: 'Symbol' }],
+  ['Wingdings', { ...DINGBATS, symbolEncoding: 'Wingdings' }],
+  ['Wingdings 2', { ...DINGBATS, symbolEncoding: 'Wingdings 2' }],
+  ['Wingdings 3', { ...DINGBATS, symbolEncoding: 'Wingdings 3' }],
+  ['Webdings', { ...DINGBATS, symbolEncoding: 'Webdings' }],
+
+  // The substitute has a similar design and approximately the original's widths.
+  [
+    `Helvetica Neue, Microsoft Sans Serif, MS Sans Serif, MS Shell Dlg, System, Arial Nova, Arial Rounded, Aptos,
+     Avenir, Avenir Next, Bahnschrift, Futura, Geneva, Optima, SF Pro, SF Pro Text, SF Pro Display, Lato, Ubuntu,
+     Miriam, Mangal, Latha, Vrinda, Raavi, Shruti, Gautami, Tunga, Estrangelo Edessa`,
+    ARIAL,
+  ],
+  ['Arial Black', { ...ARIAL, isBold: true, horizontalScale: 1.17 }],
+  ['Impact', { ...ARIAL, isBold: true, horizontalScale: 0.86 }],
+  ['Franklin Gothic, Aptos Display', { ...ARIAL, horizontalScale: 0.95 }],
+  ['Century Gothic', { ...ARIAL, horizontalScale: 1.08 }],
+  ['Candara, Corbel, Gill Sans, Myriad Pro, Source Sans Pro, Tw Cen', CALIBRI],
+  ['Segoe, Segoe Pro, Segoe Pro Display, Segoe WP, Ebrima, Gadugi, Gisha, Leelawadee, Nirmala UI', SEGOE_UI],
+  ['Lucida Sans, Lucida Sans Unicode, Lucida Grande', { ...VERDANA, horizontalScale: 0.97 }],
+  ['Gotham, Montserrat, Poppins', VERDANA],
+  ['Consolas', { ...COURIER, horizontalScale: 0.916 }],
+  ['Cascadia Code, Cascadia Mono', { ...COURIER, horizontalScale: 0.976 }],
+  ['Book Antiqua, Palatino, Palatino Linotype, Constantia, Sylfaen, Calisto', CAMBRIA],
+  ['Century, Century Schoolbook, Bookman Old Style, Lucida Bright, Rockwell', { ...CAMBRIA, horizontalScale: 1.08 }],
+  [
+    `Garamond, Baskerville, Baskerville Old Face, Bodoni, Goudy Old Style, Perpetua, MS Serif, David, FrankRuehl,
+     Narkisim, Simplified Arabic, Traditional Arabic, Arabic Typesetting, Sakkal Majalla, Aldhabi, MS Farsi, B Nazanin`,
+    TIMES,
+  ],
+  ['Angsana New, AngsanaUPC, DilleniaUPC, EucrosiaUPC', { ...TIMES, sizeScale: 0.66 }],
+  [
+    'Microsoft YaHei, Microsoft JhengHei, Meiryo, PingFang SC, PingFang TC, 微软雅黑, 微軟正黑體, メイリオ',
+    { ...SEGOE_UI, ascent: 1.058, descent: 0.262, sizeScale: 1.075 },
+  ],
+  [
+    `DengXian, Yu Gothic, Malgun Gothic, STHeiti, STXihei, Hiragino Sans, Noto Sans CJK SC, Noto Sans CJK JP,
+     Source Han Sans, M PLUS 1p, 等线, 游ゴシック, 맑은 고딕, 华文细黑`,
+    SEGOE_UI,
+  ],
+  [
+    'MS PGothic, MS UI Gothic, ＭＳ Ｐゴシック',
+    { ...ARIAL, ascent: 0.859, descent: 0.141, horizontalScale: 0.92, hasFullWidthSymbols: true },
+  ],
+  ['Gulim, Dotum, 굴림, 돋움', { ...ARIAL, hasFullWidthSymbols: true }],
+  [
+    `PMingLiU, MS PMincho, Yu Mincho, Batang, Gungsuh, STSong, STKaiti, STFangsong, STZhongsong, 新細明體, ＭＳ Ｐ明朝,
+     游明朝, 바탕, 궁서, 华文宋体, 华文楷体, 华文仿宋, 华文中宋`,
+    { ...TIMES, hasFullWidthSymbols: true },
+  ],
+];
