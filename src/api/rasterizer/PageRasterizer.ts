@@ -1,8 +1,12 @@
 import type { Rect, Size } from '../../utils/graphics/geometry';
 import type { Matrix } from '../../utils/graphics/matrix';
+import type { PageTextRun } from '../../utils/graphics/PageTextRun';
 import type { StoragePath } from '../device/FileSystem';
 
-/** An SVG file is a document with one page. */
+/**
+ * An SVG file is a document with one page, whose `viewBox` is in points. Documents and images are cached by `path`, so
+ * different content needs a different `path`.
+ */
 export interface RasterSource {
   type: 'svg' | 'pdf';
   path: StoragePath;
@@ -19,15 +23,28 @@ export interface RasterDocument {
   pages: RasterPage[];
 }
 
-export interface RasterRequest {
+export interface RequestOptions {
+  /** `visible` requests, the default, run before `background` requests. */
+  priority?: 'visible' | 'background';
+  /** Aborting rejects the request with `AbortError`. */
+  signal?: AbortSignal;
+}
+
+export interface RasterRegion {
   pageIndex: number;
   /** In the displayed page's points. */
   region: Rect;
   sizePx: Size;
-  /** `visible` requests run before `background` requests. */
-  priority: 'visible' | 'background';
   isGrayscale?: boolean;
-  signal?: AbortSignal;
+}
+
+export interface RasterRequest extends RasterRegion, RequestOptions {}
+
+export interface PageLink {
+  /** In the displayed page's points. */
+  bounds: Rect;
+  /** `url` comes from the file. The caller decides which schemes it opens. */
+  target: { type: 'url'; url: string } | { type: 'page'; pageIndex: number };
 }
 
 export class UnreadablePdfError extends Error {
@@ -43,9 +60,18 @@ export class UnreadablePdfError extends Error {
 }
 
 export interface PageRasterizer {
-  /** Rejects with `UnreadablePdfError` for an encrypted or damaged PDF. Each call needs its own `closeDocument`. */
-  openDocument(source: RasterSource): Promise<RasterDocument>;
-  /** Returns an opaque image of the region as a data URI. */
+  /** Resolves once the system WebView has started, to false when it is too old to draw pages. */
+  isWebViewSupported(): Promise<boolean>;
+  /**
+   * Rejects with `UnreadablePdfError` for an encrypted or damaged PDF. Callers of one `source` share its loaded
+   * content, and each call that resolves needs its own `closeDocument`.
+   */
+  openDocument(source: RasterSource, options?: RequestOptions): Promise<RasterDocument>;
+  /** Returns an opaque image of the region as a data URI, with the PDF's own annotations and form fields drawn. */
   rasterizeRegion(document: RasterDocument, request: RasterRequest): Promise<string>;
+  /** Returns a PDF page's text in content order. An SVG has none. */
+  getPageText(document: RasterDocument, pageIndex: number, options?: RequestOptions): Promise<PageTextRun[]>;
+  /** Returns a PDF page's links. An SVG has none. */
+  getPageLinks(document: RasterDocument, pageIndex: number, options?: RequestOptions): Promise<PageLink[]>;
   closeDocument(document: RasterDocument): void;
 }
