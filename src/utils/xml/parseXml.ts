@@ -8,6 +8,8 @@ const CHUNK_LENGTH = 16 * 1024;
 const MAX_CODE_POINT = 0x10ffff;
 const REFERENCE_PATTERN = /&(?:#x([0-9a-fA-F]+)|#([0-9]+)|(amp|apos|gt|lt|quot));/g;
 const PREDEFINED_ENTITIES: Record<string, string> = { amp: '&', apos: "'", gt: '>', lt: '<', quot: '"' };
+const SPACED_EQUALS_SIGNS = [' =', '= ', '\t=', '=\t', '\n=', '=\n'];
+const SPACED_ATTRIBUTE_PATTERN = /\s=\s*["']|=\s+["']/;
 const START_TAG_PATTERN = /<[^!?/](?:"[^"<]*"|'[^'<]*'|[^"'<>])*>/g;
 const ATTRIBUTE_VALUE_PATTERN = /\s*=\s*("[^"]*"|'[^']*')/g;
 
@@ -74,7 +76,8 @@ function createParser(documentReader: ElementReader): Parser {
 /** saxen keeps CRLF, which XML reads as LF, and drops an attribute that has white space around its equals sign. */
 function normalizeChunk(chunk: string): string {
   const text = chunk.includes('\r') ? chunk.replace(/\r\n?/g, '\n') : chunk;
-  if (!/\s=\s*["']|=\s+["']/.test(text)) return text;
+  // On Hermes, these substring searches take a tenth of the time of the pattern that they guard.
+  if (!SPACED_EQUALS_SIGNS.some(sign => text.includes(sign)) || !SPACED_ATTRIBUTE_PATTERN.test(text)) return text;
   return text.replace(START_TAG_PATTERN, tag => tag.replace(ATTRIBUTE_VALUE_PATTERN, '=$1'));
 }
 

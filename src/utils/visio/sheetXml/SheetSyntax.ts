@@ -1,5 +1,6 @@
 import type { ElementReader, XmlAttributes } from '../../xml/ElementReader';
 import type { ForeignData, Sheet } from '../model/shapeSheet';
+import { createSheet, type MasterHeader, type PageHeader } from './attributes';
 
 /** Reads a child element that holds cells or sections into `sheet`. Returns undefined for any other element. */
 export type SheetChildReader = (
@@ -17,4 +18,14 @@ export interface SheetSyntax {
 
 export function createSheetReader(sheet: Sheet, readSheetChild: SheetChildReader): ElementReader {
   return { readChild: (name, getAttributes) => readSheetChild(sheet, name, getAttributes) };
+}
+
+/** Returns the reader of the `PageSheet` element of a page or master. */
+export function createPageSheetReader(
+  owner: PageHeader | MasterHeader,
+  attributes: XmlAttributes,
+  readSheetChild: SheetChildReader,
+): ElementReader {
+  owner.pageSheet = createSheet(attributes);
+  return createSheetReader(owner.pageSheet, readSheetChild);
 }

@@ -1,7 +1,7 @@
 // The attributes of sheets, shapes, rows, pages and masters, which VSDX and VDX write alike.
 
 import type { XmlAttributes } from '../../xml/ElementReader';
-import type { Row, Shape, ShapeType, Sheet, StyleSheet } from '../model/shapeSheet';
+import type { Row, Section, Shape, ShapeType, Sheet, StyleSheet } from '../model/shapeSheet';
 import type { Master, Page } from '../model/VisioDocument';
 
 export type PageHeader = Omit<Page, 'loadContents'>;
@@ -50,6 +50,16 @@ export function createShape(attributes: XmlAttributes): Shape {
   };
 }
 
+export function createSection(name: string, attributes: XmlAttributes): Section {
+  return {
+    name,
+    index: parseInteger(attributes.IX) ?? 0,
+    isDeleted: parseBoolean(attributes.Del),
+    cells: new Map(),
+    rows: [],
+  };
+}
+
 export function createRow(attributes: XmlAttributes, name: string | undefined, type: string | undefined): Row {
   return {
     index: parseInteger(attributes.IX),
@@ -65,7 +75,8 @@ export function createPageHeader(attributes: XmlAttributes, pageIndex: number): 
     id: parseInteger(attributes.ID) ?? pageIndex,
     name: attributes.Name || attributes.NameU || `Page-${pageIndex + 1}`,
     universalName: attributes.NameU,
-    isBackground: parseBoolean(attributes.Background),
+    // A reviewer's markup overlay names the page that it annotates, and is no page of the drawing.
+    isBackground: parseBoolean(attributes.Background) || attributes.AssociatedPage !== undefined,
     backgroundPageId: parseInteger(attributes.BackPage),
     pageSheet: createSheet({}),
   };

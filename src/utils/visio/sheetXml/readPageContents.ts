@@ -5,12 +5,17 @@ import { parseXml } from '../../xml/parseXml';
 import { XmlSyntaxError } from '../../xml/XmlSyntaxError';
 import { VisioFormatError } from '../errors';
 import type { ForeignData, Shape } from '../model/shapeSheet';
-import type { PageContents } from '../model/VisioDocument';
+import type { Connection, PageContents } from '../model/VisioDocument';
 import { createShape, parseInteger } from './attributes';
 import { ShapeTextReader } from './ShapeTextReader';
 import type { SheetSyntax } from './SheetSyntax';
 
 const FOREIGN_DATA_TYPES: readonly ForeignData['type'][] = ['Bitmap', 'EnhMetaFile', 'MetaFile', 'Object', 'Ink'];
+/** OmniGraffle names the glued end by its `FromPart` code alone. */
+const CELL_NAMES_BY_PART = new Map<string | undefined, string>([
+  ['9', 'BeginX'],
+  ['12', 'EndX'],
+]);
 
 /** Reads the `Shapes` and `Connects` children of the root element. Damaged XML yields the shapes before the damage. */
 export async function readPageContents(
@@ -28,6 +33,16 @@ export async function readPageContents(
   return contents;
 }
 
+export function createConnectsReader(connections: Connection[]): ElementReader {
+  return createListReader('Connect', attributes => {
+    const fromShapeId = parseInteger(attributes.FromSheet);
+    const toShapeId = parseInteger(attributes.ToSheet);
+    const fromCellName = attributes.FromCell ?? CELL_NAMES_BY_PART.get(attributes.FromPart) ?? '';
+    if (fromShapeId !== undefined && toShapeId !== undefined)
+      connections.push({ fromShapeId, fromCellName, toShapeId });
+  });
+}
+
 class PageContentsReader implements ElementReader {
   private shapeCount: number = 0;
 
@@ -38,7 +53,7 @@ class PageContentsReader implements ElementReader {
 
   readChild(name: string): ElementReader | undefined {
     if (name === 'Shapes') return this.createShapeListReader(this.contents.shapes, 1);
-    if (name === 'Connects') return createListReader('Connect', attributes => this.addConnection(attributes));
+    if (name === 'Connects') return createConnectsReader(this.contents.connections);
     return undefined;
   }
 
@@ -80,12 +95,5 @@ class PageContentsReader implements ElementReader {
     return this.syntax.createForeignDataReader(loadBytes => {
       foreignData.loadBytes = loadBytes;
     });
-  }
-
-  private addConnection(attributes: XmlAttributes): void {
-    const fromShapeId = parseInteger(attributes.FromSheet);
-    const toShapeId = parseInteger(attributes.ToSheet);
-    if (fromShapeId === undefined || toShapeId === undefined) return;
-    this.contents.connections.push({ fromShapeId, fromCellName: attributes.FromCell ?? '', toShapeId });
   }
 }

@@ -18,6 +18,7 @@ interface Relationship {
 /** A ZIP archive that follows the Open Packaging Conventions (ECMA-376 part 2). Parts are inflated on demand. */
 export class OpcPackage {
   private readonly relationshipsByPartName = new Map<string, Promise<Map<string, Relationship>>>();
+  private readonly sharedBytesByPartName = new Map<string, Promise<Uint8Array>>();
 
   private constructor(
     private readonly entriesByPartName: Map<string, JSZipObject>,
@@ -38,11 +39,11 @@ export class OpcPackage {
     return this.entriesByPartName.has(partName);
   }
 
-  async readBytes(partName: string, timeSlicer?: TimeSlicer): Promise<Uint8Array> {
-    const entry = this.entriesByPartName.get(partName);
-    const size = this.sizesByPartName.get(partName);
-    if (entry === undefined || size === undefined) throw new VisioFormatError(`part "${partName}" is missing`);
-    return inflateEntry(entry, size, timeSlicer);
+  /** Returns the same array on every call, so that a picture that many shapes show is inflated and embedded once. */
+  readSharedBytes(partName: string): Promise<Uint8Array> {
+    const bytes = this.sharedBytesByPartName.get(partName) ?? this.readBytes(partName);
+    this.sharedBytesByPartName.set(partName, bytes);
+    return bytes;
   }
 
   async readXml(partName: string, timeSlicer?: TimeSlicer): Promise<string> {
@@ -66,6 +67,13 @@ export class OpcPackage {
     const relationship = (await this.getRelationships(sourcePartName)).get(relationshipId ?? '');
     if (relationship) return relationship;
     throw new VisioFormatError(`part "${sourcePartName}" has no internal relationship with id ${relationshipId}`);
+  }
+
+  private async readBytes(partName: string, timeSlicer?: TimeSlicer): Promise<Uint8Array> {
+    const entry = this.entriesByPartName.get(partName);
+    const size = this.sizesByPartName.get(partName);
+    if (entry === undefined || size === undefined) throw new VisioFormatError(`part "${partName}" is missing`);
+    return inflateEntry(entry, size, timeSlicer);
   }
 
   private getRelationships(sourcePartName: string): Promise<Map<string, Relationship>> {

@@ -13,21 +13,12 @@ export async function readContentsPart(
   partName: string,
   timeSlicer: TimeSlicer,
 ): Promise<PageContents> {
-  const picturesByRelationshipId = new Map<string | undefined, Promise<Uint8Array>>();
-
-  // Shapes that show the same picture receive the same array, so that it is inflated and embedded once.
-  function createPictureLoader(relationshipId: string | undefined): ForeignData['loadBytes'] {
-    return () => {
-      const picture = picturesByRelationshipId.get(relationshipId) ?? loadPicture(opcPackage, partName, relationshipId);
-      picturesByRelationshipId.set(relationshipId, picture);
-      return picture;
-    };
-  }
-
   const syntax: SheetSyntax = {
     readSheetChild,
     createForeignDataReader: setLoader =>
-      createListReader('Rel', attributes => setLoader(createPictureLoader(getRelationshipId(attributes)))),
+      createListReader('Rel', attributes =>
+        setLoader(() => loadPicture(opcPackage, partName, getRelationshipId(attributes))),
+      ),
   };
   return readPageContents(await opcPackage.readXml(partName, timeSlicer), syntax, timeSlicer);
 }
@@ -45,5 +36,5 @@ async function loadPicture(
   const { partName } = await opcPackage.getRelationship(sourcePartName, relationshipId);
   // An embedded object refers to its preview picture.
   const [previewPartName] = await opcPackage.findRelatedParts(partName, 'image');
-  return opcPackage.readBytes(previewPartName ?? partName);
+  return opcPackage.readSharedBytes(previewPartName ?? partName);
 }

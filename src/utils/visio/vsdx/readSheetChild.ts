@@ -1,6 +1,6 @@
 import type { ElementReader, XmlAttributes } from '../../xml/ElementReader';
 import type { Cells, Section, Sheet } from '../model/shapeSheet';
-import { createRow, parseBoolean, parseInteger } from '../sheetXml/attributes';
+import { createRow, createSection } from '../sheetXml/attributes';
 
 /** Sections that only matter while a drawing is edited. */
 const SKIPPED_SECTION_NAMES = new Set(['Actions', 'ActionTag', 'Connection', 'ConnectionABCD', 'Control', 'Scratch']);
@@ -23,13 +23,7 @@ function addCell(cells: Cells, { N: name, V: value, F: formula, U: unit }: XmlAt
 
 function readSection(sheet: Sheet, attributes: XmlAttributes): ElementReader | undefined {
   if (attributes.N === undefined || SKIPPED_SECTION_NAMES.has(attributes.N)) return undefined;
-  const section: Section = {
-    name: attributes.N,
-    index: parseInteger(attributes.IX) ?? 0,
-    isDeleted: parseBoolean(attributes.Del),
-    cells: new Map(),
-    rows: [],
-  };
+  const section = createSection(attributes.N, attributes);
   sheet.sections.push(section);
   return {
     readChild(name, getAttributes) {

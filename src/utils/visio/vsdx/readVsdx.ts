@@ -3,15 +3,9 @@ import { createListReader, type XmlAttributes } from '../../xml/ElementReader';
 import { parseXmlTree } from '../../xml/parseXmlTree';
 import type { XmlElement } from '../../xml/XmlElement';
 import type { Page, PageContents, VisioDocument } from '../model/VisioDocument';
-import {
-  createMasterHeader,
-  createPageHeader,
-  createSheet,
-  type MasterHeader,
-  type PageHeader,
-} from '../sheetXml/attributes';
+import { createMasterHeader, createPageHeader, type MasterHeader, type PageHeader } from '../sheetXml/attributes';
 import { createDocumentTables, createDocumentTablesReader } from '../sheetXml/documentTables';
-import { createSheetReader } from '../sheetXml/SheetSyntax';
+import { createPageSheetReader } from '../sheetXml/SheetSyntax';
 import { DOCUMENT_PART_NAME } from './zipDirectory';
 import { OpcPackage } from './OpcPackage';
 import { readComments } from './readComments';
@@ -63,10 +57,7 @@ async function readListPart<Header extends PageHeader | MasterHeader>(
     return {
       readChild(name, getAttributes) {
         if (name === 'Rel') relationshipId = getRelationshipId(getAttributes());
-        if (name !== 'PageSheet') return undefined;
-        const pageSheet = createSheet(getAttributes());
-        item.pageSheet = pageSheet;
-        return createSheetReader(pageSheet, readSheetChild);
+        return name === 'PageSheet' ? createPageSheetReader(item, getAttributes(), readSheetChild) : undefined;
       },
     };
   });

@@ -1,0 +1,137 @@
+import type { TimeSlicer } from '../../tasks/TimeSlicer';
+import { decodeXml } from '../../xml/decodeXml';
+import { createListReader, createTextReader, type ElementReader, type XmlAttributes } from '../../xml/ElementReader';
+import { parseXml } from '../../xml/parseXml';
+import { XmlSyntaxError } from '../../xml/XmlSyntaxError';
+import type { Master, Page, PageContents, VisioDocument } from '../model/VisioDocument';
+import {
+  createMasterHeader,
+  createPageHeader,
+  parseInteger,
+  type MasterHeader,
+  type PageHeader,
+} from '../sheetXml/attributes';
+import { createDocumentTables, createDocumentTablesReader } from '../sheetXml/documentTables';
+import { createConnectsReader, readPageContents } from '../sheetXml/readPageContents';
+import { createPageSheetReader } from '../sheetXml/SheetSyntax';
+import { createVdxSyntax } from './createVdxSyntax';
+import { extractShapeLists } from './extractShapeLists';
+import { readAnnotations } from './readAnnotations';
+
+const VISIO_2002_NAMESPACE = 'urn:schemas-microsoft-com:office:visio';
+/** The top 6 bits of `BuildNumberEdited` are the major version. */
+const MAJOR_VERSION_SHIFT = 26;
+
+/** Reads a .vdx file. The shapes of a page or master are parsed when they are first needed. */
+export async function readVdx(bytes: Uint8Array, timeSlicer: TimeSlicer): Promise<VisioDocument> {
+  const { outlineXml, shapeListXmls } = extractShapeLists(restoreControlCharacters(decodeXml(bytes)));
+  const outlineReader = new OutlineReader(shapeListXmls);
+  const documentReader = createListReader('VisioDocument', () => outlineReader);
+  try {
+    await parseXml(outlineXml, documentReader, timeSlicer);
+  } catch (error) {
+    if (!(error instanceof XmlSyntaxError) || outlineReader.pages.length === 0) throw error;
+    outlineReader.damageReason = error.message;
+  }
+  return outlineReader.createDocument();
+}
+
+/** Visio 2002 writes NUL, tab and line feed at their offset from U+E000. NUL stands for an empty string. */
+function restoreControlCharacters(xml: string): string {
+  if (!xml.includes(`${VISIO_2002_NAMESPACE}'`) && !xml.includes(`${VISIO_2002_NAMESPACE}"`)) return xml;
+  return xml
+    .replace(/&#x[eE]000;|&#57344;|\ue000/g, '')
+    .replace(/&#x[eE]009;|&#57353;|\ue009/g, '\t')
+    .replace(/&#x[eE]00[aA];|&#57354;|\ue00a/g, '\n');
+}
+
+/** Reads the children of `VisioDocument` from the `outlineXml` of `extractShapeLists`. */
+class OutlineReader implements ElementReader {
+  readonly pages: Page[] = [];
+  /** Pages can be missing after an error in the outline, so every page reports it. */
+  damageReason?: string;
+  private visioVersion: string | null = null;
+  private readonly mastersById = new Map<number, Master>();
+  private readonly annotatedPageIdsByPage = new Map<Page, number | undefined>();
+  private readonly fontNamesById = new Map<string, string>();
+  private readonly syntax = createVdxSyntax(this.fontNamesById);
+  private readonly tables = createDocumentTables();
+  private readonly tablesReader = createDocumentTablesReader(this.tables, this.syntax.readSheetChild);
+
+  constructor(private readonly shapeListXmls: readonly string[]) {}
+
+  readChild(name: string, getAttributes: () => XmlAttributes): ElementReader | undefined {
+    switch (name) {
+      case 'DocumentProperties':
+        return createListReader('BuildNumberEdited', () => createTextReader(text => this.setVersion(Number(text))));
+      case 'Fonts':
+        return createListReader('FontEntry', attributes => this.addFont(attributes));
+      case 'FaceNames':
+        return createListReader('FaceName', attributes => this.addFont(attributes));
+      case 'Masters':
+        return createListReader('Master', attributes => this.readMaster(attributes));
+      case 'Pages':
+        return createListReader('Page', attributes => this.readPage(attributes));
+      default:
+        return this.tablesReader.readChild(name, getAttributes);
+    }
+  }
+
+  createDocument(): VisioDocument {
+    const { tables, visioVersion, mastersById, pages } = this;
+    return {
+      ...tables,
+      visioVersion,
+      mastersById,
+      pages,
+      loadThemes: async () => [],
+      loadComments: async () =>
+        pages.flatMap(page =>
+          readAnnotations(this.annotatedPageIdsByPage.get(page) ?? page.id, page.pageSheet, tables.documentSheet),
+        ),
+    };
+  }
+
+  private setVersion(buildNumber: number): void {
+    const majorVersion = buildNumber >>> MAJOR_VERSION_SHIFT;
+    if (majorVersion > 0) this.visioVersion = `${majorVersion}.0.0`;
+  }
+
+  private addFont({ ID: id, Name: name }: XmlAttributes): void {
+    if (id !== undefined && name !== undefined) this.fontNamesById.set(id, name);
+  }
+
+  private readMaster(attributes: XmlAttributes): ElementReader {
+    const { item: master, reader } = this.createItem(createMasterHeader(attributes));
+    this.mastersById.set(master.id, master);
+    return reader;
+  }
+
+  private readPage(attributes: XmlAttributes): ElementReader {
+    const { item: page, reader } = this.createItem(createPageHeader(attributes, this.pages.length));
+    this.pages.push(page);
+    this.annotatedPageIdsByPage.set(page, parseInteger(attributes.AssociatedPage));
+    return reader;
+  }
+
+  /** Returns a page or master, and the reader that completes it. */
+  private createItem<Header extends PageHeader | MasterHeader>(
+    header: Header,
+  ): { item: Header & Pick<Page, 'loadContents'>; reader: ElementReader } {
+    const connections: PageContents['connections'] = [];
+    let shapeListXml = '';
+
+    const loadContents = async (timeSlicer: TimeSlicer): Promise<PageContents> => {
+      const contents = await readPageContents(`<PageContents>${shapeListXml}</PageContents>`, this.syntax, timeSlicer);
+      return { shapes: contents.shapes, connections, damageReason: contents.damageReason ?? this.damageReason };
+    };
+    const item = { ...header, loadContents };
+    const readChild: ElementReader['readChild'] = (name, getAttributes) => {
+      if (name === 'PageSheet') return createPageSheetReader(item, getAttributes(), this.syntax.readSheetChild);
+      if (name === 'Connects') return createConnectsReader(connections);
+      if (name === 'Shapes') shapeListXml += this.shapeListXmls[Number(getAttributes().ListIndex)] ?? '';
+      return undefined;
+    };
+    return { item, reader: { readChild } };
+  }
+}
