@@ -27,6 +27,6 @@ export interface DocumentPicker {
 
 /** Files that arrive through "open in" or a share action of another app. */
 export interface IncomingFiles {
-  /** Also delivers the files that arrived before the subscription. Returns the unsubscribe function. */
+  /** Sets the only listener, which also receives the files that arrived earlier. Returns the unsubscribe function. */
   subscribe(listener: (files: ExternalFile[]) => void): () => void;
 }

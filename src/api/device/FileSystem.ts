@@ -22,6 +22,7 @@ export interface FileSystem {
   /** A string is written as UTF-8. */
   writeFile(path: StoragePath, contents: Uint8Array | string): Promise<void>;
   copyFile(sourcePath: StoragePath, destinationPath: StoragePath): Promise<void>;
+  /** Replaces the destination atomically, unlike the other writes. */
   moveFile(sourcePath: StoragePath, destinationPath: StoragePath): Promise<void>;
   /** Removes a file, or a directory with its contents. A missing path is no error. */
   removePath(path: StoragePath): Promise<void>;

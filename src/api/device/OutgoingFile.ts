@@ -1,7 +1,10 @@
 import type { StoragePath } from './FileSystem';
 
 export interface OutgoingFile {
-  /** Below `cache/`, because Android exposes no other directory. The last segment is the name that recipients see. */
+  /**
+   * Below `cache/`, because Android exposes no other directory. The last segment is the name that recipients see. It
+   * needs an extension, and like every segment it is limited to 255 bytes of UTF-8.
+   */
   path: StoragePath;
   mimeType: string;
 }

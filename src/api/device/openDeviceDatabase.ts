@@ -1,0 +1,30 @@
+import { open } from '@op-engineering/op-sqlite';
+import type { SqlDatabase, SqlValue } from './SqlDatabase';
+
+export async function openDeviceDatabase(): Promise<SqlDatabase> {
+  const connection = open({ name: 'foldout.sqlite' });
+  await connection.execute('PRAGMA journal_mode = WAL');
+  await connection.execute('PRAGMA foreign_keys = ON');
+
+  // op-sqlite defers executeBatch, so a later execute or close would overtake it.
+  let previousCall: Promise<unknown> = Promise.resolve();
+  function enqueueCall<Result>(call: () => Promise<Result>): Promise<Result> {
+    const result = previousCall.then(call, call);
+    previousCall = result;
+    return result;
+  }
+
+  return {
+    execute: <Row>(sql: string, parameters?: SqlValue[]) =>
+      enqueueCall(async () => (await connection.execute(sql, parameters)).rows as Row[]),
+
+    runTransaction: statements =>
+      enqueueCall(async () => {
+        // executeBatch runs in a transaction of its own, and rejects an empty batch.
+        if (statements.length === 0) return;
+        await connection.executeBatch(statements.map(({ sql, parameters = [] }) => [sql, parameters]));
+      }),
+
+    close: () => enqueueCall(() => connection.closeAsync()),
+  };
+}
