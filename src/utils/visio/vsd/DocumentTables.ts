@@ -1,0 +1,111 @@
+import { ANSI_CHARSET, decodeCharsetText, decodeUtf16Text, truncateAtNull } from '../../binary/windowsText';
+import { createColor, type Color } from '../../graphics/color';
+import { readData, seekData, type Chunk } from './Chunk';
+import { ChunkType } from './chunkTypes';
+import type { FileVersion } from './parseChunks';
+import { findPointer, type StreamPointer, type StreamStore } from './StreamStore';
+
+export interface Font {
+  family: string;
+  charset: number;
+}
+
+export interface Names {
+  name?: string;
+  universalName?: string;
+}
+
+const COLOR_COUNT_OFFSET = 2;
+const FIRST_COLOR_OFFSET = 4;
+const NAME_TEXT_OFFSET = 4;
+const NAME_INDEX_ENTRY_LENGTH = 13;
+const UNICODE_FONT_FAMILY_OFFSET = 4;
+const ANSI_FONT_CHARSET_OFFSET = 2;
+const ANSI_FONT_FAMILY_OFFSET = 6;
+
+/** The colors, fonts and names that sheets refer to by number. Each name and font is a stream, read on first use. */
+export class DocumentTables {
+  readonly fileVersion: FileVersion;
+  readonly colorsByIndex: Map<number, Color>;
+  private readonly namePointersById: Map<number, StreamPointer>;
+  private readonly fontPointersById: Map<number, StreamPointer>;
+  private readonly namesById = new Map<number, string>();
+  private readonly fontsById = new Map<number, Font>();
+
+  constructor(
+    private readonly store: StreamStore,
+    rootPointers: StreamPointer[],
+    ansiFonts: Chunk[],
+    private readonly systemCodePage: number,
+  ) {
+    this.fileVersion = store.fileVersion;
+    const colorTablePointer = findPointer(rootPointers, ChunkType.colorTable);
+    this.colorsByIndex = colorTablePointer ? readColorTable(store.readStream(colorTablePointer)) : new Map();
+    this.namePointersById = this.indexPointers(findPointer(rootPointers, ChunkType.nameList));
+    this.fontPointersById = this.indexPointers(findPointer(rootPointers, ChunkType.unicodeFontList));
+    for (const font of ansiFonts) {
+      const charset = seekData(font, ANSI_FONT_CHARSET_OFFSET, 1).readUint8();
+      const family = truncateAtNull(this.decodeText(readData(font, ANSI_FONT_FAMILY_OFFSET), charset));
+      this.fontsById.set(font.id, { family, charset });
+    }
+  }
+
+  /** `charset` applies to version 6 only. */
+  decodeText(bytes: Uint8Array, charset: number = ANSI_CHARSET): string {
+    return this.fileVersion === 11 ? decodeUtf16Text(bytes) : decodeCharsetText(bytes, charset, this.systemCodePage);
+  }
+
+  decodeNullTerminatedText(bytes: Uint8Array): string {
+    return truncateAtNull(this.decodeText(bytes));
+  }
+
+  getFont(fontId: number): Font | undefined {
+    const pointer = this.fontPointersById.get(fontId);
+    if (pointer && !this.fontsById.has(fontId)) {
+      const family = this.readStreamText(pointer, UNICODE_FONT_FAMILY_OFFSET);
+      this.fontsById.set(fontId, { family, charset: ANSI_CHARSET });
+    }
+    return this.fontsById.get(fontId);
+  }
+
+  /** Returns the names that `nameIndex` gives to the pages, masters, shapes or rows beside it, by their ids. */
+  readNameIndex(nameIndex: Chunk | undefined): Map<number, Names> {
+    const namesByOwnerId = new Map<number, Names>();
+    if (!nameIndex) return namesByOwnerId;
+    const entryCount = seekData(nameIndex, 0, 4).readUint32();
+    for (let index = 0; index < entryCount; index++) {
+      const reader = seekData(nameIndex, 4 + index * NAME_INDEX_ENTRY_LENGTH, NAME_INDEX_ENTRY_LENGTH);
+      const names = { name: this.getName(reader.readInt32()), universalName: this.getName(reader.readInt32()) };
+      namesByOwnerId.set(reader.readInt32(), names);
+    }
+    return namesByOwnerId;
+  }
+
+  private getName(nameId: number): string | undefined {
+    const pointer = this.namePointersById.get(nameId);
+    if (pointer && !this.namesById.has(nameId)) {
+      this.namesById.set(nameId, this.readStreamText(pointer, NAME_TEXT_OFFSET));
+    }
+    return this.namesById.get(nameId);
+  }
+
+  private readStreamText(pointer: StreamPointer, offset: number): string {
+    return this.decodeNullTerminatedText(readData(this.store.readStream(pointer), offset));
+  }
+
+  private indexPointers(listPointer: StreamPointer | undefined): Map<number, StreamPointer> {
+    const pointersById = new Map<number, StreamPointer>();
+    for (const pointer of this.store.readPointerList(listPointer)) pointersById.set(pointer.id, pointer);
+    return pointersById;
+  }
+}
+
+function readColorTable(colorTable: Chunk): Map<number, Color> {
+  const colorCount = seekData(colorTable, COLOR_COUNT_OFFSET, 1).readUint8();
+  const colorsByIndex = new Map<number, Color>();
+  for (let index = 0; index < colorCount; index++) {
+    const reader = seekData(colorTable, FIRST_COLOR_OFFSET + 4 * index, 4);
+    colorsByIndex.set(index, createColor(reader.readUint8(), reader.readUint8(), reader.readUint8()));
+  }
+  return colorsByIndex;
+}

@@ -1,0 +1,168 @@
+import { readCompoundFileStreams } from '../../binary/compoundFile';
+import type { TimeSlicer } from '../../tasks/TimeSlicer';
+import { VisioFormatError } from '../errors';
+import type { Sheet, StyleSheet } from '../model/shapeSheet';
+import type { Master, Page, VisioDocument } from '../model/VisioDocument';
+import { findChild, readOptionalId, seekData, type Chunk } from './Chunk';
+import { ChunkLoader } from './ChunkLoader';
+import { ChunkType } from './chunkTypes';
+import { ContentsLoader } from './ContentsLoader';
+import { convertToFormatError, getDamageReason } from './damage';
+import { DocumentTables, type Names } from './DocumentTables';
+import { readSheet } from './readSheet';
+import { DOCUMENT_STREAM_PATH, identifyEdition } from './readVsdEdition';
+import { findPointer, StreamFlag, StreamStore, type StreamPointer } from './StreamStore';
+import { readSystemCodePage } from './summaryProperties';
+
+const BACKGROUND_PAGE_OFFSET = 8;
+const PATTERN_FLAGS_OFFSET = 48;
+
+interface DocumentContext {
+  store: StreamStore;
+  tables: DocumentTables;
+  chunkLoader: ChunkLoader;
+  contentsLoader: ContentsLoader;
+}
+
+interface NamedPointer extends Names {
+  pointer: StreamPointer;
+}
+
+/** Reads a binary drawing of file version 6 or 11. The shapes of pages and masters are read on demand. */
+export async function readVsd(bytes: Uint8Array, timeSlicer: TimeSlicer): Promise<VisioDocument> {
+  try {
+    return await readDocument(readCompoundFileStreams(bytes), timeSlicer);
+  } catch (error) {
+    throw convertToFormatError(error);
+  }
+}
+
+async function readDocument(streamsByPath: Map<string, Uint8Array>, timeSlicer: TimeSlicer): Promise<VisioDocument> {
+  const edition = identifyEdition(streamsByPath);
+  const documentStream = streamsByPath.get(DOCUMENT_STREAM_PATH);
+  if (edition.type !== 'drawing' || !documentStream) {
+    throw new VisioFormatError(`compound file of type ${edition.type} has no readable ${DOCUMENT_STREAM_PATH} stream`);
+  }
+  const { fileVersion, visioVersion } = edition;
+  if (fileVersion !== 6 && fileVersion !== 11) throw new VisioFormatError(`fileVersion ${fileVersion} is not 6 or 11`);
+
+  const store = new StreamStore(documentStream, fileVersion);
+  const chunkLoader = new ChunkLoader(store, timeSlicer);
+  const rootPointers = store.readPointerList(store.rootPointer);
+  const ansiFonts = await loadRequiredList(
+    findPointer(rootPointers, ChunkType.ansiFontList),
+    ChunkType.ansiFont,
+    chunkLoader,
+  );
+  const styleSheets = await loadRequiredList(
+    findPointer(rootPointers, ChunkType.styleList),
+    ChunkType.styleSheet,
+    chunkLoader,
+  );
+  const tables = new DocumentTables(store, rootPointers, ansiFonts, readSystemCodePage(streamsByPath));
+
+  function listDrawings(listType: number, drawingType: number): NamedPointer[] {
+    const pointers = store.readPointerList(findPointer(rootPointers, listType));
+    const nameIndexPointer = findPointer(pointers, ChunkType.nameIndex);
+    const namesById = tables.readNameIndex(nameIndexPointer && store.readStream(nameIndexPointer));
+    return pointers
+      .filter(({ type }) => type === drawingType)
+      .map(pointer => ({ pointer, ...namesById.get(pointer.id) }));
+  }
+
+  const masterEntries = listDrawings(ChunkType.masterList, ChunkType.master);
+  const contentsLoader = new ContentsLoader(
+    store,
+    tables,
+    new Map(styleSheets.map(sheet => [sheet.id, sheet])),
+    masterEntries.map(({ pointer }) => pointer),
+  );
+  const context = { store, tables, chunkLoader, contentsLoader };
+  const mastersById = new Map<number, Master>();
+  for (const entry of masterEntries) mastersById.set(entry.pointer.id, await readMaster(entry, context));
+  const pages: Page[] = [];
+  for (const entry of listDrawings(ChunkType.pageList, ChunkType.page)) {
+    pages.push(await readPage(entry, pages.length, context));
+  }
+
+  return {
+    visioVersion,
+    colorsByIndex: tables.colorsByIndex,
+    styleSheetsById: new Map(styleSheets.map(sheet => [sheet.id, readStyleSheet(sheet, tables)])),
+    mastersById,
+    // Visio lists background pages last, wherever it stores them.
+    pages: [...pages.filter(page => !page.isBackground), ...pages.filter(page => page.isBackground)],
+    // Visio writes the evaluated theme into the cells of a binary drawing.
+    loadThemes: async () => [],
+    loadComments: async () => [],
+  };
+}
+
+/** Every page depends on the fonts and styles, so damage to them fails the document. */
+async function loadRequiredList(
+  pointer: StreamPointer | undefined,
+  itemType: number,
+  chunkLoader: ChunkLoader,
+): Promise<Chunk[]> {
+  if (!pointer) return [];
+  const { root, damageReason } = await chunkLoader.loadTree(pointer);
+  if (damageReason !== undefined) throw new VisioFormatError(damageReason);
+  return root.children.filter(({ type }) => type === itemType);
+}
+
+function readStyleSheet(sheet: Chunk, tables: DocumentTables): StyleSheet {
+  return { id: sheet.id, ...readSheet(sheet, tables) };
+}
+
+async function readPage(
+  { pointer, name, universalName }: NamedPointer,
+  pageIndex: number,
+  context: DocumentContext,
+): Promise<Page> {
+  const identity = {
+    id: pointer.id,
+    name: name ?? universalName ?? `Page-${pageIndex + 1}`,
+    universalName,
+    isBackground: !(pointer.flags & StreamFlag.foregroundPage),
+  };
+  try {
+    const head = await context.chunkLoader.loadDrawingHead(pointer);
+    return {
+      ...identity,
+      backgroundPageId: readOptionalId(head, BACKGROUND_PAGE_OFFSET),
+      pageSheet: readPageSheet(head, context.tables),
+      loadContents: timeSlicer => context.contentsLoader.loadContents(pointer, timeSlicer),
+    };
+  } catch (error) {
+    return { ...identity, pageSheet: { cells: new Map(), sections: [] }, loadContents: deferDamage(error) };
+  }
+}
+
+async function readMaster({ pointer, name, universalName }: NamedPointer, context: DocumentContext): Promise<Master> {
+  const identity = { id: pointer.id, name, universalName };
+  try {
+    const patternFlags = seekData(context.store.readStream(pointer), PATTERN_FLAGS_OFFSET, 2).readUint16();
+    // Only a pattern or line end is drawn from its master's page.
+    const head = patternFlags === 0 ? undefined : await context.chunkLoader.loadDrawingHead(pointer);
+    return {
+      ...identity,
+      patternFlags,
+      pageSheet: head && readPageSheet(head, context.tables),
+      loadContents: timeSlicer => context.contentsLoader.loadContents(pointer, timeSlicer),
+    };
+  } catch (error) {
+    return { ...identity, patternFlags: 0, loadContents: deferDamage(error) };
+  }
+}
+
+function readPageSheet(drawing: Chunk, tables: DocumentTables): Sheet {
+  const pageSheet = findChild(drawing, ChunkType.pageSheet);
+  if (!pageSheet) throw new VisioFormatError(`drawing ${drawing.id} has no page sheet`);
+  return readSheet(pageSheet, tables);
+}
+
+/** One damaged page or master does not keep the others from opening, so its error waits until it is loaded. */
+function deferDamage(error: unknown): () => Promise<never> {
+  const damageReason = getDamageReason(error);
+  return () => Promise.reject(new VisioFormatError(damageReason));
+}
