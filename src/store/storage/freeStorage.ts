@@ -1,0 +1,16 @@
+import type { FileSystem } from '../../api/device/FileSystem';
+import { BYTES_PER_MEGABYTE } from '../../utils/locale/formatFileSize';
+
+const MIN_FREE_BYTES = 50 * BYTES_PER_MEGABYTE;
+
+export class NotEnoughStorageError extends Error {
+  override readonly name = 'NotEnoughStorageError';
+}
+
+/** Rejects with `NotEnoughStorageError` when less than 50 MB is free, or less than `fileSizeBytes`. */
+export async function checkFreeStorage(fileSystem: FileSystem, fileSizeBytes: number = 0): Promise<void> {
+  const freeBytes = await fileSystem.getFreeBytes();
+  const requiredBytes = Math.max(MIN_FREE_BYTES, fileSizeBytes);
+  if (freeBytes < requiredBytes)
+    throw new NotEnoughStorageError(`freeBytes ${freeBytes} is below requiredBytes ${requiredBytes}`);
+}
