@@ -1,6 +1,6 @@
 import { fromBase64 } from '@exodus/bytes/base64.js';
 import { Platform } from 'react-native';
-import RNFS from 'react-native-fs';
+import * as RNFS from 'react-native-fs';
 import type { BundledAssets } from './systemServices';
 
 /** `assets/` is a folder reference in the Xcode project, and an asset source directory in Gradle. */

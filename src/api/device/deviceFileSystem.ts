@@ -2,7 +2,7 @@ import { fromBase64, toBase64 } from '@exodus/bytes/base64.js';
 import { utf8fromStringLoose, utf8toStringLoose } from '@exodus/bytes/utf8.js';
 import { Platform } from 'react-native';
 import { getFreeDiskStorage } from 'react-native-device-info';
-import RNFS from 'react-native-fs';
+import * as RNFS from 'react-native-fs';
 import { getFileUri, prepareDestination, resolveAbsolutePath } from './devicePaths';
 import type { FileSystem, StoragePath } from './FileSystem';
 

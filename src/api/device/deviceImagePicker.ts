@@ -1,5 +1,5 @@
 import { fromBase64 } from '@exodus/bytes/base64.js';
-import RNFS from 'react-native-fs';
+import * as RNFS from 'react-native-fs';
 import { launchCamera, launchImageLibrary, type OptionsCommon } from 'react-native-image-picker';
 import { MAX_EMBEDDED_LONG_SIDE_PX } from '../../utils/images/ImageProcessor';
 import { decodeFileUri } from './devicePaths';

@@ -1,4 +1,4 @@
-import RNFS from 'react-native-fs';
+import * as RNFS from 'react-native-fs';
 import { CACHE_DIRECTORY, type StoragePath } from './FileSystem';
 
 // The system and native libraries keep their own files beside this directory. Android's backup rules name it.

@@ -1,4 +1,4 @@
-import RNPrint from 'react-native-print';
+import * as RNPrint from 'react-native-print';
 import { resolveAbsolutePath } from './devicePaths';
 import type { Printer } from './OutgoingFile';
 

@@ -1,5 +1,5 @@
 import { PixelRatio, Platform } from 'react-native';
-import RNFS from 'react-native-fs';
+import * as RNFS from 'react-native-fs';
 import { captureRef } from 'react-native-view-shot';
 import { prepareDestination } from './devicePaths';
 import type { ViewCapture } from './systemServices';

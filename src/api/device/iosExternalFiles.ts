@@ -1,5 +1,5 @@
 import { Linking } from 'react-native';
-import RNFS from 'react-native-fs';
+import * as RNFS from 'react-native-fs';
 import type { FilesListener } from './bufferIncomingFiles';
 import { copyIntoStorage } from './deviceFileSystem';
 import { decodeFileUri, getFileName } from './devicePaths';
