@@ -45,8 +45,8 @@ export async function layoutTextLine(
   });
   if (advances) applyAdvances(glyphs, advances);
   const items = drawLine(bidi?.getVisualOrder(0, glyphs.length) ?? glyphs, { x: 0, y: 0 });
-  const ascent = endFormat.font.ascent * style.fontSize;
-  const descent = endFormat.font.descent * style.fontSize;
+  const ascent = endFormat.font.metrics.ascent * style.fontSize;
+  const descent = endFormat.font.metrics.descent * style.fontSize;
   const width = sumAdvances(glyphs);
   const height = ascent + descent;
   const line = { items, x: 0, y: -ascent, width, height, baseline: 0 };

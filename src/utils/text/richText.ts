@@ -25,10 +25,9 @@ export interface TextStyle extends FontRequest {
   overline?: DecorationStyle;
   letterSpacing?: number;
   horizontalScale?: number;
-  /** Scales the glyphs but not the line height, for superscripts, subscripts and small capitals. */
+  /** Scales the glyphs but not the line height, as small capitals need. */
   glyphScale?: number;
-  /** Positive above the baseline. */
-  baselineShift?: number;
+  position?: 'superscript' | 'subscript';
   /** Turns East Asian glyphs counterclockwise, so that they are upright once the caller turns the line clockwise. */
   isVertical?: boolean;
 }
@@ -55,6 +54,7 @@ export interface ParagraphStyle {
   endIndent: number;
   /** Added to `startIndent` on the first line. */
   firstLineIndent: number;
+  /** Applies only between paragraphs, as does `spaceAfter`. */
   spaceBefore: number;
   spaceAfter: number;
   /** A `relative` value is a multiple of the largest font size on the line. */
@@ -63,7 +63,7 @@ export interface ParagraphStyle {
   tabStops: readonly TabStop[];
   /** The distance between the tab stops that follow `tabStops`. */
   defaultTabInterval: number;
-  /** Begins the first line, and moves the text of every line by at least `minimumWidth`. */
+  /** Begins the first line, whose text follows at least `minimumWidth` after the start of the bullet. */
   bullet?: TextSpan & { minimumWidth: number };
 }
 
@@ -81,7 +81,7 @@ export const DEFAULT_PARAGRAPH_STYLE: ParagraphStyle = {
 };
 
 export interface Paragraph {
-  /** At least one. An empty paragraph has one span without text, whose style sets the line height. */
+  /** At least one. The style of the last span counts for the height of the last line, even if it has no text. */
   spans: TextSpan[];
   style: ParagraphStyle;
 }

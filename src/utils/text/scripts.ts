@@ -22,3 +22,4 @@ export const COMPLEX_SCRIPT_RANGES: readonly string[] = [
 ];
 
 export const EAST_ASIAN_PATTERN: RegExp = new RegExp(`[${EAST_ASIAN_RANGES}]`);
+export const RIGHT_TO_LEFT_PATTERN: RegExp = new RegExp(`[${ARABIC_RANGES}${HEBREW_RANGES}]`);

@@ -2,6 +2,10 @@ import type { TextStyle } from '../richText';
 import type { SubstituteGlyph } from '../substitution/SubstituteFace';
 import type { SubstituteFont } from '../substitution/SubstituteFont';
 
+/** The size of superscripts and subscripts. */
+const SCRIPT_SCALE = 0.65;
+const SUBSCRIPT_DROP_EM = 0.14;
+
 /** A span's style with its loaded font. */
 export interface SpanFormat {
   style: TextStyle;
@@ -27,7 +31,13 @@ export function createLayoutGlyphs(glyphs: readonly SubstituteGlyph[], format: S
 }
 
 export function getGlyphSize(style: TextStyle): number {
-  return style.fontSize * (style.glyphScale ?? 1);
+  return style.fontSize * (style.glyphScale ?? 1) * (style.position ? SCRIPT_SCALE : 1);
+}
+
+/** Positive above the baseline. */
+export function getBaselineShift({ style, font }: SpanFormat): number {
+  if (!style.position) return 0;
+  return style.fontSize * (style.position === 'superscript' ? font.metrics.superscriptRise : -SUBSCRIPT_DROP_EM);
 }
 
 export function sumAdvances(glyphs: readonly LayoutGlyph[]): number {

@@ -1,8 +1,8 @@
 import { EAST_ASIAN_PATTERN, THAI_RANGES } from '../scripts';
 import { isBreakingSpace } from './LayoutGlyph';
 
-/** Tab, hyphens, dashes and the zero-width space. */
-const BREAK_AFTER = '\t-\u00ad\u2010\u2013\u2014\u200b';
+/** Hyphens, dashes, the slash and the zero-width space. */
+const BREAK_AFTER = '-/\u00ad\u2010\u2013\u2014\u200b';
 
 const NEVER_STARTS_LINE = '!%),.:;?]}¢°·’”…‰′″℃、。々〉》」』】〕〗ゝゞ・ーヽヾ！％），．：；？］｝～｡｣､';
 const NEVER_ENDS_LINE = '$([{£¥‘“〈《「『【〔〖＄（［｛｢￡￥';
@@ -15,7 +15,7 @@ const THAI_FINAL_VOWELS = 'ะๆ';
 /** Returns whether a line can end between two glyphs, given the characters that they stand for. */
 export function canBreakBetween(before: string, after: string): boolean {
   if (before === '' || after === '' || isBreakingSpace(after)) return false;
-  if (isBreakingSpace(before) || BREAK_AFTER.includes(before)) return true;
+  if (isBreakingSpace(before) || after === '\t' || BREAK_AFTER.includes(before)) return true;
   if (EAST_ASIAN_PATTERN.test(before + after)) {
     return !NEVER_ENDS_LINE.includes(before) && !NEVER_STARTS_LINE.includes(after);
   }

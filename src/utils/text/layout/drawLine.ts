@@ -8,7 +8,7 @@ import type { Point } from '../../graphics/geometry';
 import type { Matrix } from '../../graphics/matrix';
 import { EAST_ASIAN_PATTERN } from '../scripts';
 import { drawDecorations } from './drawDecorations';
-import { getGlyphSize, sumAdvances, type LayoutGlyph } from './LayoutGlyph';
+import { getBaselineShift, getGlyphSize, sumAdvances, type LayoutGlyph } from './LayoutGlyph';
 
 /** The tangent of 12 degrees, the angle of Arial Italic and Segoe UI Italic. */
 const SYNTHETIC_ITALIC_SLANT = 0.2126;
@@ -26,7 +26,7 @@ export function drawLine(glyphs: readonly LayoutGlyph[], origin: Point): Display
   let x = origin.x;
   for (const run of splitRuns(glyphs)) {
     const { style } = run[0].format;
-    const runOrigin = { x, y: origin.y - (style.baselineShift ?? 0) };
+    const runOrigin = { x, y: origin.y - getBaselineShift(run[0].format) };
     const width = sumAdvances(run);
     const glyphRun = createGlyphRun(run, runOrigin);
     if (glyphRun.glyphs.length > 0) items.push(isUpright(run[0]) ? turnGlyphs(glyphRun) : glyphRun);

@@ -25,7 +25,7 @@ export function findLineEnd(
     const layoutGlyph = glyphs[index];
     const { text } = layoutGlyph.glyph;
     if (text === LINE_SEPARATOR) return index + 1;
-    if (text === '\t') layoutGlyph.advance = getTabAdvance(glyphs, index, x, style);
+    if (text === '\t') layoutGlyph.advance = getTabAdvance(glyphs, index, { x, maximumX }, style);
     x += layoutGlyph.advance;
     if (x > maximumX && index > startIndex && layoutGlyph.advance > 0 && !isBreakingSpace(text)) {
       return findLastBreak(glyphs, startIndex, index);

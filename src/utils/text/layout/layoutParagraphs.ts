@@ -1,6 +1,7 @@
 import type { RenderWarning } from '../../graphics/RenderWarning';
 import type { FontLibrary } from '../FontLibrary';
-import { LINE_SEPARATOR, type Paragraph, type TextAlignment, type TextLayout, type TextLine } from '../richText';
+import { LINE_SEPARATOR, type Paragraph, type TextLayout, type TextLine } from '../richText';
+import { distributeLine, getAlignmentFactor, justifyLine } from './alignment';
 import { drawLine } from './drawLine';
 import { findLineEnd, type LineExtent } from './findLineEnd';
 import { isBreakingSpace, sumAdvances, type LayoutGlyph, type SpanFormat } from './LayoutGlyph';
@@ -20,10 +21,10 @@ export async function layoutParagraphs(
   width: number,
 ): Promise<TextLayout> {
   const layout: TextLayout = { items: [], lines: [], width: 0, height: 0, warnings: [] };
-  for (const paragraph of paragraphs) {
-    const shapedParagraph = await shapeParagraph(fontLibrary, paragraph);
+  for (let index = 0; index < paragraphs.length; index++) {
+    const shapedParagraph = await shapeParagraph(fontLibrary, paragraphs[index]);
     addNewWarnings(layout.warnings, shapedParagraph.warnings);
-    layout.height += paragraph.style.spaceBefore;
+    if (index > 0) layout.height += paragraphs[index - 1].style.spaceAfter + paragraphs[index].style.spaceBefore;
     for (const range of breakLines(shapedParagraph, width)) {
       const line = layoutLine(shapedParagraph, range, width, layout.height);
       layout.lines.push(line);
@@ -31,7 +32,6 @@ export async function layoutParagraphs(
       layout.width = Math.max(layout.width, line.width);
       layout.height += line.height;
     }
-    layout.height += paragraph.style.spaceAfter;
   }
   return layout;
 }
@@ -48,18 +48,17 @@ function getBulletWidth({ bulletGlyphs, style }: ShapedParagraph): number {
 
 function breakLines(paragraph: ShapedParagraph, columnWidth: number): LineRange[] {
   const { glyphs, style } = paragraph;
-  const textIndent = style.startIndent + getBulletWidth(paragraph);
   const end = columnWidth - style.endIndent;
   const ranges: LineRange[] = [];
   let startIndex = 0;
   do {
-    const start = startIndex === 0 ? textIndent + style.firstLineIndent : textIndent;
+    const start = style.startIndent + (startIndex === 0 ? style.firstLineIndent + getBulletWidth(paragraph) : 0);
     const endIndex = findLineEnd(glyphs, startIndex, { start, end }, style);
     ranges.push({ start, end, startIndex, endIndex });
     startIndex = endIndex;
   } while (startIndex < glyphs.length);
   if (startIndex > 0 && glyphs[startIndex - 1].glyph.text === LINE_SEPARATOR) {
-    ranges.push({ start: textIndent, end, startIndex, endIndex: startIndex });
+    ranges.push({ start: style.startIndent, end, startIndex, endIndex: startIndex });
   }
   return ranges;
 }
@@ -70,10 +69,8 @@ function layoutLine(paragraph: ShapedParagraph, range: LineRange, columnWidth: n
   const endIndex = findVisibleEnd(paragraph.glyphs, range);
   const glyphs = bidi?.getVisualOrder(range.startIndex, endIndex) ?? paragraph.glyphs.slice(range.startIndex, endIndex);
   const availableWidth = range.end - range.start;
-  const isLastLine = range.endIndex === paragraph.glyphs.length;
-  if (style.alignment === 'distribute' || (style.alignment === 'justify' && !isLastLine)) {
-    stretchLine(glyphs, availableWidth);
-  }
+  if (style.alignment === 'distribute') distributeLine(glyphs, availableWidth);
+  if (style.alignment === 'justify' && range.endIndex < paragraph.glyphs.length) justifyLine(glyphs, availableWidth);
   const width = sumAdvances(glyphs);
   const left = isRightToLeft ? columnWidth - range.end : range.start;
   const x = left + (availableWidth - width) * getAlignmentFactor(style.alignment, isRightToLeft);
@@ -101,25 +98,13 @@ function findVisibleEnd(glyphs: readonly LayoutGlyph[], { startIndex, endIndex }
   return startIndex;
 }
 
-/** Widens the spaces, or the letters of a line without spaces, until `glyphs` fill `width`. */
-function stretchLine(glyphs: readonly LayoutGlyph[], width: number): void {
-  const freeWidth = Math.max(0, width - sumAdvances(glyphs));
-  const spaces = glyphs.filter(({ glyph }) => isBreakingSpace(glyph.text));
-  const stretchedGlyphs = spaces.length > 0 ? spaces : glyphs.filter((_, index) => glyphs[index + 1]?.advance > 0);
-  for (const glyph of stretchedGlyphs) glyph.advance += freeWidth / stretchedGlyphs.length;
-}
-
-/** Returns the share of the free width that lies to the left of a line. */
-function getAlignmentFactor(alignment: TextAlignment, isRightToLeft: boolean): number {
-  if (alignment === 'left') return 0;
-  if (alignment === 'center') return 0.5;
-  return alignment === 'right' || isRightToLeft ? 1 : 0;
-}
-
-function getLineFormats({ glyphs, endFormat }: ShapedParagraph, { startIndex, endIndex }: LineRange): SpanFormat[] {
+function getLineFormats(paragraph: ShapedParagraph, { startIndex, endIndex }: LineRange): SpanFormat[] {
+  const { glyphs, bulletGlyphs, endFormat } = paragraph;
   const formats: SpanFormat[] = [];
+  if (startIndex === 0 && bulletGlyphs.length > 0) formats.push(bulletGlyphs[0].format);
   for (let index = startIndex; index < endIndex; index++) {
     if (index === startIndex || glyphs[index].format !== glyphs[index - 1].format) formats.push(glyphs[index].format);
   }
-  return formats.length > 0 ? formats : [endFormat];
+  if (endIndex === glyphs.length) formats.push(endFormat);
+  return formats;
 }

@@ -1,6 +1,9 @@
 import type { ParagraphStyle } from '../richText';
 import type { SpanFormat } from './LayoutGlyph';
 
+/** The baseline lies at this share of the line height in every font. */
+const BASELINE_SHARE = 0.75;
+
 export interface LineBox {
   height: number;
   /** The distance from the top of the line to its baseline. */
@@ -9,14 +12,12 @@ export interface LineBox {
 
 /** Returns the vertical extent of a line that uses `formats`, which must not be empty. */
 export function measureLineBox(formats: readonly SpanFormat[], lineSpacing: ParagraphStyle['lineSpacing']): LineBox {
-  let fontSize = 0;
   let ascent = 0;
   let descent = 0;
   for (const { style, font } of formats) {
-    fontSize = Math.max(fontSize, style.fontSize);
-    ascent = Math.max(ascent, font.ascent * style.fontSize);
-    descent = Math.max(descent, font.descent * style.fontSize);
+    ascent = Math.max(ascent, style.fontSize * font.metrics.ascentShare);
+    descent = Math.max(descent, style.fontSize * (1 - font.metrics.ascentShare));
   }
-  const height = lineSpacing.type === 'absolute' ? lineSpacing.value : lineSpacing.value * fontSize;
-  return { height, baselineOffset: (height + ascent - descent) / 2 };
+  const height = lineSpacing.type === 'absolute' ? lineSpacing.value : lineSpacing.value * (ascent + descent);
+  return { height, baselineOffset: height * BASELINE_SHARE };
 }

@@ -1,11 +1,9 @@
 import type { RenderWarning } from '../../graphics/RenderWarning';
 import type { FontLibrary } from '../FontLibrary';
 import type { Paragraph, ParagraphStyle, TextSpan } from '../richText';
-import { ARABIC_RANGES, HEBREW_RANGES } from '../scripts';
+import { RIGHT_TO_LEFT_PATTERN } from '../scripts';
 import type { BidiParagraph } from './BidiParagraph';
 import { createLayoutGlyphs, type LayoutGlyph, type SpanFormat } from './LayoutGlyph';
-
-const RIGHT_TO_LEFT_PATTERN = new RegExp(`[${ARABIC_RANGES}${HEBREW_RANGES}]`);
 
 /** A paragraph whose fonts are loaded, so that the rest of layout is synchronous. */
 export interface ShapedParagraph {
@@ -13,7 +11,7 @@ export interface ShapedParagraph {
   /** In logical order. */
   glyphs: LayoutGlyph[];
   bulletGlyphs: LayoutGlyph[];
-  /** The format of the last span, which sets the height of an empty line. */
+  /** The format of the last span, which counts for the height of the last line. */
   endFormat: SpanFormat;
   /** Absent if the whole paragraph runs from left to right. */
   bidi?: BidiParagraph;

@@ -6,30 +6,43 @@ const POSITION_TOLERANCE_PT = 0.01;
 
 const ALIGNMENT_CHARACTERS: Partial<Record<TabStop['alignment'], string>> = { decimal: '.', comma: ',' };
 
-/** Returns the advance of the tab at `tabIndex`, which starts `x` from the edge where lines begin. */
+/** Returns the advance of the tab at `tabIndex`. It starts at `x`, and its line has room up to `maximumX`. */
 export function getTabAdvance(
   glyphs: readonly LayoutGlyph[],
   tabIndex: number,
-  x: number,
-  { tabStops, defaultTabInterval, startIndent }: ParagraphStyle,
+  { x, maximumX }: { x: number; maximumX: number },
+  { tabStops, defaultTabInterval, startIndent, endIndent }: ParagraphStyle,
 ): number {
   const minimumPosition = x + POSITION_TOLERANCE_PT;
-  const tabStop = tabStops.find(({ position }) => position > minimumPosition);
+  const tabStop = tabStops.find(({ position }) => position > minimumPosition && position <= maximumX + endIndent);
   // A hanging indent acts as a tab stop.
   if (startIndent > minimumPosition && startIndent < (tabStop?.position ?? Infinity)) return startIndent - x;
-  if (tabStop) return Math.max(0, tabStop.position - x - measureAlignedText(glyphs, tabIndex + 1, tabStop));
-  if (defaultTabInterval <= 0) return 0;
-  return Math.ceil(minimumPosition / defaultTabInterval) * defaultTabInterval - x;
+  if (tabStop) return Math.max(0, getTextStart(glyphs, tabIndex + 1, tabStop, maximumX) - x);
+  return getNextDefaultTabStop(x, defaultTabInterval) - x;
 }
 
-/** Returns the width of the text from `startIndex` that lies before the position of the tab stop. */
-function measureAlignedText(glyphs: readonly LayoutGlyph[], startIndex: number, { alignment }: TabStop): number {
-  if (alignment === 'left') return 0;
+/** Returns the first multiple of `interval` past `x`, or `x` if `interval` is not positive. */
+export function getNextDefaultTabStop(x: number, interval: number): number {
+  return interval > 0 ? Math.ceil((x + POSITION_TOLERANCE_PT) / interval) * interval : x;
+}
+
+/** Returns where the text from `startIndex` begins. Except at a left stop, it moves back to end inside the line. */
+function getTextStart(glyphs: readonly LayoutGlyph[], startIndex: number, tabStop: TabStop, maximumX: number): number {
+  const { alignment, position } = tabStop;
+  if (alignment === 'left') return position;
+  const width = measureText(glyphs, startIndex);
+  const alignedWidth =
+    alignment === 'center' ? width / 2 : measureText(glyphs, startIndex, ALIGNMENT_CHARACTERS[alignment]);
+  return Math.min(position - alignedWidth, maximumX - POSITION_TOLERANCE_PT - width);
+}
+
+/** Measures up to the next tab, line separator or `endCharacter`. */
+function measureText(glyphs: readonly LayoutGlyph[], startIndex: number, endCharacter?: string): number {
   let width = 0;
   for (let index = startIndex; index < glyphs.length; index++) {
     const { text } = glyphs[index].glyph;
-    if (text === '\t' || text === LINE_SEPARATOR || text === ALIGNMENT_CHARACTERS[alignment]) break;
+    if (text === '\t' || text === LINE_SEPARATOR || text === endCharacter) break;
     width += glyphs[index].advance;
   }
-  return alignment === 'center' ? width / 2 : width;
+  return width;
 }

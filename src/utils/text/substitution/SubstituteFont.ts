@@ -10,8 +10,9 @@ import {
   type StyleVariants,
 } from './bundledFamilies';
 import { findSubstitution } from './findSubstitution';
+import type { VerticalMetrics } from './originalMetrics';
 import { SubstituteFace, type SubstituteGlyph } from './SubstituteFace';
-import { ARIAL, type Substitution } from './substitutionTable';
+import { CALIBRI, type Substitution } from './substitutionTable';
 
 const JOINERS = '\\u200c\\u200d';
 const SHAPED_WORD = COMPLEX_SCRIPT_RANGES.map(ranges => `[${ranges}][${ranges}${JOINERS}]*`).join('|');
@@ -33,9 +34,7 @@ const SYMBOL_CODE_OFFSET = 0xf000;
 
 /** One style of an original font, drawn with whichever bundled faces have its characters. */
 export class SubstituteFont {
-  /** In em. Both are positive. */
-  readonly ascent: number;
-  readonly descent: number;
+  readonly metrics: VerticalMetrics;
   private readonly substitution: Substitution;
   private readonly unknownFamily?: string;
   private readonly isBold: boolean;
@@ -49,9 +48,9 @@ export class SubstituteFont {
   ) {
     const substitution = findSubstitution(request.family);
     this.unknownFamily = substitution ? undefined : request.family;
-    this.substitution = substitution ?? ARIAL;
-    this.ascent = this.substitution.ascent;
-    this.descent = this.substitution.descent;
+    // Office also draws a missing font in Calibri.
+    this.substitution = substitution ?? CALIBRI;
+    this.metrics = this.substitution.metrics;
     this.isBold = Boolean(request.isBold || this.substitution.isBold);
     this.isItalic = Boolean(request.isItalic || this.substitution.isItalic);
   }

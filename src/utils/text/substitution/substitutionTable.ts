@@ -12,6 +12,7 @@ import {
   type BundledFamily,
   type StyleVariants,
 } from './bundledFamilies';
+import { VERTICAL_METRICS as METRICS, type VerticalMetrics } from './originalMetrics';
 import {
   COMIC_SANS_WIDTHS,
   CORDIA_WIDTHS,
@@ -30,9 +31,7 @@ export interface Substitution {
   family: BundledFamily;
   /** Tried first for the characters that `family` lacks. */
   fallbackFamily?: BundledFamily;
-  /** The original's ascent and descent on Windows, in em. Both are positive. */
-  ascent: number;
-  descent: number;
+  metrics: VerticalMetrics;
   widths?: StyleVariants<WidthTable>;
   sizeScale?: number;
   /** Approximates the original's widths where `widths` has no table. */
@@ -51,19 +50,18 @@ const HALF_WIDTH_ASCII: WidthTable = { 0x20: new Array<number>(95).fill(500) };
 /** The width of Arial Narrow relative to Arial. */
 export const CONDENSED_SCALE = 0.82;
 
-export const ARIAL: Substitution = { family: ARIMO, ascent: 0.905, descent: 0.212 };
-const CALIBRI: Substitution = { family: CARLITO, ascent: 0.952, descent: 0.269 };
-const CAMBRIA: Substitution = { family: CALADEA, fallbackFamily: LIBERATION_SERIF, ascent: 0.95, descent: 0.222 };
-const COURIER: Substitution = { family: COUSINE, ascent: 0.833, descent: 0.3 };
-const SEGOE_UI: Substitution = { family: SELAWIK, fallbackFamily: OPEN_SANS, ascent: 1.079, descent: 0.251 };
-const TIMES: Substitution = { family: LIBERATION_SERIF, ascent: 0.891, descent: 0.216 };
-const VERDANA: Substitution = { family: DEJAVU_SANS, ascent: 1.005, descent: 0.21 };
-const DINGBATS: Substitution = { family: DEJAVU_SANS, ascent: 0.899, descent: 0.211 };
+const ARIAL: Substitution = { family: ARIMO, metrics: METRICS.arial };
+export const CALIBRI: Substitution = { family: CARLITO, metrics: METRICS.calibri };
+const CAMBRIA: Substitution = { family: CALADEA, fallbackFamily: LIBERATION_SERIF, metrics: METRICS.cambria };
+const COURIER: Substitution = { family: COUSINE, metrics: METRICS.courier };
+const SEGOE_UI: Substitution = { family: SELAWIK, fallbackFamily: OPEN_SANS, metrics: METRICS.segoe };
+const TIMES: Substitution = { family: LIBERATION_SERIF, metrics: METRICS.times };
+const VERDANA: Substitution = { family: DEJAVU_SANS, metrics: METRICS.verdana };
+const DINGBATS: Substitution = { family: DEJAVU_SANS, metrics: METRICS.arial };
 const HALF_WIDTH_EAST_ASIAN: Substitution = {
   family: COUSINE,
   fallbackFamily: DEJAVU_SANS,
-  ascent: 0.859,
-  descent: 0.141,
+  metrics: METRICS.simSun,
   widths: { regular: HALF_WIDTH_ASCII, bold: HALF_WIDTH_ASCII },
   hasFullWidthSymbols: true,
 };
@@ -79,19 +77,19 @@ export const SUBSTITUTION_TABLE: readonly (readonly [familyNames: string, substi
   ['Times New Roman, Times, Tms Rmn, Tinos, Liberation Serif, Nimbus Roman, serif', TIMES],
   ['Segoe UI Light', { ...SEGOE_UI, family: { regular: 'Selawik-Light' } }],
   ['Segoe UI Semilight', { ...SEGOE_UI, family: { regular: 'Selawik-Semilight' } }],
-  ['DejaVu Sans, Bitstream Vera Sans', { family: DEJAVU_SANS, ascent: 0.928, descent: 0.236 }],
-  ['Inter', { family: INTER, ascent: 0.969, descent: 0.241 }],
-  ['Open Sans, Noto Sans', { family: OPEN_SANS, ascent: 1.069, descent: 0.293 }],
-  ['Roboto', { family: ROBOTO, ascent: 0.95, descent: 0.25 }],
+  ['DejaVu Sans, Bitstream Vera Sans', { family: DEJAVU_SANS, metrics: METRICS.roboto }],
+  ['Inter', { family: INTER, metrics: METRICS.roboto }],
+  ['Open Sans, Noto Sans', { family: OPEN_SANS, metrics: METRICS.segoe }],
+  ['Roboto', { family: ROBOTO, metrics: METRICS.roboto }],
 
   // A table has the original's widths.
   ['Segoe UI, Segoe UI Symbol, Segoe UI Emoji, Segoe UI Historic, Selawik', { ...SEGOE_UI, widths: SEGOE_UI_WIDTHS }],
   ['Segoe UI Semibold', { ...SEGOE_UI, family: { regular: 'Selawik-Semibold' }, widths: SEGOE_UI_SEMIBOLD_WIDTHS }],
   ['Verdana, MS Reference Sans Serif', { ...VERDANA, widths: VERDANA_WIDTHS }],
-  ['Tahoma, MS Shell Dlg 2', { family: DEJAVU_SANS, ascent: 1, descent: 0.207, widths: TAHOMA_WIDTHS }],
-  ['Trebuchet MS', { family: OPEN_SANS, ascent: 0.939, descent: 0.222, widths: TREBUCHET_WIDTHS }],
+  ['Tahoma, MS Shell Dlg 2', { family: DEJAVU_SANS, metrics: METRICS.verdana, widths: TAHOMA_WIDTHS }],
+  ['Trebuchet MS', { family: OPEN_SANS, metrics: METRICS.cambria, widths: TREBUCHET_WIDTHS }],
   ['Comic Sans MS', { ...SEGOE_UI, family: OPEN_SANS, widths: COMIC_SANS_WIDTHS }],
-  ['Georgia', { ...CAMBRIA, ascent: 0.917, descent: 0.219, widths: GEORGIA_WIDTHS }],
+  ['Georgia', { ...CAMBRIA, widths: GEORGIA_WIDTHS }],
   [
     `SimSun, NSimSun, SimHei, KaiTi, FangSong, KaiTi_GB2312, FangSong_GB2312, LiSu, YouYuan, MingLiU, DFKai-SB,
      MS Gothic, MS Mincho, BatangChe, DotumChe, GulimChe, 宋体, 新宋体, 黑体, 楷体, 仿宋, 楷体_GB2312, 仿宋_GB2312,
@@ -100,11 +98,11 @@ export const SUBSTITUTION_TABLE: readonly (readonly [familyNames: string, substi
   ],
   [
     'Cordia New, CordiaUPC, Browallia New, BrowalliaUPC, TH Sarabun New, TH SarabunPSK, FreesiaUPC, IrisUPC',
-    { family: ARIMO, ascent: 0.893, descent: 0.254, sizeScale: 0.7, widths: CORDIA_WIDTHS },
+    { family: ARIMO, metrics: METRICS.cordia, sizeScale: 0.7, widths: CORDIA_WIDTHS },
   ],
 
   // Symbol fonts.
-  ['Symbol', { ...TIMES, ascent: 1.005, descent: 0.22, widths: SYMBOL_WIDTHS, symbolEncoding: 'Symbol' }],
+  ['Symbol', { ...TIMES, metrics: METRICS.symbol, widths: SYMBOL_WIDTHS, symbolEncoding: 'Symbol' }],
   ['Wingdings', { ...DINGBATS, symbolEncoding: 'Wingdings' }],
   ['Wingdings 2', { ...DINGBATS, symbolEncoding: 'Wingdings 2' }],
   ['Wingdings 3', { ...DINGBATS, symbolEncoding: 'Wingdings 3' }],
@@ -137,7 +135,7 @@ export const SUBSTITUTION_TABLE: readonly (readonly [familyNames: string, substi
   ['Angsana New, AngsanaUPC, DilleniaUPC, EucrosiaUPC', { ...TIMES, sizeScale: 0.66 }],
   [
     'Microsoft YaHei, Microsoft JhengHei, Meiryo, PingFang SC, PingFang TC, 微软雅黑, 微軟正黑體, メイリオ',
-    { ...SEGOE_UI, ascent: 1.058, descent: 0.262, sizeScale: 1.075 },
+    { ...SEGOE_UI, metrics: METRICS.yaHei, sizeScale: 1.075 },
   ],
   [
     `DengXian, Yu Gothic, Malgun Gothic, STHeiti, STXihei, Hiragino Sans, Noto Sans CJK SC, Noto Sans CJK JP,
@@ -146,7 +144,7 @@ export const SUBSTITUTION_TABLE: readonly (readonly [familyNames: string, substi
   ],
   [
     'MS PGothic, MS UI Gothic, ＭＳ Ｐゴシック',
-    { ...ARIAL, ascent: 0.859, descent: 0.141, horizontalScale: 0.92, hasFullWidthSymbols: true },
+    { ...ARIAL, metrics: METRICS.simSun, horizontalScale: 0.92, hasFullWidthSymbols: true },
   ],
   ['Gulim, Dotum, 굴림, 돋움', { ...ARIAL, hasFullWidthSymbols: true }],
   [

@@ -1,0 +1,70 @@
+import type { Cell } from '../model/shapeSheet';
+import { expandPicture, GENERAL_NUMBER_PICTURE } from './builtInPictures';
+import { getDateLocale } from './dateLocales';
+import { formatDate, parseDate } from './formatDate';
+import { DIGITS_PATTERN } from './formatDigits';
+import { ELAPSED_TIME_PATTERN, formatDuration } from './formatDuration';
+import { formatNumber } from './formatNumber';
+import { findTokens, replaceTokens } from './pictureTokens';
+import { findDisplayUnit } from './units';
+
+export interface FormatOptions {
+  /** The `Type` cell of the field or shape data row. */
+  type?: number;
+  /** The `LangID` cell: a language tag or a Windows locale id. */
+  languageId?: string | number;
+  /** The unit of the page's drawing scale. Defaults to inches. */
+  drawingUnit?: string;
+}
+
+const DATE_TYPE = 5;
+const CURRENCY_TYPE = 7;
+
+const TEXT_TOKEN_PATTERN = /@[+-]?/;
+const DATE_TOKEN_PATTERN = /[dMyhHcCT]/;
+
+/** `<,deg>` in a picture converts the value to another unit. */
+const CONVERSION_PATTERN = /<[^,<>]*,([^<>]*)>/;
+
+/** An amount of money is stored with its ISO 4217 code, as in `2.0000EUR`. */
+const CURRENCY_VALUE_PATTERN = /^(-?\d+(?:\.\d+)?) ?([A-Z]{3})?$/;
+const CURRENCY_SYMBOLS: Partial<Record<string, string>> = { USD: '$', EUR: '€', GBP: '£', JPY: '¥' };
+
+/** Returns the text that Visio shows for a cell under a format picture. Numbers have US separators. */
+export function formatValue(cell: Cell, picture: string | undefined, options: FormatOptions = {}): string {
+  const expandedPicture = expandPicture(picture ?? '');
+  if (!hasToken(expandedPicture, TEXT_TOKEN_PATTERN)) return formatByType(cell, expandedPicture, options);
+  const text = formatByType(cell, '', options);
+  return replaceTokens(expandedPicture, TEXT_TOKEN_PATTERN, token => {
+    if (token === '@') return text;
+    return token === '@+' ? text.toUpperCase() : text.toLowerCase();
+  });
+}
+
+function hasToken(picture: string, tokenPattern: RegExp): boolean {
+  return tokenPattern.test(picture) && findTokens(picture, tokenPattern).length > 0;
+}
+
+/** A picture that does not suit the value gives way to the general format of the value's type. */
+function formatByType({ value, unit }: Cell, fullPicture: string, options: FormatOptions): string {
+  if (unit === 'STR' || value === '') return String(value);
+  if (unit === 'BOOL') return Number(value) === 0 ? 'FALSE' : 'TRUE';
+  const picture = fullPicture.replace(CONVERSION_PATTERN, '');
+  const numberPicture = hasToken(picture, DIGITS_PATTERN) ? picture : undefined;
+  if (unit === 'CY' || options.type === CURRENCY_TYPE) return formatCurrency(String(value), numberPicture);
+  const isNumeric = Number.isFinite(Number(value));
+  if (isNumeric && hasToken(picture, ELAPSED_TIME_PATTERN)) return formatDuration(Number(value), picture);
+  const isDatePicture = !numberPicture && hasToken(picture, DATE_TOKEN_PATTERN);
+  const date = unit === 'DATE' || options.type === DATE_TYPE || isDatePicture ? parseDate(value) : undefined;
+  if (date) return formatDate(date, isDatePicture ? picture : 'c', getDateLocale(options.languageId));
+  if (!isNumeric) return String(value);
+  const displayUnit = findDisplayUnit(CONVERSION_PATTERN.exec(fullPicture)?.[1] ?? unit, options.drawingUnit);
+  return formatNumber(Number(value), numberPicture ?? `${GENERAL_NUMBER_PICTURE} uuu`, displayUnit);
+}
+
+function formatCurrency(value: string, picture: string = 'u#,##0.00'): string {
+  const match = CURRENCY_VALUE_PATTERN.exec(value);
+  if (!match) return value;
+  const [, amount, code = ''] = match;
+  return formatNumber(Number(amount), picture, { size: 1, abbreviation: CURRENCY_SYMBOLS[code] ?? code, name: code });
+}

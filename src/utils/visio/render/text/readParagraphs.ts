@@ -1,0 +1,43 @@
+import type { Paragraph, TextSpan } from '../../../text/richText';
+import type { ResolvedShape } from '../../inheritance/ResolvedShape';
+import { applyCase, createSpans, readTextStyle, type SharedTextStyle } from './characterFormat';
+import { readParagraphStyle } from './paragraphFormat';
+import type { TextRun } from './shapeText';
+
+/** Applies the shape's Character, Paragraph and Tabs rows to its text. */
+export function readParagraphs(
+  shape: ResolvedShape,
+  runs: readonly TextRun[],
+  sharedStyle: SharedTextStyle,
+): Paragraph[] {
+  return splitParagraphs(runs).map(paragraphRuns => {
+    const spans: TextSpan[] = [];
+    let text = '';
+    for (const run of paragraphRuns) {
+      const row = shape.getTextRow('Character', run.rowIndexes.character);
+      spans.push(...createSpans(applyCase(run.text, row, text), row, readTextStyle(row, sharedStyle)));
+      text += run.text;
+    }
+    return {
+      spans,
+      style: readParagraphStyle(shape, paragraphRuns[0].rowIndexes, spans[0].style, text.includes('\t')),
+    };
+  });
+}
+
+/** The last run of each paragraph has the format of its `\n`, and can be empty. A final `\n` starts no paragraph. */
+function splitParagraphs(runs: readonly TextRun[]): TextRun[][] {
+  const paragraphs: TextRun[][] = [];
+  let paragraphRuns: TextRun[] = [];
+  for (const { text, rowIndexes } of runs) {
+    const parts = text.split('\n');
+    const unterminatedPart = parts.pop();
+    for (const part of parts) {
+      paragraphs.push([...paragraphRuns, { text: part, rowIndexes }]);
+      paragraphRuns = [];
+    }
+    if (unterminatedPart) paragraphRuns.push({ text: unterminatedPart, rowIndexes });
+  }
+  if (paragraphRuns.length > 0) paragraphs.push(paragraphRuns);
+  return paragraphs;
+}

@@ -1,0 +1,46 @@
+import { WHITE, type Color } from '../../../graphics/color';
+import { createSolidPaint, type DisplayItem } from '../../../graphics/displayList';
+import { clamp } from '../../../graphics/geometry';
+import { createTranslation, multiplyMatrices, type Matrix } from '../../../graphics/matrix';
+import { createRectPath } from '../../../graphics/path';
+import { layoutParagraphs } from '../../../text/layout/layoutParagraphs';
+import type { TextLine } from '../../../text/richText';
+import type { ResolvedShape } from '../../inheritance/ResolvedShape';
+import type { RenderContext } from '../RenderContext';
+import { readParagraphs } from './readParagraphs';
+import { getTextRuns } from './shapeText';
+import { readTextBlock } from './textBlock';
+
+/** The share of the free height that lies above the text, by the value of the `VerticalAlign` cell. */
+const VERTICAL_ALIGNMENT_FACTORS: readonly number[] = [0, 0.5, 1];
+
+const NO_COLOR: Color = -1;
+
+/** Draws the shape's text and its background, in page coordinates. */
+export async function renderShapeText(
+  shape: ResolvedShape,
+  shapeToPage: Matrix,
+  context: RenderContext,
+  layerColor?: Color,
+  isFlippedY: boolean = shape.getBoolean('FlipY'),
+): Promise<DisplayItem[]> {
+  if (shape.getBoolean('HideText')) return [];
+  const runs = getTextRuns(shape, context.page);
+  if (runs.every(run => run.text.trim() === '')) return [];
+  const { blockToPage, textArea, isVertical } = readTextBlock(shape, shapeToPage, isFlippedY);
+  const paragraphs = readParagraphs(shape, runs, { color: layerColor, isVertical });
+  const layout = await layoutParagraphs(context.fontLibrary, paragraphs, textArea.width);
+  for (const warning of layout.warnings) context.addWarning({ ...warning, shapeId: shape.id });
+  const alignmentFactor = VERTICAL_ALIGNMENT_FACTORS[shape.getNumber('VerticalAlign', 1)] ?? 0.5;
+  const top = textArea.y + (textArea.height - layout.height) * alignmentFactor;
+  const transform = multiplyMatrices(blockToPage, createTranslation(textArea.x, top));
+  return [{ type: 'group', transform, items: renderBackground(shape, layout.lines, layerColor).concat(layout.items) }];
+}
+
+function renderBackground(shape: ResolvedShape, lines: readonly TextLine[], layerColor?: Color): DisplayItem[] {
+  const color = shape.getColor('TextBkgnd', NO_COLOR);
+  if (color === NO_COLOR) return [];
+  const opacity = 1 - clamp(shape.getNumber('TextBkgndTrans', 0), 0, 1);
+  const path = lines.filter(line => line.width > 0).flatMap(line => createRectPath(line));
+  return [{ type: 'path', path, fill: createSolidPaint(layerColor === undefined ? color : WHITE, opacity) }];
+}
