@@ -8,7 +8,7 @@ export interface CellSource {
 export const EMPTY_CELL_SOURCE: CellSource = new Map();
 
 /** The formula of a local cell that only caches the result of its inherited formula. */
-const INHERITED_FORMULA = 'Inh';
+export const INHERITED_FORMULA = 'Inh';
 
 export function createCachedCellSource(findCell: (cellName: string) => Cell | undefined): CellSource {
   const cellsByName = new Map<string, Cell | null>();

@@ -4,9 +4,8 @@ import type { Sheet } from '../model/shapeSheet';
 import type { Connection, Master, Page, VisioDocument } from '../model/VisioDocument';
 import { ThemeResolver } from '../theme/ThemeResolver';
 import { ColorTable } from './ColorTable';
-import { InheritedCells } from './InheritedCells';
 import { InheritedShape } from './InheritedShape';
-import { InheritedSheet, type ThemeContext } from './InheritedSheet';
+import { InheritedSheet } from './InheritedSheet';
 import { MasterLibrary } from './MasterLibrary';
 import { getRecoverableErrorMessage } from './recoverableErrors';
 import type { ResolvedShape, ResolvedSheet } from './ResolvedShape';
@@ -54,20 +53,20 @@ export function createDocumentResolver(document: VisioDocument): DocumentResolve
     }
   }
 
-  async function applyTheme(
+  async function instantiateDrawing(
     pageSheet: Sheet,
     shapeChains: readonly ShapeChain[],
     timeSlicer: TimeSlicer,
   ): Promise<ResolvedDrawing> {
     const { themeResolver, damageReason } = await (themesPromise ??= loadThemes());
-    const pageChain = new SheetChain(pageSheet, undefined, styleResolver);
-    const pageCells = new InheritedCells(pageSheet.cells, pageChain.inheritedCells, styleResolver.colorTable);
-    const themeContext = { themeResolver, pageCells };
-    return {
-      pageSheet: new InheritedSheet(pageChain, themeContext),
-      shapes: await instantiateShapes(shapeChains, themeContext, timeSlicer),
-      damageReason,
-    };
+    enforceLimit('instancedShapesPerPage', countShapes(shapeChains));
+    const inheritedPageSheet = new InheritedSheet(new SheetChain(pageSheet, undefined, styleResolver), themeResolver);
+    const shapes: ResolvedShape[] = [];
+    for (const shapeChain of shapeChains) {
+      if (timeSlicer.isSliceExpired()) await timeSlicer.startNextSlice();
+      shapes.push(new InheritedShape(shapeChain, themeResolver, inheritedPageSheet));
+    }
+    return { pageSheet: inheritedPageSheet, shapes, damageReason };
   }
 
   return {
@@ -75,38 +74,14 @@ export function createDocumentResolver(document: VisioDocument): DocumentResolve
     async resolvePage(page, timeSlicer) {
       const contents = await page.loadContents(timeSlicer);
       const linked = await masterLibrary.linkShapes(contents.shapes, timeSlicer);
-      const drawing = await applyTheme(page.pageSheet, linked.shapes, timeSlicer);
+      const drawing = await instantiateDrawing(page.pageSheet, linked.shapes, timeSlicer);
       const damageReason = contents.damageReason ?? linked.damageReason ?? drawing.damageReason;
       return { ...drawing, connections: contents.connections, damageReason };
     },
     async resolveMaster(master, timeSlicer) {
       const { topLevelShapes, damageReason } = await masterLibrary.loadMaster(master.id, timeSlicer);
       const pageSheet = master.pageSheet ?? { cells: new Map(), sections: [] };
-      return { ...(await applyTheme(pageSheet, topLevelShapes, timeSlicer)), damageReason };
+      return { ...(await instantiateDrawing(pageSheet, topLevelShapes, timeSlicer)), damageReason };
     },
   };
-}
-
-async function instantiateShapes(
-  shapeChains: readonly ShapeChain[],
-  themeContext: ThemeContext,
-  timeSlicer: TimeSlicer,
-): Promise<ResolvedShape[]> {
-  enforceLimit('instancedShapesPerPage', countShapes(shapeChains));
-
-  /** A subshape that exists only in the master has no id on the page, so it takes `instanceId`. */
-  function instantiateShape(chain: ShapeChain, instanceId: number | undefined, depth: number): ResolvedShape {
-    enforceLimit('nestingDepth', depth);
-    const id = instanceId ?? chain.id;
-    const childInstanceId = chain.hasMasterChildren ? id : instanceId;
-    const children = chain.children.map(child => instantiateShape(child, childInstanceId, depth + 1));
-    return new InheritedShape(id, chain, children, themeContext);
-  }
-
-  const shapes: ResolvedShape[] = [];
-  for (const chain of shapeChains) {
-    if (timeSlicer.isSliceExpired()) await timeSlicer.startNextSlice();
-    shapes.push(instantiateShape(chain, undefined, 1));
-  }
-  return shapes;
 }

@@ -1,30 +1,34 @@
 import type { ForeignData, ShapeType, TextToken } from '../model/shapeSheet';
+import type { ThemeResolver } from '../theme/ThemeResolver';
 import { EMPTY_CELL_SOURCE } from './CellSource';
-import { InheritedSheet, type ThemeContext } from './InheritedSheet';
+import { InheritedSheet } from './InheritedSheet';
 import type { InheritedRow } from './inheritSections';
 import type { ResolvedCells, ResolvedSection, ResolvedShape, TextSectionName } from './ResolvedShape';
 import type { ShapeChain } from './ShapeChain';
 
 export class InheritedShape extends InheritedSheet implements ResolvedShape {
+  readonly id: number;
   readonly name?: string;
   readonly masterName?: string;
   readonly type: ShapeType;
   readonly text: readonly TextToken[];
+  readonly hasStaleFieldText: boolean;
   readonly foreignData?: ForeignData;
+  readonly children: readonly ResolvedShape[];
   private textRowsBySectionName?: Partial<Record<TextSectionName, readonly InheritedRow[]>>;
 
-  constructor(
-    readonly id: number,
-    shapeChain: ShapeChain,
-    readonly children: readonly ResolvedShape[],
-    themeContext: ThemeContext,
-  ) {
-    super(shapeChain.sheetChain, themeContext);
+  /** A subshape that exists only in the master has no id on the page, so it takes `instanceId`. */
+  constructor(shapeChain: ShapeChain, themeResolver: ThemeResolver, parent: InheritedSheet, instanceId?: number) {
+    super(shapeChain.sheetChain, themeResolver, parent);
+    this.id = instanceId ?? shapeChain.id;
     this.name = shapeChain.name;
     this.masterName = shapeChain.masterName;
     this.type = shapeChain.type;
     this.text = shapeChain.text;
+    this.hasStaleFieldText = shapeChain.hasStaleFieldText;
     this.foreignData = shapeChain.foreignData;
+    const childInstanceId = shapeChain.hasMasterChildren ? this.id : instanceId;
+    this.children = shapeChain.children.map(child => new InheritedShape(child, themeResolver, this, childInstanceId));
   }
 
   getGeometrySections(): readonly ResolvedSection[] {

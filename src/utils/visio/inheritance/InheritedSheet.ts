@@ -1,29 +1,26 @@
 import type { Cell } from '../model/shapeSheet';
+import { readThemeIndexes, type ThemeIndexes } from '../theme/selectorCells';
 import type { ThemeResolver } from '../theme/ThemeResolver';
 import { getThemedRowPrefix, type ThemedValues } from '../theme/ThemedValues';
 import { EMPTY_CELL_SOURCE, type CellSource } from './CellSource';
 import type { ColorTable } from './ColorTable';
 import { InheritedCells } from './InheritedCells';
 import type { InheritedRow } from './inheritSections';
-import type { ResolvedCells, ResolvedRow, ResolvedSheet } from './ResolvedShape';
+import type { ResolvedRow, ResolvedSheet } from './ResolvedShape';
 import type { SheetChain } from './SheetChain';
 
 const THEMED_SECTION_NAMES = new Set(['Character', 'FillGradient', 'LineGradient']);
 
-/** What a sheet needs to evaluate its `Themed` cells. */
-export interface ThemeContext {
-  themeResolver: ThemeResolver;
-  /** A sheet can take its choice of theme from its page. */
-  pageCells: ResolvedCells;
-}
-
 /** A page or shape sheet after inheritance through master, styles and theme. */
 export class InheritedSheet extends InheritedCells implements ResolvedSheet {
+  private themeIndexes?: ThemeIndexes;
   private themedValues?: ThemedValues;
 
   constructor(
     protected readonly chain: SheetChain,
-    private readonly themeContext: ThemeContext,
+    private readonly themeResolver: ThemeResolver,
+    /** The group or page, whose choice of theme a shape can adopt. */
+    private readonly parent?: InheritedSheet,
   ) {
     super(chain.sheet.cells, chain.inheritedCells, chain.styleResolver.colorTable);
   }
@@ -40,13 +37,13 @@ export class InheritedSheet extends InheritedCells implements ResolvedSheet {
   }
 
   protected override findThemedValue(cellName: string): Cell['value'] | undefined {
-    if (!this.themedValues) {
-      const { isConnector } = this.chain.styleResolver.getStyle(this.chain.styleIds, 'lineStyleId');
-      const { themeResolver, pageCells } = this.themeContext;
-      const storedCells = new InheritedCells(this.chain.sheet.cells, this.chain.inheritedCells, this.colorTable);
-      this.themedValues = themeResolver.getThemedValues(storedCells, pageCells, isConnector);
-    }
+    this.themedValues ??= this.themeResolver.getThemedValues(this, this.getThemeIndexes());
     return this.themedValues.get(cellName);
+  }
+
+  private getThemeIndexes(): ThemeIndexes {
+    this.themeIndexes ??= readThemeIndexes(this, this.parent?.getThemeIndexes());
+    return this.themeIndexes;
   }
 }
 

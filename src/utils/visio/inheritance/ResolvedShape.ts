@@ -34,6 +34,8 @@ export interface ResolvedShape extends ResolvedSheet {
   readonly masterName?: string;
   readonly type: ShapeType;
   readonly text: readonly TextToken[];
+  /** True when `text` is the master's but the fields are the shape's own, so the tokens' `cachedText` is wrong. */
+  readonly hasStaleFieldText: boolean;
   readonly foreignData?: ForeignData;
   readonly children: readonly ResolvedShape[];
   getGeometrySections(): readonly ResolvedSection[];

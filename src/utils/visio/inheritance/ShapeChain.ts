@@ -1,3 +1,4 @@
+import { enforceLimit } from '../../limits';
 import type { ForeignData, Shape, ShapeType, TextToken } from '../model/shapeSheet';
 import { SheetChain } from './SheetChain';
 import type { StyleResolver } from './StyleResolver';
@@ -9,6 +10,7 @@ export interface ShapeChain {
   masterName?: string;
   type: ShapeType;
   text: readonly TextToken[];
+  hasStaleFieldText: boolean;
   foreignData?: ForeignData;
   sheetChain: SheetChain;
   children: readonly ShapeChain[];
@@ -16,6 +18,8 @@ export interface ShapeChain {
   hasMasterChildren: boolean;
   /** Counts this shape and all its descendants. */
   shapeCount: number;
+  /** 1 for a shape without subshapes. */
+  nestingDepth: number;
 }
 
 export interface LinkedMaster {
@@ -39,17 +43,21 @@ export function linkShape(shape: Shape, context: LinkContext, ancestorMaster?: L
   const children = hasMasterChildren
     ? masterChildren
     : shape.children.filter(child => !child.isDeleted).map(child => linkShape(child, context, master));
+  const nestingDepth = 1 + children.reduce((depth, child) => Math.max(depth, child.nestingDepth), 0);
+  enforceLimit('nestingDepth', nestingDepth);
   return {
     id: shape.id,
     name: shape.name,
     masterName: ownMaster?.name,
     type: shape.type ?? masterShape?.type ?? (children.length > 0 ? 'Group' : 'Shape'),
     text: shape.text ?? masterShape?.text ?? [],
+    hasStaleFieldText: shape.text === undefined && shape.sections.some(section => section.name === 'Field'),
     foreignData: shape.foreignData ?? masterShape?.foreignData,
     sheetChain: new SheetChain(shape, masterShape?.sheetChain, context.styleResolver),
     children,
     hasMasterChildren,
     shapeCount: 1 + countShapes(children),
+    nestingDepth,
   };
 }
 

@@ -5,6 +5,8 @@ import { getStyleAttribute, type StyleAttribute, type StyleIds, type StyleResolv
 
 /** The sections that a style sheet passes on to shapes. */
 const STYLE_SECTION_NAMES = new Set(['Character', 'Paragraph', 'Tabs', 'FillGradient', 'LineGradient']);
+const FILL_STYLE_CELL_PATTERN =
+  /^(Fill|QuickStyle|Glow|SoftEdges|Reflection|Bevel|Rotation|Sketch)|Shdw|Gradient|Index$/;
 
 /**
  * A sheet with the master shape and the styles that it inherits from. It does not depend on the page or the theme,
@@ -85,5 +87,5 @@ export class SheetChain {
 
 /** Style sheets also store behavior cells, such as `LayerMember`, which applying a style leaves unchanged. */
 function isFormatCell(cellName: string): boolean {
-  return getStyleAttribute(cellName) !== 'fillStyleId' || /^(Fill|Shdw|ShapeShdw|QuickStyle)|Gradient/.test(cellName);
+  return getStyleAttribute(cellName) !== 'fillStyleId' || FILL_STYLE_CELL_PATTERN.test(cellName);
 }

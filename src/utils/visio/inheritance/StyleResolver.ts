@@ -1,5 +1,5 @@
 import type { Sheet, StyleSheet } from '../model/shapeSheet';
-import { createCachedCellSource, EMPTY_CELL_SOURCE, findCellWithFormula, type CellSource } from './CellSource';
+import { createCachedCellSource, EMPTY_CELL_SOURCE, INHERITED_FORMULA, type CellSource } from './CellSource';
 import type { ColorTable } from './ColorTable';
 import { inheritSections, type InheritedSection } from './inheritSections';
 
@@ -11,8 +11,6 @@ export type StyleIds = Pick<Sheet, StyleAttribute>;
 /** A style sheet merged with its ancestors along one `StyleAttribute`. */
 export interface ResolvedStyle {
   cells: CellSource;
-  /** True for the style named Connector and its descendants ([MS-VSDX] 2.2.7.4.9). */
-  isConnector: boolean;
   getSections(sectionName: string): readonly InheritedSection[];
 }
 
@@ -20,8 +18,9 @@ export interface ResolvedStyle {
 const ROOT_STYLE_ID = 0;
 const MAX_STYLE_CHAIN_LENGTH = 100;
 
-const EMPTY_STYLE: ResolvedStyle = { cells: EMPTY_CELL_SOURCE, isConnector: false, getSections: () => [] };
+const EMPTY_STYLE: ResolvedStyle = { cells: EMPTY_CELL_SOURCE, getSections: () => [] };
 
+// Contrary to the specification, Visio takes the line gradient from the fill style.
 const LINE_STYLE_NAMES = new Set([
   'LineColor',
   'LineColorTrans',
@@ -34,10 +33,6 @@ const LINE_STYLE_NAMES = new Set([
   'EndArrowSize',
   'CompoundType',
   'Rounding',
-  'LineGradient',
-  'LineGradientDir',
-  'LineGradientAngle',
-  'LineGradientEnabled',
 ]);
 
 const TEXT_STYLE_NAMES = new Set([
@@ -110,8 +105,11 @@ export class StyleResolver {
   private mergeStyle(styleSheet: StyleSheet, parentStyle: ResolvedStyle): ResolvedStyle {
     const sectionsByName = new Map<string, readonly InheritedSection[]>();
     return {
-      cells: createCachedCellSource(cellName => findCellWithFormula(cellName, styleSheet.cells, parentStyle.cells)),
-      isConnector: styleSheet.name === 'Connector' || parentStyle.isConnector,
+      cells: createCachedCellSource(cellName => {
+        const cell = styleSheet.cells.get(cellName);
+        // The value that a style caches for an inherited cell can be outdated, and Visio ignores it.
+        return cell && cell.formula !== INHERITED_FORMULA ? cell : (parentStyle.cells.get(cellName) ?? cell);
+      }),
       getSections: sectionName => {
         let sections = sectionsByName.get(sectionName);
         if (!sections) {

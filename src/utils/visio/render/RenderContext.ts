@@ -9,6 +9,12 @@ export interface RenderContext {
   imageProcessor: ImageProcessor;
   timeSlicer: TimeSlicer;
   /** The foreground page, also while its background is drawn, because fields on a background refer to it. */
-  page: { name: string; pageNumber: number; pageCount: number };
+  page: {
+    name: string;
+    pageNumber: number;
+    pageCount: number;
+    /** The unit of the page's `DrawingScale` cell, such as `MM`. */
+    drawingUnit?: string;
+  };
   addWarning(warning: RenderWarning): void;
 }

@@ -1,18 +1,22 @@
 import type { DisplayItem } from '../../graphics/displayList';
-import type { RenderWarning } from '../../graphics/RenderWarning';
-import { POINTS_PER_INCH } from '../../graphics/units';
 import { throwIfAborted } from '../../tasks/abort';
 import { TimeSlicer } from '../../tasks/TimeSlicer';
 import type { EngineEnvironment, PageDrawing, RenderOptions } from '../Diagram';
-import type { DocumentResolver } from '../inheritance/DocumentResolver';
+import type { DocumentResolver, ResolvedDrawing } from '../inheritance/DocumentResolver';
 import type { Page } from '../model/VisioDocument';
+import type { DrawingContext } from './DrawingContext';
+import { HatchCache } from './fills/HatchCache';
 import { getLayers } from './layers';
-import { getPageSize } from './pageSize';
+import { getPageRect } from './pageSize';
 import { getPageStack } from './pageStack';
-import type { RenderContext } from './RenderContext';
+import { PatternLibrary } from './patterns/PatternLibrary';
+import type { Placement } from './placement';
 import { renderShapes } from './renderShapes';
+import { WarningList } from './WarningList';
 
-/** Draws `page` in front of its background pages. */
+type SharedContext = Omit<DrawingContext, 'pageSheet' | 'layers'>;
+
+/** Draws `page` in front of its background pages. The display list has one group for each of those pages. */
 export async function buildDisplayList(
   resolver: DocumentResolver,
   page: Page,
@@ -22,25 +26,49 @@ export async function buildDisplayList(
   throwIfAborted(options.signal);
   const { pages } = resolver.document;
   const foregroundPages = pages.filter(({ isBackground }) => !isBackground);
-  const warnings: RenderWarning[] = [];
-  const context: RenderContext = {
+  const warningList = new WarningList();
+  const context: SharedContext = {
     fontLibrary,
     imageProcessor,
     timeSlicer: new TimeSlicer(yieldToEventLoop, options.signal),
-    page: { name: page.name, pageNumber: foregroundPages.indexOf(page) + 1, pageCount: foregroundPages.length },
-    addWarning: warning => warnings.push(warning),
+    page: {
+      name: page.name,
+      pageNumber: foregroundPages.indexOf(page) + 1,
+      pageCount: foregroundPages.length,
+      drawingUnit: page.pageSheet.cells.get('DrawingScale')?.unit,
+    },
+    addWarning: warning => warningList.addWarning(warning),
+    visibility: { target: options.target },
+    hatchCache: new HatchCache(),
   };
-  const { widthIn, heightIn } = getPageSize(page);
-  const width = widthIn * POINTS_PER_INCH;
-  const height = heightIn * POINTS_PER_INCH;
+  const patternLibrary = new PatternLibrary(resolver, context, (drawing, drawingToPattern) =>
+    renderDrawing(drawing, { shapeToPage: drawingToPattern, layers: [] }, context),
+  );
+  const pageRect = getPageRect(page);
+  const foregroundContext = { ...context, patternLibrary, visibility: options };
+  const backgroundContext = {
+    ...context,
+    patternLibrary,
+    whitePageRect: options.background === 'white' ? pageRect : undefined,
+  };
 
   const items: DisplayItem[] = [];
-  for (const { page: drawnPage, placement } of getPageStack(page, pages)) {
-    const { pageSheet, shapes, damageReason } = await resolver.resolvePage(drawnPage, context.timeSlicer);
-    if (damageReason !== undefined) context.addWarning({ type: 'damagedContent', detail: damageReason });
-    const visibility = drawnPage === page ? options : { target: options.target };
-    const drawingContext = { ...context, pageSheet, layers: getLayers(pageSheet), visibility };
-    items.push({ type: 'group', items: await renderShapes(shapes, placement, drawingContext) });
+  for (const { page: stackedPage, placement } of getPageStack(page, pages)) {
+    const drawing = await resolver.resolvePage(stackedPage, context.timeSlicer);
+    const pageContext = stackedPage === page ? foregroundContext : backgroundContext;
+    items.push({ type: 'group', items: await renderDrawing(drawing, placement, pageContext) });
   }
-  return { displayList: { width, height, items }, warnings };
+  return {
+    displayList: { width: pageRect.width, height: pageRect.height, items },
+    warnings: warningList.getWarnings(),
+  };
+}
+
+function renderDrawing(
+  { pageSheet, shapes, damageReason }: ResolvedDrawing,
+  placement: Placement,
+  context: SharedContext,
+): Promise<DisplayItem[]> {
+  if (damageReason !== undefined) context.addWarning({ type: 'damagedContent', detail: damageReason });
+  return renderShapes(shapes, placement, { ...context, pageSheet, layers: getLayers(pageSheet) });
 }

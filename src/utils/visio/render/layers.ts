@@ -47,6 +47,12 @@ export function areLayersShown(
   return isVisible && (target === 'screen' || memberLayers.some(layer => layer.isPrinted));
 }
 
+/** A shape takes the color of its layers only if they all have the same one. */
+export function findCommonLayerPaint(memberLayers: readonly Layer[]): SolidPaint | undefined {
+  const paint = memberLayers[0]?.paint;
+  return paint && memberLayers.every(layer => layer.paint?.color === paint.color) ? paint : undefined;
+}
+
 function findLayerPaint(row: ResolvedCells): SolidPaint | undefined {
   if ((row.getString('Color') || NO_LAYER_COLOR) === NO_LAYER_COLOR) return undefined;
   return readCellPaint(row, 'Color', BLACK);

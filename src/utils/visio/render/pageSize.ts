@@ -1,3 +1,4 @@
+import type { Rect } from '../../graphics/geometry';
 import type { Matrix } from '../../graphics/matrix';
 import { POINTS_PER_INCH } from '../../graphics/units';
 import type { Sheet } from '../model/shapeSheet';
@@ -26,6 +27,12 @@ export function getPageSize(page: PageSheetOwner): PageSize {
     widthIn: width === undefined ? DEFAULT_PAGE_SIZE.widthIn : width * scale,
     heightIn: height === undefined ? DEFAULT_PAGE_SIZE.heightIn : height * scale,
   };
+}
+
+/** Returns the page in display list points. */
+export function getPageRect(page: PageSheetOwner): Rect {
+  const { widthIn, heightIn } = getPageSize(page);
+  return { x: 0, y: 0, width: widthIn * POINTS_PER_INCH, height: heightIn * POINTS_PER_INCH };
 }
 
 /** Maps the page's drawing units (inches, y up) to display list points. */

@@ -1,76 +1,77 @@
-import { createSolidPaint, type DisplayItem, type Stroke } from '../../graphics/displayList';
+import type { DisplayItem } from '../../graphics/displayList';
 import type { Matrix } from '../../graphics/matrix';
-import { createRectPath, transformPath } from '../../graphics/path';
-import { getRecoverableErrorMessage } from '../inheritance/recoverableErrors';
 import type { ResolvedShape } from '../inheritance/ResolvedShape';
 import type { DrawingContext } from './DrawingContext';
-import { isDrawablePath } from './geometry/shapeOutline';
+import { renderGlow } from './effects/glow';
+import { warnOmittedEffects } from './effects/omittedEffects';
+import { findProjection } from './effects/rotation3d';
+import { renderShadow } from './effects/shadow';
+import type { ShapeItems } from './effects/ShapeItems';
+import { createGroupBoxProvider, type GroupBoxProvider } from './fills/groupBox';
 import { areLayersShown } from './layers';
-import { renderPicture } from './pictures/renderPicture';
 import { isShapeOmitted, placeShape, type Placement } from './placement';
-import { renderGeometry } from './renderGeometry';
-import { getShapeBox } from './shapeTransform';
-import { renderShapeText } from './text/renderShapeText';
+import { renderShapeContent } from './renderShapeContent';
 
 /** `DisplayMode` says where a group draws its own geometry and text. */
-const DISPLAY_MODE = { hidden: 0, behindMembers: 1, inFrontOfMembers: 2 };
+const DISPLAY_MODES = { hidden: 0, behindMembers: 1, inFrontOfMembers: 2 };
 
-const FALLBACK_STROKE: Stroke = { paint: createSolidPaint(0x808080), width: 0.75, cap: 'butt', join: 'miter' };
-
-/** Returns one group, with the shape's id, for each shape that draws something. */
+/** Returns one group, with the shape's id, for each shape that draws something. Subshapes have `getGroupBox`. */
 export async function renderShapes(
   shapes: readonly ResolvedShape[],
   parent: Placement,
   context: DrawingContext,
+  getGroupBox?: GroupBoxProvider,
 ): Promise<DisplayItem[]> {
   const groups: DisplayItem[] = [];
   for (const shape of shapes) {
     if (context.timeSlicer.isSliceExpired()) await context.timeSlicer.startNextSlice();
     if (isShapeOmitted(shape, context.visibility.target)) continue;
     const placement = placeShape(shape, parent, context.layers);
-    const displayMode =
-      shape.type === 'Group'
-        ? shape.getNumber('DisplayMode', DISPLAY_MODE.inFrontOfMembers)
-        : DISPLAY_MODE.behindMembers;
-    const isShown = displayMode !== DISPLAY_MODE.hidden && areLayersShown(placement.layers, context.visibility);
-    let items = isShown ? await renderOwnContent(shape, placement, context) : [];
+    const { shapeToPage, layers } = placement;
+    const hasContent =
+      getDisplayMode(shape, context) !== DISPLAY_MODES.hidden && areLayersShown(layers, context.visibility);
+    const shapeItems: ShapeItems = hasContent
+      ? await renderShapeContent(shape, placement, getGroupBox, context)
+      : { graphics: [], text: [], members: [] };
     if (shape.children.length > 0) {
-      const memberItems = await renderShapes(shape.children, placement, context);
-      items = displayMode === DISPLAY_MODE.behindMembers ? items.concat(memberItems) : memberItems.concat(items);
+      const outerGroupBox = shape.getBoolean('UseGroupGradient') ? getGroupBox : undefined;
+      const getMemberGroupBox = outerGroupBox ?? createGroupBoxProvider(shape, shapeToPage);
+      shapeItems.members = await renderShapes(shape.children, placement, context, getMemberGroupBox);
     }
-    if (items.length === 0) continue;
-    const layerIds = placement.layers.length > 0 ? placement.layers.map(layer => layer.id) : undefined;
-    groups.push({ type: 'group', items, shapeId: shape.id, layerIds });
+    if (shapeItems.graphics.length + shapeItems.text.length + shapeItems.members.length === 0) continue;
+    const items = composeShape(shape, shapeToPage, shapeItems, getGroupBox === undefined, context);
+    groups.push({
+      type: 'group',
+      items,
+      shapeId: shape.id,
+      layerIds: layers.length > 0 ? layers.map(layer => layer.id) : undefined,
+    });
   }
   return groups;
 }
 
-async function renderOwnContent(
+/** Puts the parts of a shape in painting order, and applies its effects. */
+function composeShape(
   shape: ResolvedShape,
-  placement: Placement,
+  shapeToPage: Matrix,
+  shapeItems: ShapeItems,
+  isTopLevel: boolean,
   context: DrawingContext,
-): Promise<DisplayItem[]> {
-  const { shapeToPage, layers } = placement;
-  // A shape on several layers keeps its own colors.
-  const layerPaint = layers.length === 1 ? layers[0].paint : undefined;
-  let items: DisplayItem[];
-  try {
-    items = renderGeometry(shape, shapeToPage);
-    if (shape.foreignData) items = items.concat(await renderPicture(shape, shapeToPage, context));
-  } catch (error) {
-    context.addWarning({ type: 'undrawableShape', detail: getRecoverableErrorMessage(error), shapeId: shape.id });
-    items = renderBoundingBox(shape, shapeToPage);
-  }
-  try {
-    if (shape.text.length > 0)
-      items = items.concat(await renderShapeText(shape, shapeToPage, context, layerPaint?.color));
-  } catch (error) {
-    context.addWarning({ type: 'undrawableShape', detail: getRecoverableErrorMessage(error), shapeId: shape.id });
-  }
-  return items;
+): DisplayItem[] {
+  const { graphics, text, members } = shapeItems;
+  warnOmittedEffects(shape, context);
+  const effects = renderShadow(shape, shapeItems, isTopLevel, context).concat(renderGlow(shape, shapeItems, context));
+  const projection = findProjection(shape, shapeToPage, context);
+  const isTextFlat = projection !== undefined && shape.getBoolean('KeepTextFlat');
+  const ownItems = isTextFlat ? graphics : graphics.concat(text);
+  const isBehindMembers = getDisplayMode(shape, context) === DISPLAY_MODES.behindMembers;
+  const items = isBehindMembers ? effects.concat(ownItems, members) : effects.concat(members, ownItems);
+  if (!projection) return items;
+  return [{ type: 'group', items, transform: projection }, ...(isTextFlat ? text : [])];
 }
 
-function renderBoundingBox(shape: ResolvedShape, shapeToPage: Matrix): DisplayItem[] {
-  const path = transformPath(shapeToPage, createRectPath(getShapeBox(shape)));
-  return isDrawablePath(path) ? [{ type: 'path', path, stroke: FALLBACK_STROKE }] : [];
+function getDisplayMode(shape: ResolvedShape, context: DrawingContext): number {
+  if (shape.type !== 'Group') return DISPLAY_MODES.behindMembers;
+  // In a custom pattern, a group only defines the region that repeats.
+  return context.patternLibrary ? shape.getNumber('DisplayMode', DISPLAY_MODES.inFrontOfMembers) : DISPLAY_MODES.hidden;
 }

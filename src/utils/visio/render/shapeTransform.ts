@@ -24,3 +24,15 @@ export function getShapeToPage(shape: ResolvedCells, parentToPage: Matrix): Matr
   const f = shape.getNumber('PinY', 0) - b * localPinX - d * localPinY;
   return multiplyMatrices(parentToPage, { a, b, c, d, e, f });
 }
+
+/** Returns the printed length of one local unit. It is the same in every direction, and 72 on an unscaled page. */
+export function getPointsPerUnit(shapeToPage: Matrix): number {
+  return Math.hypot(shapeToPage.a, shapeToPage.b);
+}
+
+/** Returns how the shape is rotated and mirrored on the page. It is the identity for an upright shape. */
+export function getOrientation(shapeToPage: Matrix): Matrix {
+  const scale = getPointsPerUnit(shapeToPage);
+  const { a, b, c, d } = shapeToPage;
+  return { a: a / scale, b: b / scale, c: -c / scale, d: -d / scale, e: 0, f: 0 };
+}

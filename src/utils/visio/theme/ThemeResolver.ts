@@ -1,14 +1,10 @@
 import type { XmlElement } from '../../xml/XmlElement';
-import type { ResolvedCells } from '../inheritance/ResolvedShape';
+import type { CellSource } from '../inheritance/CellSource';
 import type { Sheet } from '../model/shapeSheet';
-import { applyQuickStyle, QUICK_STYLE_CELL_NAMES } from './quickStyle';
+import { evaluateQuickStyle } from './quickStyle';
+import { readQuickStyle, type ThemeIndexes } from './selectorCells';
 import { getThemedRowPrefix, type ThemedValues } from './ThemedValues';
-import { selectTheme, THEME_CELL_NAMES, type ThemeCellName } from './themeSelection';
-
-/** A theme cell with this value takes the value of the page's cell. */
-const PAGE_THEME_INDEX = 65534;
-const AUTOMATIC_QUICK_STYLE_TYPE = 0;
-const CONNECTOR_QUICK_STYLE_TYPE = 3;
+import { selectTheme } from './themeSelection';
 
 /** Evaluates `Themed` cells, once for each combination of theme and quick style that a document uses. */
 export class ThemeResolver {
@@ -26,23 +22,16 @@ export class ThemeResolver {
     characterRow?.cells.forEach((cell, cellName) => this.defaultValues.set(characterPrefix + cellName, cell.value));
   }
 
-  getThemedValues(cells: ResolvedCells, pageCells: ResolvedCells, hasConnectorStyle: boolean): ThemedValues {
-    if (this.themeRoots.length === 0) return this.defaultValues;
+  getThemedValues(cells: CellSource, indexes: ThemeIndexes): ThemedValues {
+    const hasScheme = indexes.colorScheme + indexes.fontScheme + indexes.effectScheme + indexes.connectorScheme > 0;
+    if (!hasScheme || this.themeRoots.length === 0) return this.defaultValues;
 
-    function getIndex(cellName: ThemeCellName): number {
-      const index = cells.getNumber(cellName, PAGE_THEME_INDEX);
-      return index === PAGE_THEME_INDEX ? pageCells.getNumber(cellName, 0) : index;
-    }
-
-    const quickStyleType = cells.getNumber('QuickStyleType', AUTOMATIC_QUICK_STYLE_TYPE);
-    const isConnector =
-      quickStyleType === AUTOMATIC_QUICK_STYLE_TYPE ? hasConnectorStyle : quickStyleType === CONNECTOR_QUICK_STYLE_TYPE;
-    const quickStyle = QUICK_STYLE_CELL_NAMES.map(cellName => cells.getString(cellName));
-    const selectionKey = `${isConnector};${THEME_CELL_NAMES.map(getIndex).join()};${quickStyle.join()}`;
+    const quickStyle = readQuickStyle(cells);
+    const selectionKey = `${Object.values(indexes).join()};${Object.values(quickStyle).join()}`;
     let values = this.valuesBySelectionKey.get(selectionKey);
     if (!values) {
-      values = new Map(this.defaultValues);
-      applyQuickStyle(values, cells, selectTheme(this.themeRoots, getIndex, isConnector));
+      const theme = selectTheme(this.themeRoots, indexes, quickStyle.isConnector);
+      values = new Map([...this.defaultValues, ...evaluateQuickStyle(quickStyle, theme)]);
       this.valuesBySelectionKey.set(selectionKey, values);
     }
     return values;

@@ -37,7 +37,6 @@ export function applyLineStyle(values: ThemedValues, line: XmlElement, colors: C
   values.set('LineWeight', readInches(line, 'w'));
   values.set('LineCap', Math.max(LINE_CAPS.indexOf(line.attributes.cap ?? ''), 0));
   values.set('CompoundType', Math.max(COMPOUND_TYPES.indexOf(line.attributes.cmpd ?? ''), 0));
-  if (findElement(line, 'noFill')) values.set('LinePattern', 0);
   applyGradient(values, 'LineGradient', findElement(line, 'gradFill'), colors);
 }
 

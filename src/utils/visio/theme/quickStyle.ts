@@ -1,6 +1,5 @@
-import { BLACK, formatHexColor, getColorChannels, parseHexColor, WHITE, type Color } from '../../graphics/color';
-import type { XmlElement } from '../../xml/XmlElement';
-import type { ResolvedCells } from '../inheritance/ResolvedShape';
+import { BLACK, WHITE, type Color } from '../../graphics/color';
+import { ensureContrast } from './ensureContrast';
 import {
   applyEffectStyle,
   applyFillStyle,
@@ -9,88 +8,59 @@ import {
   applyLineStyle,
   applyLineStyleExtension,
 } from './formatStyles';
+import { FIRST_VARIANT_INDEX, type QuickStyle } from './selectorCells';
 import { readSchemeColor, type ColorContext } from './themeColor';
 import type { ThemedValues } from './ThemedValues';
 import type { ThemeSelection } from './themeSelection';
 import { findElement, findExtension, readNumber } from './themeXml';
 
-/** The cells that choose among the styles and colors of a theme ([MS-VSDX] 2.2.7.4.4). */
-export const QUICK_STYLE_CELL_NAMES = [
-  'QuickStyleFillMatrix',
-  'QuickStyleLineMatrix',
-  'QuickStyleEffectsMatrix',
-  'QuickStyleFontMatrix',
-  'QuickStyleFillColor',
-  'QuickStyleLineColor',
-  'QuickStyleShadowColor',
-  'QuickStyleFontColor',
-  'QuickStyleVariation',
-];
-
-/** From this value on, a quick style cell selects an entry of the theme's variant. */
-const FIRST_VARIANT_INDEX = 100;
 const SCHEME_COLOR_NAMES = ['dk1', 'lt1', 'accent1', 'accent2', 'accent3', 'accent4', 'accent5', 'accent6'];
 const BACKGROUND_COLOR_INDEX = 8;
+/** Variant colors are numbered from 100, and again from 200. A monotone variant reduces only the former to one color. */
+const FIRST_MULTICOLOR_VARIANT_INDEX = 200;
 
-/** The bits of `QuickStyleVariation`, each with the color that it keeps visible against the page. */
-const CONTRAST_FLAGS_BY_CELL_NAME = { 'Character.Color': 2, LineColor: 4, FillForegnd: 8 };
-const MIN_LUMINANCE_DIFFERENCE = 0.1666;
-const MAX_DARK_BACKGROUND_LUMINANCE = 0.7292;
+/** Returns the values that `quickStyle` selects from `theme`. */
+export function evaluateQuickStyle(quickStyle: QuickStyle, theme: ThemeSelection): ThemedValues {
+  const values: ThemedValues = new Map();
+  const getColors = (colorIndex: number): ColorContext => ({
+    colorScheme: theme.colorScheme,
+    placeholderColor: findQuickStyleColor(colorIndex, theme) ?? BLACK,
+  });
 
-/** Sets the values that the quick style cells of `cells` select from `theme`. */
-export function applyQuickStyle(values: ThemedValues, cells: ResolvedCells, theme: ThemeSelection): void {
-  function selectStyle(styles: XmlElement[], cellName: string, variantAttribute: string): XmlElement | undefined {
-    let position = cells.getNumber(cellName, FIRST_VARIANT_INDEX);
-    if (position >= FIRST_VARIANT_INDEX) {
-      position = readNumber(theme.variantStyles[position - FIRST_VARIANT_INDEX], variantAttribute, 1);
-    }
-    return styles[Math.min(position, styles.length) - 1];
-  }
+  const fillIndex = getStyleIndex(quickStyle.fillMatrix, 'fillIdx', theme);
+  const fill = theme.fillStyles[fillIndex];
+  const fillExtension = theme.fillStyleExtensions[fillIndex];
+  if (fill) applyFillStyle(values, fill, getColors(quickStyle.fillColor));
+  if (fillExtension) values.set('FillPattern', readNumber(fillExtension, 'pattern', 1));
 
-  function selectColors(cellName: string, defaultColor: Color): ColorContext {
-    const placeholderColor = findQuickStyleColor(cells.getNumber(cellName, FIRST_VARIANT_INDEX), theme) ?? defaultColor;
-    return { colorScheme: theme.colorScheme, placeholderColor };
-  }
-
-  const fill = selectStyle(theme.fillStyles, 'QuickStyleFillMatrix', 'fillIdx');
-  if (fill) applyFillStyle(values, fill, selectColors('QuickStyleFillColor', WHITE));
-  const lineExtension = selectStyle(theme.lineStyleExtensions, 'QuickStyleLineMatrix', 'lineIdx');
+  const lineIndex = getStyleIndex(quickStyle.lineMatrix, 'lineIdx', theme);
+  const line = theme.lineStyles[lineIndex];
+  const lineExtension = theme.lineStyleExtensions[lineIndex];
+  if (line) applyLineStyle(values, line, getColors(quickStyle.lineColor));
   if (lineExtension) applyLineStyleExtension(values, lineExtension);
-  const line = selectStyle(theme.lineStyles, 'QuickStyleLineMatrix', 'lineIdx');
-  if (line) applyLineStyle(values, line, selectColors('QuickStyleLineColor', BLACK));
-  const effect = selectStyle(theme.effectStyles, 'QuickStyleEffectsMatrix', 'effectIdx');
-  if (effect) applyEffectStyle(values, effect, selectColors('QuickStyleShadowColor', BLACK));
-  const font = selectStyle(theme.fontStyles, 'QuickStyleFontMatrix', 'fontIdx');
-  if (font) applyFontStyle(values, font, selectColors('QuickStyleFontColor', BLACK));
+
+  const effect = theme.effectStyles[getStyleIndex(quickStyle.effectsMatrix, 'effectIdx', theme)];
+  if (effect) applyEffectStyle(values, effect, getColors(quickStyle.shadowColor));
+
+  const font = theme.fontStyles[getStyleIndex(quickStyle.fontMatrix, 'fontIdx', theme)];
+  if (font) applyFontStyle(values, font, getColors(quickStyle.fontColor));
   if (theme.fontScheme) applyFontScheme(values, theme.fontScheme);
 
-  const backgroundColor = findQuickStyleColor(BACKGROUND_COLOR_INDEX, theme) ?? WHITE;
-  ensureContrast(values, cells.getNumber('QuickStyleVariation', 0), backgroundColor);
+  ensureContrast(values, quickStyle.variationFlags, findQuickStyleColor(BACKGROUND_COLOR_INDEX, theme) ?? WHITE);
+  return values;
 }
 
-function findQuickStyleColor(colorIndex: number, { colorScheme, variantColors }: ThemeSelection): Color | undefined {
-  // Variant colors are numbered from 100, and again from 200.
-  if (colorIndex >= FIRST_VARIANT_INDEX) return readSchemeColor(variantColors[colorIndex % FIRST_VARIANT_INDEX]);
+/** Returns -1 for matrix value 0, which selects no style. */
+function getStyleIndex(matrixValue: number, variantAttribute: string, { styleVariant }: ThemeSelection): number {
+  if (matrixValue < FIRST_VARIANT_INDEX) return matrixValue - 1;
+  return readNumber(styleVariant?.children[matrixValue - FIRST_VARIANT_INDEX], variantAttribute, 1) - 1;
+}
+
+function findQuickStyleColor(colorIndex: number, { colorScheme, colorVariant }: ThemeSelection): Color | undefined {
   if (colorIndex === BACKGROUND_COLOR_INDEX) return readSchemeColor(findExtension(colorScheme, 'bkgnd'));
-  return readSchemeColor(findElement(colorScheme, SCHEME_COLOR_NAMES[colorIndex]));
-}
-
-/** Replaces a color that is too close to the page's, such as the white label below a blue icon. */
-function ensureContrast(values: ThemedValues, variationFlags: number, backgroundColor: Color): void {
-  const backgroundLuminance = getLuminance(backgroundColor);
-  const getContrast = (color: Color): number => Math.abs(getLuminance(color) - backgroundLuminance);
-  const entries = Object.entries(CONTRAST_FLAGS_BY_CELL_NAME);
-  const colors = entries.map(([cellName]) => parseHexColor(String(values.get(cellName))));
-  entries.forEach(([cellName, flag], index) => {
-    const color = colors[index];
-    if (!(variationFlags & flag) || color === undefined || getContrast(color) >= MIN_LUMINANCE_DIFFERENCE) return;
-    const [, lineColor = color, fillColor = color] = colors;
-    const shapeColor = getContrast(fillColor) > getContrast(lineColor) ? fillColor : lineColor;
-    values.set(cellName, formatHexColor(backgroundLuminance <= MAX_DARK_BACKGROUND_LUMINANCE ? WHITE : shapeColor));
-  });
-}
-
-function getLuminance(color: Color): number {
-  const { red, green, blue } = getColorChannels(color);
-  return (Math.max(red, green, blue) + Math.min(red, green, blue)) / (2 * 255);
+  if (colorIndex < FIRST_VARIANT_INDEX)
+    return readSchemeColor(findElement(colorScheme, SCHEME_COLOR_NAMES[colorIndex]));
+  const isMonotone = colorIndex < FIRST_MULTICOLOR_VARIANT_INDEX && readNumber(colorVariant, 'monotone') === 1;
+  const position = isMonotone ? 0 : colorIndex % FIRST_VARIANT_INDEX;
+  return readSchemeColor(colorVariant?.children[position] ?? findElement(colorScheme, `accent${position + 1}`));
 }

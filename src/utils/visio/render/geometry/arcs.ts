@@ -1,3 +1,4 @@
+import { approximateArc } from '../../../graphics/approximateArc';
 import type { Point } from '../../../graphics/geometry';
 import { createRotation, createScale, multiplyMatrices, transformPoint } from '../../../graphics/matrix';
 import { createEllipsePath, transformPath, type Path } from '../../../graphics/path';
@@ -67,24 +68,4 @@ function createCircularArc(start: Point, through: Point, end: Point): Path {
   if (sweepAngle * crossProduct < 0) sweepAngle += Math.sign(crossProduct) * 2 * Math.PI;
   const center = { x: start.x + centerX, y: start.y + centerY };
   return approximateArc(center, Math.hypot(centerX, centerY), startAngle, sweepAngle);
-}
-
-/** Returns one cubic curve for each quarter turn or less. */
-function approximateArc(center: Point, radius: number, startAngle: number, sweepAngle: number): Path {
-  const curveCount = Math.max(Math.ceil(Math.abs(sweepAngle) / (Math.PI / 2) - 0.01), 1);
-  const step = sweepAngle / curveCount;
-  const handleLength = (4 / 3) * Math.tan(step / 4) * radius;
-  const path: Path = [];
-  let cosine = Math.cos(startAngle);
-  let sine = Math.sin(startAngle);
-  for (let curveNumber = 1; curveNumber <= curveCount; curveNumber++) {
-    const x1 = center.x + radius * cosine - handleLength * sine;
-    const y1 = center.y + radius * sine + handleLength * cosine;
-    cosine = Math.cos(startAngle + step * curveNumber);
-    sine = Math.sin(startAngle + step * curveNumber);
-    const x = center.x + radius * cosine;
-    const y = center.y + radius * sine;
-    path.push({ type: 'cubic', x1, y1, x2: x + handleLength * sine, y2: y - handleLength * cosine, x, y });
-  }
-  return path;
 }

@@ -1,0 +1,42 @@
+import { getRectCenter } from '../../../graphics/geometry';
+import {
+  createRotation,
+  createTranslation,
+  multiplyMatrices,
+  transformPoint,
+  type Matrix,
+} from '../../../graphics/matrix';
+import type { ResolvedShape } from '../../inheritance/ResolvedShape';
+import type { RenderContext } from '../RenderContext';
+import { getShapeBox } from '../shapeTransform';
+import { warnOmittedEffect } from './omittedEffects';
+
+/** Returns the parallel projection, in page coordinates, of a flat shape that is rotated in 3-D around its center. */
+export function findProjection(shape: ResolvedShape, shapeToPage: Matrix, context: RenderContext): Matrix | undefined {
+  if (!shape.getBoolean('RotationType')) return undefined;
+  // RotationXAngle turns the shape sideways, around the vertical axis, and RotationYAngle tilts it.
+  const turnAngle = shape.getNumber('RotationXAngle', 0);
+  const tiltAngle = shape.getNumber('RotationYAngle', 0);
+  const rollAngle = shape.getNumber('RotationZAngle', 0);
+  if (turnAngle !== 0 || tiltAngle !== 0) {
+    if (shape.getBoolean('Perspective')) warnOmittedEffect('3-D perspective', shape, context);
+    if (shape.getBoolean('BevelDepthSize')) warnOmittedEffect('3-D depth', shape, context);
+  } else if (rollAngle === 0) {
+    return undefined;
+  }
+  const center = transformPoint(shapeToPage, getRectCenter(getShapeBox(shape)));
+  const foreshortening = {
+    a: Math.cos(turnAngle),
+    b: Math.sin(turnAngle) * Math.sin(tiltAngle),
+    c: 0,
+    d: Math.cos(tiltAngle),
+    e: 0,
+    f: 0,
+  };
+  return [
+    createTranslation(center.x, center.y),
+    createRotation(-rollAngle),
+    foreshortening,
+    createTranslation(-center.x, -center.y),
+  ].reduce(multiplyMatrices);
+}

@@ -1,0 +1,101 @@
+import { UNIT_SQUARE } from '../../../graphics/displayBounds';
+import {
+  createSolidPaint,
+  type DisplayItem,
+  type GlyphRunItem,
+  type ImageItem,
+  type Paint,
+  type PathItem,
+  type SolidPaint,
+} from '../../../graphics/displayList';
+import { getGlyphTransform } from '../../../graphics/glyphTransform';
+import { createTranslation } from '../../../graphics/matrix';
+import { createRectPath, transformPath } from '../../../graphics/path';
+
+export interface SilhouetteStyle {
+  paint: SolidPaint;
+  /** The standard deviation of a Gaussian blur, in points. */
+  blurDeviation: number;
+  /** How far the silhouette extends beyond the items, in points. */
+  spread: number;
+  /** Called for a picture with transparent pixels, whose outline is unknown. */
+  onOmittedImage(): void;
+}
+
+const MIN_BLUR_DEVIATION_PT = 0.25;
+/** Opaque copies would have a sharp edge. */
+const MAX_BLURRED_OPACITY = 0.9;
+const HATCH_COVERAGE = 0.25;
+const PNG_COLOR_TYPE_OFFSET = 25;
+const PNG_ALPHA_FLAG = 4;
+
+/**
+ * Draws `items` in one color, for a shadow or a glow. PDF has no blur, so a blurred silhouette is the sum of faint
+ * copies on a circle with the same standard deviation.
+ */
+export function createSilhouette(items: readonly DisplayItem[], style: SilhouetteStyle): DisplayItem[] {
+  const { paint, blurDeviation } = style;
+  if (blurDeviation < MIN_BLUR_DEVIATION_PT) return recolorItems(items, style);
+  const copyCount = blurDeviation <= 1.5 ? 4 : blurDeviation <= 4 ? 8 : 12;
+  const copyOpacity = 1 - (1 - Math.min(paint.opacity, MAX_BLURRED_OPACITY)) ** (1 / copyCount);
+  const copy = recolorItems(items, { ...style, paint: createSolidPaint(paint.color, copyOpacity) });
+  const radius = blurDeviation * Math.SQRT2;
+  return Array.from({ length: copy.length > 0 ? copyCount : 0 }, (_, index) => {
+    // The quarter step gives every copy its own x and its own y, which smooths horizontal and vertical edges most.
+    const angle = (2 * Math.PI * (index + 0.25)) / copyCount;
+    return {
+      type: 'group',
+      items: copy,
+      transform: createTranslation(radius * Math.cos(angle), radius * Math.sin(angle)),
+    };
+  });
+}
+
+function recolorItems(items: readonly DisplayItem[], style: SilhouetteStyle): DisplayItem[] {
+  return items.flatMap((item): DisplayItem[] => {
+    if (item.type === 'path') return [recolorPath(item, style)];
+    if (item.type === 'glyphRun') return [recolorPath(convertGlyphsToPath(item), style)];
+    if (item.type === 'image') return recolorImage(item, style);
+    const { transform, clip, opacity } = item;
+    const children = recolorItems(item.items, style);
+    return transform || clip || opacity !== undefined
+      ? [{ type: 'group', items: children, transform, clip, opacity }]
+      : children;
+  });
+}
+
+function recolorPath(item: PathItem, { paint, spread }: SilhouetteStyle): PathItem {
+  const recolor = (original: Paint): Paint => createSolidPaint(paint.color, paint.opacity * getMeanOpacity(original));
+  const { fill, stroke } = item;
+  const recoloredItem = {
+    ...item,
+    fill: fill && recolor(fill),
+    stroke: stroke && { ...stroke, paint: recolor(stroke.paint) },
+  };
+  if (spread > 0)
+    recoloredItem.stroke = { paint, width: (stroke?.width ?? 0) + 2 * spread, cap: 'round', join: 'round' };
+  return recoloredItem;
+}
+
+function recolorImage({ image, transform, opacity }: ImageItem, style: SilhouetteStyle): DisplayItem[] {
+  if (image.mimeType === 'image/png' && image.bytes[PNG_COLOR_TYPE_OFFSET] & PNG_ALPHA_FLAG) {
+    style.onOmittedImage();
+    return [];
+  }
+  const path = transformPath(transform, createRectPath(UNIT_SQUARE));
+  return [recolorPath({ type: 'path', path, fill: createSolidPaint(style.paint.color, opacity) }, style)];
+}
+
+/** Outlines keep the copy out of the PDF's searchable text. */
+function convertGlyphsToPath(run: GlyphRunItem): PathItem {
+  const path = run.glyphs.flatMap(glyph =>
+    transformPath(getGlyphTransform(run, glyph), run.font.getGlyphPath(glyph.glyphId)),
+  );
+  return { type: 'path', path, fill: run.fill };
+}
+
+function getMeanOpacity(paint: Paint): number {
+  if (paint.type === 'solid') return paint.opacity;
+  if (paint.type === 'pattern') return HATCH_COVERAGE;
+  return paint.stops.reduce((sum, stop) => sum + stop.opacity, 0) / paint.stops.length;
+}
