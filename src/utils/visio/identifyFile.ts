@@ -27,7 +27,7 @@ const VISIO_2013_MAJOR_VERSION = 15;
 
 /** Applies the import rules for extension, signature and edition. A damaged diagram is accepted, and fails to open. */
 export async function identifyFile(fileName: string, bytes: Uint8Array): Promise<FileIdentity> {
-  const extension = EXTENSION_PATTERN.exec(fileName.trim().toLowerCase())?.[1] ?? '';
+  const extension = getFileExtension(fileName);
   if (STENCIL_EXTENSIONS.has(extension)) return { status: 'rejected', problem: 'stencil' };
 
   // Loaded on demand, so that importing this module loads no ZIP or XML library.
@@ -41,6 +41,11 @@ export async function identifyFile(fileName: string, bytes: Uint8Array): Promise
     return { status: 'rejected', problem, detectedKind: content.type };
   }
   return content.type === 'vsd' ? checkVsdEdition(content) : { status: 'accepted', kind: content.type };
+}
+
+/** Returns the extension in lower case and without its dot, or an empty string. */
+export function getFileExtension(fileName: string): string {
+  return EXTENSION_PATTERN.exec(fileName.toLowerCase())?.[1] ?? '';
 }
 
 function checkVsdEdition({ fileVersion, visioVersion }: Extract<DetectedContent, { type: 'vsd' }>): FileIdentity {

@@ -1,9 +1,15 @@
 import { throwIfAborted } from '../tasks/abort';
 import { TimeSlicer } from '../tasks/TimeSlicer';
+import { cacheRecentPages } from './cacheRecentPages';
 import type { Diagram, DiagramFormat, EngineEnvironment } from './Diagram';
 import { NoPagesError } from './errors';
+import { getFileProblem } from './fileProblem';
 import { createDocumentResolver } from './inheritance/DocumentResolver';
-import type { Page } from './model/VisioDocument';
+import { findLinkAreas } from './inspect/findLinkAreas';
+import { indexPage } from './inspect/indexPage';
+import { listComments } from './inspect/listComments';
+import type { DiagramComment } from './inspect/PageIndex';
+import { getForegroundPages, type Page } from './model/VisioDocument';
 import { readDocument } from './readDocument';
 import { buildDisplayList } from './render/buildDisplayList';
 import { getPageSize } from './render/pageSize';
@@ -15,23 +21,50 @@ export async function openDiagram(
   environment: EngineEnvironment,
   signal?: AbortSignal,
 ): Promise<Diagram> {
-  throwIfAborted(signal);
-  const document = await readDocument(bytes, format, new TimeSlicer(environment.yieldToEventLoop, signal));
-  const pages = document.pages.filter(page => !page.isBackground);
-  if (pages.length === 0)
-    throw new NoPagesError(`none of the file's ${document.pages.length} pages is a foreground page`);
-  const resolver = createDocumentResolver(document);
+  const document = await readDocument(bytes, format, createTimeSlicer(environment, signal));
+  const pages = getForegroundPages(document);
+  if (pages.length === 0) throw new NoPagesError(`pageCount ${document.pages.length} includes no foreground page`);
+  const resolver = cacheRecentPages(createDocumentResolver(document));
+  let commentsPromise: Promise<DiagramComment[]> | undefined;
 
   function getPage(pageIndex: number): Page {
     if (pageIndex in pages) return pages[pageIndex];
     throw new RangeError(`pageIndex ${pageIndex} is outside a diagram with pageCount ${pages.length}`);
   }
 
+  function loadComments(): Promise<DiagramComment[]> {
+    return (commentsPromise ??= listComments(document));
+  }
+
+  async function findCommentedShapeIds(pageIndex: number): Promise<number[]> {
+    try {
+      const comments = await loadComments();
+      return comments.filter(comment => comment.pageIndex === pageIndex).flatMap(comment => comment.shapeId ?? []);
+    } catch (error) {
+      // Damaged comments must not keep a page from being indexed. `loadComments` reports them.
+      if (getFileProblem(error) === 'damaged') return [];
+      throw error;
+    }
+  }
+
   return {
     visioVersion: document.visioVersion,
     pages: pages.map(page => ({ name: page.name, ...getPageSize(page) })),
     async buildDisplayList(pageIndex, options) {
-      return { links: [], ...(await buildDisplayList(resolver, getPage(pageIndex), options, environment)) };
+      const page = getPage(pageIndex);
+      const drawing = await buildDisplayList(resolver, page, options, environment);
+      const links = await findLinkAreas(resolver, page, options, createTimeSlicer(environment, options.signal));
+      return { ...drawing, links };
     },
+    async indexPage(pageIndex, indexSignal) {
+      const timeSlicer = createTimeSlicer(environment, indexSignal);
+      return indexPage(resolver, getPage(pageIndex), await findCommentedShapeIds(pageIndex), timeSlicer);
+    },
+    loadComments,
   };
+}
+
+function createTimeSlicer(environment: EngineEnvironment, signal: AbortSignal | undefined): TimeSlicer {
+  throwIfAborted(signal);
+  return new TimeSlicer(environment.yieldToEventLoop, signal);
 }

@@ -23,13 +23,13 @@ export interface PageLayer {
 export interface PageObject {
   /** The index in `PageIndex.objects`. */
   id: number;
-  /** The nearest object that contains this one. */
-  parentId?: number;
-  /** Absent on a background page. */
-  shapeId?: number;
-  /** The best short label: the start of the text, or else the shape's or the master's name. It can be empty. */
+  /** The shape's id, then those of its members that are glued or have comments. Empty on a background page. */
+  shapeIds: number[];
+  /** The best short label: from the text, or else a name in the data, of the shape or of its master. It can be empty. */
   name: string;
   text: string;
+  /** Where the text starts. In a large shape, this is the part to bring into view. */
+  textAnchor?: TextAnchor;
   masterName?: string;
   bounds: Rect;
   /** A polygon, or the route of a line or connector when `isLine` is set. */
@@ -42,6 +42,10 @@ export interface PageObject {
   neighbors: Neighbor[];
   /** The text, data values and master name after `normalizeSearchText`, one to a line. */
   searchText: string;
+}
+
+export interface TextAnchor extends Point {
+  fontSize: number;
 }
 
 export interface ShapeDataRow {
@@ -73,10 +77,11 @@ export interface Neighbor {
 
 export interface DiagramComment {
   pageIndex: number;
-  /** Matches `PageObject.shapeId`. Absent for a comment on the page. */
+  /** One of `PageObject.shapeIds`. Absent for a comment on the page. */
   shapeId?: number;
   authorName?: string;
   /** ISO 8601, in the author's local time unless it has an offset. */
   createdAt?: string;
+  /** Visio also saves comments that are empty. */
   text: string;
 }

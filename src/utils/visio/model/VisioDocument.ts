@@ -62,3 +62,8 @@ export interface VisioComment {
   createdAt?: string;
   text: string;
 }
+
+/** A `pageIndex` anywhere in the app is a position in this list. */
+export function getForegroundPages(document: VisioDocument): Page[] {
+  return document.pages.filter(page => !page.isBackground);
+}

@@ -1,0 +1,39 @@
+import { formatValue } from '../format/formatValue';
+import type { ResolvedRow, ResolvedSheet } from '../inheritance/ResolvedShape';
+import { compareText } from './compareText';
+import type { ShapeDataRow } from './PageIndex';
+
+/** The `Type` cell of a shape data row. */
+const DATA_TYPE = { fixedList: 1, boolean: 3, variableList: 4 };
+
+/** Returns the rows that Visio's Shape Data window shows with a value, in its order. */
+export function readShapeData(shape: ResolvedSheet): ShapeDataRow[] {
+  return getListedRows(shape, 'Property')
+    .map(row => ({ label: row.getString('Label') || row.name || '', value: formatRowValue(row).trim() }))
+    .filter(({ value }) => value !== '');
+}
+
+/** Returns the visible rows of the shape data or hyperlink section, ordered by their sort keys. */
+export function getListedRows(shape: ResolvedSheet, sectionName: 'Property' | 'Hyperlink'): readonly ResolvedRow[] {
+  const rows = shape.getRows(sectionName);
+  if (rows.length === 0) return rows;
+  return (
+    rows
+      .filter(row => !row.getBoolean('Invisible'))
+      .map((row, position) => ({ row, position, sortKey: row.getString('SortKey') ?? '' }))
+      // `position` breaks ties, because the sort of Hermes is not stable.
+      .sort((a, b) => compareText(a.sortKey, b.sortKey) || a.position - b.position)
+      .map(({ row }) => row)
+  );
+}
+
+function formatRowValue(row: ResolvedRow): string {
+  const cell = row.getCell('Value');
+  // A value that was never entered is stored as 0 without a formula.
+  if (!cell || (cell.formula === 'No Formula' && Number(cell.value) === 0)) return '';
+  const type = row.getNumber('Type', 0);
+  if (type === DATA_TYPE.boolean) return formatValue({ ...cell, unit: cell.unit ?? 'BOOL' }, undefined);
+  // The `Format` cell of a list holds its choices.
+  const isList = type === DATA_TYPE.fixedList || type === DATA_TYPE.variableList;
+  return formatValue(cell, isList ? undefined : row.getString('Format'), { type, languageId: row.getString('LangID') });
+}
