@@ -21,7 +21,7 @@ export interface StreamDefinition {
   streams?: StreamDefinition[];
   order?: number[];
   /** Changes the contents before they are compressed. */
-  damage?: (bytes: Buffer) => Buffer;
+  damage?: (bytes: Buffer, streamOffset: number) => Buffer;
 }
 
 const FILE_HEADER_LENGTH = 0x36;
@@ -44,7 +44,7 @@ export function encodeDocumentStream(root: StreamDefinition, fileVersion: number
   /** Appends the stream to the file, and returns its pointer. */
   function appendStream(stream: StreamDefinition): Buffer {
     let bytes = encodeContents(stream);
-    bytes = stream.damage?.(bytes) ?? bytes;
+    bytes = stream.damage?.(bytes, nextOffset) ?? bytes;
     if (isCompressed) bytes = encodeLiterals(stream.chunk ? bytes : Buffer.concat([encodeInt32s(bytes.length), bytes]));
     const flags =
       (stream.flags ?? 0) | (stream.chunk ? StreamFlag.chunked : 0) | (isCompressed ? StreamFlag.compressed : 0);

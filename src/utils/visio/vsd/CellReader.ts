@@ -6,13 +6,14 @@ import { findChild, readData, seekData, type Chunk } from './Chunk';
 import { ChunkType } from './chunkTypes';
 import { formatCurve, readCurveArguments, type CurveEncoding } from './curveData';
 import type { DocumentTables } from './DocumentTables';
-import { BlockKind, findBlock, readLeadingNumbers, readLeadingString } from './formulas';
+import { BlockKind, findBlock, readLeadingNumbers, readLeadingString, readPageFunctionCall } from './formulas';
 import { ROW_LAYOUTS, type CellLayout } from './rowLayouts';
 import { UNIT_NAMES_BY_CODE } from './units';
 
-const TWIPS_PER_INCH = 1440;
+const LETTER_SPACING_UNITS_PER_INCH = 200 * 72;
 const CUSTOM_PATTERN = 254;
 const NO_COLOR = 255;
+const INHERITED_FORMULA = 'Inh';
 
 // A string or object is stored in the sheet's value list, under an id. These ids say that it is elsewhere.
 const ValueId = { formulaConstant: -3, empty: -4 } as const;
@@ -64,8 +65,8 @@ export class CellReader {
         return { value: seekData(row, offset, 2).readUint16() };
       case 'tenThousandths':
         return { value: seekData(row, offset, 2).readUint16() / 10_000 };
-      case 'twips':
-        return { value: seekData(row, offset, 2).readInt16() / TWIPS_PER_INCH };
+      case 'letterSpacing':
+        return { value: seekData(row, offset, 2).readInt16() / LETTER_SPACING_UNITS_PER_INCH };
       case 'font':
         return { value: this.tables.getFont(seekData(row, offset, 2).readUint16())?.family ?? '' };
       case 'string':
@@ -82,6 +83,8 @@ export class CellReader {
       }
       case 'variant':
         return this.readVariant(row, layout);
+      case 'fieldValue':
+        return this.readFieldValue(row, layout);
       case 'polyline':
       case 'nurbs':
         return this.readCurve(row, layout, encoding);
@@ -134,6 +137,13 @@ export class CellReader {
       default:
         return { value: readFiniteNumber(reader), unit: UNIT_NAMES_BY_CODE[variantType] };
     }
+  }
+
+  /** A field on a background page shows the number or name of each page in front of it, so its formula matters. */
+  private readFieldValue(row: Chunk, layout: CellLayout): Cell | undefined {
+    const cell = this.readVariant(row, layout);
+    const formula = findBlock(row, BlockKind.formula, layout.cellIndex, this.tables.fileVersion);
+    return cell && { ...cell, formula: formula ? readPageFunctionCall(formula) : INHERITED_FORMULA };
   }
 
   private readCurve(row: Chunk, { offset, cellIndex }: CellLayout, encoding: CurveEncoding): Cell | undefined {

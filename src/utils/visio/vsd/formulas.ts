@@ -16,7 +16,15 @@ const Token = {
   indexedCellReference: 0x70,
   namedCellReference: 0x74,
   functionCall: 0x7a,
+  variadicFunctionCall: 0x7b,
+  end: 0xfe,
 } as const;
+
+const PAGE_FUNCTION_CALLS_BY_ID: Record<number, string | undefined> = {
+  0xaa: 'PAGECOUNT()',
+  0xb7: 'PAGENAME()',
+  0xb8: 'PAGENUMBER()',
+};
 
 const BLOCK_HEADER_LENGTH = 6;
 const CONNECTION_POINTS_SECTION = 7;
@@ -57,6 +65,16 @@ export function readLeadingNumbers(formula: ByteReader): number[] {
     else if (token >= Token.firstUnit && token <= Token.lastUnit) numbers.push(formula.readFloat64());
     else return numbers;
   }
+}
+
+/** Returns the text of a formula that consists of one call such as `PAGENUMBER()`. */
+export function readPageFunctionCall(formula: ByteReader): string | undefined {
+  const token = formula.readUint8();
+  // A variadic call starts with its number of arguments, which is zero for a leading token.
+  if (token === Token.variadicFunctionCall) formula.skip(4);
+  else if (token !== Token.functionCall) return undefined;
+  const functionId = formula.readUint16();
+  return formula.skip(2).readUint8() === Token.end ? PAGE_FUNCTION_CALLS_BY_ID[functionId] : undefined;
 }
 
 /** Returns N for a formula such as `PAR(PNT(Sheet.N!Connections.X1,Sheet.N!Connections.Y1))`. */

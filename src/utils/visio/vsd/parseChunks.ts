@@ -50,19 +50,18 @@ class ChunkParser {
   private readonly separatorLength: number;
   /** The ancestors of the next chunk, by level. */
   private readonly openLists: OpenList[] = [];
-  private readonly lastHeaderOffset: number;
   private nextOffset = 0;
 
   constructor(bytes: Uint8Array, fileVersion: FileVersion) {
     this.reader = new ByteReader(bytes);
     this.separatorLength = fileVersion === 11 ? VERSION_11_SEPARATOR_LENGTH : 0;
-    this.lastHeaderOffset = bytes.length - CHUNK_HEADER_LENGTH;
   }
 
   /** Returns false at the end of the stream. */
   parseBatch(): boolean {
+    const endOffset = this.reader.bytes.length;
     for (let count = 0; count < CHUNKS_PER_BATCH; count++) {
-      if (this.nextOffset > this.lastHeaderOffset) return false;
+      if (this.nextOffset >= endOffset) return false;
       this.parseChunk();
     }
     return true;

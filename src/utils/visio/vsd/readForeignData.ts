@@ -1,3 +1,4 @@
+import { concatBytes } from '../../images/concatBytes';
 import type { ForeignData } from '../model/shapeSheet';
 import { findChild, readData, seekData, type Chunk } from './Chunk';
 import { ChunkType } from './chunkTypes';
@@ -9,25 +10,19 @@ const OLE_LENGTH_OFFSET = 8;
 /** Returns the shape's own picture or OLE object, if it has one. */
 export function readForeignData(shape: Chunk): ForeignData | undefined {
   const picture = findChild(shape, ChunkType.picture);
-  if (picture) return { type: readPictureType(shape), loadBytes: async () => readData(picture) };
+  if (picture) return createForeignData(readPictureType(shape), readData(picture));
   const oleBlockList = findChild(shape, ChunkType.oleBlockList);
   if (!oleBlockList) return undefined;
   const byteLength = seekData(oleBlockList, OLE_LENGTH_OFFSET, 4).readUint32();
-  return { type: 'Object', loadBytes: async () => joinBlocks(oleBlockList.children).subarray(0, byteLength) };
+  const blocks = oleBlockList.children.map(block => readData(block));
+  return createForeignData('Object', concatBytes(blocks).subarray(0, byteLength));
+}
+
+function createForeignData(type: ForeignData['type'], bytes: Uint8Array): ForeignData {
+  return { type, loadBytes: async () => bytes };
 }
 
 function readPictureType(shape: Chunk): ForeignData['type'] {
   const properties = findChild(findChild(shape, ChunkType.singleRowList), ChunkType.foreignProperties);
   return (properties && PICTURE_TYPES_BY_CODE[seekData(properties, FOREIGN_TYPE_OFFSET, 2).readUint16()]) ?? 'Bitmap';
-}
-
-function joinBlocks(blocks: Chunk[]): Uint8Array {
-  const parts = blocks.map(block => readData(block));
-  const bytes = new Uint8Array(parts.reduce((byteLength, part) => byteLength + part.length, 0));
-  let offset = 0;
-  for (const part of parts) {
-    bytes.set(part, offset);
-    offset += part.length;
-  }
-  return bytes;
 }

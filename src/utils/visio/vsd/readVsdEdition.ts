@@ -9,9 +9,7 @@ export interface VsdDrawingEdition {
   type: 'drawing';
   /** 5 or less before Visio 2000, 6 for 2000 and 2002, and 11 for every later edition. */
   fileVersion: number;
-  /** 11 is Visio 2003, 12 is 2007, 14 is 2010, 15 is 2013, and 16 is 2016 and later. */
-  applicationMajorVersion: number | null;
-  /** The application version as semver. */
+  /** Semver. Major 11 is Visio 2003, 12 is 2007, 14 is 2010, 15 is 2013, and 16 is 2016 and later. */
   visioVersion: string | null;
 }
 
@@ -40,7 +38,6 @@ export function identifyEdition(streamsByPath: Map<string, Uint8Array>): VsdEdit
   return {
     type: 'drawing',
     fileVersion: new ByteReader(documentStream).seek(FILE_VERSION_OFFSET).readUint8(),
-    applicationMajorVersion,
     visioVersion: applicationMajorVersion === null ? null : `${applicationMajorVersion}.0.0`,
   };
 }

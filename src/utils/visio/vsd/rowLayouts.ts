@@ -8,7 +8,7 @@ export type CellEncoding =
   | 'float64'
   | 'flag'
   | 'tenThousandths'
-  | 'twips'
+  | 'letterSpacing'
   | 'transparency'
   | 'color'
   | 'layerColor'
@@ -17,6 +17,7 @@ export type CellEncoding =
   | 'pattern'
   | 'string'
   | 'variant'
+  | 'fieldValue'
   | 'polyline'
   | 'nurbs';
 
@@ -170,7 +171,7 @@ export const ROW_LAYOUTS: Record<number, RowLayout | undefined> = {
       { name: 'Overline', offset: 26, encoding: 'flag', mask: 0x02 },
       { name: 'Strikethru', offset: 26, encoding: 'flag', mask: 0x04 },
       { name: 'DoubleStrikethrough', offset: 26, encoding: 'flag', mask: 0x20 },
-      { name: 'Letterspace', offset: 27, encoding: 'twips' },
+      { name: 'Letterspace', offset: 27, encoding: 'letterSpacing' },
       { name: 'AsianFont', offset: 37, encoding: 'font', fileVersion: 11 },
       { name: 'ComplexScriptFont', offset: 39, encoding: 'font', fileVersion: 11 },
       { name: 'ComplexScriptSize', offset: 43, encoding: 'float64', fileVersion: 11 },
@@ -192,7 +193,7 @@ export const ROW_LAYOUTS: Record<number, RowLayout | undefined> = {
   [ChunkType.field]: {
     formulaOffsets: { 6: 36, 11: 54 },
     cells: [
-      { name: 'Value', offset: 7, encoding: 'variant', cellIndex: 0 },
+      { name: 'Value', offset: 7, encoding: 'fieldValue', cellIndex: 0 },
       { name: 'Format', offset: 17, encoding: 'variant', cellIndex: 2 },
       { name: 'Type', offset: 26, encoding: 'uint8' },
     ],

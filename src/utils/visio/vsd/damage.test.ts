@@ -1,0 +1,107 @@
+import fc from 'fast-check';
+
+import { buildVsd, buildVsdPolyline } from '../../../../test/builders/vsd/buildVsd';
+import { encodeInt32s } from '../../../../test/builders/vsd/encodeStreams';
+import { loadVsdContents, loadVsdDocument, timeSlicer } from '../../../../test/builders/vsd/loadVsd';
+import { LimitExceededError, LIMITS } from '../../limits';
+import { VisioFormatError } from '../errors';
+import { ChunkType } from './chunkTypes';
+import { readVsd } from './readVsd';
+
+it('keeps the shapes before the end of a truncated page', async () => {
+  const { pages } = await loadVsdDocument({
+    pages: [{ shapes: [{ id: 1 }, { id: 2 }], damage: bytes => bytes.subarray(0, -100) }],
+  });
+
+  const contents = await pages[0].loadContents(timeSlicer);
+
+  expect(contents).toMatchObject({
+    shapes: [{ id: 1 }],
+    damageReason: expect.stringContaining('exceeds remainingBytes'),
+  });
+});
+
+it('reports a page that ends inside a chunk header', async () => {
+  const { pages } = await loadVsdDocument({
+    pages: [{ shapes: [{ id: 1, text: 'A' }], damage: bytes => bytes.subarray(0, -20) }],
+  });
+
+  expect((await pages[0].loadContents(timeSlicer)).damageReason).toContain('exceeds remainingBytes');
+});
+
+it('fails only the page whose stream is unreadable', async () => {
+  const { pages } = await loadVsdDocument({ pages: [{ damage: bytes => bytes.fill(0xff) }, { shapes: [{ id: 1 }] }] });
+
+  const results = await Promise.allSettled(pages.map(page => page.loadContents(timeSlicer)));
+
+  expect(results).toMatchObject([{ reason: expect.any(VisioFormatError) }, { value: { shapes: [{ id: 1 }] } }]);
+});
+
+it('leaves out a shape whose position is not finite', async () => {
+  const contents = await loadVsdContents([{ id: 1, cells: { PinX: Infinity } }, { id: 2 }]);
+
+  expect(contents).toMatchObject({ shapes: [{ id: 2 }], damageReason: 'cell value Infinity is not finite' });
+});
+
+it('reads a group that contains itself once', async () => {
+  const subshapeList = {
+    type: ChunkType.subshapeList,
+    children: [{ type: ChunkType.subshape, data: encodeInt32s(1) }],
+  };
+
+  const contents = await loadVsdContents([{ id: 1, type: 'group', chunks: [subshapeList] }]);
+
+  expect(contents).toMatchObject({
+    shapes: [{ id: 1, children: [] }],
+    damageReason: 'shapeId 1 is missing or has more than one parent',
+  });
+});
+
+it('stops at a stream that points to itself', async () => {
+  function pointToItself(bytes: Buffer, streamOffset: number) {
+    const lastPointerOffset = bytes.length - 18;
+    encodeInt32s(ChunkType.master, 0, streamOffset, bytes.length, 0).copy(bytes, lastPointerOffset);
+    return bytes;
+  }
+  const masters = [{ id: 2, shapes: [{ id: 5 }], damage: pointToItself }];
+  const { mastersById } = await loadVsdDocument({ masters, isCompressed: false });
+
+  const contents = await mastersById.get(2).loadContents(timeSlicer);
+
+  expect(contents.damageReason).toContain('is referenced repeatedly');
+});
+
+it('refuses groups that are nested deeper than the limit', async () => {
+  let shape = { id: 1 };
+  for (let id = 2; id <= LIMITS.nestingDepth + 1; id++) shape = { id, children: [shape] };
+
+  await expect(loadVsdContents([shape])).rejects.toThrow(LimitExceededError);
+});
+
+it.each([
+  { fileVersion: 6, isCompressed: false },
+  { fileVersion: 11, isCompressed: true },
+])('ends with a result or a format error for any mutation of a file with %j', async options => {
+  const property = { type: ChunkType.property, name: 'Tag', cells: { Value: 'P-7' } };
+  const sections = [buildVsdPolyline([0, 0], [1, 1]), { type: ChunkType.propertyList, rows: [property] }];
+  const shape = { id: 5, name: 'Pump', text: 'Pump\n', cells: { PinX: 1, BeginX: 1, LineColor: '#ff0000' }, sections };
+  const original = buildVsd({
+    ...options,
+    masters: [{ id: 2, name: 'Pump', shapes: [shape] }],
+    pages: [{ shapes: [{ id: 1, children: [{ ...shape, masterId: 2, masterShapeId: 5 }] }] }],
+  });
+  const mutationsArbitrary = fc.array(fc.tuple(fc.noBias(fc.nat(original.length - 1)), fc.nat(255)), { minLength: 1 });
+
+  async function readMutatedFile(mutations: [offset: number, byte: number][]) {
+    const bytes = original.slice();
+    for (const [offset, byte] of mutations) bytes[offset] = byte;
+    try {
+      const { pages, mastersById } = await readVsd(bytes, timeSlicer);
+      for (const drawing of [...pages, ...mastersById.values()]) await drawing.loadContents(timeSlicer);
+    } catch (error) {
+      expect(error).toBeInstanceOf(VisioFormatError);
+    }
+  }
+
+  await fc.assert(fc.asyncProperty(mutationsArbitrary, readMutatedFile), { seed: 1, numRuns: 500 });
+});
