@@ -38,7 +38,7 @@ const LAYER_ZONES = [
 ];
 
 export default defineConfig(
-  { ignores: ['android', 'ios', 'out', 'coverage', '**/*.generated.ts'] },
+  { ignores: ['android', 'ios', 'out', 'coverage', 'vendor', '**/*.generated.ts'] },
   js.configs.recommended,
   tseslint.configs.recommended,
   {

@@ -24,7 +24,7 @@ module.exports = {
       testMatch: ['<rootDir>/{src,dev,test/acceptance,test/reliability}/**/*.test.{ts,tsx}'],
       testPathIgnorePatterns: ['<rootDir>/src/utils/', '<rootDir>/src/api/cloud/'],
       modulePathIgnorePatterns: nodeProject.modulePathIgnorePatterns,
-      setupFiles: ['react-native-gesture-handler/jestSetup'],
+      setupFiles: ['react-native-gesture-handler/jestSetup', '@shopify/flash-list/jestSetup'],
       setupFilesAfterEnv: ['<rootDir>/test/setup/appProject.js'],
       // Metro resolves this package to its TypeScript source.
       moduleNameMapper: { '^@gorhom/bottom-sheet$': '<rootDir>/node_modules/@gorhom/bottom-sheet/src/index.ts' },

@@ -1,5 +1,6 @@
-import type { ComponentType } from 'react';
+import type { ComponentType, PropsWithChildren } from 'react';
 import type { ImageProcessor } from '../utils/images/ImageProcessor';
+import type { BackButton } from './device/BackButton';
 import type { DocumentPicker, IncomingFiles } from './device/ExternalFile';
 import type { FileSystem } from './device/FileSystem';
 import type { ImagePicker } from './device/ImagePicker';
@@ -25,6 +26,7 @@ export interface AppServices {
 
   deviceInfo: DeviceInfo;
   systemActions: SystemActions;
+  backButton: BackButton;
   onlineStatus: SystemFlag;
   foregroundStatus: SystemFlag;
   /** Lets touches and rendering run. It also resolves while the app is in the background. */
@@ -36,4 +38,5 @@ export interface AppServices {
   RasterizerHost: ComponentType;
   viewCapture: ViewCapture;
   PdfView: ComponentType<PdfViewProps>;
+  SafeAreaProvider: ComponentType<PropsWithChildren>;
 }

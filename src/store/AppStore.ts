@@ -1,0 +1,29 @@
+import type { AppServices } from '../api/AppServices';
+import { createStoreContext } from './createStoreContext';
+import { PageStore } from './pages/PageStore';
+import { removeOrphanedFiles } from './storage/orphanedFiles';
+import type { StoreContext } from './StoreContext';
+
+/** The context plus the workflows that hold state and outlive a screen. */
+export interface AppStore extends StoreContext {
+  pages: PageStore;
+  /** Stops background work and closes the database. */
+  dispose(): Promise<void>;
+}
+
+/** Opens the user's data, cleans up after an interrupted run and resumes unfinished work. */
+export async function createAppStore(services: AppServices): Promise<AppStore> {
+  const context = await createStoreContext(services);
+  await removeOrphanedFiles(context);
+  const pages = new PageStore(context);
+  pages.resumePendingDocuments();
+  return {
+    ...context,
+    pages,
+    async dispose(): Promise<void> {
+      await pages.dispose();
+      context.queryClient.clear();
+      await context.database.close();
+    },
+  };
+}

@@ -1,0 +1,1 @@
+export const PREFERENCE_TABLES = ['CREATE TABLE preferences (key TEXT PRIMARY KEY NOT NULL, json TEXT NOT NULL)'];

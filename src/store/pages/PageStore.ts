@@ -1,0 +1,180 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { StoragePath } from '../../api/device/FileSystem';
+import type { RasterSource } from '../../api/rasterizer/PageRasterizer';
+import { SerialQueue } from '../../utils/tasks/SerialQueue';
+import type { DiagramComment, PageIndex } from '../../utils/visio/inspect/PageIndex';
+import { getDocument, selectDocuments, type Document } from '../database/documentRepository';
+import { getPage, listPages } from '../database/pageRepository';
+import { writeFileAtomically } from '../storage/temporaryFiles';
+import type { StoreContext } from '../StoreContext';
+import { DiagramTaskQueue, type DiagramTask, type DiagramTaskScope } from './DiagramTaskQueue';
+import { recordFinalStatus, recordPageList, recordPdfPageCount } from './documentStatus';
+import {
+  DEFAULT_VARIANT,
+  getCommentsPath,
+  getPageIndexPath,
+  getSvgPath,
+  RENDERER_VERSION,
+  type PageVariant,
+} from './pageCachePaths';
+import { renderPage, writePageSvg } from './renderPage';
+import { runEngineStep, UndrawableError } from './runEngineStep';
+
+export interface RenderProgress {
+  renderedPageCount: number;
+  pageCount: number;
+}
+
+interface TaskOptions {
+  signal?: AbortSignal;
+}
+
+/** Takes documents from `pending` to their final status, and serves their pages from a cache that it rebuilds. */
+export class PageStore {
+  /** Has an entry for each document whose remaining pages are rendering in the background. */
+  readonly progress: StoreApi<Record<string, RenderProgress | undefined>> = createStore(() => ({}));
+  readonly diagramTasks: DiagramTaskQueue;
+  private readonly backgroundQueue = new SerialQueue();
+  private readonly backgroundControllers = new Map<string, AbortController>();
+  private readonly unsubscribeForeground: () => void;
+
+  constructor(private readonly context: StoreContext) {
+    this.diagramTasks = new DiagramTaskQueue(context);
+    // The system ends the background apps that hold the most memory first.
+    this.unsubscribeForeground = context.services.foregroundStatus.subscribe(() => this.diagramTasks.closeDiagrams());
+  }
+
+  /**
+   * Resolves once the document can be opened or is `failed`. Its other pages then render in the background. After a
+   * storage fault the document stays `pending`, and another call continues where this one stopped.
+   */
+  async prepareDocument(documentId: string, { signal }: TaskOptions = {}): Promise<void> {
+    const document = await getDocument(this.context.database, documentId);
+    if (document.parseStatus !== 'pending') return;
+    if (document.kind === 'pdf') return recordPdfPageCount(this.context, document, signal);
+
+    const pageCount = await this.diagramTasks.runTask(document, scope => this.renderFirstPage(scope), signal);
+    if (pageCount === 1) await recordFinalStatus(this.context, documentId);
+    if (pageCount > 1 && !this.backgroundControllers.has(documentId)) this.renderInBackground(document, pageCount);
+  }
+
+  /** Never rejects. */
+  async resumePendingDocuments(): Promise<void> {
+    const documents = await selectDocuments(this.context.database, "parse_status = 'pending'").catch(() => []);
+    for (const { id } of documents) await this.prepareDocument(id).catch(() => undefined);
+  }
+
+  /** A diagram's page is its own SVG source. Rejects with `UndrawableError` for a failed page. */
+  async getRasterSource(
+    document: Document,
+    pageIndex: number,
+    { variant = DEFAULT_VARIANT, signal }: TaskOptions & { variant?: PageVariant } = {},
+  ): Promise<RasterSource> {
+    if (document.kind === 'pdf') return { type: 'pdf', path: document.filePath };
+    const path = getSvgPath(document.id, pageIndex, variant);
+    const writeFile: DiagramTask<unknown> =
+      path === getSvgPath(document.id, pageIndex, DEFAULT_VARIANT)
+        ? scope => this.renderOnDemand(scope, pageIndex)
+        : scope => writePageSvg(this.context, scope, pageIndex, variant);
+    await this.ensureCacheFile(document, path, writeFile, signal);
+    return { type: 'svg', path };
+  }
+
+  /** Rejects with `UndrawableError` for a failed page. */
+  async loadPageIndex(document: Document, pageIndex: number, { signal }: TaskOptions = {}): Promise<PageIndex> {
+    const path = getPageIndexPath(document.id, pageIndex);
+    await this.ensureCacheFile(document, path, scope => this.renderOnDemand(scope, pageIndex), signal);
+    return JSON.parse(await this.context.services.fileSystem.readText(path));
+  }
+
+  async loadComments(document: Document, { signal }: TaskOptions = {}): Promise<DiagramComment[]> {
+    const { database, services } = this.context;
+    const path = getCommentsPath(document.id);
+    const writeFile: DiagramTask<void> = async ({ loadDiagram }) => {
+      const diagram = await loadDiagram();
+      const comments = await runEngineStep(database, document.id, 'read comments', () => diagram.loadComments());
+      await writeFileAtomically(services.fileSystem, path, JSON.stringify(comments));
+    };
+    await this.ensureCacheFile(document, path, writeFile, signal);
+    return JSON.parse(await services.fileSystem.readText(path));
+  }
+
+  /** Stops all work on a document, so that nothing writes into its directories after they are removed. */
+  async releaseDocument(documentId: string): Promise<void> {
+    this.backgroundControllers.get(documentId)?.abort();
+    await this.diagramTasks.abortTasks(documentId);
+  }
+
+  async dispose(): Promise<void> {
+    this.unsubscribeForeground();
+    this.backgroundControllers.forEach(controller => controller.abort());
+    await this.diagramTasks.abortTasks();
+  }
+
+  /** Resolves when the pages that are rendering in the background are done. */
+  waitUntilIdle(): Promise<void> {
+    return this.backgroundQueue.waitUntilIdle();
+  }
+
+  private async ensureCacheFile(
+    document: Document,
+    path: StoragePath,
+    writeFile: DiagramTask<unknown>,
+    signal?: AbortSignal,
+  ): Promise<void> {
+    const isCached = async (): Promise<boolean> =>
+      (await this.context.services.fileSystem.getFileSize(path)) !== undefined;
+    if (await isCached()) return;
+    // An earlier task in the queue may write the file while this one waits.
+    await this.diagramTasks.runTask(document, async scope => (await isCached()) || writeFile(scope), signal);
+  }
+
+  /** Returns the page count, which is 0 for a file that cannot be opened. */
+  private async renderFirstPage(scope: DiagramTaskScope): Promise<number> {
+    const countPages = async (): Promise<number> => (await listPages(this.context.database, scope.document.id)).length;
+    if ((await countPages()) === 0) await recordPageList(this.context, scope);
+    const pageCount = await countPages();
+    if (pageCount > 0) await this.renderIfPending(scope, 0);
+    return pageCount;
+  }
+
+  private async renderIfPending(scope: DiagramTaskScope, pageIndex: number): Promise<void> {
+    const { renderStatus } = await getPage(this.context.database, scope.document.id, pageIndex);
+    if (renderStatus === 'pending') await renderPage(this.context, scope, pageIndex);
+  }
+
+  private async renderOnDemand(scope: DiagramTaskScope, pageIndex: number): Promise<void> {
+    await this.throwIfFailed(scope.document.id, pageIndex);
+    await renderPage(this.context, scope, pageIndex);
+    await recordFinalStatus(this.context, scope.document.id);
+    await this.throwIfFailed(scope.document.id, pageIndex);
+  }
+
+  private async throwIfFailed(documentId: string, pageIndex: number): Promise<void> {
+    const { problem, rendererVersion } = await getPage(this.context.database, documentId, pageIndex);
+    if (problem !== null && rendererVersion === RENDERER_VERSION) {
+      throw new UndrawableError(problem, `pageIndex ${pageIndex} of documentId ${documentId} has problem ${problem}`);
+    }
+  }
+
+  /** Each page is its own task, so that a page that the user asks for waits for one page at most. */
+  private async renderInBackground(document: Document, pageCount: number): Promise<void> {
+    const controller = new AbortController();
+    this.backgroundControllers.set(document.id, controller);
+    this.progress.setState({ [document.id]: { renderedPageCount: 1, pageCount } });
+    await this.backgroundQueue.runTask(async () => {
+      try {
+        for (let pageIndex = 1; pageIndex < pageCount; pageIndex++) {
+          await this.diagramTasks.runTask(document, scope => this.renderIfPending(scope, pageIndex), controller.signal);
+          this.progress.setState({ [document.id]: { renderedPageCount: pageIndex + 1, pageCount } });
+        }
+        await recordFinalStatus(this.context, document.id);
+      } catch {
+        // After an abort or a storage fault the document stays `pending`, so the next launch continues it.
+      } finally {
+        this.backgroundControllers.delete(document.id);
+        this.progress.setState({ [document.id]: undefined });
+      }
+    });
+  }
+}

@@ -1,0 +1,76 @@
+import { UnreadablePdfError } from '../../api/rasterizer/PageRasterizer';
+import { getParseStatus, type PageResult } from '../../utils/visio/parseStatus';
+import {
+  buildDocumentUpdate,
+  updateDocument,
+  type Document,
+  type DocumentChanges,
+} from '../database/documentRepository';
+import { buildPendingPageInsert, listPages, type DiagramPage } from '../database/pageRepository';
+import { invalidateLibrary } from '../files/libraryQueries';
+import type { StoreContext } from '../StoreContext';
+import type { DiagramTaskScope } from './DiagramTaskQueue';
+import { invalidatePages } from './pageQueries';
+import { UndrawableError } from './runEngineStep';
+
+async function saveDocumentChanges(context: StoreContext, documentId: string, changes: DocumentChanges): Promise<void> {
+  await updateDocument(context.database, documentId, changes);
+  invalidateLibrary(context);
+}
+
+/** A PDF that pdf.js cannot open has no page count. It opens read-only in the system's view, which reports damage. */
+export async function recordPdfPageCount(
+  context: StoreContext,
+  document: Document,
+  signal?: AbortSignal,
+): Promise<void> {
+  const { pageRasterizer } = context.services;
+  let pageCount: number | null = null;
+  try {
+    const rasterDocument = await pageRasterizer.openDocument({ type: 'pdf', path: document.filePath }, { signal });
+    pageCount = rasterDocument.pages.length;
+    pageRasterizer.closeDocument(rasterDocument);
+  } catch (error) {
+    if (!(error instanceof UnreadablePdfError)) throw error;
+  }
+  await saveDocumentChanges(context, document.id, { parseStatus: 'ok', pageCount });
+}
+
+/** Stores a diagram's pages as `pending`, or else marks the document `failed`. */
+export async function recordPageList(
+  context: StoreContext,
+  { document, loadDiagram }: DiagramTaskScope,
+): Promise<void> {
+  try {
+    const { pages, visioVersion } = await loadDiagram();
+    await context.database.runTransaction([
+      buildDocumentUpdate(document.id, {
+        parseStatus: 'pending',
+        parseError: null,
+        pageCount: pages.length,
+        visioVersion,
+      }),
+      ...pages.map((page, pageIndex) => buildPendingPageInsert(document.id, pageIndex, page)),
+    ]);
+    invalidateLibrary(context);
+    invalidatePages(context, document.id);
+  } catch (error) {
+    if (!(error instanceof UndrawableError)) throw error;
+    await saveDocumentChanges(context, document.id, { parseStatus: 'failed', parseError: error.problem });
+  }
+}
+
+function isRendered(page: DiagramPage): page is DiagramPage & PageResult {
+  return page.renderStatus !== 'pending';
+}
+
+/** Derives a diagram's status from its pages, once all of them have been rendered. */
+export async function recordFinalStatus(context: StoreContext, documentId: string): Promise<void> {
+  const pages = await listPages(context.database, documentId);
+  if (!pages.every(isRendered)) return;
+  const parseStatus = getParseStatus(pages);
+  await saveDocumentChanges(context, documentId, {
+    parseStatus,
+    parseError: parseStatus === 'failed' ? pages[0].problem : null,
+  });
+}

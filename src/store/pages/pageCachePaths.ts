@@ -1,0 +1,31 @@
+import type { StoragePath } from '../../api/device/FileSystem';
+import type { RenderOptions } from '../../utils/visio/Diagram';
+import { getDocumentCacheDirectory } from '../storage/paths';
+import CRC32 from 'crc-32';
+
+/** Raise this when the engine's output changes, so that cached pages are drawn again and failed pages are retried. */
+export const RENDERER_VERSION = 1;
+
+export type PageVariant = Omit<RenderOptions, 'signal'>;
+
+/** The page as the file stores it. */
+export const DEFAULT_VARIANT: PageVariant = { target: 'screen' };
+
+function getRenderDirectory(documentId: string): StoragePath {
+  return `${getDocumentCacheDirectory(documentId)}/renderer-${RENDERER_VERSION}`;
+}
+
+export function getSvgPath(documentId: string, pageIndex: number, variant: PageVariant): StoragePath {
+  const { target, background = 'asDrawn', visibleLayerIds } = variant;
+  // A checksum keeps the name within the file system's limit on pages with hundreds of layers.
+  const layerKey = visibleLayerIds ? (CRC32.str([...visibleLayerIds].sort().join()) >>> 0).toString(16) : 'stored';
+  return `${getRenderDirectory(documentId)}/page-${pageIndex}.${target}.${background}.${layerKey}.svg`;
+}
+
+export function getPageIndexPath(documentId: string, pageIndex: number): StoragePath {
+  return `${getRenderDirectory(documentId)}/page-${pageIndex}.json`;
+}
+
+export function getCommentsPath(documentId: string): StoragePath {
+  return `${getRenderDirectory(documentId)}/comments.json`;
+}

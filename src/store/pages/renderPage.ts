@@ -1,0 +1,82 @@
+import type { RenderWarning } from '../../utils/graphics/RenderWarning';
+import { TimeSlicer } from '../../utils/tasks/TimeSlicer';
+import type { PageIndex } from '../../utils/visio/inspect/PageIndex';
+import { savePageResult, type PageRenderResult } from '../database/pageRepository';
+import { writeFileAtomically } from '../storage/temporaryFiles';
+import type { StoreContext } from '../StoreContext';
+import type { DiagramTaskScope } from './DiagramTaskQueue';
+import { DEFAULT_VARIANT, getPageIndexPath, getSvgPath, RENDERER_VERSION, type PageVariant } from './pageCachePaths';
+import { invalidatePages } from './pageQueries';
+import { runEngineStep, UndrawableError } from './runEngineStep';
+
+/** Draws one variant of a page into the cache. */
+export async function writePageSvg(
+  context: StoreContext,
+  scope: DiagramTaskScope,
+  pageIndex: number,
+  variant: PageVariant,
+): Promise<RenderWarning[]> {
+  const { document, signal } = scope;
+  const { writeSvg } = await import('../../utils/svg/writeSvg');
+  const diagram = await scope.loadDiagram();
+  const { svg, warnings } = await runEngineStep(context.database, document.id, `draw page ${pageIndex}`, async () => {
+    const page = await diagram.buildDisplayList(pageIndex, { ...variant, signal });
+    const timeSlicer = new TimeSlicer(context.services.yieldToEventLoop, signal);
+    return { svg: await writeSvg(page.displayList, timeSlicer), warnings: page.warnings };
+  });
+  await writeFileAtomically(context.services.fileSystem, getSvgPath(document.id, pageIndex, variant), svg);
+  return warnings;
+}
+
+async function writePageIndex(context: StoreContext, scope: DiagramTaskScope, pageIndex: number): Promise<PageIndex> {
+  const { document, signal } = scope;
+  const diagram = await scope.loadDiagram();
+  const index = await runEngineStep(context.database, document.id, `index page ${pageIndex}`, () =>
+    diagram.indexPage(pageIndex, signal),
+  );
+  await writeFileAtomically(
+    context.services.fileSystem,
+    getPageIndexPath(document.id, pageIndex),
+    JSON.stringify(index),
+  );
+  return index;
+}
+
+async function writePageFiles(
+  context: StoreContext,
+  scope: DiagramTaskScope,
+  pageIndex: number,
+): Promise<PageRenderResult> {
+  const warnings = await writePageSvg(context, scope, pageIndex, DEFAULT_VARIANT);
+  const { objects } = await writePageIndex(context, scope, pageIndex);
+  const textLines = objects.flatMap(object => [object.text, ...object.data.map(row => row.value), object.masterName]);
+  return {
+    renderStatus: 'ok',
+    rendererVersion: RENDERER_VERSION,
+    svgPath: getSvgPath(scope.document.id, pageIndex, DEFAULT_VARIANT),
+    problem: null,
+    warnings,
+    text: [...new Set(textLines)].filter(Boolean).join('\n'),
+    searchText: [...new Set(objects.map(object => object.searchText))].join('\n'),
+  };
+}
+
+function getFailureResult(error: unknown): PageRenderResult {
+  if (!(error instanceof UndrawableError)) throw error;
+  return {
+    renderStatus: 'failed',
+    rendererVersion: RENDERER_VERSION,
+    svgPath: null,
+    problem: error.problem,
+    warnings: [],
+    text: '',
+    searchText: '',
+  };
+}
+
+/** Draws and indexes a page as the file stores it, and records the outcome. It rejects only for a storage fault. */
+export async function renderPage(context: StoreContext, scope: DiagramTaskScope, pageIndex: number): Promise<void> {
+  const result = await writePageFiles(context, scope, pageIndex).catch(getFailureResult);
+  await savePageResult(context.database, scope.document.id, pageIndex, result);
+  invalidatePages(context, scope.document.id);
+}
