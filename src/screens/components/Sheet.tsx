@@ -1,0 +1,121 @@
+import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { createContext, useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { createThemedStyles } from '../theme/appTheme';
+import { MAX_CONTENT_WIDTH, MOTION_DURATION_MS, RADII } from '../theme/tokens';
+import { AppText } from './AppText';
+import { Backdrop } from './Backdrop';
+import { ModalLayer } from './ModalLayer';
+
+const ANIMATION_CONFIG = { duration: MOTION_DURATION_MS };
+const LIST_SNAP_POINTS = ['85%'];
+const TOP_GAP = 12;
+export const SHEET_PADDING = 16;
+
+export const InsideSheetContext = createContext(false);
+
+interface SheetProps {
+  isOpen: boolean;
+  /** Must set `isOpen` to false. */
+  onClose(): void;
+  title?: string;
+  subtitle?: string;
+  /** When false, only the sheet's own buttons and the back button close it. */
+  isDismissable?: boolean;
+  /** `content` fits the children and scrolls them. `list` has a fixed height, for a child `BottomSheetFlatList`. */
+  layout?: 'content' | 'list';
+  children: ReactNode;
+}
+
+/** A modal bottom sheet. Its children render outside the screen, so they cannot read the screen's own contexts. */
+export function Sheet(props: SheetProps): ReactElement {
+  return (
+    <ModalLayer isOpen={props.isOpen} onRequestClose={props.onClose} content={props}>
+      {lastOpenProps => <SheetSurface {...lastOpenProps} isOpen={props.isOpen} />}
+    </ModalLayer>
+  );
+}
+
+function SheetSurface({
+  isOpen,
+  onClose,
+  title,
+  subtitle,
+  isDismissable = true,
+  layout = 'content',
+  children,
+}: SheetProps): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const { width } = useWindowDimensions();
+  const sheetRef = useRef<BottomSheet>(null);
+  const marginHorizontal = Math.max((width - MAX_CONTENT_WIDTH) / 2, insets.left, insets.right);
+
+  useEffect(() => {
+    if (isOpen) sheetRef.current?.snapToIndex(0);
+    else sheetRef.current?.close();
+  }, [isOpen]);
+
+  const header = title !== undefined && (
+    <View style={styles.header}>
+      <AppText role="heading" variant="title" numberOfLines={2}>
+        {title}
+      </AppText>
+      {subtitle !== undefined && (
+        <AppText variant="caption" color="onSurfaceVariant" numberOfLines={2}>
+          {subtitle}
+        </AppText>
+      )}
+    </View>
+  );
+
+  return (
+    <InsideSheetContext value>
+      <Backdrop isVisible={isOpen} onPress={isDismissable ? onClose : undefined} />
+      <BottomSheet
+        ref={sheetRef}
+        // An accessible container would hide its children from VoiceOver.
+        accessible={false}
+        accessibilityRole={null}
+        accessibilityLabel={null}
+        animationConfigs={ANIMATION_CONFIG}
+        snapPoints={layout === 'list' ? LIST_SNAP_POINTS : undefined}
+        enableDynamicSizing={layout === 'content'}
+        enablePanDownToClose={isDismissable}
+        keyboardBlurBehavior="restore"
+        topInset={insets.top + TOP_GAP}
+        onClose={isOpen ? onClose : undefined}
+        style={{ marginHorizontal }}
+        backgroundStyle={styles.background}
+        handleIndicatorStyle={styles.handleIndicator}
+      >
+        {layout === 'list' ? (
+          <>
+            <View style={styles.content}>{header}</View>
+            {children}
+          </>
+        ) : (
+          <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+            <View style={[styles.content, { paddingBottom: Math.max(insets.bottom, SHEET_PADDING) }]}>
+              {header}
+              {children}
+            </View>
+          </BottomSheetScrollView>
+        )}
+      </BottomSheet>
+    </InsideSheetContext>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  background: {
+    backgroundColor: colors.surface,
+    borderRadius: 0,
+    borderTopLeftRadius: RADII.sheet,
+    borderTopRightRadius: RADII.sheet,
+  },
+  handleIndicator: { width: 36, height: 5, backgroundColor: colors.outlineVariant },
+  content: { paddingHorizontal: SHEET_PADDING },
+  header: { paddingBottom: 14 },
+}));

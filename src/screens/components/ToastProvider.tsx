@@ -1,0 +1,60 @@
+import { createContext, useCallback, useContext, useState, type PropsWithChildren, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Snackbar } from 'react-native-paper';
+import { MAX_CONTENT_WIDTH, RADII } from '../theme/tokens';
+
+const DURATION_MS = 5000;
+/** Clears the tab bar and the screens' bottom bars. */
+const BOTTOM_OFFSET = 64;
+
+interface ToastAction {
+  label: string;
+  onPress(): void;
+}
+
+interface Toast {
+  id: number;
+  message: string;
+  action?: ToastAction;
+}
+
+type ShowToast = (message: string, action?: ToastAction) => void;
+
+const ShowToastContext = createContext<ShowToast>(() => undefined);
+
+export function useShowToast(): ShowToast {
+  return useContext(ShowToastContext);
+}
+
+export function ToastProvider({ children }: PropsWithChildren): ReactElement {
+  const [toast, setToast] = useState<Toast>();
+  const [isVisible, setIsVisible] = useState(false);
+  const showToast = useCallback<ShowToast>((message, action) => {
+    setToast(previousToast => ({ id: (previousToast?.id ?? 0) + 1, message, action }));
+    setIsVisible(true);
+  }, []);
+
+  return (
+    <ShowToastContext value={showToast}>
+      {children}
+      {toast && (
+        <Snackbar
+          key={toast.id}
+          visible={isVisible}
+          duration={DURATION_MS}
+          action={toast.action}
+          onDismiss={() => setIsVisible(false)}
+          wrapperStyle={styles.wrapper}
+          style={styles.toast}
+        >
+          {toast.message}
+        </Snackbar>
+      )}
+    </ShowToastContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  wrapper: { bottom: BOTTOM_OFFSET, alignSelf: 'center', maxWidth: MAX_CONTENT_WIDTH },
+  toast: { marginHorizontal: 16, borderRadius: RADII.button },
+});

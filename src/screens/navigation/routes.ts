@@ -1,0 +1,22 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+export type TabParamList = {
+  Files: undefined;
+  Settings: undefined;
+};
+
+export type RootStackParamList = {
+  Tabs: NavigatorScreenParams<TabParamList> | undefined;
+  /** `searchText` opens Find at its first match. */
+  Viewer: { documentId: string; searchText?: string };
+  Convert: { documentId: string; currentPageIndex: number };
+  Annotator: { documentId: string };
+};
+
+export type RootScreenProps<RouteName extends keyof RootStackParamList> = NativeStackScreenProps<
+  RootStackParamList,
+  RouteName
+>;
+
+export type RootNavigation = RootScreenProps<keyof RootStackParamList>['navigation'];
