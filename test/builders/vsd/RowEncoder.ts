@@ -84,8 +84,8 @@ export class RowEncoder {
         return encodeInt32s(number).subarray(0, 2);
       case 'tenThousandths':
         return encodeInt32s(Math.round(number * 10_000)).subarray(0, 2);
-      case 'letterSpacing':
-        return encodeInt32s(Math.round(number * 14_400)).subarray(0, 2);
+      case 'twips':
+        return encodeInt32s(Math.round(number * 1440)).subarray(0, 2);
       case 'color':
         return Buffer.from(`00${String(value ?? '').slice(1)}`, 'hex');
       case 'textBackground':
@@ -94,6 +94,7 @@ export class RowEncoder {
       case 'string':
         return this.encodeString(value);
       case 'variant':
+      case 'propertyValue':
       case 'fieldValue':
         return typeof value === 'number'
           ? Buffer.of(0x20, ...encodeFloat64s(value))

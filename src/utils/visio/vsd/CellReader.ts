@@ -10,10 +10,13 @@ import { BlockKind, findBlock, readLeadingNumbers, readLeadingString, readPageFu
 import { ROW_LAYOUTS, type CellLayout } from './rowLayouts';
 import { UNIT_NAMES_BY_CODE } from './units';
 
-const LETTER_SPACING_UNITS_PER_INCH = 200 * 72;
+const TWIPS_PER_INCH = 1440;
 const CUSTOM_PATTERN = 254;
 const NO_COLOR = 255;
 const INHERITED_FORMULA = 'Inh';
+const NO_FORMULA = 'No Formula';
+const PROPERTY_STATE_OFFSET = 31;
+const PropertyState = { localRow: 0x0001, enteredValue: 0x0100 } as const;
 
 // A string or object is stored in the sheet's value list, under an id. These ids say that it is elsewhere.
 const ValueId = { formulaConstant: -3, empty: -4 } as const;
@@ -65,8 +68,8 @@ export class CellReader {
         return { value: seekData(row, offset, 2).readUint16() };
       case 'tenThousandths':
         return { value: seekData(row, offset, 2).readUint16() / 10_000 };
-      case 'letterSpacing':
-        return { value: seekData(row, offset, 2).readInt16() / LETTER_SPACING_UNITS_PER_INCH };
+      case 'twips':
+        return { value: seekData(row, offset, 2).readInt16() / TWIPS_PER_INCH };
       case 'font':
         return { value: this.tables.getFont(seekData(row, offset, 2).readUint16())?.family ?? '' };
       case 'string':
@@ -85,6 +88,8 @@ export class CellReader {
         return this.readVariant(row, layout);
       case 'fieldValue':
         return this.readFieldValue(row, layout);
+      case 'propertyValue':
+        return this.readPropertyValue(row, layout);
       case 'polyline':
       case 'nurbs':
         return this.readCurve(row, layout, encoding);
@@ -120,7 +125,7 @@ export class CellReader {
   }
 
   private readFormulaString(row: Chunk, cellIndex: number | undefined): string | undefined {
-    const bytes = readLeadingString(findBlock(row, BlockKind.formula, cellIndex, this.tables.fileVersion));
+    const bytes = readLeadingString(this.findFormula(row, cellIndex));
     return bytes && this.tables.decodeNullTerminatedText(bytes);
   }
 
@@ -142,17 +147,30 @@ export class CellReader {
   /** A field on a background page shows the number or name of each page in front of it, so its formula matters. */
   private readFieldValue(row: Chunk, layout: CellLayout): Cell | undefined {
     const cell = this.readVariant(row, layout);
-    const formula = findBlock(row, BlockKind.formula, layout.cellIndex, this.tables.fileVersion);
+    const formula = this.findFormula(row, layout.cellIndex);
     return cell && { ...cell, formula: formula ? readPageFunctionCall(formula) : INHERITED_FORMULA };
+  }
+
+  /** Shape data that was never entered is stored as 0, and differs from an entered 0 by having no formula. */
+  private readPropertyValue(row: Chunk, layout: CellLayout): Cell | undefined {
+    const cell = this.readVariant(row, layout);
+    if (cell?.value !== 0) return cell;
+    const state = seekData(row, PROPERTY_STATE_OFFSET, 2).readUint16();
+    if (state & PropertyState.enteredValue || this.findFormula(row, layout.cellIndex)) return cell;
+    return { ...cell, formula: state & PropertyState.localRow ? NO_FORMULA : INHERITED_FORMULA };
   }
 
   private readCurve(row: Chunk, { offset, cellIndex }: CellLayout, encoding: CurveEncoding): Cell | undefined {
     if (readUint8(row, offset) !== VariantType.object) {
-      const formula = findBlock(row, BlockKind.formula, cellIndex, this.tables.fileVersion);
+      const formula = this.findFormula(row, cellIndex);
       return formula && formatCurve(encoding, readLeadingNumbers(formula));
     }
     const value = this.getValue(seekData(row, offset + OBJECT_VALUE_ID_OFFSET, 4).readInt32());
     return value && formatCurve(encoding, readCurveArguments(encoding, readData(value, OBJECT_CLASS_ID_LENGTH)));
+  }
+
+  private findFormula(row: Chunk, cellIndex: number | undefined): ByteReader | undefined {
+    return findBlock(row, BlockKind.formula, cellIndex, this.tables.fileVersion);
   }
 
   private getValue(valueId: number): Chunk | undefined {

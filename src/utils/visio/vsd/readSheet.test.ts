@@ -41,8 +41,8 @@ describe('formatting', () => {
     expect(shape.getNumber('FillForegndTrans', 0)).toBe(0.5);
   });
 
-  it('reads letter spacing in 200ths of a point', async () => {
-    const rows = [{ type: ChunkType.character, cells: { Letterspace: encodeInt32s(-100).subarray(0, 2) } }];
+  it('reads letter spacing in 20ths of a point', async () => {
+    const rows = [{ type: ChunkType.character, cells: { Letterspace: encodeInt32s(-10).subarray(0, 2) } }];
 
     const shape = await resolveVsdShape({ sections: [{ type: ChunkType.characterList, rows }] });
 
@@ -132,6 +132,20 @@ describe('shape data, links and fields', () => {
     const shape = await resolveVsdShape(defineProperty({ cells: { Value } }));
 
     expect(shape.getRows('Property')[0].getCell('Value')).toEqual(expected);
+  });
+
+  it.each([
+    { description: 'was never entered', state: 0x0001, expected: 'No Formula' },
+    { description: 'was entered', state: 0x0101, expected: undefined },
+  ])('gives a 0 that $description the formula $expected', async ({ state, expected }) => {
+    const data = Buffer.alloc(36);
+    encodeNumberToken(0).copy(data);
+    data.writeUInt16LE(state, 31);
+    const chunks = [{ type: ChunkType.propertyList, children: [{ type: ChunkType.property, data }] }];
+
+    const shape = await resolveVsdShape({ chunks });
+
+    expect(shape.getRows('Property')[0].getCell('Value')).toEqual({ value: 0, formula: expected });
   });
 
   it('reads a string that is stored only in its formula', async () => {

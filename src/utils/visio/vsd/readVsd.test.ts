@@ -1,4 +1,4 @@
-import { loadVsdContents, loadVsdDocument, timeSlicer } from '../../../../test/builders/vsd/loadVsd';
+import { loadVsdContents, loadVsdDocument } from '../../../../test/builders/vsd/loadVsd';
 import { ChunkType } from './chunkTypes';
 
 it.each([

@@ -8,7 +8,7 @@ export type CellEncoding =
   | 'float64'
   | 'flag'
   | 'tenThousandths'
-  | 'letterSpacing'
+  | 'twips'
   | 'transparency'
   | 'color'
   | 'layerColor'
@@ -18,6 +18,7 @@ export type CellEncoding =
   | 'string'
   | 'variant'
   | 'fieldValue'
+  | 'propertyValue'
   | 'polyline'
   | 'nurbs';
 
@@ -171,7 +172,7 @@ export const ROW_LAYOUTS: Record<number, RowLayout | undefined> = {
       { name: 'Overline', offset: 26, encoding: 'flag', mask: 0x02 },
       { name: 'Strikethru', offset: 26, encoding: 'flag', mask: 0x04 },
       { name: 'DoubleStrikethrough', offset: 26, encoding: 'flag', mask: 0x20 },
-      { name: 'Letterspace', offset: 27, encoding: 'letterSpacing' },
+      { name: 'Letterspace', offset: 27, encoding: 'twips' },
       { name: 'AsianFont', offset: 37, encoding: 'font', fileVersion: 11 },
       { name: 'ComplexScriptFont', offset: 39, encoding: 'font', fileVersion: 11 },
       { name: 'ComplexScriptSize', offset: 43, encoding: 'float64', fileVersion: 11 },
@@ -212,7 +213,7 @@ export const ROW_LAYOUTS: Record<number, RowLayout | undefined> = {
   [ChunkType.property]: {
     formulaOffsets: { 6: 36, 11: 36 },
     cells: [
-      { name: 'Value', offset: 0, encoding: 'variant', cellIndex: 0 },
+      { name: 'Value', offset: 0, encoding: 'propertyValue', cellIndex: 0 },
       { name: 'Label', offset: 13, encoding: 'string', cellIndex: 2 },
       { name: 'Format', offset: 17, encoding: 'string', cellIndex: 3 },
       { name: 'SortKey', offset: 21, encoding: 'string', cellIndex: 4 },
