@@ -4,13 +4,14 @@ import { TimeSlicer } from '../../tasks/TimeSlicer';
 import type { EngineEnvironment, PageDrawing, RenderOptions } from '../Diagram';
 import type { DocumentResolver, ResolvedDrawing } from '../inheritance/DocumentResolver';
 import type { Page } from '../model/VisioDocument';
+import { getPageInfo } from '../pageInfo';
 import type { DrawingContext } from './DrawingContext';
 import { HatchCache } from './fills/HatchCache';
 import { getLayers } from './layers';
 import { getPageRect } from './pageSize';
 import { getPageStack } from './pageStack';
 import { PatternLibrary } from './patterns/PatternLibrary';
-import type { Placement } from './placement';
+import { createRootPlacement, type Placement } from './placement';
 import { renderShapes } from './renderShapes';
 import { WarningList } from './WarningList';
 
@@ -24,25 +25,18 @@ export async function buildDisplayList(
   { fontLibrary, imageProcessor, yieldToEventLoop }: EngineEnvironment,
 ): Promise<PageDrawing> {
   throwIfAborted(options.signal);
-  const { pages } = resolver.document;
-  const foregroundPages = pages.filter(({ isBackground }) => !isBackground);
   const warningList = new WarningList();
   const context: SharedContext = {
     fontLibrary,
     imageProcessor,
     timeSlicer: new TimeSlicer(yieldToEventLoop, options.signal),
-    page: {
-      name: page.name,
-      pageNumber: foregroundPages.indexOf(page) + 1,
-      pageCount: foregroundPages.length,
-      drawingUnit: page.pageSheet.cells.get('DrawingScale')?.unit,
-    },
+    page: getPageInfo(page, resolver.document),
     addWarning: warning => warningList.addWarning(warning),
     visibility: { target: options.target },
     hatchCache: new HatchCache(),
   };
   const patternLibrary = new PatternLibrary(resolver, context, (drawing, drawingToPattern) =>
-    renderDrawing(drawing, { shapeToPage: drawingToPattern, layers: [] }, context),
+    renderDrawing(drawing, createRootPlacement(drawingToPattern), context),
   );
   const pageRect = getPageRect(page);
   const foregroundContext = { ...context, patternLibrary, visibility: options };
@@ -53,7 +47,7 @@ export async function buildDisplayList(
   };
 
   const items: DisplayItem[] = [];
-  for (const { page: stackedPage, placement } of getPageStack(page, pages)) {
+  for (const { page: stackedPage, placement } of getPageStack(page, resolver.document.pages)) {
     const drawing = await resolver.resolvePage(stackedPage, context.timeSlicer);
     const pageContext = stackedPage === page ? foregroundContext : backgroundContext;
     items.push({ type: 'group', items: await renderDrawing(drawing, placement, pageContext) });

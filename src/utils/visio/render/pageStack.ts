@@ -1,6 +1,6 @@
 import type { Page } from '../model/VisioDocument';
 import { getPageTransform } from './pageSize';
-import type { Placement } from './placement';
+import { createRootPlacement, type Placement } from './placement';
 
 export interface StackedPage {
   page: Page;
@@ -20,6 +20,6 @@ export function getPageStack(foregroundPage: Page, pages: readonly Page[]): Stac
   const bottom = getPageTransform(foregroundPage).f;
   return stack.map(stackedPage => ({
     page: stackedPage,
-    placement: { shapeToPage: { ...getPageTransform(stackedPage), f: bottom }, layers: [] },
+    placement: createRootPlacement({ ...getPageTransform(stackedPage), f: bottom }),
   }));
 }

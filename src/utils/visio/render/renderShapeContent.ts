@@ -22,7 +22,7 @@ const FALLBACK_STROKE: Stroke = { paint: createSolidPaint(0x808080), width: 0.75
 /** Draws a shape without its subshapes and effects. Graphics that cannot be drawn become the shape's bounding box. */
 export async function renderShapeContent(
   shape: ResolvedShape,
-  { shapeToPage, layers }: Placement,
+  { shapeToPage, isFlippedY, layers }: Placement,
   getGroupBox: GroupBoxProvider | undefined,
   context: DrawingContext,
 ): Promise<ShapeItems> {
@@ -43,7 +43,8 @@ export async function renderShapeContent(
     items.graphics = renderBoundingBox(shape, shapeToPage);
   }
   try {
-    if (shape.text.length > 0) items.text = await renderShapeText(shape, shapeToPage, context, layerPaint?.color);
+    if (shape.text.length > 0)
+      items.text = await renderShapeText(shape, shapeToPage, context, layerPaint?.color, isFlippedY);
   } catch (error) {
     context.addWarning({ type: 'undrawableShape', detail: getRecoverableErrorMessage(error), shapeId: shape.id });
   }

@@ -49,7 +49,9 @@ export function applyLineStyleExtension(values: ThemedValues, lineStyle: XmlElem
   values.set('BeginArrowSize', readNumber(line, 'startSize', 2));
   values.set('EndArrow', readNumber(line, 'end'));
   values.set('EndArrowSize', readNumber(line, 'endSize', 2));
-  values.set('SketchEnabled', findElement(lineStyle, 'sketch') ? 1 : 0);
+  const sketch = findElement(lineStyle, 'sketch');
+  values.set('SketchEnabled', sketch ? 1 : 0);
+  values.set('SketchLineWeight', readInches(sketch, 'lnWeight'));
 }
 
 export function applyEffectStyle(values: ThemedValues, effectStyle: XmlElement, colors: ColorContext): void {

@@ -1,19 +1,19 @@
 import { getRectCenter } from '../../../graphics/geometry';
 import {
   createRotation,
-  createTranslation,
+  createScale,
+  invertMatrix,
   multiplyMatrices,
   transformPoint,
   type Matrix,
 } from '../../../graphics/matrix';
 import type { ResolvedShape } from '../../inheritance/ResolvedShape';
 import type { RenderContext } from '../RenderContext';
-import { getShapeBox } from '../shapeTransform';
+import { getOrientation, getShapeBox } from '../shapeTransform';
 import { warnOmittedEffect } from './omittedEffects';
 
 /** Returns the parallel projection, in page coordinates, of a flat shape that is rotated in 3-D around its center. */
 export function findProjection(shape: ResolvedShape, shapeToPage: Matrix, context: RenderContext): Matrix | undefined {
-  if (!shape.getBoolean('RotationType')) return undefined;
   // RotationXAngle turns the shape sideways, around the vertical axis, and RotationYAngle tilts it.
   const turnAngle = shape.getNumber('RotationXAngle', 0);
   const tiltAngle = shape.getNumber('RotationYAngle', 0);
@@ -33,10 +33,8 @@ export function findProjection(shape: ResolvedShape, shapeToPage: Matrix, contex
     e: 0,
     f: 0,
   };
-  return [
-    createTranslation(center.x, center.y),
-    createRotation(-rollAngle),
-    foreshortening,
-    createTranslation(-center.x, -center.y),
-  ].reduce(multiplyMatrices);
+  // The axes follow the shape's angle, but not its flips.
+  const flip = createScale(shape.getBoolean('FlipX') ? -1 : 1, shape.getBoolean('FlipY') ? -1 : 1);
+  const axesToPage = multiplyMatrices({ ...getOrientation(shapeToPage), e: center.x, f: center.y }, flip);
+  return [axesToPage, createRotation(-rollAngle), foreshortening, invertMatrix(axesToPage)].reduce(multiplyMatrices);
 }

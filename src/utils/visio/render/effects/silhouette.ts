@@ -65,12 +65,11 @@ function recolorItems(items: readonly DisplayItem[], style: SilhouetteStyle): Di
 }
 
 function recolorPath(item: PathItem, { paint, spread }: SilhouetteStyle): PathItem {
-  const recolor = (original: Paint): Paint => createSolidPaint(paint.color, paint.opacity * getMeanOpacity(original));
   const { fill, stroke } = item;
   const recoloredItem = {
     ...item,
-    fill: fill && recolor(fill),
-    stroke: stroke && { ...stroke, paint: recolor(stroke.paint) },
+    fill: fill && recolorPaint(fill, paint),
+    stroke: stroke && { ...stroke, paint: recolorPaint(stroke.paint, paint) },
   };
   if (spread > 0)
     recoloredItem.stroke = { paint, width: (stroke?.width ?? 0) + 2 * spread, cap: 'round', join: 'round' };
@@ -94,8 +93,10 @@ function convertGlyphsToPath(run: GlyphRunItem): PathItem {
   return { type: 'path', path, fill: run.fill };
 }
 
-function getMeanOpacity(paint: Paint): number {
-  if (paint.type === 'solid') return paint.opacity;
-  if (paint.type === 'pattern') return HATCH_COVERAGE;
-  return paint.stops.reduce((sum, stop) => sum + stop.opacity, 0) / paint.stops.length;
+/** A silhouette is as transparent as the paint that casts it. */
+function recolorPaint(original: Paint, { color, opacity }: SolidPaint): Paint {
+  if (original.type === 'solid') return createSolidPaint(color, opacity * original.opacity);
+  if (original.type === 'pattern') return createSolidPaint(color, opacity * HATCH_COVERAGE);
+  if (original.stops.every(stop => stop.opacity === 1)) return createSolidPaint(color, opacity);
+  return { ...original, stops: original.stops.map(stop => ({ ...stop, color, opacity: opacity * stop.opacity })) };
 }

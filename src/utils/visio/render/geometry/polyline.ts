@@ -1,8 +1,9 @@
 import { getDistance, type Point } from '../../../graphics/geometry';
-import { findDirection, MIN_LENGTH_PT } from './segments';
+import { findDirection, getAngleBetween, MIN_LENGTH_PT } from './segments';
 import type { Subpath } from './Subpath';
 
 const DEFAULT_LINES_PER_CURVE = 16;
+const MIN_CORNER_ANGLE = Math.PI / 6;
 /** Limits how far an offset corner reaches, to about 4.5 times the offset. */
 const MIN_MITER_DIVISOR = 0.1;
 
@@ -28,8 +29,22 @@ export function flattenSubpath({ start, segments }: Subpath, linesPerCurve: numb
   return points;
 }
 
+/** Splits a polyline where it turns more sharply than a flattened curve does. */
+export function splitAtCorners(points: readonly Point[]): Point[][] {
+  const polylines: Point[][] = [];
+  let startIndex = 0;
+  for (let index = 1; index < points.length - 1; index++) {
+    const incoming = findDirection(points[index - 1], points[index]);
+    const outgoing = findDirection(points[index], points[index + 1]);
+    if (!incoming || !outgoing || getAngleBetween(incoming, outgoing) < MIN_CORNER_ANGLE) continue;
+    polylines.push(points.slice(startIndex, index + 1));
+    startIndex = index;
+  }
+  return [...polylines, points.slice(startIndex)];
+}
+
 /** Moves each point by `distance` to the right of the direction of travel, with mitered corners. */
-export function offsetPolyline(points: readonly Point[], isClosed: boolean, distance: number): Point[] {
+export function offsetPolyline(points: readonly Point[], distance: number, isClosed: boolean = false): Point[] {
   const directions = points.slice(1).map((point, index) => findDirection(points[index], point));
   const lastIndex = directions.length - 1;
   return points.map((point, index) => {

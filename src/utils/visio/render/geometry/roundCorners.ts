@@ -1,5 +1,12 @@
 import { getDistance, type Point } from '../../../graphics/geometry';
-import { findEndDirection, findStartDirection, MIN_LENGTH_PT, reverseSegment, truncateAtCircle } from './segments';
+import {
+  findEndDirection,
+  findStartDirection,
+  getAngleBetween,
+  MIN_LENGTH_PT,
+  reverseSegment,
+  truncateAtCircle,
+} from './segments';
 import type { DrawnSegment, Subpath } from './Subpath';
 
 /** A segment with its own start point. Rounding a corner shortens the two edges that meet there. */
@@ -11,8 +18,13 @@ interface Edge {
 /** A path that turns by less than this, or reverses within it, has no corner to round. */
 const MIN_TURN_ANGLE = 0.01;
 
-/** Replaces each corner with an arc of `radius`, or a smaller one where the segments are too short. */
-export function roundCorners(subpath: Subpath, radius: number): Subpath {
+/** Replaces each corner of a section with an arc of `radius`, or a smaller one where the segments are too short. */
+export function roundCorners(subpaths: readonly Subpath[], radius: number): Subpath[] {
+  // Where a section has several subpaths, Visio leaves the corner that closes each one sharp.
+  return subpaths.map(subpath => roundSubpath(subpath, radius, subpath.isClosed && subpaths.length === 1));
+}
+
+function roundSubpath(subpath: Subpath, radius: number, roundsClosingCorner: boolean): Subpath {
   const edges = subpath.segments.map((segment, index) => ({
     start: subpath.segments[index - 1] ?? subpath.start,
     segment,
@@ -20,7 +32,7 @@ export function roundCorners(subpath: Subpath, radius: number): Subpath {
   const arcs = edges.map((edge, index) => {
     // Visio takes the corners in order. Each can use half of an edge that a later corner also needs, or all of the rest.
     const isLastEdge = index === edges.length - 1;
-    if (isLastEdge) return subpath.isClosed && index > 0 ? roundCorner(edge, edges[0], radius, 1, 1) : undefined;
+    if (isLastEdge) return roundsClosingCorner && index > 0 ? roundCorner(edge, edges[0], radius, 1, 1) : undefined;
     return roundCorner(edge, edges[index + 1], radius, index === 0 ? 0.5 : 1, 0.5);
   });
   const segments = edges.flatMap(({ segment }, index) => {
@@ -84,8 +96,4 @@ function createTangentArc(start: Point, startDirection: Point, end: Point, endDi
     x: end.x,
     y: end.y,
   };
-}
-
-function getAngleBetween(a: Point, b: Point): number {
-  return Math.abs(Math.atan2(a.x * b.y - a.y * b.x, a.x * b.x + a.y * b.y));
 }

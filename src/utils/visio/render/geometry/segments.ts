@@ -64,3 +64,7 @@ export function truncateAtCircle(start: Point, segment: DrawnSegment, center: Po
   }
   return truncateSegment(start, segment, outsideParameter);
 }
+
+export function getAngleBetween(a: Point, b: Point): number {
+  return Math.abs(Math.atan2(a.x * b.y - a.y * b.x, a.x * b.x + a.y * b.y));
+}

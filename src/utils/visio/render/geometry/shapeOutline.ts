@@ -42,7 +42,7 @@ export function getShapeOutline(shape: ResolvedShape, shapeToPage: Matrix): Shap
     if (!isDrawablePath(path)) throw new RangeError(`a geometry coordinate is not within ${MAX_COORDINATE_PT} pt`);
     let subpaths = splitSubpaths(path);
     if (subpaths.length === 0) continue;
-    if (cornerRadius > 0) subpaths = subpaths.map(subpath => roundCorners(subpath, cornerRadius));
+    if (cornerRadius > 0) subpaths = roundCorners(subpaths, cornerRadius);
 
     const isFilled = !section.getBoolean('NoFill');
     const isStroked = !section.getBoolean('NoLine');

@@ -37,7 +37,8 @@ function findStroke(paintedShape: PaintedShape): Stroke | undefined {
   const { shape } = paintedShape;
   const linePattern = shape.getNumber('LinePattern', SOLID_LINE);
   if (linePattern === NO_LINE) return undefined;
-  const weight = shape.getNumber('LineWeight', DEFAULT_LINE_WEIGHT_IN) * POINTS_PER_INCH;
+  const sketchWeight = shape.getBoolean('SketchEnabled') ? shape.getNumber('SketchLineWeight', 0) : 0;
+  const weight = (shape.getNumber('LineWeight', DEFAULT_LINE_WEIGHT_IN) + sketchWeight) * POINTS_PER_INCH;
   const width = clamp(weight, HAIRLINE_WIDTH_PT, MAX_LINE_WIDTH_PT);
   const paint = paintedShape.layerPaint ?? getLinePaint(paintedShape, width);
   if (paint.type === 'solid' && paint.opacity === 0) return undefined;

@@ -18,17 +18,24 @@ export const PATTERN_CELL_NAMES = ['FillPattern', 'LinePattern', 'BeginArrow', '
 /** The custom patterns of one shape, by the cell that refers to each. */
 export type CustomPatterns = Partial<Record<(typeof PATTERN_CELL_NAMES)[number], CustomPattern>>;
 
-/** Black and white parts of a pattern take the colors of the shape that uses it. */
-export function replaceColors(items: readonly DisplayItem[], paintsByColor: ReadonlyMap<Color, Paint>): DisplayItem[] {
+/**
+ * Prepares a pattern to be drawn at `scale`, which does not affect its line widths. Its black and white parts can take
+ * the paints of the shape that uses it.
+ */
+export function adaptPattern(
+  items: readonly DisplayItem[],
+  paintsByColor: ReadonlyMap<Color, Paint>,
+  scale: number,
+): DisplayItem[] {
   const replacePaint = (paint: Paint): Paint => (paint.type === 'solid' && paintsByColor.get(paint.color)) || paint;
   return items.map(item => {
-    if (item.type === 'group') return { ...item, items: replaceColors(item.items, paintsByColor) };
+    if (item.type === 'group') return { ...item, items: adaptPattern(item.items, paintsByColor, scale) };
     if (item.type !== 'path') return item;
     const { fill, stroke } = item;
     return {
       ...item,
       fill: fill && replacePaint(fill),
-      stroke: stroke && { ...stroke, paint: replacePaint(stroke.paint) },
+      stroke: stroke && { ...stroke, paint: replacePaint(stroke.paint), width: stroke.width / scale },
     };
   });
 }

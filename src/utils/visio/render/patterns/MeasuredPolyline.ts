@@ -8,15 +8,12 @@ export class MeasuredPolyline {
   private readonly vertexDistances: number[] = [0];
   private readonly unitOffsetVertices: Point[];
 
-  constructor(
-    private readonly vertices: readonly Point[],
-    isClosed: boolean,
-  ) {
+  constructor(private readonly vertices: readonly Point[]) {
     for (let index = 1; index < vertices.length; index++) {
       this.vertexDistances.push(this.vertexDistances[index - 1] + getDistance(vertices[index - 1], vertices[index]));
     }
     this.length = this.vertexDistances[vertices.length - 1];
-    this.unitOffsetVertices = offsetPolyline(vertices, isClosed, 1);
+    this.unitOffsetVertices = offsetPolyline(vertices, 1);
   }
 
   getPoint(distance: number, offset: number = 0): Point {

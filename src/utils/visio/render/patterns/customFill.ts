@@ -3,7 +3,7 @@ import type { DisplayItem, Paint } from '../../../graphics/displayList';
 import { multiplyMatrices } from '../../../graphics/matrix';
 import type { Path } from '../../../graphics/path';
 import type { OrientedBox } from '../geometry/orientedBox';
-import { replaceColors, type CustomPattern } from './CustomPattern';
+import { adaptPattern, type CustomPattern } from './CustomPattern';
 
 // Bits of `PatternFlags`. A pattern that is neither centered nor stretched is tiled.
 const CENTERED_FLAG = 0x1000;
@@ -17,15 +17,11 @@ export function fillWithCustomPattern(
   { foreground, background }: { foreground: Paint; background: Paint },
 ): DisplayItem {
   const { width, height, flags } = pattern;
-  const items = replaceColors(
-    pattern.items,
-    new Map([
-      [WHITE, foreground],
-      [BLACK, background],
-    ]),
-  );
+
   let scale = flags & SCALED_FLAG ? pattern.drawingScale : 1;
   if (flags & STRETCHED_FLAG) scale = Math.max(box.width / width, box.height / height);
+  const paintsByColor = new Map([[WHITE, foreground]]).set(BLACK, background);
+  const items = adaptPattern(pattern.items, paintsByColor, scale);
   const spareWidth = box.width - width * scale;
   const spareHeight = box.height - height * scale;
 

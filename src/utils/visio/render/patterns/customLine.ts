@@ -1,10 +1,17 @@
 import { BLACK } from '../../../graphics/color';
 import type { DisplayItem, Stroke } from '../../../graphics/displayList';
-import { createRotation, getDeterminant, multiplyMatrices, type Matrix } from '../../../graphics/matrix';
+import {
+  createRotation,
+  createScale,
+  createTranslation,
+  getDeterminant,
+  multiplyMatrices,
+  type Matrix,
+} from '../../../graphics/matrix';
 import { createPolygonPath, createPolylinePath, transformPath } from '../../../graphics/path';
-import { flattenSubpath } from '../geometry/polyline';
+import { flattenSubpath, splitAtCorners } from '../geometry/polyline';
 import { joinSubpaths, splitSubpaths, type Subpath } from '../geometry/Subpath';
-import { replaceColors, type CustomPattern } from './CustomPattern';
+import { adaptPattern, type CustomPattern } from './CustomPattern';
 import { MeasuredPolyline } from './MeasuredPolyline';
 
 // Bits of `PatternFlags`.
@@ -23,43 +30,44 @@ export function strokeWithCustomPattern(
   shapeToPage: Matrix,
 ): DisplayItem[] {
   const mode = pattern.flags & MODE_MASK;
-  const items = replaceColors(pattern.items, new Map([[BLACK, stroke.paint]]));
+  const isRigid = mode === MODES.tiled || mode === MODES.annotated;
   const scale = pattern.flags & SCALED_FLAG ? pattern.drawingScale : stroke.width / pattern.height;
+  const solidLine: DisplayItem = { type: 'path', path: joinSubpaths(subpaths), stroke };
+  const lines = subpaths.flatMap(subpath => measureLines(subpath, mode === MODES.bent));
+  const totalLength = lines.reduce((sum, line) => sum + line.length, 0);
+  if (mode !== MODES.stretched && totalLength > MAX_REPEAT_COUNT * pattern.width * scale) return [solidLine];
+
+  const items = adaptPattern(pattern.items, new Map([[BLACK, stroke.paint]]), isRigid ? scale : 1);
   // The transform of an unflipped shape mirrors, because the y axis of the display list points down.
   const scaleY = getDeterminant(shapeToPage) < 0 ? scale : -scale;
-
-  return subpaths.flatMap(subpath => {
-    const vertices = flattenSubpath(subpath);
-    if (vertices.length < 2) return [];
-    const line = new MeasuredPolyline(vertices, subpath.isClosed);
-    const solidLine: DisplayItem = { type: 'path', path: joinSubpaths([subpath]), stroke };
+  const centerPattern = createTranslation(-pattern.width / 2, -pattern.height / 2);
+  const lineItems: DisplayItem[] = mode === MODES.annotated ? [solidLine] : [];
+  for (const line of lines) {
     const repeatCount = mode === MODES.stretched ? 1 : Math.max(Math.round(line.length / (pattern.width * scale)), 1);
-    if (repeatCount > MAX_REPEAT_COUNT) return [solidLine];
-
     const repeatLength = line.length / repeatCount;
-    const isRigid = mode === MODES.tiled || mode === MODES.annotated;
-    const scaleX = isRigid ? scale : repeatLength / pattern.width;
-    const centerPattern = {
-      a: scaleX,
-      b: 0,
-      c: 0,
-      d: scaleY,
-      e: (-pattern.width * scaleX) / 2,
-      f: (-pattern.height * scaleY) / 2,
-    };
-    const repeats = Array.from({ length: repeatCount }, (_, index) => (index + 0.5) * repeatLength).flatMap(distance =>
-      isRigid
-        ? [
-            {
-              type: 'group' as const,
-              items,
-              transform: multiplyMatrices(getTangentFrame(line, distance), centerPattern),
-            },
-          ]
-        : bendItems(items, { ...centerPattern, e: centerPattern.e + distance }, line),
+    const fitPattern = multiplyMatrices(
+      createScale(isRigid ? scale : repeatLength / pattern.width, scaleY),
+      centerPattern,
     );
-    return mode === MODES.annotated ? [solidLine, ...repeats] : repeats;
-  });
+    for (let repeatIndex = 0; repeatIndex < repeatCount; repeatIndex++) {
+      const distance = (repeatIndex + 0.5) * repeatLength;
+      const transform = multiplyMatrices(
+        isRigid ? getTangentFrame(line, distance) : createTranslation(distance, 0),
+        fitPattern,
+      );
+      if (isRigid) lineItems.push({ type: 'group', items, transform });
+      else lineItems.push(...bendItems(items, transform, line));
+    }
+  }
+  return lineItems;
+}
+
+/** A bent pattern starts again at each corner. */
+function measureLines(subpath: Subpath, splitsAtCorners: boolean): MeasuredPolyline[] {
+  const vertices = flattenSubpath(subpath);
+  if (vertices.length < 2) return [];
+  const polylines = splitsAtCorners ? splitAtCorners(vertices) : [vertices];
+  return polylines.map(polyline => new MeasuredPolyline(polyline));
 }
 
 /** Returns the transform whose origin is at `distance` along `line`, and whose x axis follows it. */
@@ -77,7 +85,6 @@ function bendItems(items: readonly DisplayItem[], patternToLine: Matrix, line: M
       const points = line.bendPolyline(flattenSubpath(subpath, LINES_PER_CURVE));
       return subpath.isClosed ? createPolygonPath(points) : createPolylinePath(points);
     });
-    const stroke = item.stroke && { ...item.stroke, width: item.stroke.width * Math.abs(patternToLine.d) };
-    return [{ ...item, path, stroke }];
+    return [{ ...item, path }];
   });
 }

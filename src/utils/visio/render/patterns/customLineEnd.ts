@@ -3,7 +3,7 @@ import type { Stroke } from '../../../graphics/displayList';
 import { multiplyMatrices, type Matrix } from '../../../graphics/matrix';
 import type { LineEnd } from '../lines/LineEnd';
 import { getOrientation } from '../shapeTransform';
-import { replaceColors, type CustomPattern } from './CustomPattern';
+import { adaptPattern, type CustomPattern } from './CustomPattern';
 
 // Bits of `PatternFlags`.
 const UPRIGHT_FLAG = 0x100;
@@ -22,7 +22,7 @@ export function createCustomLineEnd(
   const { flags, pin } = pattern;
   const scale = flags & SCALED_FLAG ? pattern.drawingScale : (RELATIVE_HEIGHTS[size] * stroke.width) / pattern.height;
   const patternToEnd = { a: scale, b: 0, c: 0, d: scale, e: -pin.x * scale, f: -pin.y * scale };
-  const items = replaceColors(pattern.items, new Map([[BLACK, stroke.paint]]));
+  const items = adaptPattern(pattern.items, new Map([[BLACK, stroke.paint]]), scale);
   return {
     length: pin.x * scale,
     setback: pin.x * scale,
