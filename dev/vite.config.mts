@@ -8,13 +8,16 @@ const EXTENSIONS = ['.web.tsx', '.web.ts', '.web.js', '.mjs', '.js', '.ts', '.ts
 const MODULE_TYPES = { '.js': 'jsx' } as const;
 const GLOBALS = { global: 'globalThis', __DEV__: 'true' };
 
-/** Runs the Babel plugin that Metro runs on every file with a worklet. */
+/** In a browser, only the callers of Reanimated's hooks need its Babel plugin, which records their dependencies. */
 const workletsPlugin: Plugin = {
   name: 'worklets',
   enforce: 'pre',
   transform: {
     filter: {
-      id: { include: /\.(js|tsx?)$/, exclude: /\.generated\.ts$|\/\.vite\// },
+      id: {
+        include: /\.(js|tsx?)$/,
+        exclude: [/\.generated\.ts$/, /\/node_modules\/(?!@gorhom|react-native-keyboard-controller)/],
+      },
       code: /['"]worklet['"]|react-native-(reanimated|gesture-handler|worklets)/,
     },
     async handler(code, id) {
