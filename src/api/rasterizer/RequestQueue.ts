@@ -24,17 +24,21 @@ export class RequestQueue {
       };
       signal?.addEventListener('abort', abortRequest);
       requests.add(request);
-      void this.runNextRequest();
+      // Requests that are made in the same tick compete by priority.
+      void Promise.resolve().then(() => this.runNextRequest());
     });
   }
 
   private async runNextRequest(): Promise<void> {
     const { visible, background } = this.waitingRequests;
-    const [request] = visible.size > 0 ? visible : background;
+    const isVisibleRequest = visible.size > 0;
+    const [request] = isVisibleRequest ? visible : background;
     if (this.isRunning || !request) return;
     this.isRunning = true;
     await request();
     this.isRunning = false;
-    void this.runNextRequest();
+    // Opening a visible document is followed by drawing it, and no background task may start between the two.
+    if (isVisibleRequest && visible.size === 0 && background.size > 0) setTimeout(() => this.runNextRequest(), 0);
+    else void this.runNextRequest();
   }
 }

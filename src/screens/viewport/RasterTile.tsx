@@ -1,0 +1,78 @@
+import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
+import { Image, StyleSheet } from 'react-native';
+import type { RasterDocument, RequestOptions } from '../../api/rasterizer/PageRasterizer';
+import type { TilePlan } from '../../utils/viewport/tiles';
+import { useServices } from '../hooks/useServices';
+import { TileFrame } from './TileFrame';
+
+interface RasterTileProps {
+  /** While this or `plan` is undefined, the last image stays. */
+  documentPromise?: Promise<RasterDocument>;
+  sourcePageIndex: number;
+  plan?: TilePlan;
+  priority: RequestOptions['priority'];
+  testID: string;
+  renderOverlay?(plan: TilePlan): ReactNode;
+  onDrawn?(): void;
+  onError?(): void;
+}
+
+interface TileImage {
+  key: number;
+  plan: TilePlan;
+  uri: string;
+  isLoaded: boolean;
+}
+
+/** Shows a region of a page. A new image loads invisibly, then replaces the previous one in a single update. */
+export function RasterTile(props: RasterTileProps): ReactNode {
+  const { documentPromise, sourcePageIndex, plan, priority, testID, renderOverlay, onDrawn, onError } = props;
+  const { pageRasterizer } = useServices();
+  const [images, setImages] = useState<TileImage[]>([]);
+  const nextKeyRef = useRef(0);
+
+  const getPriority = useEffectEvent(() => priority);
+  const handleError = useEffectEvent(() => onError?.());
+  const addImage = useEffectEvent((imagePlan: TilePlan, uri: string) => {
+    const image = { key: nextKeyRef.current++, plan: imagePlan, uri, isLoaded: false };
+    setImages(current => [...current.filter(({ isLoaded }) => isLoaded), image]);
+    onDrawn?.();
+  });
+
+  useEffect(() => {
+    if (!documentPromise || !plan) return undefined;
+    const controller = new AbortController();
+    const { signal } = controller;
+    const request = { pageIndex: sourcePageIndex, region: plan.region, sizePx: plan.sizePx, signal };
+    documentPromise
+      .then(document => pageRasterizer.rasterizeRegion(document, { ...request, priority: getPriority() }))
+      .then(
+        uri => signal.aborted || addImage(plan, uri),
+        () => signal.aborted || handleError(),
+      );
+    return () => controller.abort();
+  }, [pageRasterizer, documentPromise, sourcePageIndex, plan]);
+
+  function revealImage(image: TileImage): void {
+    setImages(current => (current.includes(image) && !image.isLoaded ? [{ ...image, isLoaded: true }] : current));
+  }
+
+  return images.map(image => (
+    <TileFrame key={image.key} plan={image.plan} style={!image.isLoaded && styles.loading}>
+      <Image
+        testID={image.isLoaded ? testID : undefined}
+        source={{ uri: image.uri }}
+        style={image.plan.sizeDp}
+        resizeMode="stretch"
+        resizeMethod="none"
+        fadeDuration={0}
+        onLoad={image.isLoaded ? undefined : () => revealImage(image)}
+      />
+      {renderOverlay?.(image.plan)}
+    </TileFrame>
+  ));
+}
+
+const styles = StyleSheet.create({
+  loading: { opacity: 0 },
+});

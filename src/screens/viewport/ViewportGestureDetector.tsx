@@ -1,0 +1,75 @@
+import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector, PointerType, type GestureTouchEvent } from 'react-native-gesture-handler';
+import { useSharedValue } from 'react-native-reanimated';
+import {
+  handleTouchesCancel,
+  handleTouchesDown,
+  handleTouchesMove,
+  handleTouchesUp,
+  IDLE_TOUCH_STATE,
+  type TouchInput,
+} from '../../utils/viewport/touchRecognizer';
+import type { SharedCamera } from './sharedCamera';
+import { useTouchListener } from './useTouchListener';
+import type { ViewportTool, ViewportTouch } from './ViewportProps';
+
+const MS_PER_SECOND = 1000;
+
+interface ViewportGestureDetectorProps {
+  sharedCamera: SharedCamera;
+  tool?: ViewportTool;
+  onTap(touch: ViewportTouch): void;
+  children: ReactNode;
+}
+
+function toTouchInput({ changedTouches, pointerType }: GestureTouchEvent): TouchInput {
+  'worklet';
+  return { changedTouches, isStylus: pointerType === PointerType.STYLUS, timeMs: Date.now() };
+}
+
+/** Reads the raw touches of one Pan gesture, because composed Pinch and Pan gestures let the focal point slip. */
+export function ViewportGestureDetector({
+  sharedCamera,
+  tool,
+  onTap,
+  children,
+}: ViewportGestureDetectorProps): ReactElement {
+  const listener = useTouchListener(sharedCamera, tool, onTap);
+  const touchState = useSharedValue(IDLE_TOUCH_STATE);
+  const isTrackpadScroll = useSharedValue(false);
+
+  const gesture = useMemo(
+    () =>
+      Gesture.Pan()
+        .enableTrackpadTwoFingerGesture(true)
+        .onTouchesDown(event => touchState.set(handleTouchesDown(touchState.get(), toTouchInput(event), listener)))
+        .onTouchesMove(event => touchState.set(handleTouchesMove(touchState.get(), toTouchInput(event), listener)))
+        .onTouchesUp(event => touchState.set(handleTouchesUp(touchState.get(), toTouchInput(event), listener)))
+        .onTouchesCancelled(() => touchState.set(handleTouchesCancel(touchState.get(), listener)))
+        // A trackpad or a mouse wheel activates the gesture without any touch.
+        .onStart(() => {
+          isTrackpadScroll.set(touchState.get().phase === 'idle');
+          if (isTrackpadScroll.get()) listener.onTransformStart();
+        })
+        .onUpdate(({ x, y, translationX, translationY }) => {
+          if (!isTrackpadScroll.get()) return;
+          const translation = { x: translationX, y: translationY };
+          listener.onTransform({ origin: { x, y }, translation, scaleFactor: 1, isPinch: false });
+        })
+        .onEnd(({ x, y, velocityX, velocityY }) => {
+          if (!isTrackpadScroll.get()) return;
+          const velocity = { x: velocityX / MS_PER_SECOND, y: velocityY / MS_PER_SECOND };
+          listener.onRelease({ focalPoint: { x, y }, velocity });
+        }),
+    [listener, touchState, isTrackpadScroll],
+  );
+
+  return (
+    <GestureDetector gesture={gesture}>
+      <View collapsable={false} style={StyleSheet.absoluteFill}>
+        {children}
+      </View>
+    </GestureDetector>
+  );
+}
