@@ -1,12 +1,16 @@
 import type { AppServices } from '../api/AppServices';
 import { createStoreContext } from './createStoreContext';
+import { ImportQueue } from './import/ImportQueue';
 import { PageStore } from './pages/PageStore';
 import { removeOrphanedFiles } from './storage/orphanedFiles';
 import type { StoreContext } from './StoreContext';
+import { ThumbnailStore } from './thumbnails/ThumbnailStore';
 
 /** The context plus the workflows that hold state and outlive a screen. */
 export interface AppStore extends StoreContext {
   pages: PageStore;
+  imports: ImportQueue;
+  thumbnails: ThumbnailStore;
   /** Stops background work and closes the database. */
   dispose(): Promise<void>;
 }
@@ -20,6 +24,8 @@ export async function createAppStore(services: AppServices): Promise<AppStore> {
   return {
     ...context,
     pages,
+    imports: new ImportQueue({ ...context, pages }),
+    thumbnails: new ThumbnailStore({ ...context, pages }),
     async dispose(): Promise<void> {
       await pages.dispose();
       context.queryClient.clear();

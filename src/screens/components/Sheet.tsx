@@ -1,5 +1,9 @@
-import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { createContext, useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import BottomSheet, {
+  BottomSheetFooter,
+  BottomSheetScrollView,
+  type BottomSheetFooterProps,
+} from '@gorhom/bottom-sheet';
+import { createContext, useContext, useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles } from '../theme/appTheme';
@@ -15,6 +19,13 @@ export const SHEET_PADDING = 16;
 
 export const InsideSheetContext = createContext(false);
 
+// BottomSheet takes its footer as a component type, and a new type on each render would remount the buttons mid-press.
+const FooterContext = createContext<ReactNode>(null);
+
+function SheetFooter(props: BottomSheetFooterProps): ReactElement {
+  return <BottomSheetFooter {...props}>{useContext(FooterContext)}</BottomSheetFooter>;
+}
+
 interface SheetProps {
   isOpen: boolean;
   /** Must set `isOpen` to false. */
@@ -25,6 +36,8 @@ interface SheetProps {
   isDismissable?: boolean;
   /** `content` fits the children and scrolls them. `list` has a fixed height, for a child `BottomSheetFlatList`. */
   layout?: 'content' | 'list';
+  /** Stays visible below the scrolling content. */
+  footer?: ReactElement;
   children: ReactNode;
 }
 
@@ -44,12 +57,15 @@ function SheetSurface({
   subtitle,
   isDismissable = true,
   layout = 'content',
+  footer,
   children,
 }: SheetProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
   const sheetRef = useRef<BottomSheet>(null);
+  const [footerHeight, setFooterHeight] = useState(0);
+  const bottomPadding = Math.max(insets.bottom, SHEET_PADDING);
   const marginHorizontal = Math.max((width - MAX_CONTENT_WIDTH) / 2, insets.left, insets.right);
 
   useEffect(() => {
@@ -70,40 +86,52 @@ function SheetSurface({
     </View>
   );
 
+  const footerView = (
+    <View
+      onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}
+      style={[styles.footer, { paddingBottom: bottomPadding }]}
+    >
+      {footer}
+    </View>
+  );
+
   return (
     <InsideSheetContext value>
-      <Backdrop isVisible={isOpen} onPress={isDismissable ? onClose : undefined} />
-      <BottomSheet
-        ref={sheetRef}
-        // An accessible container would hide its children from VoiceOver.
-        accessible={false}
-        accessibilityRole={null}
-        accessibilityLabel={null}
-        animationConfigs={ANIMATION_CONFIG}
-        snapPoints={layout === 'list' ? LIST_SNAP_POINTS : undefined}
-        enableDynamicSizing={layout === 'content'}
-        enablePanDownToClose={isDismissable}
-        keyboardBlurBehavior="restore"
-        topInset={insets.top + TOP_GAP}
-        onClose={isOpen ? onClose : undefined}
-        style={{ marginHorizontal }}
-        backgroundStyle={styles.background}
-        handleIndicatorStyle={styles.handleIndicator}
-      >
-        {layout === 'list' ? (
-          <>
-            <View style={styles.content}>{header}</View>
-            {children}
-          </>
-        ) : (
-          <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-            <View style={[styles.content, { paddingBottom: Math.max(insets.bottom, SHEET_PADDING) }]}>
-              {header}
+      <FooterContext value={footerView}>
+        <Backdrop isVisible={isOpen} onPress={isDismissable ? onClose : undefined} />
+        <BottomSheet
+          ref={sheetRef}
+          // An accessible container would hide its children from VoiceOver.
+          accessible={false}
+          accessibilityRole={null}
+          accessibilityLabel={null}
+          animationConfigs={ANIMATION_CONFIG}
+          snapPoints={layout === 'list' ? LIST_SNAP_POINTS : undefined}
+          enableDynamicSizing={layout === 'content'}
+          enablePanDownToClose={isDismissable}
+          footerComponent={footer && SheetFooter}
+          keyboardBlurBehavior="restore"
+          topInset={insets.top + TOP_GAP}
+          onClose={isOpen ? onClose : undefined}
+          style={{ marginHorizontal }}
+          backgroundStyle={styles.background}
+          handleIndicatorStyle={styles.handleIndicator}
+        >
+          {layout === 'list' ? (
+            <>
+              <View style={styles.content}>{header}</View>
               {children}
-            </View>
-          </BottomSheetScrollView>
-        )}
-      </BottomSheet>
+            </>
+          ) : (
+            <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+              <View style={[styles.content, { paddingBottom: footer ? footerHeight : bottomPadding }]}>
+                {header}
+                {children}
+              </View>
+            </BottomSheetScrollView>
+          )}
+        </BottomSheet>
+      </FooterContext>
     </InsideSheetContext>
   );
 }
@@ -118,4 +146,5 @@ const useStyles = createThemedStyles(colors => ({
   handleIndicator: { width: 36, height: 5, backgroundColor: colors.outlineVariant },
   content: { paddingHorizontal: SHEET_PADDING },
   header: { paddingBottom: 14 },
+  footer: { padding: SHEET_PADDING, backgroundColor: colors.surface },
 }));

@@ -5,11 +5,13 @@ import { ModalLayerHost } from '../components/ModalLayer';
 import { ToastProvider } from '../components/ToastProvider';
 import { usePreference } from '../hooks/usePreference';
 import { useServices } from '../hooks/useServices';
+import { ImportHost } from '../import/ImportHost';
 import { ErrorBoundary } from '../startup/ErrorBoundary';
 import { WebViewGate } from '../startup/WebViewGate';
 import { useAppTheme } from '../theme/appTheme';
 import { createNavigationTheme } from '../theme/libraryThemes';
 import { ThemeProvider } from '../theme/ThemeProvider';
+import { ThumbnailHost } from '../thumbnails/ThumbnailHost';
 import { RootNavigator } from './RootNavigator';
 
 /** The running app, in the appearance that the user chose. */
@@ -40,7 +42,9 @@ function Navigation(): ReactElement {
     <NavigationContainer theme={navigationTheme} onReady={() => systemActions.hideLaunchScreen()}>
       <ToastProvider>
         <ModalLayerHost>
+          <ThumbnailHost />
           <RootNavigator />
+          <ImportHost />
         </ModalLayerHost>
       </ToastProvider>
     </NavigationContainer>

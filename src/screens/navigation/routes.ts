@@ -1,5 +1,6 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { LicenseNotice } from '../../store/settings/licenses';
 
 export type TabParamList = {
   Files: undefined;
@@ -12,6 +13,8 @@ export type RootStackParamList = {
   Viewer: { documentId: string; searchText?: string };
   Convert: { documentId: string; currentPageIndex: number };
   Annotator: { documentId: string };
+  Licenses: undefined;
+  LicenseText: { notice: LicenseNotice };
 };
 
 export type RootScreenProps<RouteName extends keyof RootStackParamList> = NativeStackScreenProps<
