@@ -25,7 +25,13 @@ export interface Mailer {
   openDraft(draft: MailDraft): Promise<'opened' | 'noMailAccount'>;
 }
 
+export interface PrintOptions {
+  jobName: string;
+  /** The paper orientation that the dialog starts with. */
+  isLandscape: boolean;
+}
+
 export interface Printer {
   /** Opens the system print dialog. Also resolves when the user cancels. */
-  printPdf(path: StoragePath, jobName: string): Promise<void>;
+  printPdf(path: StoragePath, options: PrintOptions): Promise<void>;
 }

@@ -3,8 +3,8 @@ import { resolveAbsolutePath } from './devicePaths';
 import type { Printer } from './OutgoingFile';
 
 export const devicePrinter: Printer = {
-  async printPdf(path, jobName) {
+  async printPdf(path, { jobName, isLandscape }) {
     // On Android, the library passes a file:// URI to its HTTP client.
-    await RNPrint.print({ filePath: resolveAbsolutePath(path), jobName });
+    await RNPrint.print({ filePath: resolveAbsolutePath(path), jobName, isLandscape });
   },
 };

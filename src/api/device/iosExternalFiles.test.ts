@@ -1,6 +1,6 @@
 import { waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
-import { entriesByPath } from '../../../test/native/mocks/reactNativeFs';
+import { entriesByPath, mkdir } from '../../../test/native/mocks/reactNativeFs';
 import { FileTooLargeError } from './ExternalFile';
 import { createIosExternalFile, watchIosIncomingFiles } from './iosExternalFiles';
 
@@ -62,6 +62,14 @@ it('receives a file while the app runs', async () => {
   await emitUrlEvent({ url: INBOX_URI });
 
   expect(onFiles.mock.calls).toEqual([[[INBOX_FILE]]]);
+});
+
+it('removes orphaned copies on a launch without a file', async () => {
+  await mkdir('/documents/Inbox');
+
+  startWatching();
+
+  await waitFor(() => expect(entriesByPath.has(INBOX_PATH)).toBe(false));
 });
 
 it('ignores a URL that is not a file', async () => {

@@ -27,9 +27,16 @@ export async function createIosExternalFile(fileUri: string): Promise<ExternalFi
 
 /** With `LSSupportsOpeningDocumentsInPlace` off, each file arrives as the URL of a copy in `Documents/Inbox`. */
 export function watchIosIncomingFiles(onFiles: FilesListener): void {
-  async function receiveUrl(url: string | null): Promise<void> {
-    if (url?.startsWith('file://')) onFiles([await createIosExternalFile(url)]);
+  async function receiveUrl(url: string): Promise<void> {
+    if (url.startsWith('file://')) onFiles([await createIosExternalFile(url)]);
   }
   Linking.addEventListener('url', ({ url }) => receiveUrl(url));
-  void Linking.getInitialURL().then(receiveUrl);
+  void Linking.getInitialURL().then(url => (url ? receiveUrl(url) : removeOrphanedCopies()));
+}
+
+/** A copy is never released if the app is ended during its import. */
+async function removeOrphanedCopies(): Promise<void> {
+  const inboxPath = `${RNFS.DocumentDirectoryPath}/Inbox`;
+  if (!(await RNFS.exists(inboxPath))) return;
+  for (const { name } of await RNFS.readDir(inboxPath)) await RNFS.unlink(`${inboxPath}/${name}`);
 }
