@@ -82,7 +82,7 @@ it.each(['backup_rules', 'data_extraction_rules'])('includes only the database a
 });
 
 it('reads a key that build-config.json has', () => {
-  const [, key] = buildScript.match(/build-config\.json"\)\)\.(\w+)/);
+  const [, key] = buildScript.match(/parse\(buildConfigFile\)\.(\w+)/);
 
   expect(JSON.parse(readProjectFile('build-config.json'))).toHaveProperty(key);
 });
