@@ -7,6 +7,9 @@ import type { FontFace, FontSubset } from './FontFace';
 // fontkit 2 has these signatures, and @types/fontkit lacks them.
 declare module 'fontkit' {
   function create(bytes: Uint8Array): Font;
+  interface Font {
+    layout(glyphs: Pick<Glyph, 'id' | 'codePoints'>[]): GlyphRun;
+  }
   interface Subset {
     includeGlyph(glyphId: number): number;
   }
@@ -65,7 +68,12 @@ export class FontkitFace implements FontFace {
 
   /** Applies the font's OpenType rules to a word in one script. The result is in logical order and font units. */
   shapeWord(word: string): ShapedGlyph[] {
-    const { glyphs, positions, direction } = this.font.layout(word);
+    // Given a string, fontkit would take the code points from its glyph cache, where a glyph first used by id has none.
+    const inputGlyphs = Array.from(word, character => {
+      const codePoint = character.charCodeAt(0);
+      return { id: this.findGlyphId(codePoint) ?? 0, codePoints: [codePoint] };
+    });
+    const { glyphs, positions, direction } = this.font.layout(inputGlyphs);
     if (direction === 'rtl') {
       glyphs.reverse();
       positions.reverse();
@@ -74,13 +82,27 @@ export class FontkitFace implements FontFace {
       word,
       glyphs.map(glyph => String.fromCodePoint(...glyph.codePoints)),
     );
-    return positions.map(({ xAdvance, xOffset, yOffset }, index) => ({
+    const shapedGlyphs = positions.map(({ xAdvance, xOffset, yOffset }, index) => ({
       glyphId: glyphs[index].id,
       text: texts[index],
       advance: xAdvance,
       offsetX: xOffset,
       offsetY: yOffset,
     }));
+    if (direction !== 'rtl') moveMarkTextToBases(shapedGlyphs);
+    return shapedGlyphs;
+  }
+}
+
+/**
+ * PDF readers take a mark that is off the baseline for a new word, so its base carries its text. Right-to-left text
+ * keeps one character per glyph, because readers reverse the characters within a glyph too.
+ */
+function moveMarkTextToBases(glyphs: readonly ShapedGlyph[]): void {
+  for (let index = glyphs.length - 1; index > 0; index--) {
+    if (glyphs[index].advance !== 0) continue;
+    glyphs[index - 1].text += glyphs[index].text;
+    glyphs[index].text = '';
   }
 }
 
@@ -93,8 +115,9 @@ function distributeCharacters(word: string, glyphTexts: readonly string[]): stri
   return glyphTexts.map((glyphText, index) => {
     const remainingGlyphCount = glyphTexts.length - index;
     if (remainingGlyphCount === 1) return word.slice(offset);
-    if (remainingGlyphCount > word.length - offset && !word.startsWith(glyphText, offset)) return '';
-    const text = word.slice(offset, offset + glyphText.length);
+    const isMatch = glyphText !== '' && word.startsWith(glyphText, offset);
+    if (!isMatch && remainingGlyphCount > word.length - offset) return '';
+    const text = word.slice(offset, offset + Math.max(1, glyphText.length));
     offset += text.length;
     return text;
   });

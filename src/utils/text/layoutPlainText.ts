@@ -68,7 +68,7 @@ export function layoutTextParagraphs(
   const paragraphs = text
     .split(/\r\n?|\n/)
     .map(paragraphText => ({ spans: [{ text: paragraphText, style }], style: paragraphStyle }));
-  return layoutParagraphs(fontLibrary, paragraphs, width);
+  return layoutParagraphs(fontLibrary, paragraphs, { width });
 }
 
 function applyAdvances(glyphs: readonly LayoutGlyph[], advances: readonly number[]): void {

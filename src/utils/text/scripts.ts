@@ -11,6 +11,12 @@ export const TAMIL_RANGES = '\\u0b80-\\u0bff';
 export const EAST_ASIAN_RANGES =
   '\\u1100-\\u11ff\\u2e80-\\u9fff\\uac00-\\ud7af\\uf900-\\ufaff\\ufe30-\\ufe4f\\uff00-\\uffef';
 
+/** Dashes, quotation marks, arrows and other symbols that both Latin and East Asian fonts have. */
+export const AMBIGUOUS_WIDTH_RANGES = '\\u2010-\\u2027\\u2030-\\u203b\\u2100-\\u2642';
+
+/** The zero-width non-joiner and joiner, which belong to the word that they are in. */
+export const JOINERS = '\\u200c\\u200d';
+
 /** One entry per script whose glyphs depend on their neighbors. */
 export const COMPLEX_SCRIPT_RANGES: readonly string[] = [
   ARABIC_RANGES,

@@ -20,17 +20,25 @@ export class BidiParagraph {
   ) {
     this.text = glyphs.map(({ glyph }) => glyph.text.charAt(0) || COMBINING_MARK).join('');
     this.embeddingLevels = bidi.getEmbeddingLevels(this.text, direction);
-    this.isRightToLeft = direction === 'rtl' || this.embeddingLevels.paragraphs[0]?.level === 1;
+    this.isRightToLeft = this.embeddingLevels.paragraphs[0].level === 1;
   }
 
   /** Returns the glyphs of one line from left to right. */
   getVisualOrder(startIndex: number, endIndex: number): LayoutGlyph[] {
-    return bidi
-      .getReorderedIndices(this.text, this.embeddingLevels, startIndex, endIndex - 1)
+    const { levels } = this.embeddingLevels;
+    const lineGlyphs = this.glyphs
       .slice(startIndex, endIndex)
-      .map(index =>
-        this.embeddingLevels.levels[index] % 2 === 1 ? mirrorGlyph(this.glyphs[index]) : this.glyphs[index],
-      );
+      .map((glyph, index) => (levels[startIndex + index] % 2 === 1 ? mirrorGlyph(glyph) : glyph));
+    for (const [firstIndex, lastIndex] of bidi.getReorderSegments(
+      this.text,
+      this.embeddingLevels,
+      startIndex,
+      endIndex - 1,
+    )) {
+      const segment = lineGlyphs.slice(firstIndex - startIndex, lastIndex - startIndex + 1);
+      segment.forEach((glyph, offset) => (lineGlyphs[lastIndex - startIndex - offset] = glyph));
+    }
+    return lineGlyphs;
   }
 }
 

@@ -1,4 +1,5 @@
-import { EAST_ASIAN_PATTERN, THAI_RANGES } from '../scripts';
+import type { ParagraphStyle } from '../richText';
+import { EAST_ASIAN_PATTERN } from '../scripts';
 import { isBreakingSpace } from './LayoutGlyph';
 
 /** Hyphens, dashes, the slash and the zero-width space. */
@@ -7,17 +8,19 @@ const BREAK_AFTER = '-/\u00ad\u2010\u2013\u2014\u200b';
 const NEVER_STARTS_LINE = '!%),.:;?]}¢°·’”…‰′″℃、。々〉》」』】〕〗ゝゞ・ーヽヾ！％），．：；？］｝～｡｣､';
 const NEVER_ENDS_LINE = '$([{£¥‘“〈《「『【〔〖＄（［｛｢￡￥';
 
-// Thai has no spaces between words. These vowels always begin or end a syllable, so a break there needs no dictionary.
-const THAI_PATTERN = new RegExp(`[${THAI_RANGES}]`);
-const THAI_LEADING_VOWELS = 'เแโใไ';
-const THAI_FINAL_VOWELS = 'ะๆ';
+// Thai has no spaces between words, and finding them needs a dictionary. A line can end between any two syllable parts
+// that do not depend on each other: not after a leading vowel or a vowel that needs a final consonant, and only before
+// a consonant or a leading vowel.
+const THAI_BOUNDARY_PATTERN = /^[\u0e01-\u0e30\u0e32-\u0e3a\u0e45-\u0e4c][\u0e01-\u0e2e\u0e40-\u0e44]$/;
 
-/** Returns whether a line can end between two glyphs, given the characters that they stand for. */
-export function canBreakBetween(before: string, after: string): boolean {
-  if (before === '' || after === '' || isBreakingSpace(after)) return false;
+const DIGIT_BOUNDARY_PATTERN = /^(\d[a-z]|[a-z]\d)$/i;
+
+/** Returns whether a line can end between two characters. */
+export function canBreakBetween(before: string, after: string, direction: ParagraphStyle['direction']): boolean {
+  if (isBreakingSpace(after)) return false;
   if (isBreakingSpace(before) || after === '\t' || BREAK_AFTER.includes(before)) return true;
-  if (EAST_ASIAN_PATTERN.test(before + after)) {
-    return !NEVER_ENDS_LINE.includes(before) && !NEVER_STARTS_LINE.includes(after);
-  }
-  return THAI_PATTERN.test(before) && (THAI_LEADING_VOWELS.includes(after) || THAI_FINAL_VOWELS.includes(before));
+  const pair = before + after;
+  if (EAST_ASIAN_PATTERN.test(pair)) return !NEVER_ENDS_LINE.includes(before) && !NEVER_STARTS_LINE.includes(after);
+  // Windows lays out a right-to-left paragraph in script runs, and a number is a run of its own.
+  return THAI_BOUNDARY_PATTERN.test(pair) || (direction === 'rtl' && DIGIT_BOUNDARY_PATTERN.test(pair));
 }

@@ -9,13 +9,13 @@ import type { Matrix } from '../../graphics/matrix';
 import { EAST_ASIAN_PATTERN } from '../scripts';
 import { drawDecorations } from './drawDecorations';
 import { getBaselineShift, getGlyphSize, sumAdvances, type LayoutGlyph } from './LayoutGlyph';
+import { IDEOGRAPH_ASCENT_EM } from './measureLineBox';
 
 /** The tangent of 12 degrees, the angle of Arial Italic and Segoe UI Italic. */
 const SYNTHETIC_ITALIC_SLANT = 0.2126;
 const SYNTHETIC_BOLD_OUTLINE_EM = 1 / 35;
 
 const QUARTER_TURN_COUNTERCLOCKWISE: Matrix = { a: 0, b: -1, c: 1, d: 0, e: 0, f: 0 };
-const IDEOGRAPH_ASCENT_EM = 0.859;
 
 /** Brackets, dashes and half-width forms, which follow the direction of a vertical line. */
 const SIDEWAYS_PATTERN = /[\u3008-\u3011\u3014-\u301c\u30fc（）－：；＜＝＞［］＿\uff5b-\uffdf]/;
@@ -29,7 +29,8 @@ export function drawLine(glyphs: readonly LayoutGlyph[], origin: Point): Display
     const runOrigin = { x, y: origin.y - getBaselineShift(run[0].format) };
     const width = sumAdvances(run);
     const glyphRun = createGlyphRun(run, runOrigin);
-    if (glyphRun.glyphs.length > 0) items.push(isUpright(run[0]) ? turnGlyphs(glyphRun) : glyphRun);
+    if (glyphRun.glyphs.length > 0 && glyphRun.fontSize > 0)
+      items.push(isUpright(run[0]) ? turnGlyphs(glyphRun) : glyphRun);
     const decorations = drawDecorations(style, runOrigin, width);
     if (decorations) items.push(decorations);
     x += width;
@@ -50,6 +51,7 @@ function splitRuns(glyphs: readonly LayoutGlyph[]): LayoutGlyph[][] {
 
 function canShareRun(first: LayoutGlyph, second: LayoutGlyph): boolean {
   if (first.format !== second.format || first.glyph.face !== second.glyph.face) return false;
+  if (first.glyph.horizontalScale !== second.glyph.horizontalScale) return false;
   return !first.format.style.isVertical || isUpright(first) === isUpright(second);
 }
 
@@ -83,7 +85,7 @@ function createGlyphRun(run: readonly LayoutGlyph[], origin: Point): GlyphRunIte
     fontSize: glyphSize * face.sizeScale,
     glyphs,
     fill: createSolidPaint(style.color, style.opacity),
-    horizontalScale: face.horizontalScale * horizontalScale,
+    horizontalScale: run[0].glyph.horizontalScale * horizontalScale,
     slant: face.isSyntheticItalic ? SYNTHETIC_ITALIC_SLANT : undefined,
     outlineWidth: face.isSyntheticBold ? SYNTHETIC_BOLD_OUTLINE_EM * glyphSize : undefined,
   };

@@ -4,7 +4,7 @@ import { isBreakingSpace, type LayoutGlyph } from './LayoutGlyph';
 import { getTabAdvance } from './tabStops';
 
 /** Absorbs rounding, so that text fits a box that was sized to it. */
-const OVERFLOW_TOLERANCE_PT = 0.05;
+const OVERFLOW_TOLERANCE_PT = 0.001;
 
 /** The room for one line, measured from the edge where lines begin. */
 export interface LineExtent {
@@ -28,16 +28,27 @@ export function findLineEnd(
     if (text === '\t') layoutGlyph.advance = getTabAdvance(glyphs, index, { x, maximumX }, style);
     x += layoutGlyph.advance;
     if (x > maximumX && index > startIndex && layoutGlyph.advance > 0 && !isBreakingSpace(text)) {
-      return findLastBreak(glyphs, startIndex, index);
+      return findLastBreak(glyphs, startIndex, index, style);
     }
   }
   return glyphs.length;
 }
 
 /** A word that is wider than the line breaks at `overflowIndex`. */
-function findLastBreak(glyphs: readonly LayoutGlyph[], startIndex: number, overflowIndex: number): number {
-  for (let index = overflowIndex; index > startIndex; index--) {
-    if (canBreakBetween(glyphs[index - 1].glyph.text, glyphs[index].glyph.text)) return index;
+function findLastBreak(
+  glyphs: readonly LayoutGlyph[],
+  startIndex: number,
+  overflowIndex: number,
+  { direction }: ParagraphStyle,
+): number {
+  // Glyphs without text belong to the glyph before them.
+  let breakIndex = overflowIndex;
+  for (let index = overflowIndex - 1; index >= startIndex; index--) {
+    const before = glyphs[index].glyph.text.slice(-1);
+    if (before === '') continue;
+    const after = glyphs[breakIndex].glyph.text.charAt(0);
+    if (after !== '' && canBreakBetween(before, after, direction)) return breakIndex;
+    breakIndex = index;
   }
   return overflowIndex;
 }

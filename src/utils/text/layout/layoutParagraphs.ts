@@ -1,4 +1,4 @@
-import type { RenderWarning } from '../../graphics/RenderWarning';
+import type { TimeSlicer } from '../../tasks/TimeSlicer';
 import type { FontLibrary } from '../FontLibrary';
 import { LINE_SEPARATOR, type Paragraph, type TextLayout, type TextLine } from '../richText';
 import { distributeLine, getAlignmentFactor, justifyLine } from './alignment';
@@ -14,32 +14,57 @@ interface LineRange extends LineExtent {
   endIndex: number;
 }
 
-/** Wraps `paragraphs` in a column of `width`, whose top-left corner is the origin. */
+export interface ColumnOptions {
+  width: number;
+  /** Widens the column to its widest line instead of wrapping. */
+  canGrow?: boolean;
+  timeSlicer?: TimeSlicer;
+}
+
+export interface ColumnLayout extends TextLayout {
+  columnWidth: number;
+}
+
+/** Lays out `paragraphs` in a column whose top-left corner is the origin. */
 export async function layoutParagraphs(
   fontLibrary: FontLibrary,
   paragraphs: readonly Paragraph[],
-  width: number,
-): Promise<TextLayout> {
-  const layout: TextLayout = { items: [], lines: [], width: 0, height: 0, warnings: [] };
-  for (let index = 0; index < paragraphs.length; index++) {
-    const shapedParagraph = await shapeParagraph(fontLibrary, paragraphs[index]);
-    addNewWarnings(layout.warnings, shapedParagraph.warnings);
-    if (index > 0) layout.height += paragraphs[index - 1].style.spaceAfter + paragraphs[index].style.spaceBefore;
-    for (const range of breakLines(shapedParagraph, width)) {
-      const line = layoutLine(shapedParagraph, range, width, layout.height);
-      layout.lines.push(line);
-      layout.items.push(...line.items);
-      layout.width = Math.max(layout.width, line.width);
-      layout.height += line.height;
+  { width, canGrow, timeSlicer }: ColumnOptions,
+): Promise<ColumnLayout> {
+  const layout: ColumnLayout = { items: [], lines: [], width: 0, height: 0, columnWidth: width, warnings: [] };
+  const shapedParagraphs: ShapedParagraph[] = [];
+  for (const paragraph of paragraphs) {
+    if (timeSlicer?.isSliceExpired()) await timeSlicer.startNextSlice();
+    const shapedParagraph = await shapeParagraph(fontLibrary, paragraph);
+    shapedParagraphs.push(shapedParagraph);
+    layout.warnings.push(...shapedParagraph.warnings);
+    if (canGrow) layout.columnWidth = Math.max(layout.columnWidth, measureUnwrappedWidth(shapedParagraph));
+  }
+  let spaceAfter: number | undefined;
+  for (const paragraph of shapedParagraphs) {
+    if (spaceAfter !== undefined) layout.height += spaceAfter + paragraph.style.spaceBefore;
+    for (const range of breakLines(paragraph, layout.columnWidth)) {
+      if (timeSlicer?.isSliceExpired()) await timeSlicer.startNextSlice();
+      appendLine(layout, layoutLine(paragraph, range, layout.columnWidth, layout.height));
     }
+    spaceAfter = paragraph.style.spaceAfter;
   }
   return layout;
 }
 
-function addNewWarnings(warnings: RenderWarning[], candidates: readonly RenderWarning[]): void {
-  for (const candidate of candidates) {
-    if (!warnings.some(({ detail }) => detail === candidate.detail)) warnings.push(candidate);
+function appendLine(layout: TextLayout, line: TextLine): void {
+  layout.lines.push(line);
+  for (const item of line.items) layout.items.push(item);
+  layout.width = Math.max(layout.width, line.width);
+  layout.height += line.height;
+}
+
+function measureUnwrappedWidth(paragraph: ShapedParagraph): number {
+  let width = 0;
+  for (const { start, startIndex, endIndex } of breakLines(paragraph, Infinity)) {
+    width = Math.max(width, start + sumAdvances(paragraph.glyphs.slice(startIndex, endIndex)));
   }
+  return width + paragraph.style.endIndent;
 }
 
 function getBulletWidth({ bulletGlyphs, style }: ShapedParagraph): number {
@@ -64,9 +89,8 @@ function breakLines(paragraph: ShapedParagraph, columnWidth: number): LineRange[
 }
 
 function layoutLine(paragraph: ShapedParagraph, range: LineRange, columnWidth: number, y: number): TextLine {
-  const { style, bidi, bulletGlyphs } = paragraph;
-  const isRightToLeft = bidi?.isRightToLeft ?? false;
-  const endIndex = findVisibleEnd(paragraph.glyphs, range);
+  const { style, bidi, bulletGlyphs, isRightToLeft } = paragraph;
+  const endIndex = findVisibleEnd(paragraph, range);
   const glyphs = bidi?.getVisualOrder(range.startIndex, endIndex) ?? paragraph.glyphs.slice(range.startIndex, endIndex);
   const availableWidth = range.end - range.start;
   if (style.alignment === 'distribute') distributeLine(glyphs, availableWidth);
@@ -81,16 +105,17 @@ function layoutLine(paragraph: ShapedParagraph, range: LineRange, columnWidth: n
 }
 
 function addBullet(line: TextLine, paragraph: ShapedParagraph): TextLine {
-  const { bidi, bulletGlyphs } = paragraph;
+  const { isRightToLeft, bulletGlyphs } = paragraph;
   const bulletWidth = getBulletWidth(paragraph);
-  const x = bidi?.isRightToLeft ? line.x : line.x - bulletWidth;
+  const x = isRightToLeft ? line.x : line.x - bulletWidth;
   const width = line.width + bulletWidth;
-  const bulletX = bidi?.isRightToLeft ? x + width - sumAdvances(bulletGlyphs) : x;
+  const bulletX = isRightToLeft ? x + width - sumAdvances(bulletGlyphs) : x;
   return { ...line, x, width, items: [...drawLine(bulletGlyphs, { x: bulletX, y: line.baseline }), ...line.items] };
 }
 
-/** Returns the end index of the line without its trailing spaces and line separator. */
-function findVisibleEnd(glyphs: readonly LayoutGlyph[], { startIndex, endIndex }: LineRange): number {
+/** Returns the end index of the line without its trailing spaces. A right-to-left paragraph keeps those that fit. */
+function findVisibleEnd({ glyphs, style }: ShapedParagraph, { startIndex, endIndex, start, end }: LineRange): number {
+  if (style.direction === 'rtl' && sumAdvances(glyphs.slice(startIndex, endIndex)) <= end - start) return endIndex;
   for (let index = endIndex; index > startIndex; index--) {
     const { text } = glyphs[index - 1].glyph;
     if (text !== LINE_SEPARATOR && !isBreakingSpace(text)) return index;

@@ -13,7 +13,8 @@ export interface ShapedParagraph {
   bulletGlyphs: LayoutGlyph[];
   /** The format of the last span, which counts for the height of the last line. */
   endFormat: SpanFormat;
-  /** Absent if the whole paragraph runs from left to right. */
+  isRightToLeft: boolean;
+  /** Absent without right-to-left letters. Such text keeps its order even in a right-to-left paragraph. */
   bidi?: BidiParagraph;
   warnings: RenderWarning[];
 }
@@ -32,10 +33,18 @@ export async function shapeParagraph(fontLibrary: FontLibrary, { spans, style }:
     appendAll(span === style.bullet ? bulletGlyphs : glyphs, createLayoutGlyphs(spanGlyphs, format));
     appendAll(warnings, font.getWarnings(spanGlyphs));
   }
-  const paragraph: ShapedParagraph = { style, glyphs, bulletGlyphs, endFormat: formats[formats.length - 1], warnings };
-  if (style.direction === 'rtl' || spans.some(span => RIGHT_TO_LEFT_PATTERN.test(span.text))) {
+  const paragraph: ShapedParagraph = {
+    style,
+    glyphs,
+    bulletGlyphs,
+    endFormat: formats[formats.length - 1],
+    isRightToLeft: style.direction === 'rtl',
+    warnings,
+  };
+  if (spans.some(span => RIGHT_TO_LEFT_PATTERN.test(span.text))) {
     const { BidiParagraph } = await import('./BidiParagraph');
     paragraph.bidi = new BidiParagraph(glyphs, style.direction);
+    paragraph.isRightToLeft = paragraph.bidi.isRightToLeft;
   }
   return paragraph;
 }

@@ -3,7 +3,9 @@ import type { WidthTable } from './originalWidths';
 
 const WIDTH_TABLE_UNITS_PER_EM = 1000;
 const NOT_DEFINED_GLYPH_ID = 0;
-const FIRST_NON_LATIN_CODE_POINT = 0x100;
+
+/** An outline that exceeds the original's advance by more than this factor is condensed, which starts a glyph run. */
+const MAX_OVERHANG_RATIO = 1.1;
 
 /** The most frequent letters, whose widths decide how much a face is stretched to match a width table. */
 const WIDTH_SAMPLE = 'etaonsr';
@@ -11,6 +13,7 @@ const WIDTH_SAMPLE = 'etaonsr';
 /** Lengths are in em of the original font. */
 export interface SubstituteGlyph extends ShapedGlyph {
   face: SubstituteFace;
+  horizontalScale: number;
   /** The glyph is a space that stands for a control or format character. */
   isInvisible: boolean;
   /** The number of UTF-16 units that the glyph takes in the input. In a symbol font, `text` can have more. */
@@ -28,12 +31,12 @@ export interface FaceAdjustments {
 /** A bundled font file, scaled and spaced to stand in for an original font. */
 export class SubstituteFace {
   readonly sizeScale: number;
-  readonly horizontalScale: number;
   readonly isSyntheticBold: boolean;
   readonly isSyntheticItalic: boolean;
+  private readonly horizontalScale: number;
   private readonly advancesByCode: Map<number, number> = new Map();
   /** For shaped words, whose glyphs have no single character code. */
-  private readonly advancesByGlyphId: Map<number, number> = new Map();
+  private advancesByGlyphId?: Map<number | undefined, number>;
 
   constructor(
     readonly fontFace: FontkitFace,
@@ -43,7 +46,9 @@ export class SubstituteFace {
     this.isSyntheticBold = adjustments.isSyntheticBold;
     this.isSyntheticItalic = adjustments.isSyntheticItalic;
     for (const [firstCode, widths] of Object.entries(adjustments.widths ?? {})) {
-      widths.forEach((width, index) => this.addOriginalWidth(Number(firstCode) + index, width));
+      widths.forEach((width, index) => {
+        if (width > 0) this.advancesByCode.set(Number(firstCode) + index, width / WIDTH_TABLE_UNITS_PER_EM);
+      });
     }
     this.horizontalScale = this.measureWidthRatio() ?? adjustments.horizontalScale;
   }
@@ -55,39 +60,39 @@ export class SubstituteFace {
 
   /** Centers the outline in `originalAdvance`. */
   createGlyph(text: string, glyphId: number = NOT_DEFINED_GLYPH_ID, originalAdvance?: number): SubstituteGlyph {
-    const advance = this.fontFace.getAdvanceWidth(glyphId);
-    return this.scaleGlyph({ glyphId, text, advance, offsetX: 0, offsetY: 0 }, originalAdvance);
+    const glyph = { glyphId, text, advance: this.fontFace.getAdvanceWidth(glyphId), offsetX: 0, offsetY: 0 };
+    const scaledGlyph = this.scaleGlyph(glyph);
+    if (originalAdvance === undefined) return scaledGlyph;
+    if (scaledGlyph.advance > originalAdvance * MAX_OVERHANG_RATIO) return this.scaleGlyph(glyph, originalAdvance);
+    return { ...scaledGlyph, advance: originalAdvance, offsetX: (originalAdvance - scaledGlyph.advance) / 2 };
   }
 
+  /** Stretches each outline to the original's advance, so that joined letters stay joined. */
   shapeWord(word: string): SubstituteGlyph[] {
-    return this.fontFace
-      .shapeWord(word)
-      .map(glyph => this.scaleGlyph(glyph, this.advancesByGlyphId.get(glyph.glyphId)));
+    const advancesByGlyphId = (this.advancesByGlyphId ??= this.mapAdvancesToGlyphIds());
+    return this.fontFace.shapeWord(word).map(glyph => this.scaleGlyph(glyph, advancesByGlyphId.get(glyph.glyphId)));
   }
 
-  private scaleGlyph(glyph: ShapedGlyph, originalAdvance: number | undefined): SubstituteGlyph {
-    const scaleY = this.sizeScale / this.fontFace.unitsPerEm;
-    const scaleX = scaleY * this.horizontalScale;
-    const ownAdvance = glyph.advance * scaleX;
-    const advance = originalAdvance ?? ownAdvance;
+  private scaleGlyph(glyph: ShapedGlyph, targetAdvance?: number): SubstituteGlyph {
+    const emPerUnit = this.sizeScale / this.fontFace.unitsPerEm;
+    const horizontalScale =
+      targetAdvance && glyph.advance > 0 ? targetAdvance / (glyph.advance * emPerUnit) : this.horizontalScale;
     return {
       face: this,
-      isInvisible: false,
       glyphId: glyph.glyphId,
       text: glyph.text,
       sourceLength: glyph.text.length,
-      advance,
-      offsetX: glyph.offsetX * scaleX + (advance - ownAdvance) / 2,
-      offsetY: glyph.offsetY * scaleY,
+      isInvisible: false,
+      horizontalScale,
+      advance: glyph.advance * emPerUnit * horizontalScale,
+      offsetX: glyph.offsetX * emPerUnit * horizontalScale,
+      offsetY: glyph.offsetY * emPerUnit,
     };
   }
 
-  private addOriginalWidth(code: number, width: number): void {
-    if (width === 0) return;
-    const advance = width / WIDTH_TABLE_UNITS_PER_EM;
-    this.advancesByCode.set(code, advance);
-    const glyphId = code >= FIRST_NON_LATIN_CODE_POINT ? this.fontFace.findGlyphId(code) : undefined;
-    if (glyphId !== undefined) this.advancesByGlyphId.set(glyphId, advance);
+  private mapAdvancesToGlyphIds(): Map<number | undefined, number> {
+    const entries = Array.from(this.advancesByCode);
+    return new Map(entries.map(([code, advance]) => [this.fontFace.findGlyphId(code), advance]));
   }
 
   /** Returns undefined unless both the width table and the face have `WIDTH_SAMPLE`. */

@@ -1,7 +1,7 @@
 import type { RenderWarning } from '../../graphics/RenderWarning';
 import type { FontkitFace } from '../FontkitFace';
 import type { FontRequest } from '../richText';
-import { COMPLEX_SCRIPT_RANGES } from '../scripts';
+import { COMPLEX_SCRIPT_RANGES, JOINERS } from '../scripts';
 import {
   FALLBACK_FAMILIES,
   findScriptFamily,
@@ -9,12 +9,12 @@ import {
   type BundledFamily,
   type StyleVariants,
 } from './bundledFamilies';
+import { alignEastAsianForm, isFullWidthSymbol } from './eastAsianForms';
 import { findSubstitution } from './findSubstitution';
 import type { VerticalMetrics } from './originalMetrics';
 import { SubstituteFace, type SubstituteGlyph } from './SubstituteFace';
 import { CALIBRI, type Substitution } from './substitutionTable';
 
-const JOINERS = '\\u200c\\u200d';
 const SHAPED_WORD = COMPLEX_SCRIPT_RANGES.map(ranges => `[${ranges}][${ranges}${JOINERS}]*`).join('|');
 const SHAPED_WORD_PATTERN = new RegExp(`^(?:${SHAPED_WORD})`);
 
@@ -25,7 +25,6 @@ const LONG_CLUSTER_PATTERN = new RegExp(`[${COMPLEX_SCRIPT_RANGES.join('')}\\ud8
 /** Control characters, the soft hyphen, joiners, direction marks and variation selectors. */
 const INVISIBLE_PATTERN =
   /[^ -~\u00a0-\uffff]|[\u00ad\u200b-\u200f\u2028-\u202e\u2060-\u206f\ufeff\ufffc]|[\ufe00-\ufe0f]/;
-const FULL_WIDTH_SYMBOL_PATTERN = /[§°±·×÷\u0391-\u03c9\u2010-\u2642]/;
 const NO_BREAK_SPACE = '\u00a0';
 const SPACE_CODE_POINT = 0x20;
 
@@ -80,12 +79,10 @@ export class SubstituteFont {
 
   /** Returns what is approximated when `glyphs` are drawn. */
   getWarnings(glyphs: readonly SubstituteGlyph[]): RenderWarning[] {
-    const warnings: RenderWarning[] = [];
+    const missingCharacters = new Set(glyphs.filter(glyph => glyph.glyphId === 0).map(glyph => glyph.text));
+    const warnings = Array.from(missingCharacters, (detail): RenderWarning => ({ type: 'missingGlyph', detail }));
     if (this.unknownFamily !== undefined && glyphs.some(glyph => glyph.text.trim() !== '')) {
       warnings.push({ type: 'unknownFont', detail: this.unknownFamily });
-    }
-    for (let index = 0; index < glyphs.length; index++) {
-      if (glyphs[index].glyphId === 0) warnings.push({ type: 'missingGlyph', detail: glyphs[index].text });
     }
     return warnings;
   }
@@ -98,19 +95,24 @@ export class SubstituteFont {
     }
     // fontkit reads past the end of the file for the no-break space of Carlito, which is its last glyph.
     const { code, character } = await this.decodeCharacter(cluster === NO_BREAK_SPACE ? ' ' : cluster);
-    const text = this.substitution.symbolEncoding ? character : cluster;
-    const isFullWidth = this.substitution.hasFullWidthSymbols && FULL_WIDTH_SYMBOL_PATTERN.test(character);
-    const originalAdvance = isFullWidth ? 1 : primaryFace.findOriginalAdvance(code);
+    const { symbolEncoding, isEastAsian } = this.substitution;
+    const text = symbolEncoding ? character : cluster;
+    const face = await this.findFace(character);
+    if (!face) return [primaryFace.createGlyph(text)];
+    if (SHAPED_WORD_PATTERN.test(cluster)) return face.shapeWord(cluster);
+    const originalAdvance = isEastAsian && isFullWidthSymbol(character) ? 1 : primaryFace.findOriginalAdvance(code);
+    const glyph = face.createGlyph(text, face.fontFace.findGlyphId(getCodePoint(character)), originalAdvance);
+    return [isEastAsian ? alignEastAsianForm(glyph) : { ...glyph, sourceLength: cluster.length }];
+  }
+
+  /** Loads faces in the order of preference until one has `character`. */
+  private async findFace(character: string): Promise<SubstituteFace | undefined> {
     const { family, fallbackFamily } = this.substitution;
     for (const candidate of [findScriptFamily(character), family, fallbackFamily, ...FALLBACK_FAMILIES]) {
-      const face = candidate && (await this.loadFace(candidate));
-      const glyphId = face?.fontFace.findGlyphId(getCodePoint(character));
-      if (!face || glyphId === undefined) continue;
-      return SHAPED_WORD_PATTERN.test(cluster)
-        ? face.shapeWord(cluster)
-        : [{ ...face.createGlyph(text, glyphId, originalAdvance), sourceLength: cluster.length }];
+      const face = candidate && (this.facesByFamily.get(candidate) ?? (await this.loadFace(candidate)));
+      if (face?.fontFace.findGlyphId(getCodePoint(character)) !== undefined) return face;
     }
-    return [primaryFace.createGlyph(text)];
+    return undefined;
   }
 
   /** Returns the original font's code for the first character of `cluster`, and the Unicode character that it shows. */
@@ -139,7 +141,7 @@ export class SubstituteFont {
       horizontalScale: isPrimary ? horizontalScale : 1,
       isSyntheticBold: this.isBold && !usesBoldFile,
       isSyntheticItalic: this.isItalic && family.italic === undefined,
-      widths: selectVariant(widths, usesBoldFile, this.isItalic),
+      widths: selectVariant(widths, this.isBold, this.isItalic),
     });
     this.facesByFamily.set(family, face);
     return face;

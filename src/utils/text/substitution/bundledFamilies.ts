@@ -30,10 +30,10 @@ function createFullFamily(name: string): BundledFamily {
   return { ...createUprightFamily(name), italic: `${name}-Italic`, boldItalic: `${name}-BoldItalic` };
 }
 
-export const ARIMO: BundledFamily = createUprightFamily('Arimo');
+export const ARIMO: BundledFamily = createFullFamily('Arimo');
 export const CALADEA: BundledFamily = createFullFamily('Caladea');
 export const CARLITO: BundledFamily = createFullFamily('Carlito');
-export const COUSINE: BundledFamily = createUprightFamily('Cousine');
+export const COUSINE: BundledFamily = { regular: 'Cousine-Regular' };
 export const DEJAVU_SANS: BundledFamily = { regular: 'DejaVuSans', bold: 'DejaVuSans-Bold' };
 export const INTER: BundledFamily = createUprightFamily('Inter');
 export const LIBERATION_SERIF: BundledFamily = { ...createFullFamily('LiberationSerif'), regular: 'LiberationSerif' };
@@ -46,7 +46,7 @@ const DROID_SANS_FALLBACK: BundledFamily = { regular: 'DroidSansFallback' };
 
 const SCRIPT_FAMILIES: readonly { pattern: RegExp; family: BundledFamily }[] = [
   { pattern: EAST_ASIAN_PATTERN, family: DROID_SANS_FALLBACK },
-  { pattern: new RegExp(`[${ARABIC_RANGES}]`), family: { ...createUprightFamily('NotoNaskhArabic'), sizeScale: 0.92 } },
+  { pattern: new RegExp(`[${ARABIC_RANGES}]`), family: { regular: 'NotoNaskhArabic-Regular', sizeScale: 0.92 } },
   { pattern: new RegExp(`[${THAI_RANGES}]`), family: NOTO_THAI },
   { pattern: new RegExp(`[${DEVANAGARI_RANGES}]`), family: { regular: 'NotoSansDevanagari-Regular' } },
   { pattern: new RegExp(`[${BENGALI_RANGES}]`), family: { regular: 'NotoSansBengali-Regular' } },

@@ -1,4 +1,10 @@
-import { CONDENSED_SCALE, SUBSTITUTION_TABLE, type Substitution } from './substitutionTable';
+import {
+  CALIBRI,
+  CONDENSED_SCALE,
+  SUBSTITUTION_TABLE,
+  UNRESOLVED_NAME_PATTERN,
+  type Substitution,
+} from './substitutionTable';
 
 /** Endings that a PostScript name or the name of a single weight adds to a family name. */
 const NAME_SUFFIXES: readonly { pattern: RegExp; adjustment?: Partial<Substitution> }[] = [
@@ -7,7 +13,7 @@ const NAME_SUFFIXES: readonly { pattern: RegExp; adjustment?: Partial<Substituti
   { pattern: /(narrow|condensed|cond)$/, adjustment: { horizontalScale: CONDENSED_SCALE, widths: undefined } },
   { pattern: /(regular|roman|book|medium|(semi|extra)?light|thin)$/ },
   // Foundry and character set tags, and the counter that a PDF import appends.
-  { pattern: /(mt|ps|lt|std|pro|ui|cyr|ce|baltic|greek|tur|_\d+)$/ },
+  { pattern: /(mt|ps|lt|std|pro|ui|cyr|ce|baltic|greek|tur|\(\w+\)|_\d+)$/ },
 ];
 
 const substitutionsByName = new Map<string, Substitution>(
@@ -18,6 +24,7 @@ const substitutionsByName = new Map<string, Substitution>(
 
 /** Other producers write `family` as a CSS list, such as `"Helvetica Neue", Arial`. Its first known name counts. */
 export function findSubstitution(family: string): Substitution | undefined {
+  if (UNRESOLVED_NAME_PATTERN.test(family)) return CALIBRI;
   return family
     .split(',')
     .map(familyName => findByNormalizedName(normalizeName(familyName)))

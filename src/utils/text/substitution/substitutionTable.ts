@@ -14,6 +14,7 @@ import {
 } from './bundledFamilies';
 import { VERTICAL_METRICS as METRICS, type VerticalMetrics } from './originalMetrics';
 import {
+  ARABIC_WIDTHS,
   COMIC_SANS_WIDTHS,
   CORDIA_WIDTHS,
   GEORGIA_WIDTHS,
@@ -21,6 +22,7 @@ import {
   SEGOE_UI_WIDTHS,
   SYMBOL_WIDTHS,
   TAHOMA_WIDTHS,
+  THAI_WIDTHS,
   TREBUCHET_WIDTHS,
   VERDANA_WIDTHS,
   type WidthTable,
@@ -40,7 +42,7 @@ export interface Substitution {
   isBold?: boolean;
   isItalic?: boolean;
   /** The original draws symbols and general punctuation one em wide. */
-  hasFullWidthSymbols?: boolean;
+  isEastAsian?: boolean;
   /** The original has its own character codes instead of Unicode. */
   symbolEncoding?: string;
 }
@@ -50,20 +52,19 @@ const HALF_WIDTH_ASCII: WidthTable = { 0x20: new Array<number>(95).fill(500) };
 /** The width of Arial Narrow relative to Arial. */
 export const CONDENSED_SCALE = 0.82;
 
-const ARIAL: Substitution = { family: ARIMO, metrics: METRICS.arial };
+const ARIAL: Substitution = { family: ARIMO, metrics: METRICS.arial, widths: ARABIC_WIDTHS };
 export const CALIBRI: Substitution = { family: CARLITO, metrics: METRICS.calibri };
 const CAMBRIA: Substitution = { family: CALADEA, fallbackFamily: LIBERATION_SERIF, metrics: METRICS.cambria };
 const COURIER: Substitution = { family: COUSINE, metrics: METRICS.courier };
 const SEGOE_UI: Substitution = { family: SELAWIK, fallbackFamily: OPEN_SANS, metrics: METRICS.segoe };
-const TIMES: Substitution = { family: LIBERATION_SERIF, metrics: METRICS.times };
+const TIMES: Substitution = { family: LIBERATION_SERIF, metrics: METRICS.times, widths: ARABIC_WIDTHS };
 const VERDANA: Substitution = { family: DEJAVU_SANS, metrics: METRICS.verdana };
 const DINGBATS: Substitution = { family: DEJAVU_SANS, metrics: METRICS.arial };
-const HALF_WIDTH_EAST_ASIAN: Substitution = {
-  family: COUSINE,
-  fallbackFamily: DEJAVU_SANS,
+const SIMSUN: Substitution = {
+  family: LIBERATION_SERIF,
   metrics: METRICS.simSun,
   widths: { regular: HALF_WIDTH_ASCII, bold: HALF_WIDTH_ASCII },
-  hasFullWidthSymbols: true,
+  isEastAsian: true,
 };
 
 /** Each entry lists the family names that share a substitution, separated by commas. */
@@ -91,10 +92,13 @@ export const SUBSTITUTION_TABLE: readonly (readonly [familyNames: string, substi
   ['Comic Sans MS', { ...SEGOE_UI, family: OPEN_SANS, widths: COMIC_SANS_WIDTHS }],
   ['Georgia', { ...CAMBRIA, widths: GEORGIA_WIDTHS }],
   [
-    `SimSun, NSimSun, SimHei, KaiTi, FangSong, KaiTi_GB2312, FangSong_GB2312, LiSu, YouYuan, MingLiU, DFKai-SB,
-     MS Gothic, MS Mincho, BatangChe, DotumChe, GulimChe, 宋体, 新宋体, 黑体, 楷体, 仿宋, 楷体_GB2312, 仿宋_GB2312,
-     隶书, 幼圆, 細明體, 標楷體, ＭＳ ゴシック, ＭＳ 明朝, 바탕체, 돋움체, 굴림체`,
-    HALF_WIDTH_EAST_ASIAN,
+    `SimSun, NSimSun, KaiTi, FangSong, KaiTi_GB2312, FangSong_GB2312, LiSu, MingLiU, DFKai-SB, MS Mincho, BatangChe,
+     宋体, 新宋体, 楷体, 仿宋, 楷体_GB2312, 仿宋_GB2312, 隶书, 細明體, 標楷體, ＭＳ 明朝, 바탕체`,
+    SIMSUN,
+  ],
+  [
+    'SimHei, YouYuan, MS Gothic, DotumChe, GulimChe, 黑体, 幼圆, ＭＳ ゴシック, 돋움체, 굴림체',
+    { ...SIMSUN, family: ARIMO },
   ],
   [
     'Cordia New, CordiaUPC, Browallia New, BrowalliaUPC, TH Sarabun New, TH SarabunPSK, FreesiaUPC, IrisUPC',
@@ -132,7 +136,7 @@ export const SUBSTITUTION_TABLE: readonly (readonly [familyNames: string, substi
      Narkisim, Simplified Arabic, Traditional Arabic, Arabic Typesetting, Sakkal Majalla, Aldhabi, MS Farsi, B Nazanin`,
     TIMES,
   ],
-  ['Angsana New, AngsanaUPC, DilleniaUPC, EucrosiaUPC', { ...TIMES, sizeScale: 0.66 }],
+  ['Angsana New, AngsanaUPC, DilleniaUPC, EucrosiaUPC', { ...TIMES, sizeScale: 0.68, widths: THAI_WIDTHS }],
   [
     'Microsoft YaHei, Microsoft JhengHei, Meiryo, PingFang SC, PingFang TC, 微软雅黑, 微軟正黑體, メイリオ',
     { ...SEGOE_UI, metrics: METRICS.yaHei, sizeScale: 1.075 },
@@ -144,12 +148,18 @@ export const SUBSTITUTION_TABLE: readonly (readonly [familyNames: string, substi
   ],
   [
     'MS PGothic, MS UI Gothic, ＭＳ Ｐゴシック',
-    { ...ARIAL, metrics: METRICS.simSun, horizontalScale: 0.92, hasFullWidthSymbols: true },
+    { ...ARIAL, metrics: METRICS.simSun, horizontalScale: 0.92, isEastAsian: true },
   ],
-  ['Gulim, Dotum, 굴림, 돋움', { ...ARIAL, hasFullWidthSymbols: true }],
+  ['Gulim, Dotum, 굴림, 돋움', { ...ARIAL, isEastAsian: true }],
   [
     `PMingLiU, MS PMincho, Yu Mincho, Batang, Gungsuh, STSong, STKaiti, STFangsong, STZhongsong, 新細明體, ＭＳ Ｐ明朝,
      游明朝, 바탕, 궁서, 华文宋体, 华文楷体, 华文仿宋, 华文中宋`,
-    { ...TIMES, hasFullWidthSymbols: true },
+    { ...TIMES, isEastAsian: true },
   ],
 ];
+
+/**
+ * Microsoft's SVG icons bring these PostScript names into drawings. Windows finds no font by such a name, so the
+ * author saw and arranged the text in Calibri.
+ */
+export const UNRESOLVED_NAME_PATTERN: RegExp = /^Segoe(UI|WP)(-|$)/;

@@ -59,7 +59,7 @@ function formatByType({ value, unit }: Cell, fullPicture: string, options: Forma
   if (date) return formatDate(date, isDatePicture ? picture : 'c', getDateLocale(options.languageId));
   if (!isNumeric) return String(value);
   const displayUnit = findDisplayUnit(CONVERSION_PATTERN.exec(fullPicture)?.[1] ?? unit, options.drawingUnit);
-  return formatNumber(Number(value), numberPicture ?? `${GENERAL_NUMBER_PICTURE} uuu`, displayUnit);
+  return formatNumber(Number(value), numberPicture ?? `${GENERAL_NUMBER_PICTURE} u`, displayUnit);
 }
 
 function formatCurrency(value: string, picture: string = 'u#,##0.00'): string {

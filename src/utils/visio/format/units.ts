@@ -19,7 +19,7 @@ const FEET = createUnit(12, 'ft.', 'feet');
 const MILES = createUnit(63_360, 'mi.', 'miles');
 const POINTS = createUnit(1 / POINTS_PER_INCH, 'pt.', 'points');
 const PICAS = createUnit(12 / POINTS_PER_INCH, 'p', 'picas');
-const DIDOTS = createUnit(0.0148, 'd', 'didots');
+const DIDOTS = createUnit(0.375 / MILLIMETERS_PER_INCH, 'd', 'didots');
 const CICEROS = createUnit(12 * DIDOTS.size, 'c', 'ciceros');
 const DEGREES = createUnit(Math.PI / 180, 'deg.', 'degrees');
 const DAYS = createUnit(1, 'ed.', 'elapsed days');
@@ -67,8 +67,10 @@ const UNITS_BY_CODE = new Map<string, DisplayUnit>(
   }),
 );
 
-/** `DL` and `DP` stand for the page's own unit, which is `drawingUnit`. */
-export function findDisplayUnit(code: string | undefined, drawingUnit: string = 'IN'): DisplayUnit | undefined {
-  const upperCaseCode = code?.toUpperCase().replace(/\.$/, '') ?? '';
-  return UNITS_BY_CODE.get(upperCaseCode === 'DL' || upperCaseCode === 'DP' ? drawingUnit : upperCaseCode);
+/** `DL` and `DP` stand for the page's own unit, which is `drawingUnit`. An area or a volume has a power: `FT^2`. */
+export function findDisplayUnit(code: string = '', drawingUnit: string = 'IN'): DisplayUnit | undefined {
+  const [baseCode, power] = code.toUpperCase().replace('.', '').split('^');
+  const unit = UNITS_BY_CODE.get(baseCode === 'DL' || baseCode === 'DP' ? drawingUnit : baseCode);
+  if (!unit || power === undefined) return unit;
+  return createUnit(unit.size ** Number(power), `${unit.abbreviation}^${power}`, `${unit.name}^${power}`);
 }

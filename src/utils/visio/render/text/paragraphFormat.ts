@@ -39,7 +39,7 @@ export function readParagraphStyle(
   const minimumIndent = Math.min(0, -getLengthPt(shape, 'LeftMargin'));
   const startIndent = Math.max(minimumIndent, getLengthPt(row, 'IndLeft'));
   const style: ParagraphStyle = {
-    alignment: ALIGNMENTS[row.getNumber('HorzAlign', 1)] ?? 'justify',
+    alignment: ALIGNMENTS[row.getNumber('HorzAlign', 1)] ?? 'center',
     direction: row.getNumber('Flags', 0) & RIGHT_TO_LEFT_FLAG ? 'rtl' : 'ltr',
     startIndent,
     endIndent: Math.max(Math.min(0, -getLengthPt(shape, 'RightMargin')), getLengthPt(row, 'IndRight')),

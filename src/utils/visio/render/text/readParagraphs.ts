@@ -1,8 +1,10 @@
 import type { Paragraph, TextSpan } from '../../../text/richText';
 import type { ResolvedShape } from '../../inheritance/ResolvedShape';
-import { applyCase, createSpans, readTextStyle, type SharedTextStyle } from './characterFormat';
+import { readTextStyle, type SharedTextStyle } from './characterFormat';
+import { applyCase, applySmallCapitals } from './letterCase';
 import { readParagraphStyle } from './paragraphFormat';
 import type { TextRun } from './shapeText';
+import { splitByScript } from './splitByScript';
 
 /** Applies the shape's Character, Paragraph and Tabs rows to its text. */
 export function readParagraphs(
@@ -15,7 +17,8 @@ export function readParagraphs(
     let text = '';
     for (const run of paragraphRuns) {
       const row = shape.getTextRow('Character', run.rowIndexes.character);
-      spans.push(...createSpans(applyCase(run.text, row, text), row, readTextStyle(row, sharedStyle)));
+      const runSpans = splitByScript(applyCase(run.text, row, text), row, readTextStyle(row, sharedStyle));
+      for (const span of applySmallCapitals(runSpans, row)) spans.push(span);
       text += run.text;
     }
     return {

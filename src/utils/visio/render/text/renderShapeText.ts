@@ -9,7 +9,7 @@ import type { ResolvedShape } from '../../inheritance/ResolvedShape';
 import type { RenderContext } from '../RenderContext';
 import { readParagraphs } from './readParagraphs';
 import { getTextRuns } from './shapeText';
-import { readTextBlock } from './textBlock';
+import { isSizedToText, readTextBlock } from './textBlock';
 
 /** The share of the free height that lies above the text, by the value of the `VerticalAlign` cell. */
 const VERTICAL_ALIGNMENT_FACTORS: readonly number[] = [0, 0.5, 1];
@@ -29,11 +29,16 @@ export async function renderShapeText(
   if (runs.every(run => run.text.trim() === '')) return [];
   const { blockToPage, textArea, isVertical } = readTextBlock(shape, shapeToPage, isFlippedY);
   const paragraphs = readParagraphs(shape, runs, { color: layerColor, isVertical });
-  const layout = await layoutParagraphs(context.fontLibrary, paragraphs, textArea.width);
+  const layout = await layoutParagraphs(context.fontLibrary, paragraphs, {
+    width: textArea.width,
+    canGrow: !isVertical && isSizedToText(shape),
+    timeSlicer: context.timeSlicer,
+  });
   for (const warning of layout.warnings) context.addWarning({ ...warning, shapeId: shape.id });
   const alignmentFactor = VERTICAL_ALIGNMENT_FACTORS[shape.getNumber('VerticalAlign', 1)] ?? 0.5;
   const top = textArea.y + (textArea.height - layout.height) * alignmentFactor;
-  const transform = multiplyMatrices(blockToPage, createTranslation(textArea.x, top));
+  const left = textArea.x + (textArea.width - layout.columnWidth) / 2;
+  const transform = multiplyMatrices(blockToPage, createTranslation(left, top));
   return [{ type: 'group', transform, items: renderBackground(shape, layout.lines, layerColor).concat(layout.items) }];
 }
 

@@ -13,7 +13,7 @@ import type { ResolvedCells } from '../../inheritance/ResolvedShape';
 /** The text block in its own coordinates: points from its center, with x along the lines and y down across them. */
 export interface TextBlock {
   blockToPage: Matrix;
-  /** The area inside the margins. Its size is negative where the margins overlap. */
+  /** The area inside the margins. Its height is negative where the margins overlap. */
   textArea: Rect;
   isVertical: boolean;
 }
@@ -45,6 +45,12 @@ export function readTextBlock(shape: ResolvedCells, shapeToPage: Matrix, isFlipp
   };
 }
 
+/** Returns whether Visio sizes the block to its text. Other programs change the text and leave a stale `TxtWidth`. */
+export function isSizedToText(shape: ResolvedCells): boolean {
+  const formula = shape.getCell('TxtWidth')?.formula ?? '';
+  return /TEXTWIDTH\(TheText\)/i.test(formula) && !/\b(MIN|IF)\(/i.test(formula);
+}
+
 /** A shape without a Text Transform section has a text block that covers it. */
 function getTextToShape(shape: ResolvedCells): Matrix {
   const width = shape.getNumber('Width', 0);
@@ -68,7 +74,7 @@ function getTextArea(shape: ResolvedCells, width: number, height: number): Rect 
     // A negative left margin widens the area to the right.
     x: Math.max(0, leftMargin) - width / 2,
     y: topMargin - height / 2,
-    width: width - leftMargin - getLengthPt(shape, 'RightMargin'),
+    width: Math.max(0, width - leftMargin - getLengthPt(shape, 'RightMargin')),
     height: height - topMargin - getLengthPt(shape, 'BottomMargin'),
   };
 }
