@@ -1,5 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
+import { LicensesScreen } from '../settings/LicensesScreen';
+import { LicenseTextScreen } from '../settings/LicenseTextScreen';
 import type { RootStackParamList } from './routes';
 import { TabNavigator } from './TabNavigator';
 
@@ -10,6 +12,8 @@ export function RootNavigator(): ReactElement {
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="Tabs" component={TabNavigator} />
+      <Stack.Screen name="Licenses" component={LicensesScreen} />
+      <Stack.Screen name="LicenseText" component={LicenseTextScreen} />
     </Stack.Navigator>
   );
 }
