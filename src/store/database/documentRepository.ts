@@ -28,6 +28,7 @@ export interface Document {
   visioVersion: string | null;
   /** The last thumbnail that was made. It is in the cache, so the file may be gone. */
   thumbnailPath: StoragePath | null;
+  thumbnailAspectRatio: number | null;
   createdAt: string;
   /** When the contents or annotations last changed. Renaming and moving leave it as it is. */
   updatedAt: string;
@@ -50,12 +51,17 @@ export const DOCUMENT_SELECT_LIST = buildSelectList('documents', [
   'parseError',
   'visioVersion',
   'thumbnailPath',
+  'thumbnailAspectRatio',
   'createdAt',
   'updatedAt',
 ] satisfies (keyof Document)[]);
 
 export function getFileName({ name, extension }: Pick<Document, 'name' | 'extension'>): string {
   return `${name}.${extension}`;
+}
+
+export function canOpenDocument({ parseStatus }: Document): boolean {
+  return parseStatus !== 'unsupported' && parseStatus !== 'failed';
 }
 
 /** Returns the documents that match the SQL `condition`, the most recently updated first. */

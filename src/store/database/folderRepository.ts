@@ -1,4 +1,4 @@
-import type { SqlDatabase, SqlStatement, SqlValue } from '../../api/device/SqlDatabase';
+import type { SqlDatabase, SqlStatement } from '../../api/device/SqlDatabase';
 import { deriveNameFields } from './nameColumns';
 import { buildInsert, buildSelectList, buildUpdate } from './rowStatements';
 
@@ -19,13 +19,14 @@ export const FOLDER_SELECT_LIST = buildSelectList('folders', [
   'updatedAt',
 ] satisfies (keyof Folder)[]);
 
-/** Returns the folders that match the SQL `condition`. */
-export function selectFolders(
-  database: SqlDatabase,
-  condition: string,
-  parameters: SqlValue[] = [],
-): Promise<Folder[]> {
-  return database.execute<Folder>(`SELECT ${FOLDER_SELECT_LIST} FROM folders WHERE ${condition}`, parameters);
+export function listAllFolders(database: SqlDatabase): Promise<Folder[]> {
+  return database.execute(`SELECT ${FOLDER_SELECT_LIST} FROM folders`);
+}
+
+export async function getFolder(database: SqlDatabase, folderId: string): Promise<Folder> {
+  const [folder] = await database.execute<Folder>(`SELECT ${FOLDER_SELECT_LIST} FROM folders WHERE id = ?`, [folderId]);
+  if (folder === undefined) throw new Error(`folderId ${folderId} does not exist`);
+  return folder;
 }
 
 /** Returns the folders from the top level down to `folderId`, and none for the root or a folder that does not exist. */
@@ -47,4 +48,11 @@ export function buildFolderInsert(folder: Folder): SqlStatement {
 
 export function buildFolderUpdate(folderId: string, changes: Partial<Omit<Folder, 'id'>>): SqlStatement {
   return buildUpdate('folders', folderId, { ...changes, ...deriveNameFields(changes.name) });
+}
+
+export async function listFolderNameKeys(database: SqlDatabase, parentId: string | null): Promise<Set<string>> {
+  const rows = await database.execute<{ name_key: string }>('SELECT name_key FROM folders WHERE parent_id IS ?', [
+    parentId,
+  ]);
+  return new Set(rows.map(row => row.name_key));
 }

@@ -61,6 +61,7 @@ function createDocument(fields: NewDocumentFields, sizeBytes: number): Document 
     filePath: `${getDocumentDirectory(id)}/original.${fields.kind}`,
     sizeBytes,
     thumbnailPath: null,
+    thumbnailAspectRatio: null,
     createdAt: now,
     updatedAt: now,
   };

@@ -1,4 +1,5 @@
 import type { FileSystem } from '../../api/device/FileSystem';
+import { getErrorMessage } from '../../utils/errors';
 import { BYTES_PER_MEGABYTE } from '../../utils/locale/formatFileSize';
 
 const MIN_FREE_BYTES = 50 * BYTES_PER_MEGABYTE;
@@ -13,4 +14,9 @@ export async function checkFreeStorage(fileSystem: FileSystem, fileSizeBytes: nu
   const requiredBytes = Math.max(MIN_FREE_BYTES, fileSizeBytes);
   if (freeBytes < requiredBytes)
     throw new NotEnoughStorageError(`freeBytes ${freeBytes} is below requiredBytes ${requiredBytes}`);
+}
+
+/** Also recognizes a write that failed on a full disk, by the messages of Android, POSIX and SQLite. */
+export function isStorageFullError(error: unknown): boolean {
+  return error instanceof NotEnoughStorageError || /ENOSPC|no space left|disk is full/i.test(getErrorMessage(error));
 }

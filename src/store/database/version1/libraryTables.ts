@@ -30,6 +30,7 @@ export const LIBRARY_TABLES = [
     parse_error TEXT,
     visio_version TEXT,
     thumbnail_path TEXT,
+    thumbnail_aspect_ratio REAL,
     created_at TEXT NOT NULL,
     updated_at TEXT NOT NULL
   )`,

@@ -1,0 +1,29 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { TabHeader } from '../components/TabHeader';
+import { TextButton } from '../components/TextButton';
+import { useScreenLayout } from '../hooks/useScreenLayout';
+import type { Selection } from './useSelection';
+
+export function SelectionHeader({ selection }: { selection: Selection }): ReactElement {
+  const { t } = useTranslation(['files', 'common']);
+  const { screenPadding } = useScreenLayout();
+  return (
+    <>
+      <TabHeader title={t('selection.count', { count: selection.items.length })}>
+        <TextButton label={t('common:done')} onPress={selection.endSelection} />
+      </TabHeader>
+      <View style={[styles.bar, screenPadding]}>
+        <TextButton
+          label={t(selection.hasAllItems ? 'selection.deselectAll' : 'selection.selectAll')}
+          onPress={selection.toggleAllItems}
+        />
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { alignItems: 'flex-start' },
+});

@@ -1,0 +1,67 @@
+import CircleCheckIcon from 'lucide-react-native/icons/circle-check';
+import CopyIcon from 'lucide-react-native/icons/copy';
+import FolderInputIcon from 'lucide-react-native/icons/folder-input';
+import FolderOpenIcon from 'lucide-react-native/icons/folder-open';
+import PencilIcon from 'lucide-react-native/icons/pencil';
+import TrashIcon from 'lucide-react-native/icons/trash';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { getFileName } from '../../../store/database/documentRepository';
+import { duplicateDocument } from '../../../store/files/duplicateDocument';
+import type { LibraryItem } from '../../../store/files/folderListing';
+import { ActionSheet, type SheetAction } from '../../components/ActionSheet';
+import { useShowToast } from '../../components/ToastProvider';
+import { useAppStore } from '../../hooks/useAppStore';
+import { describeChangeError } from './describeChangeError';
+import type { ItemAction } from './ItemAction';
+import { ItemMenuHeader } from './ItemMenuHeader';
+
+interface ItemMenuProps {
+  /** Undefined while the menu is closed. */
+  item: LibraryItem | undefined;
+  onClose(): void;
+  onAction(action: ItemAction): void;
+  onSelect(item: LibraryItem): void;
+  onShowInFolder(item: LibraryItem): void;
+}
+
+export function ItemMenu({ item: menuItem, onClose, onAction, onSelect, onShowInFolder }: ItemMenuProps): ReactElement {
+  const { t } = useTranslation(['files', 'common']);
+  const store = useAppStore();
+  const showToast = useShowToast();
+
+  async function createCopy(documentId: string): Promise<void> {
+    try {
+      showToast(t('duplicated', { name: getFileName(await duplicateDocument(store, documentId)) }));
+    } catch (error) {
+      showToast(describeChangeError(t, error));
+    }
+  }
+
+  function listActions(item: LibraryItem): SheetAction[] {
+    const actions = [
+      item.location !== undefined && {
+        label: t('menu.showInFolder'),
+        icon: FolderOpenIcon,
+        onPress: () => onShowInFolder(item),
+      },
+      { label: t('menu.rename'), icon: PencilIcon, onPress: () => onAction({ type: 'rename', item }) },
+      { label: t('menu.move'), icon: FolderInputIcon, onPress: () => onAction({ type: 'move', items: [item] }) },
+      item.type === 'document' && { label: t('menu.duplicate'), icon: CopyIcon, onPress: () => createCopy(item.id) },
+      { label: t('menu.select'), icon: CircleCheckIcon, onPress: () => onSelect(item) },
+      {
+        label: t('common:delete'),
+        icon: TrashIcon,
+        isDestructive: true,
+        onPress: () => onAction({ type: 'delete', items: [item] }),
+      },
+    ];
+    return actions.filter(action => action !== false);
+  }
+
+  return (
+    <ActionSheet isOpen={menuItem !== undefined} onClose={onClose} actions={menuItem ? listActions(menuItem) : []}>
+      {menuItem && <ItemMenuHeader item={menuItem} />}
+    </ActionSheet>
+  );
+}

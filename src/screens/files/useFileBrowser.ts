@@ -1,0 +1,67 @@
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { useMemo, useState } from 'react';
+import type { Folder } from '../../store/database/folderRepository';
+import { getFolderQuery, type ItemListing, type LibraryItem } from '../../store/files/folderListing';
+import { SORT_ORDER_PREFERENCE } from '../../store/files/listPreferences';
+import { getSearchQuery } from '../../store/files/searchLibrary';
+import { useAppStore } from '../hooks/useAppStore';
+import { usePreference } from '../hooks/usePreference';
+
+export interface FileBrowser {
+  folderId: string | null;
+  path: Folder[];
+  searchText: string;
+  /** Whether `listing` holds search results instead of the contents of the folder. */
+  isSearching: boolean;
+  /** Undefined until the first listing has loaded. Later, the previous one stays until the next has loaded. */
+  listing: ItemListing | undefined;
+  items: LibraryItem[];
+  isLibraryEmpty: boolean;
+  hasFailed: boolean;
+  canGoBack: boolean;
+  setSearchText(searchText: string): void;
+  openFolder(folderId: string | null): void;
+  /** Ends the search, or else goes up one folder. */
+  goBack(): void;
+  reloadListing(): void;
+}
+
+/** Holds what Files shows: a folder, or the results of a search. */
+export function useFileBrowser(): FileBrowser {
+  const store = useAppStore();
+  const [sortOrder] = usePreference(SORT_ORDER_PREFERENCE);
+  const [folderId, setFolderId] = useState<string | null>(null);
+  const [searchText, setSearchText] = useState('');
+  const folderQuery = useQuery({ ...getFolderQuery(store, folderId, sortOrder), placeholderData: keepPreviousData });
+  const searchQuery = useQuery({
+    ...getSearchQuery(store, searchText.trim(), sortOrder),
+    placeholderData: keepPreviousData,
+  });
+
+  const isSearching = searchText.trim() !== '' && searchQuery.data !== null;
+  const activeQuery = isSearching ? searchQuery : folderQuery;
+  const listing = activeQuery.data ?? undefined;
+  const items = useMemo(() => (listing ? [...listing.folders, ...listing.documents] : []), [listing]);
+  const path = folderQuery.data?.path ?? [];
+
+  function openFolder(nextFolderId: string | null): void {
+    setSearchText('');
+    setFolderId(nextFolderId);
+  }
+
+  return {
+    folderId,
+    path,
+    searchText,
+    isSearching,
+    listing,
+    items,
+    isLibraryEmpty: !isSearching && listing !== undefined && path.length === 0 && items.length === 0,
+    hasFailed: activeQuery.isError,
+    canGoBack: searchText !== '' || folderId !== null,
+    setSearchText,
+    openFolder,
+    goBack: () => openFolder(searchText === '' ? (path.at(-1)?.parentId ?? null) : folderId),
+    reloadListing: () => activeQuery.refetch(),
+  };
+}

@@ -1,0 +1,42 @@
+import { useEffect, type ReactElement } from 'react';
+import { Keyboard } from 'react-native';
+import { useStore } from 'zustand';
+import { canOpenDocument, type Document } from '../../store/database/documentRepository';
+import type { ImportEntry } from '../../store/import/ImportQueue';
+import { useAppStore } from '../hooks/useAppStore';
+import { useOpenDocument } from '../hooks/useOpenDocument';
+import { ImportSheet } from './ImportSheet';
+import { useStartImport } from './useStartImport';
+
+/** A single file goes straight to its screen, unless there is a problem to show. */
+function getDocumentToOpen(entries: ImportEntry[]): Document | undefined {
+  if (entries.length !== 1) return undefined;
+  const [{ state }] = entries;
+  return 'document' in state && canOpenDocument(state.document) ? state.document : undefined;
+}
+
+/** Imports the files that other apps send, and shows every import above the current screen. */
+export function ImportHost(): ReactElement {
+  const { imports, services } = useAppStore();
+  const startImport = useStartImport();
+  const openDocument = useOpenDocument();
+  const entries = useStore(imports.entries);
+  const documentToOpen = getDocumentToOpen(entries);
+
+  useEffect(
+    () =>
+      services.incomingFiles.subscribe(files => {
+        Keyboard.dismiss();
+        startImport(files, { folderId: null, reusesIdenticalDocument: true });
+      }),
+    [services, startImport],
+  );
+
+  useEffect(() => {
+    if (documentToOpen === undefined) return;
+    imports.clearEntries();
+    openDocument(documentToOpen);
+  }, [documentToOpen, imports, openDocument]);
+
+  return <ImportSheet entries={documentToOpen ? [] : entries} />;
+}

@@ -1,0 +1,49 @@
+import type { UseQueryOptions } from '@tanstack/react-query';
+import { CACHE_DIRECTORY, type FileSystem, type StoragePath } from '../../api/device/FileSystem';
+import { getDocumentDirectory } from '../storage/paths';
+import type { StoreContext } from '../StoreContext';
+
+export const STORAGE_CATEGORIES = ['diagrams', 'pdfs', 'cache'] as const;
+
+export type StorageCategory = (typeof STORAGE_CATEGORIES)[number];
+
+/** Bytes by category. */
+export type StorageUsage = Record<StorageCategory, number>;
+
+const QUERY_KEY = ['storageUsage'];
+
+async function measureDirectory(fileSystem: FileSystem, path: StoragePath): Promise<number> {
+  let totalBytes = 0;
+  for (const { name, isDirectory, sizeBytes } of await fileSystem.listDirectory(path)) {
+    totalBytes += isDirectory ? await measureDirectory(fileSystem, `${path}/${name}`) : sizeBytes;
+  }
+  return totalBytes;
+}
+
+export async function measureStorageUsage({ database, services }: StoreContext): Promise<StorageUsage> {
+  // Only photos and uploads add files to a document's directory, so the other directories need no listing.
+  const documents = await database.execute<{ id: string; kind: string; sizeBytes: number; hasOtherFiles: number }>(
+    `SELECT id, kind, size_bytes AS sizeBytes,
+      id IN (SELECT document_id FROM annotations WHERE image_path IS NOT NULL UNION SELECT document_id FROM upload_jobs)
+        AS hasOtherFiles
+    FROM documents`,
+  );
+  const usage = { diagrams: 0, pdfs: 0, cache: await measureDirectory(services.fileSystem, CACHE_DIRECTORY) };
+  for (const { id, kind, sizeBytes, hasOtherFiles } of documents) {
+    const documentBytes = hasOtherFiles
+      ? await measureDirectory(services.fileSystem, getDocumentDirectory(id))
+      : sizeBytes;
+    usage[kind === 'pdf' ? 'pdfs' : 'diagrams'] += documentBytes;
+  }
+  return usage;
+}
+
+/** Files change without invalidating this query, so it is always stale. */
+export function getStorageUsageQuery(context: StoreContext): UseQueryOptions<StorageUsage> {
+  return { queryKey: QUERY_KEY, queryFn: () => measureStorageUsage(context), staleTime: 0 };
+}
+
+export async function clearCache({ services, queryClient }: StoreContext): Promise<void> {
+  await services.fileSystem.removePath(CACHE_DIRECTORY);
+  await queryClient.invalidateQueries({ queryKey: QUERY_KEY });
+}
