@@ -6,6 +6,7 @@ import { readBmpFile } from '../../src/utils/images/dib';
 import { ImageFormatError } from '../../src/utils/images/ImageFormatError';
 import type { ImageProcessor, TranscodeOptions } from '../../src/utils/images/ImageProcessor';
 import {
+  applyToneCurve,
   convertToGrayscale,
   getDownscaledSize,
   splitImageSamples,
@@ -41,6 +42,7 @@ async function decodePixels(bytes: Uint8Array, { maxLongSidePx, signal }: Transc
 export const nodeImageProcessor: ImageProcessor = {
   async transcodeImage(bytes, options) {
     const pixels = await decodePixels(bytes, options);
+    if (options.toneCurve) applyToneCurve(pixels, options.toneCurve);
     if (options.isGrayscale) convertToGrayscale(pixels);
     const { data, width, height } = pixels;
     const image = sharp(data, { raw: { width, height, channels: 4 } });

@@ -18,6 +18,8 @@ export interface TranscodeOptions {
   /** A larger image is downscaled to this size. A smaller one keeps its size. */
   maxLongSidePx: number;
   isGrayscale?: boolean;
+  /** The new value for each of the 256 values of a color channel. Only `transcodeImage` applies it. */
+  toneCurve?: number[];
   signal?: AbortSignal;
 }
 

@@ -1,8 +1,9 @@
 import { ByteReader } from '../binary/ByteReader';
 import { BLACK, WHITE } from '../graphics/color';
+import { applyMask } from './alphaChannel';
 import { decodeDib } from './decodeDib';
 import { detectPictureFormat } from './detectPictureFormat';
-import { ALPHA_32_BIT_MASKS, DIB_COMPRESSIONS, getRowByteCount, readDib } from './dib';
+import { ALPHA_32_BIT_MASKS, DIB_COMPRESSIONS, getRowByteCount, limitRowCount, readDib } from './dib';
 import { encodePng } from './encodePng';
 import type { RgbaPixels } from './pixelOperations';
 
@@ -24,19 +25,17 @@ function findLargestImage(bytes: Uint8Array): Uint8Array {
 /** An icon's DIB declares twice its height, because a 1-bit transparency mask follows the colors. */
 function decodeIconDib(bytes: Uint8Array): RgbaPixels {
   const storedDib = readDib(bytes);
-  const dib = { ...storedDib, height: Math.ceil(storedDib.height / 2) };
+  const dib = limitRowCount(storedDib, Math.ceil(storedDib.height / 2));
   if (dib.bitsPerPixel === 32) return decodeDib({ ...dib, channelMasks: ALPHA_32_BIT_MASKS });
 
-  const pixels = decodeDib(dib);
   const mask = decodeDib({
     ...dib,
     bitsPerPixel: 1,
     compression: DIB_COMPRESSIONS.none,
-    palette: [WHITE, BLACK],
+    palette: [BLACK, WHITE],
     pixelBytes: dib.pixelBytes.subarray(getRowByteCount(dib.width, dib.bitsPerPixel) * dib.height),
   });
-  for (let offset = 0; offset < pixels.data.length; offset += 4) pixels.data[offset + 3] = mask.data[offset];
-  return pixels;
+  return applyMask(decodeDib(dib), mask, 'black');
 }
 
 /** Returns the most detailed image of a Windows icon file as a PNG file. */

@@ -1,28 +1,28 @@
-import { enforceLimit } from '../limits';
+import { ByteReader } from '../binary/ByteReader';
 import { convertIcoToPng } from './convertIcoToPng';
 import { decodeDib } from './decodeDib';
 import { detectPictureFormat } from './detectPictureFormat';
-import { DIB_COMPRESSIONS, readBmpFile, readDib, writeBmpFile, type Dib } from './dib';
+import { DIB_COMPRESSIONS, enableAlphaChannel, readBmpFile, readDib, writeBmpFile, type Dib } from './dib';
 import { encodePng } from './encodePng';
 import { ImageFormatError } from './ImageFormatError';
 import type { EncodedImage, ImageProcessor } from './ImageProcessor';
 import { readJpegInfo, removeJpegExif } from './jpegSegments';
 import { readPngInfo } from './readPngInfo';
+import { validateImageSize } from './validateImageSize';
 
 /** A square of this size is the largest canvas that iOS allows. */
-const MAX_LONG_SIDE_PX = 4096;
+export const MAX_LONG_SIDE_PX = 4096;
 /** Up to this size, converting a DIB on Hermes is faster than a round trip to the image processor. */
 const MAX_INLINE_DIB_PIXELS = 128 * 128;
+const GIF_SIZE_OFFSET = 6;
 
 function transcodeImage(bytes: Uint8Array, imageProcessor: ImageProcessor): Promise<EncodedImage> {
   return imageProcessor.transcodeImage(bytes, { maxLongSidePx: MAX_LONG_SIDE_PX });
 }
 
 async function limitImageSize(image: EncodedImage, imageProcessor: ImageProcessor): Promise<EncodedImage> {
-  const { width, height } = image;
-  if (!(width > 0 && height > 0)) throw new ImageFormatError(`image has width ${width} and height ${height}`);
-  enforceLimit('imagePixels', width * height);
-  return Math.max(width, height) > MAX_LONG_SIDE_PX ? transcodeImage(image.bytes, imageProcessor) : image;
+  validateImageSize(image);
+  return Math.max(image.width, image.height) > MAX_LONG_SIDE_PX ? transcodeImage(image.bytes, imageProcessor) : image;
 }
 
 export async function convertDib(dib: Dib, imageProcessor: ImageProcessor): Promise<EncodedImage> {
@@ -42,6 +42,12 @@ function prepareJpeg(bytes: Uint8Array, imageProcessor: ImageProcessor): Promise
   return limitImageSize({ mimeType: 'image/jpeg', bytes: removeJpegExif(bytes), width, height }, imageProcessor);
 }
 
+function convertGif(bytes: Uint8Array, imageProcessor: ImageProcessor): Promise<EncodedImage> {
+  const reader = new ByteReader(bytes).seek(GIF_SIZE_OFFSET);
+  validateImageSize({ width: reader.readUint16(), height: reader.readUint16() });
+  return transcodeImage(bytes, imageProcessor);
+}
+
 /** Converts a bitmap file of any format to one that the writers embed. PNG and JPEG data is not decoded. */
 export async function decodeBitmap(bytes: Uint8Array, imageProcessor: ImageProcessor): Promise<EncodedImage> {
   switch (detectPictureFormat(bytes)) {
@@ -50,12 +56,13 @@ export async function decodeBitmap(bytes: Uint8Array, imageProcessor: ImageProce
     case 'jpeg':
       return prepareJpeg(bytes, imageProcessor);
     case 'gif':
+      return convertGif(bytes, imageProcessor);
     case 'webp':
       return transcodeImage(bytes, imageProcessor);
     case 'bmp':
-      return convertDib(readBmpFile(bytes), imageProcessor);
+      return convertDib(enableAlphaChannel(readBmpFile(bytes)), imageProcessor);
     case 'dib':
-      return convertDib(readDib(bytes), imageProcessor);
+      return convertDib(enableAlphaChannel(readDib(bytes)), imageProcessor);
     case 'ico':
       return preparePng(convertIcoToPng(bytes), imageProcessor);
     case 'tiff': {

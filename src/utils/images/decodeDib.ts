@@ -1,4 +1,4 @@
-import { DEFAULT_32_BIT_MASKS, DIB_COMPRESSIONS, getRowByteCount, type Dib } from './dib';
+import { DEFAULT_32_BIT_MASKS, DIB_COMPRESSIONS, getRowByteCount, type DibPixels } from './dib';
 import { ImageFormatError } from './ImageFormatError';
 import type { RgbaPixels } from './pixelOperations';
 
@@ -10,7 +10,7 @@ const RLE_END_OF_LINE = 0;
 const RLE_END_OF_BITMAP = 1;
 const RLE_DELTA = 2;
 
-function createIndexedRowDecoder({ width, bitsPerPixel, palette }: Dib): RowDecoder {
+function createIndexedRowDecoder({ width, bitsPerPixel, palette }: DibPixels): RowDecoder {
   const pixelsByIndex = new Int32Array(256).fill(OPAQUE_BLACK);
   palette.forEach(
     (color, index) => (pixelsByIndex[index] |= ((color & 0xff) << 16) | (color & 0xff00) | (color >> 16)),
@@ -23,7 +23,7 @@ function createIndexedRowDecoder({ width, bitsPerPixel, palette }: Dib): RowDeco
   };
 }
 
-function createByteRowDecoder({ width, bitsPerPixel, channelMasks }: Dib): RowDecoder {
+function createByteRowDecoder({ width, bitsPerPixel, channelMasks }: DibPixels): RowDecoder {
   const bytesPerPixel = bitsPerPixel / 8;
   const hasAlpha = bitsPerPixel === 32 && channelMasks[3] !== 0;
   return (source, target) => {
@@ -34,7 +34,7 @@ function createByteRowDecoder({ width, bitsPerPixel, channelMasks }: Dib): RowDe
   };
 }
 
-function createBitFieldRowDecoder({ width, bitsPerPixel, channelMasks }: Dib): RowDecoder {
+function createBitFieldRowDecoder({ width, bitsPerPixel, channelMasks }: DibPixels): RowDecoder {
   const [redMask, greenMask, blueMask, alphaMask] = channelMasks;
   const getChannel = (value: number, mask: number): number => Math.round((((value & mask) >>> 0) / (mask || 1)) * 255);
   return (source, target) => {
@@ -51,7 +51,7 @@ function createBitFieldRowDecoder({ width, bitsPerPixel, channelMasks }: Dib): R
   };
 }
 
-function createRowDecoder(dib: Dib): RowDecoder {
+function createRowDecoder(dib: DibPixels): RowDecoder {
   const { bitsPerPixel, channelMasks } = dib;
   if ([1, 2, 4, 8].includes(bitsPerPixel)) return createIndexedRowDecoder(dib);
   const hasByteChannels = channelMasks.slice(0, 3).every((mask, index) => mask === DEFAULT_32_BIT_MASKS[index]);
@@ -61,7 +61,7 @@ function createRowDecoder(dib: Dib): RowDecoder {
 }
 
 /** Returns an uncompressed DIB with one byte per pixel ([MS-WMF] 3.1.6). */
-function expandRunLengths(dib: Dib): Dib {
+function expandRunLengths(dib: DibPixels): DibPixels {
   const { width, height, pixelBytes: source } = dib;
   const hasNibbles = dib.compression === DIB_COMPRESSIONS.rle4;
   const rowByteCount = getRowByteCount(width, 8);
@@ -97,7 +97,7 @@ function expandRunLengths(dib: Dib): Dib {
   return { ...dib, bitsPerPixel: 8, compression: DIB_COMPRESSIONS.none, pixelBytes: indexes };
 }
 
-export function decodeDib(dib: Dib): RgbaPixels {
+export function decodeDib(dib: DibPixels): RgbaPixels {
   const { width, height, compression, pixelBytes } = dib;
   if (compression === DIB_COMPRESSIONS.rle4 || compression === DIB_COMPRESSIONS.rle8) {
     return decodeDib(expandRunLengths(dib));

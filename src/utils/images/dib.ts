@@ -1,13 +1,12 @@
 // Device-independent bitmaps ([MS-WMF] 2.2.2.9), which are the content of BMP files, icons and metafile records.
 import { ByteReader } from '../binary/ByteReader';
 import type { Size } from '../graphics/geometry';
-import { enforceLimit } from '../limits';
 import { concatBytes } from './concatBytes';
-import { ImageFormatError } from './ImageFormatError';
+import { validateImageSize } from './validateImageSize';
 
 export const DIB_COMPRESSIONS = { none: 0, rle8: 1, rle4: 2, bitFields: 3, jpeg: 4, png: 5 } as const;
 
-export interface Dib extends Size {
+export interface DibPixels extends Size {
   isTopDown: boolean;
   bitsPerPixel: number;
   compression: number;
@@ -15,15 +14,22 @@ export interface Dib extends Size {
   channelMasks: number[];
   /** Colors as 0xRRGGBB. */
   palette: number[];
+  pixelBytes: Uint8Array;
+}
+
+export interface Dib extends DibPixels {
   /** The header, masks and color table. */
   infoBytes: Uint8Array;
-  pixelBytes: Uint8Array;
 }
 
 const CORE_HEADER_BYTES = 12;
 const INFO_HEADER_BYTES = 40;
 const MIN_HEADER_BYTES_WITH_ALPHA_MASK = 56;
+const V4_HEADER_BYTES = 108;
+const HEIGHT_OFFSET = 8;
+const COMPRESSION_OFFSET = 16;
 const COLOR_COUNT_OFFSET = 32;
+const SRGB_COLOR_SPACE = 0x73524742;
 const FILE_HEADER_BYTES = 14;
 const FILE_SIGNATURE = 0x4d42;
 const FILE_SIZE_OFFSET = 2;
@@ -40,8 +46,7 @@ export function readDib(bytes: Uint8Array, pixelBytes?: Uint8Array): Dib {
   const width = isCoreHeader ? reader.readUint16() : reader.readInt32();
   const signedHeight = isCoreHeader ? reader.readUint16() : reader.readInt32();
   const height = Math.abs(signedHeight);
-  if (width <= 0 || height === 0) throw new ImageFormatError(`DIB has width ${width} and height ${height}`);
-  enforceLimit('imagePixels', width * height);
+  validateImageSize({ width, height });
   const bitsPerPixel = reader.skip(2).readUint16();
   const compression = isCoreHeader ? DIB_COMPRESSIONS.none : reader.readUint32();
   const storedColorCount = isCoreHeader ? 0 : reader.seek(COLOR_COUNT_OFFSET).readUint32();
@@ -78,7 +83,33 @@ export function readDib(bytes: Uint8Array, pixelBytes?: Uint8Array): Dib {
 
 export function readBmpFile(bytes: Uint8Array): Dib {
   const pixelOffset = new ByteReader(bytes).seek(FILE_PIXEL_OFFSET_OFFSET).readUint32();
-  return readDib(bytes.subarray(FILE_HEADER_BYTES), pixelOffset === 0 ? undefined : bytes.subarray(pixelOffset));
+  const dib = readDib(bytes.subarray(FILE_HEADER_BYTES));
+  // Visio does not count the channel masks in the offset that it writes.
+  return { ...dib, pixelBytes: bytes.subarray(Math.max(pixelOffset, FILE_HEADER_BYTES + dib.infoBytes.length)) };
+}
+
+/**
+ * Declares the fourth byte of plain 32-bit pixels as alpha, which is how Visio uses it.
+ * Other programs leave it 0 in every pixel, and then the bitmap stays opaque.
+ */
+export function enableAlphaChannel(dib: Dib): Dib {
+  if (dib.bitsPerPixel !== 32 || dib.compression !== DIB_COMPRESSIONS.none || !hasNonzeroAlpha(dib)) return dib;
+  const infoBytes = new Uint8Array(V4_HEADER_BYTES);
+  infoBytes.set(dib.infoBytes.subarray(0, COLOR_COUNT_OFFSET));
+  const header = new DataView(infoBytes.buffer);
+  header.setUint32(0, V4_HEADER_BYTES, true);
+  header.setUint32(COMPRESSION_OFFSET, DIB_COMPRESSIONS.bitFields, true);
+  [...ALPHA_32_BIT_MASKS, SRGB_COLOR_SPACE].forEach((value, index) =>
+    header.setUint32(INFO_HEADER_BYTES + 4 * index, value, true),
+  );
+  return readDib(infoBytes, dib.pixelBytes);
+}
+
+function hasNonzeroAlpha({ pixelBytes }: Dib): boolean {
+  for (let offset = 3, endOffset = pixelBytes.length; offset < endOffset; offset += 4) {
+    if (pixelBytes[offset] !== 0) return true;
+  }
+  return false;
 }
 
 export function writeBmpFile({ infoBytes, pixelBytes }: Dib): Uint8Array {
@@ -92,4 +123,12 @@ export function writeBmpFile({ infoBytes, pixelBytes }: Dib): Uint8Array {
 /** Rows are padded to a multiple of four bytes. */
 export function getRowByteCount(width: number, bitsPerPixel: number): number {
   return Math.ceil((width * bitsPerPixel) / 32) * 4;
+}
+
+/** Returns a bitmap of the first `rowCount` stored rows. */
+export function limitRowCount(dib: Dib, rowCount: number): Dib {
+  if (rowCount >= dib.height) return dib;
+  const infoBytes = new Uint8Array(dib.infoBytes);
+  new DataView(infoBytes.buffer).setInt32(HEIGHT_OFFSET, dib.isTopDown ? -rowCount : rowCount, true);
+  return readDib(infoBytes, dib.pixelBytes);
 }

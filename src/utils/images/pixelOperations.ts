@@ -23,6 +23,13 @@ export function convertToGrayscale({ data }: RgbaPixels): void {
   }
 }
 
+/** Maps red, green and blue through `toneCurve`, in place. */
+export function applyToneCurve({ data }: RgbaPixels, toneCurve: readonly number[]): void {
+  for (let offset = 0; offset < data.length; offset++) {
+    if (offset % 4 !== 3) data[offset] = toneCurve[data[offset]];
+  }
+}
+
 export function splitImageSamples({ data, width, height }: RgbaPixels, isGrayscale: boolean = false): ImageSamples {
   const pixelCount = width * height;
   const colorSamples = new Uint8Array(isGrayscale ? pixelCount : 3 * pixelCount);

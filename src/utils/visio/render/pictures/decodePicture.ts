@@ -1,17 +1,76 @@
 import type { DisplayList } from '../../../graphics/displayList';
-import { createScale } from '../../../graphics/matrix';
+import type { Size } from '../../../graphics/geometry';
+import { createScale, type Matrix } from '../../../graphics/matrix';
 import type { RenderWarning } from '../../../graphics/RenderWarning';
-import { decodeBitmap } from '../../../images/decodeBitmap';
+import { decodeBitmap, MAX_LONG_SIDE_PX } from '../../../images/decodeBitmap';
+import { detectPictureFormat } from '../../../images/detectPictureFormat';
+import type { EncodedImage } from '../../../images/ImageProcessor';
+import { getPlaybackSize, validateMatrix } from '../../../metafile/coordinates';
+import type { ResolvedCells } from '../../inheritance/ResolvedShape';
+import type { ForeignData } from '../../model/shapeSheet';
 import type { RenderContext } from '../RenderContext';
+import { getBitmapOpacity, getOmittedFilterWarnings, getToneCurve } from './bitmapAdjustments';
+import { PictureCache } from './PictureCache';
 
 export interface Picture {
   displayList: DisplayList;
   warnings: RenderWarning[];
 }
 
-export async function decodePicture(bytes: Uint8Array, context: RenderContext): Promise<Picture> {
-  const image = await decodeBitmap(bytes, context.imageProcessor);
+const previewCache = new PictureCache<Uint8Array>();
+const bitmapCache = new PictureCache<EncodedImage>();
+const metafileCache = new PictureCache<Picture>();
+
+function loadOlePreview(bytes: Uint8Array): Promise<Uint8Array> {
+  return previewCache.getOrCreate(bytes, '', async () =>
+    (await import('./extractOlePreview')).extractOlePreview(bytes),
+  );
+}
+
+/** Visio applies the cells of the Image Properties section to bitmaps only. */
+async function loadBitmap(
+  bytes: Uint8Array,
+  cells: ResolvedCells,
+  { imageProcessor }: RenderContext,
+): Promise<Picture> {
+  const originalImage = await bitmapCache.getOrCreate(bytes, '', () => decodeBitmap(bytes, imageProcessor));
+  const toneCurve = getToneCurve(cells);
+  const adjustImage = (): Promise<EncodedImage> =>
+    imageProcessor.transcodeImage(originalImage.bytes, { maxLongSidePx: MAX_LONG_SIDE_PX, toneCurve });
+  const image = toneCurve ? await bitmapCache.getOrCreate(bytes, toneCurve.join(), adjustImage) : originalImage;
+
   const { width, height } = image;
-  const item = { type: 'image' as const, image, transform: createScale(width, height), opacity: 1 };
-  return { displayList: { width, height, items: [item] }, warnings: [] };
+  const item = {
+    type: 'image' as const,
+    image,
+    transform: createScale(width, height),
+    opacity: getBitmapOpacity(cells),
+  };
+  return { displayList: { width, height, items: [item] }, warnings: getOmittedFilterWarnings(cells) };
+}
+
+function loadMetafile(bytes: Uint8Array, size: Size, context: RenderContext): Promise<Picture> {
+  return metafileCache.getOrCreate(bytes, `${size.width} ${size.height}`, async () => {
+    const { playMetafile } = await import('../../../metafile/playMetafile');
+    const warningsByDetail = new Map<string, RenderWarning>();
+    const addWarning = (warning: RenderWarning): void => void warningsByDetail.set(warning.detail, warning);
+    const { items } = await playMetafile(bytes, size, { ...context, addWarning });
+    return { displayList: { ...size, items }, warnings: Array.from(warningsByDetail.values()) };
+  });
+}
+
+/** `placement` maps the unit square to the picture's frame on the page. */
+export async function decodePicture(
+  foreignData: ForeignData,
+  { cells, placement }: { cells: ResolvedCells; placement: Matrix },
+  context: RenderContext,
+): Promise<Picture> {
+  validateMatrix(placement);
+  const storedBytes = await foreignData.loadBytes();
+  const bytes = detectPictureFormat(storedBytes) === 'ole' ? await loadOlePreview(storedBytes) : storedBytes;
+  const format = detectPictureFormat(bytes);
+  if (format === 'emf' || format === 'wmf') return loadMetafile(bytes, getPlaybackSize(placement), context);
+  if (format !== undefined || foreignData.type !== 'Ink') return loadBitmap(bytes, cells, context);
+  const { decodeInk } = await import('../../../images/ink/decodeInk');
+  return { displayList: decodeInk(bytes), warnings: [] };
 }

@@ -1,0 +1,102 @@
+import type { ByteReader } from '../../binary/ByteReader';
+import { inflateRect, type Point } from '../../graphics/geometry';
+import { createEllipsePath, createPolylinePath, createRectPath, type Path } from '../../graphics/path';
+import { createSweptArcPath } from '../arcPath';
+import type { DeviceContext } from '../gdi/DeviceContext';
+import { createGdiArcPath, drawArc, drawPixel, drawPolygons, drawRoundedRect, type GdiArc } from '../gdi/drawShapes';
+import type { RecordHandlers } from '../Playback';
+import { createBezierPath, createCubicSegments, createLineSegments, createTypedPointPath } from '../pointPaths';
+import {
+  readArray,
+  readColorRef,
+  readCornerRect,
+  readFloat,
+  readPoint16,
+  readPoint32,
+  type PointReader,
+} from '../readValues';
+import { BOUNDS_BYTES, EMF_RECORDS } from './emfRecordTypes';
+import { fillGradient } from './fillGradient';
+import { getObject } from './objectRecords';
+import { readRegionPath } from './stateRecords';
+
+const POINT_TYPE_BITS = { typeMask: 0x6, moveType: 0x6, curveType: 0x4, closeFlag: 0x1 };
+const REGION_SIZE_BYTES = 4;
+
+function readPoints(reader: ByteReader, readPoint: PointReader): Point[] {
+  return readArray(reader, reader.skip(BOUNDS_BYTES).readUint32(), readPoint);
+}
+
+function readPointLists(reader: ByteReader, readPoint: PointReader): Point[][] {
+  const listCount = reader.skip(BOUNDS_BYTES).readUint32();
+  // The total number of points precedes the number in each list.
+  const pointCounts = readArray(reader.skip(4), listCount, () => reader.readUint32());
+  return pointCounts.map(pointCount => readArray(reader, pointCount, readPoint));
+}
+
+function readArc(reader: ByteReader): GdiArc {
+  return { rect: readCornerRect(reader), start: readPoint32(reader), end: readPoint32(reader) };
+}
+
+/** Draws a line from the current position to the start of `arc`, and then the arc. */
+function continueWithArc(device: DeviceContext, arc: Path): void {
+  device.continueFigure(arc.map(segment => (segment.type === 'move' ? { ...segment, type: 'line' } : segment)));
+}
+
+/** Each record that holds a list of points exists with 32-bit and with 16-bit coordinates. */
+function createPointListHandlers(suffix: '' | '16', readPoint: PointReader): RecordHandlers<DeviceContext> {
+  return {
+    [EMF_RECORDS[`polyline${suffix}`]]: (reader, device) =>
+      device.drawPath(createPolylinePath(readPoints(reader, readPoint)), 'stroke'),
+    [EMF_RECORDS[`polyBezier${suffix}`]]: (reader, device) =>
+      device.drawPath(createBezierPath(readPoints(reader, readPoint)), 'stroke'),
+    [EMF_RECORDS[`polylineTo${suffix}`]]: (reader, device) =>
+      device.continueFigure(createLineSegments(readPoints(reader, readPoint))),
+    [EMF_RECORDS[`polyBezierTo${suffix}`]]: (reader, device) =>
+      device.continueFigure(createCubicSegments(readPoints(reader, readPoint))),
+    [EMF_RECORDS[`polygon${suffix}`]]: (reader, device) => drawPolygons(device, [readPoints(reader, readPoint)]),
+    [EMF_RECORDS[`polyPolygon${suffix}`]]: (reader, device) => drawPolygons(device, readPointLists(reader, readPoint)),
+    [EMF_RECORDS[`polyPolyline${suffix}`]]: (reader, device) =>
+      device.drawPath(readPointLists(reader, readPoint).flatMap(createPolylinePath), 'stroke'),
+    [EMF_RECORDS[`polyDraw${suffix}`]]: (reader, device) => {
+      const points = readPoints(reader, readPoint);
+      const types = [POINT_TYPE_BITS.moveType, ...reader.readBytes(points.length)];
+      device.continueFigure(createTypedPointPath([device.state.position, ...points], types, POINT_TYPE_BITS).slice(1));
+    },
+  };
+}
+
+export const DRAWING_RECORD_HANDLERS: RecordHandlers<DeviceContext> = {
+  ...createPointListHandlers('', readPoint32),
+  ...createPointListHandlers('16', readPoint16),
+  [EMF_RECORDS.moveTo]: (reader, device) => device.moveTo(readPoint32(reader)),
+  [EMF_RECORDS.lineTo]: (reader, device) => device.continueFigure(createLineSegments([readPoint32(reader)])),
+  [EMF_RECORDS.rectangle]: (reader, device) => device.drawPath(createRectPath(readCornerRect(reader)), 'fillAndStroke'),
+  [EMF_RECORDS.ellipse]: (reader, device) =>
+    device.drawPath(createEllipsePath(readCornerRect(reader)), 'fillAndStroke'),
+  [EMF_RECORDS.roundRect]: (reader, device) => drawRoundedRect(device, readCornerRect(reader), readPoint32(reader)),
+  [EMF_RECORDS.arc]: (reader, device) => drawArc(device, readArc(reader), 'open'),
+  [EMF_RECORDS.chord]: (reader, device) => drawArc(device, readArc(reader), 'chord'),
+  [EMF_RECORDS.pie]: (reader, device) => drawArc(device, readArc(reader), 'pie'),
+  [EMF_RECORDS.arcTo]: (reader, device) => continueWithArc(device, createGdiArcPath(device, readArc(reader), 'open')),
+  [EMF_RECORDS.angleArc]: (reader, device) => {
+    const bounds = inflateRect({ ...readPoint32(reader), width: 0, height: 0 }, reader.readUint32());
+    continueWithArc(device, createSweptArcPath(bounds, -readFloat(reader), -readFloat(reader), 'open'));
+  },
+  [EMF_RECORDS.setPixel]: (reader, device) => drawPixel(device, readPoint32(reader), readColorRef(reader)),
+  [EMF_RECORDS.gradientFill]: fillGradient,
+  [EMF_RECORDS.paintRgn]: (reader, device) =>
+    device.fillWithBrush(readRegionPath(reader.skip(BOUNDS_BYTES + REGION_SIZE_BYTES)), device.state.brush),
+  [EMF_RECORDS.fillRgn]: (reader, device) => {
+    const brush = getObject(device, reader.skip(BOUNDS_BYTES + REGION_SIZE_BYTES).readUint32());
+    if (brush?.type === 'brush') device.fillWithBrush(readRegionPath(reader), brush);
+  },
+
+  [EMF_RECORDS.beginPath]: (_reader, device) => device.beginPath(),
+  [EMF_RECORDS.endPath]: (_reader, device) => device.endPath(),
+  [EMF_RECORDS.abortPath]: (_reader, device) => device.endPath(),
+  [EMF_RECORDS.closeFigure]: (_reader, device) => device.closeFigure(),
+  [EMF_RECORDS.fillPath]: (_reader, device) => device.paintRecordedPath('fill'),
+  [EMF_RECORDS.strokePath]: (_reader, device) => device.paintRecordedPath('stroke'),
+  [EMF_RECORDS.strokeAndFillPath]: (_reader, device) => device.paintRecordedPath('fillAndStroke'),
+};

@@ -1,0 +1,117 @@
+import { ByteReader } from '../../binary/ByteReader';
+import type { Point, Rect } from '../../graphics/geometry';
+import { ImageFormatError } from '../../images/ImageFormatError';
+import { mapRect } from '../coordinates';
+import { EmfPlusPlayer } from '../emfPlus/EmfPlusPlayer';
+import { DeviceContext } from '../gdi/DeviceContext';
+import { playRecords, type MetafileRecord, type Playback, type RecordHandlers } from '../Playback';
+import { readCornerRect, readPoint32 } from '../readValues';
+import { BITMAP_RECORD_HANDLERS } from './bitmapRecords';
+import { DRAWING_RECORD_HANDLERS } from './drawingRecords';
+import { EMF_RECORDS } from './emfRecordTypes';
+import { OBJECT_RECORD_HANDLERS } from './objectRecords';
+import { STATE_RECORD_HANDLERS } from './stateRecords';
+import { TEXT_RECORD_HANDLERS } from './textRecords';
+
+const RECORD_HEADER_BYTES = 8;
+/** The size of a comment's data and the identifier of its format. */
+const COMMENT_HEADER_BYTES = 8;
+const EMF_PLUS_IDENTIFIER = 0x2b464d45;
+const DEVICE_SIZE_OFFSET = 72;
+const FRAME_UNITS_PER_MILLIMETER = 100;
+
+const RECORD_HANDLERS: Partial<RecordHandlers<DeviceContext>> = {
+  ...STATE_RECORD_HANDLERS,
+  ...OBJECT_RECORD_HANDLERS,
+  ...DRAWING_RECORD_HANDLERS,
+  ...BITMAP_RECORD_HANDLERS,
+  ...TEXT_RECORD_HANDLERS,
+};
+for (const name of ['extFloodFill', 'widenPath', 'frameRgn', 'invertRgn', 'maskBlt', 'plgBlt'] as const) {
+  RECORD_HANDLERS[EMF_RECORDS[name]] = (_reader, device) => device.warnOfOmission(`EMF record ${name}`);
+}
+
+function readHeader(bytes: Uint8Array): { pixelFrame: Rect; pixelsPerMillimeter: Point } {
+  const reader = new ByteReader(bytes).seek(RECORD_HEADER_BYTES);
+  const bounds = readCornerRect(reader);
+  const frame = readCornerRect(reader);
+  const devicePixels = readPoint32(reader.seek(DEVICE_SIZE_OFFSET));
+  const deviceMillimeters = readPoint32(reader);
+  const pixelsPerMillimeter = { x: devicePixels.x / deviceMillimeters.x, y: devicePixels.y / deviceMillimeters.y };
+
+  const scaleX = pixelsPerMillimeter.x / FRAME_UNITS_PER_MILLIMETER;
+  const scaleY = pixelsPerMillimeter.y / FRAME_UNITS_PER_MILLIMETER;
+  const scaledFrame = {
+    x: frame.x * scaleX,
+    y: frame.y * scaleY,
+    width: frame.width * scaleX,
+    height: frame.height * scaleY,
+  };
+  const frameArea = scaledFrame.width * scaledFrame.height;
+  const { x, y, width, height } = Number.isFinite(frameArea) && frameArea !== 0 ? scaledFrame : bounds;
+  // Both rectangles include their last row and column of pixels.
+  return { pixelFrame: { x, y, width: width + 1, height: height + 1 }, pixelsPerMillimeter };
+}
+
+function readRecord(reader: ByteReader): MetafileRecord | undefined {
+  if (reader.remainingBytes === 0) return undefined;
+  const { offset } = reader;
+  const type = reader.readUint32();
+  if (type === EMF_RECORDS.endOfFile) return undefined;
+  const byteCount = reader.readUint32();
+  if (byteCount < RECORD_HEADER_BYTES)
+    throw new ImageFormatError(`byteCount ${byteCount} at offset ${offset} is too small`);
+  return { type, reader: new ByteReader(reader.seek(offset).readBytes(byteCount)).seek(RECORD_HEADER_BYTES) };
+}
+
+/** Returns the EMF+ records that a comment record holds, or undefined for any other record. */
+function getEmfPlusRecords({ type, reader }: MetafileRecord): Uint8Array | undefined {
+  if (type !== EMF_RECORDS.comment || reader.remainingBytes < COMMENT_HEADER_BYTES) return undefined;
+  return reader.skip(4).readUint32() === EMF_PLUS_IDENTIFIER ? reader.readBytes(reader.remainingBytes) : undefined;
+}
+
+function startsWithEmfPlus(bytes: Uint8Array): boolean {
+  const reader = new ByteReader(bytes);
+  const secondRecord = readRecord(reader) && readRecord(reader);
+  return secondRecord !== undefined && getEmfPlusRecords(secondRecord) !== undefined;
+}
+
+/**
+ * Plays an EMF file, and returns its frame in device pixels.
+ *
+ * A dual file follows each EMF+ drawing record with a coarser copy in GDI records. The copies are skipped, except
+ * where the EMF+ player asks for them. The GDI records skipped until then still set up the state for those.
+ */
+export async function playEmf(bytes: Uint8Array, playback: Playback): Promise<Rect> {
+  const { pixelFrame, pixelsPerMillimeter } = readHeader(bytes);
+  const deviceToOutput = mapRect(pixelFrame, { x: 0, y: 0, ...playback.outputSize });
+  const device = new DeviceContext(playback, deviceToOutput, pixelsPerMillimeter);
+  const emfPlusPlayer = new EmfPlusPlayer(playback, deviceToOutput);
+  const skippedRecords: MetafileRecord[] = [];
+
+  const playGdiRecord = ({ type, reader }: MetafileRecord): void | Promise<void> =>
+    RECORD_HANDLERS[type]?.(reader, device);
+  const playEmfPlusRecords = async (recordBytes: Uint8Array): Promise<void> => {
+    await emfPlusPlayer.playRecords(recordBytes);
+    if (!emfPlusPlayer.needsGdiRecords) return;
+    const records = skippedRecords.splice(0).reverse();
+    device.isOutputEnabled = false;
+    await playRecords(playback, () => records.pop(), playGdiRecord);
+    device.isOutputEnabled = true;
+  };
+
+  // EMF+ records that start later than the second record belong to a file that was played into this one.
+  const usesEmfPlus = startsWithEmfPlus(bytes);
+  const reader = new ByteReader(bytes);
+  await playRecords(
+    playback,
+    () => readRecord(reader),
+    record => {
+      const emfPlusBytes = usesEmfPlus ? getEmfPlusRecords(record) : undefined;
+      if (emfPlusBytes) return playEmfPlusRecords(emfPlusBytes);
+      if (emfPlusPlayer.needsGdiRecords) return playGdiRecord(record);
+      skippedRecords.push(record);
+    },
+  );
+  return pixelFrame;
+}

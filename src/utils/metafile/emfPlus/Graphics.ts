@@ -1,0 +1,131 @@
+import type { ByteReader } from '../../binary/ByteReader';
+import type { DisplayItem, FillRule } from '../../graphics/displayList';
+import type { Point } from '../../graphics/geometry';
+import { createScale, IDENTITY_MATRIX, multiplyMatrices, type Matrix } from '../../graphics/matrix';
+import { transformPath, type Path } from '../../graphics/path';
+import { MILLIMETERS_PER_INCH, POINTS_PER_INCH } from '../../graphics/units';
+import { combineClips, NO_CLIP, type Clip } from '../clip';
+import { getMeanScale, validateMatrix } from '../coordinates';
+import { HAIRLINE_WIDTH_PT, MIN_LINE_WIDTH_PT, type Playback } from '../Playback';
+import { ObjectTable } from './ObjectTable';
+import type { Brush } from './readGradient';
+import type { Pen } from './readPen';
+
+interface GraphicsState {
+  worldTransform: Matrix;
+  pageTransform: Matrix;
+  /** Maps the coordinates that the page transform produces to output coordinates. */
+  containerTransform: Matrix;
+  clip: Clip;
+  containerClip: Clip;
+}
+
+/** `flags` are the bits from the record's header. Their low byte is usually an index in the object table. */
+export type EmfPlusHandlers = Record<
+  number,
+  (reader: ByteReader, graphics: Graphics, flags: number) => void | Promise<void>
+>;
+
+const WORLD_UNIT = 0;
+/** For the physical members of the UnitType enumeration: point, inch, document unit and millimeter. */
+const UNITS_PER_INCH: Record<number, number | undefined> = {
+  3: POINTS_PER_INCH,
+  4: 1,
+  5: 300,
+  6: MILLIMETERS_PER_INCH,
+};
+
+/** The part of GDI+ that EMF+ records call. Its drawing methods take world coordinates. */
+export class Graphics {
+  state: GraphicsState;
+  pixelsPerInch: Point = { x: 96, y: 96 };
+  readonly objects: ObjectTable;
+  private readonly savedStatesById = new Map<number, GraphicsState>();
+
+  constructor(
+    readonly playback: Playback,
+    private readonly deviceToOutput: Matrix,
+  ) {
+    this.objects = new ObjectTable(playback.context.imageProcessor);
+    this.state = {
+      worldTransform: IDENTITY_MATRIX,
+      pageTransform: IDENTITY_MATRIX,
+      containerTransform: deviceToOutput,
+      clip: NO_CLIP,
+      containerClip: NO_CLIP,
+    };
+  }
+
+  /** Maps world coordinates to output coordinates. */
+  getTransform(): Matrix {
+    const { containerTransform, pageTransform, worldTransform } = this.state;
+    return validateMatrix(multiplyMatrices(containerTransform, multiplyMatrices(pageTransform, worldTransform)));
+  }
+
+  /** Maps lengths in `unit` to device pixels. */
+  getUnitTransform(unit: number): Matrix {
+    const unitsPerInch = UNITS_PER_INCH[unit];
+    if (!unitsPerInch) return IDENTITY_MATRIX;
+    return createScale(this.pixelsPerInch.x / unitsPerInch, this.pixelsPerInch.y / unitsPerInch);
+  }
+
+  convertToWorldLength(length: number, unit: number): number {
+    if (unit === WORLD_UNIT) return length;
+    return (length * getMeanScale(this.getUnitTransform(unit))) / getMeanScale(this.state.pageTransform);
+  }
+
+  setState(changes: Partial<GraphicsState>): void {
+    this.state = { ...this.state, ...changes };
+  }
+
+  saveState(id: number): void {
+    this.savedStatesById.set(id, this.state);
+  }
+
+  restoreState(id: number): void {
+    this.state = this.savedStatesById.get(id) ?? this.state;
+  }
+
+  /** Makes the current transform and clip the fixed frame of the records up to `restoreState`. */
+  beginContainer(id: number, transform: Matrix): void {
+    this.saveState(id);
+    this.state = {
+      worldTransform: IDENTITY_MATRIX,
+      pageTransform: IDENTITY_MATRIX,
+      containerTransform: multiplyMatrices(this.getTransform(), transform),
+      clip: NO_CLIP,
+      containerClip: combineClips(this.state.containerClip, this.state.clip),
+    };
+  }
+
+  fillPath(brush: Brush, worldPath: Path, fillRule: FillRule = 'evenodd'): void {
+    const transform = this.getTransform();
+    const path = transformPath(transform, worldPath);
+    if (path.length > 1) this.addItem({ type: 'path', path, fill: brush(path, transform), fillRule });
+  }
+
+  /** The low byte of `flags` is the pen's index. */
+  strokePath(flags: number, worldPath: Path): void {
+    const pen = this.objects.getObject('pen', flags);
+    const transform = this.getTransform();
+    const path = transformPath(transform, worldPath);
+    const width = this.getLineWidth(pen, transform);
+    const { brush, cap, join, miterLimit, dashPattern } = pen;
+    const dashLengths = dashPattern?.map(length => length * width);
+    const stroke = { paint: brush(path, transform), width, cap, join, miterLimit, dashLengths };
+    if (path.length > 1) this.addItem({ type: 'path', path, stroke });
+  }
+
+  /** `item` and `itemClip` are in output coordinates. */
+  addItem(item: DisplayItem, itemClip: Clip = NO_CLIP): void {
+    const clip = this.state.containerClip.concat(this.state.clip, itemClip);
+    this.playback.operations.push({ type: 'item', item, mixMode: 'copy', clip });
+  }
+
+  private getLineWidth({ width, unit }: Pen, transform: Matrix): number {
+    if (width === 0) return HAIRLINE_WIDTH_PT;
+    const widthTransform =
+      unit === WORLD_UNIT ? transform : multiplyMatrices(this.deviceToOutput, this.getUnitTransform(unit));
+    return Math.max(width * getMeanScale(widthTransform), MIN_LINE_WIDTH_PT);
+  }
+}

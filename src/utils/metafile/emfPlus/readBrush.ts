@@ -1,0 +1,50 @@
+import type { ByteReader } from '../../binary/ByteReader';
+import type { Paint } from '../../graphics/displayList';
+import { multiplyMatrices } from '../../graphics/matrix';
+import type { ImageProcessor } from '../../images/ImageProcessor';
+import { createHatchPaint, createImagePaint } from '../patterns';
+import { VERSION_BYTES } from './readGeometry';
+import { readBrushTransform, readColor, readLinearGradient, readPathGradient, type Brush } from './readGradient';
+import { readImage } from './readImage';
+import { UnsupportedFeatureError } from './UnsupportedFeatureError';
+
+const BRUSH_TYPES = { solid: 0, hatch: 1, texture: 2, pathGradient: 3, linearGradient: 4 };
+
+export function createConstantBrush(paint: Paint): Brush {
+  return () => paint;
+}
+
+function readHatchBrush(reader: ByteReader): Brush {
+  const hatchStyle = reader.readUint32();
+  const paint = createHatchPaint(hatchStyle, readColor(reader), readColor(reader));
+  if (!paint) throw new UnsupportedFeatureError(`hatch style ${hatchStyle}`);
+  return createConstantBrush(paint);
+}
+
+async function readTextureBrush(reader: ByteReader, imageProcessor: ImageProcessor): Promise<Brush> {
+  const flags = reader.readUint32();
+  // The wrap mode comes first.
+  const brushTransform = readBrushTransform(reader.skip(4), flags);
+  const image = await readImage(reader, imageProcessor);
+  if (image.type !== 'bitmap') throw new UnsupportedFeatureError('metafile texture');
+  const paint = createImagePaint(image.bitmap);
+  return (_path, transform) => ({ ...paint, transform: multiplyMatrices(transform, brushTransform) });
+}
+
+export async function readBrush(reader: ByteReader, imageProcessor: ImageProcessor): Promise<Brush> {
+  const brushType = reader.skip(VERSION_BYTES).readUint32();
+  switch (brushType) {
+    case BRUSH_TYPES.solid:
+      return createConstantBrush(readColor(reader));
+    case BRUSH_TYPES.hatch:
+      return readHatchBrush(reader);
+    case BRUSH_TYPES.texture:
+      return readTextureBrush(reader, imageProcessor);
+    case BRUSH_TYPES.pathGradient:
+      return readPathGradient(reader);
+    case BRUSH_TYPES.linearGradient:
+      return readLinearGradient(reader);
+    default:
+      throw new UnsupportedFeatureError(`brush type ${brushType}`);
+  }
+}

@@ -1,0 +1,110 @@
+import type { ByteReader } from '../../binary/ByteReader';
+import { createColor, getColorChannels } from '../../graphics/color';
+import { getControlPointBounds, UNIT_SQUARE } from '../../graphics/displayBounds';
+import { createSolidPaint, type GradientStop, type Paint, type SolidPaint } from '../../graphics/displayList';
+import { clamp, getRectCenter, type Rect } from '../../graphics/geometry';
+import { getDeterminant, IDENTITY_MATRIX, invertMatrix, multiplyMatrices, type Matrix } from '../../graphics/matrix';
+import { createPolygonPath, transformPath, type Path } from '../../graphics/path';
+import { mapRect } from '../coordinates';
+import { readArray, readFloat, readFloatPoint, readMatrix } from '../readValues';
+import { readNestedPath, readRect } from './readGeometry';
+
+/** Returns the paint for `outputPath`. `transform` maps the brush's coordinates to output coordinates. */
+export type Brush = (outputPath: Path, transform: Matrix) => Paint;
+
+/** The BrushData flags ([MS-EMFPLUS] 2.1.2.1). */
+const BRUSH_FLAGS = { path: 0x1, transform: 0x2, presetColors: 0x4, blendFactors: 0x8 | 0x10 };
+/** The wrap modes with this bit mirror every second repetition. */
+const MIRROR_WRAP_FLAG = 0x1;
+const MAX_REPETITIONS = 16;
+/** Rounding makes a path overhang its gradient a little, which must not start another repetition. */
+const OVERHANG_TOLERANCE = 0.02;
+const RESERVED_COLOR_BYTES = 8;
+
+export function readColor(reader: ByteReader): SolidPaint {
+  const argb = reader.readUint32();
+  return createSolidPaint(argb & 0xffffff, (argb >>> 24) / 255);
+}
+
+export function readBrushTransform(reader: ByteReader, flags: number): Matrix {
+  return flags & BRUSH_FLAGS.transform ? readMatrix(reader) : IDENTITY_MATRIX;
+}
+
+function interpolateColors(start: SolidPaint, end: SolidPaint, endShare: number): SolidPaint {
+  const interpolate = (startValue: number, endValue: number): number => startValue + (endValue - startValue) * endShare;
+  const [red, green, blue] = (['red', 'green', 'blue'] as const).map(channel =>
+    Math.round(interpolate(getColorChannels(start.color)[channel], getColorChannels(end.color)[channel])),
+  );
+  return createSolidPaint(createColor(red, green, blue), interpolate(start.opacity, end.opacity));
+}
+
+function readStops(reader: ByteReader, flags: number, start: SolidPaint, end: SolidPaint): GradientStop[] {
+  const readShare = (): number => clamp(readFloat(reader), 0, 1);
+  let offsets = [0, 1];
+  let paints = [start, end];
+  if (flags & (BRUSH_FLAGS.presetColors | BRUSH_FLAGS.blendFactors)) {
+    offsets = readArray(reader, reader.readUint32(), readShare);
+    paints = offsets.map(() =>
+      flags & BRUSH_FLAGS.presetColors ? readColor(reader) : interpolateColors(start, end, readShare()),
+    );
+  }
+  return paints.map(({ color, opacity }, index) => ({ offset: offsets[index], color, opacity }));
+}
+
+function reverseStops(stops: GradientStop[]): GradientStop[] {
+  return stops.map(stop => ({ ...stop, offset: 1 - stop.offset })).reverse();
+}
+
+/** A GDI+ gradient repeats beyond its ends, so the stops are repeated as far as `path` reaches. */
+function createRepeatedGradient(stops: GradientStop[], transform: Matrix, path: Path, isMirrored: boolean): Paint {
+  const axisPath = getDeterminant(transform) === 0 ? [] : transformPath(invertMatrix(transform), path);
+  const { x, width } = getControlPointBounds(axisPath) ?? UNIT_SQUARE;
+  const firstPeriod = Math.floor(x + OVERHANG_TOLERANCE);
+  const periodCount = clamp(Math.ceil(x + width - OVERHANG_TOLERANCE) - firstPeriod, 1, MAX_REPETITIONS);
+  const repeatedStops = Array.from({ length: periodCount }).flatMap((_, index) => {
+    const periodStops = isMirrored && (firstPeriod + index) % 2 !== 0 ? reverseStops(stops) : stops;
+    return periodStops.map(stop => ({ ...stop, offset: (index + stop.offset) / periodCount }));
+  });
+  const periodTransform = { a: periodCount, b: 0, c: 0, d: 1, e: firstPeriod, f: 0 };
+  return { type: 'linearGradient', stops: repeatedStops, transform: multiplyMatrices(transform, periodTransform) };
+}
+
+export function readLinearGradient(reader: ByteReader): Brush {
+  const flags = reader.readUint32();
+  const isMirrored = (reader.readUint32() & MIRROR_WRAP_FLAG) !== 0;
+  const axisTransform = mapRect(UNIT_SQUARE, readRect(reader));
+  const start = readColor(reader);
+  const end = readColor(reader);
+  const brushTransform = multiplyMatrices(readBrushTransform(reader.skip(RESERVED_COLOR_BYTES), flags), axisTransform);
+  const stops = readStops(reader, flags, start, end);
+  return (path, transform) =>
+    createRepeatedGradient(stops, multiplyMatrices(transform, brushTransform), path, isMirrored);
+}
+
+function readBoundaryBounds(reader: ByteReader, flags: number): Rect {
+  const boundary =
+    flags & BRUSH_FLAGS.path
+      ? readNestedPath(reader).path
+      : createPolygonPath(readArray(reader, reader.readUint32(), readFloatPoint));
+  return getControlPointBounds(boundary) ?? UNIT_SQUARE;
+}
+
+/** A path gradient follows any outline. It is approximated by the ellipse around its center that reaches as far. */
+export function readPathGradient(reader: ByteReader): Brush {
+  const flags = reader.readUint32();
+  // The wrap mode comes first.
+  const centerColor = readColor(reader.skip(4));
+  const center = readFloatPoint(reader);
+  const [edgeColor = centerColor] = readArray(reader, reader.readUint32(), readColor);
+  const bounds = readBoundaryBounds(reader, flags);
+  const radiusX = bounds.width / 2 + Math.abs(center.x - getRectCenter(bounds).x);
+  const radiusY = bounds.height / 2 + Math.abs(center.y - getRectCenter(bounds).y);
+  const ellipseTransform = { a: radiusX, b: 0, c: 0, d: radiusY, e: center.x, f: center.y };
+  const brushTransform = multiplyMatrices(readBrushTransform(reader, flags), ellipseTransform);
+  const stops = reverseStops(readStops(reader, flags, edgeColor, centerColor));
+  return (_path, transform) => ({
+    type: 'radialGradient',
+    stops,
+    transform: multiplyMatrices(transform, brushTransform),
+  });
+}

@@ -1,0 +1,55 @@
+import type { ByteReader } from '../../binary/ByteReader';
+import { unpremultiplyAlpha } from '../../images/alphaChannel';
+import { decodeBitmap } from '../../images/decodeBitmap';
+import { decodeDib } from '../../images/decodeDib';
+import { ALPHA_32_BIT_MASKS, DEFAULT_32_BIT_MASKS, DIB_COMPRESSIONS, getRowByteCount } from '../../images/dib';
+import { encodePng } from '../../images/encodePng';
+import type { EncodedImage, ImageProcessor } from '../../images/ImageProcessor';
+import { validateImageSize } from '../../images/validateImageSize';
+import { readArray } from '../readValues';
+import { VERSION_BYTES } from './readGeometry';
+import { UnsupportedFeatureError } from './UnsupportedFeatureError';
+
+export type Image = { type: 'bitmap'; bitmap: EncodedImage } | { type: 'metafile'; bytes: Uint8Array };
+
+const METAFILE_IMAGE_TYPE = 2;
+/** The metafile's type and size. */
+const METAFILE_HEADER_BYTES = 8;
+const COMPRESSED_BITMAP_TYPE = 1;
+const PIXEL_FORMAT_FLAGS = { indexed: 0x10000, alpha: 0x40000, premultiplied: 0x80000 };
+
+function readPalette(reader: ByteReader): number[] {
+  // The palette's style flags come first.
+  return readArray(reader, reader.skip(4).readUint32(), () => reader.readUint32() & 0xffffff);
+}
+
+async function readBitmap(reader: ByteReader, imageProcessor: ImageProcessor): Promise<EncodedImage> {
+  const [width, height, rowByteCount, pixelFormat, bitmapType] = readArray(reader, 5, () => reader.readInt32());
+  if (bitmapType === COMPRESSED_BITMAP_TYPE)
+    return decodeBitmap(reader.readBytes(reader.remainingBytes), imageProcessor);
+
+  validateImageSize({ width, height });
+  const bitsPerPixel = (pixelFormat >> 8) & 0xff;
+  if (![1, 4, 8, 24, 32].includes(bitsPerPixel) || rowByteCount !== getRowByteCount(width, bitsPerPixel)) {
+    throw new UnsupportedFeatureError(`pixel format 0x${pixelFormat.toString(16)}`);
+  }
+  const pixels = decodeDib({
+    width,
+    height,
+    bitsPerPixel,
+    isTopDown: true,
+    compression: DIB_COMPRESSIONS.none,
+    channelMasks: pixelFormat & PIXEL_FORMAT_FLAGS.alpha ? ALPHA_32_BIT_MASKS : DEFAULT_32_BIT_MASKS,
+    palette: pixelFormat & PIXEL_FORMAT_FLAGS.indexed ? readPalette(reader) : [],
+    pixelBytes: reader.readBytes(reader.remainingBytes),
+  });
+  return encodePng(pixelFormat & PIXEL_FORMAT_FLAGS.premultiplied ? unpremultiplyAlpha(pixels) : pixels);
+}
+
+export async function readImage(reader: ByteReader, imageProcessor: ImageProcessor): Promise<Image> {
+  if (reader.skip(VERSION_BYTES).readUint32() !== METAFILE_IMAGE_TYPE) {
+    return { type: 'bitmap', bitmap: await readBitmap(reader, imageProcessor) };
+  }
+  // The declared size leaves out the placeable header of a WMF file.
+  return { type: 'metafile', bytes: reader.skip(METAFILE_HEADER_BYTES).readBytes(reader.remainingBytes) };
+}

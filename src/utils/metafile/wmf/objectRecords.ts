@@ -1,0 +1,74 @@
+import type { ByteReader } from '../../binary/ByteReader';
+import { createRectPath, type Path } from '../../graphics/path';
+import { readDib } from '../../images/dib';
+import { createRectBetween } from '../coordinates';
+import type { DeviceContext } from '../gdi/DeviceContext';
+import { createBrush, createPen, type Brush, type GdiObject, type Region } from '../gdi/gdiObjects';
+import { readFont } from '../gdi/readFont';
+import type { RecordHandlers } from '../Playback';
+import { readArray, readColorRef, readPoint16 } from '../readValues';
+import { WMF_RECORDS } from './wmfRecordTypes';
+
+const DEVICE_PATTERN_BRUSH_STYLE = 3;
+const REGION_SCAN_COUNT_OFFSET = 16;
+const REGION_SCANS_OFFSET = 28;
+
+/** A scan is a horizontal band and the intervals in it that belong to the region. Its count stands at both ends. */
+function readScan(reader: ByteReader): Path {
+  const coordinateCount = reader.readUint16();
+  const top = reader.readInt16();
+  const bottom = reader.readInt16();
+  const rects = readArray(reader, coordinateCount >> 1, () =>
+    createRectBetween({ x: reader.readInt16(), y: top }, { x: reader.readInt16(), y: bottom }),
+  );
+  reader.skip(2);
+  return rects.flatMap(createRectPath);
+}
+
+function readRegion(reader: ByteReader): Region {
+  const scanCount = reader.seek(REGION_SCAN_COUNT_OFFSET).readUint16();
+  return { type: 'region', path: readArray(reader.seek(REGION_SCANS_OFFSET), scanCount, readScan).flat() };
+}
+
+function readBitmapBrush(reader: ByteReader): Brush {
+  const brushStyle = reader.readUint16();
+  const bitmap = readDib(reader.skip(2).readBytes(reader.remainingBytes));
+  return {
+    type: 'brush',
+    bitmap,
+    isMonochrome: brushStyle === DEVICE_PATTERN_BRUSH_STYLE && bitmap.bitsPerPixel === 1,
+  };
+}
+
+/** Returns the handler of a record whose object takes the lowest free index, even if the record is damaged. */
+function createObjectHandler(
+  readObject: (reader: ByteReader, device: DeviceContext) => GdiObject,
+): RecordHandlers<DeviceContext>[number] {
+  return (reader, device) => {
+    let index = 0;
+    while (device.objectsByIndex.has(index)) index++;
+    device.objectsByIndex.set(index, { type: 'ignored' });
+    device.objectsByIndex.set(index, readObject(reader, device));
+  };
+}
+
+export const OBJECT_RECORD_HANDLERS: RecordHandlers<DeviceContext> = {
+  [WMF_RECORDS.createPenIndirect]: createObjectHandler(reader =>
+    createPen(reader.readUint16(), readPoint16(reader).x, readColorRef(reader)),
+  ),
+  [WMF_RECORDS.createBrushIndirect]: createObjectHandler(reader =>
+    createBrush(reader.readUint16(), readColorRef(reader), reader.readUint16()),
+  ),
+  [WMF_RECORDS.dibCreatePatternBrush]: createObjectHandler(readBitmapBrush),
+  [WMF_RECORDS.createPatternBrush]: createObjectHandler((_reader, device) => {
+    device.warnOfOmission('WMF record createPatternBrush');
+    return { type: 'brush' };
+  }),
+  [WMF_RECORDS.createFontIndirect]: createObjectHandler(reader => readFont(reader, 'wmf')),
+  [WMF_RECORDS.createRegion]: createObjectHandler(readRegion),
+  [WMF_RECORDS.createPalette]: createObjectHandler(() => ({ type: 'ignored' })),
+  [WMF_RECORDS.selectObject]: (reader, device) => device.selectObject(device.objectsByIndex.get(reader.readUint16())),
+  [WMF_RECORDS.deleteObject]: (reader, device) => {
+    device.objectsByIndex.delete(reader.readUint16());
+  },
+};
