@@ -1,14 +1,14 @@
 import type { ByteReader } from '../../binary/ByteReader';
 import { BLACK, createColor, formatHexColor } from '../../graphics/color';
-import { VisioFormatError } from '../errors';
 import type { Cell, Cells } from '../model/shapeSheet';
 import { findChild, readData, seekData, type Chunk } from './Chunk';
 import { ChunkType } from './chunkTypes';
-import { formatCurve, readCurveArguments, type CurveEncoding } from './curveData';
+import { readFiniteNumber } from './damage';
 import type { DocumentTables } from './DocumentTables';
 import { BlockKind, findBlock, readLeadingNumbers, readLeadingString, readPageFunctionCall } from './formulas';
+import { formatCurve, readCurveArguments, readMultidimensionalValue, type CurveEncoding } from './objectValues';
 import { ROW_LAYOUTS, type CellLayout } from './rowLayouts';
-import { UNIT_NAMES_BY_CODE } from './units';
+import { isUnitCode, UNIT_NAMES_BY_CODE } from './units';
 
 const TWIPS_PER_INCH = 1440;
 const CUSTOM_PATTERN = 254;
@@ -21,9 +21,8 @@ const PropertyState = { localRow: 0x0001, enteredValue: 0x0100 } as const;
 // A string or object is stored in the sheet's value list, under an id. These ids say that it is elsewhere.
 const ValueId = { formulaConstant: -3, empty: -4 } as const;
 const VariantType = { boolean: 0x61, string: 0xe8, object: 0xe9 } as const;
+const ObjectType = { multidimensional: 0x29, currency: 0x6f } as const;
 const OBJECT_VALUE_ID_OFFSET = 5;
-const OBJECT_CLASS_ID_LENGTH = 16;
-const AREA_UNIT_NAMES = ['AC', 'HA'];
 
 /** Decodes the rows of one sheet into cells. */
 export class CellReader {
@@ -138,10 +137,24 @@ export class CellReader {
       case VariantType.boolean:
         return { value: reader.readUint8() ? 1 : 0, unit: 'BOOL' };
       case VariantType.object:
-        return readMultidimensionalValue(findBlock(row, BlockKind.objectValue, cellIndex, this.tables.fileVersion));
+        return this.readObject(row, reader.readUint8(), cellIndex);
       default:
-        return { value: readFiniteNumber(reader), unit: UNIT_NAMES_BY_CODE[variantType] };
+        return {
+          value: isUnitCode(variantType) ? readFiniteNumber(reader) : '',
+          unit: UNIT_NAMES_BY_CODE[variantType],
+        };
     }
+  }
+
+  private readObject(row: Chunk, objectType: number, cellIndex: number | undefined): Cell | undefined {
+    if (objectType === ObjectType.multidimensional) {
+      const block = findBlock(row, BlockKind.objectValue, cellIndex, this.tables.fileVersion);
+      return block && readMultidimensionalValue(block);
+    }
+    // An entered amount has the formula `CY(amount, currency)`. Points and GUIDs are not shown.
+    const formula = objectType === ObjectType.currency ? this.findFormula(row, cellIndex) : undefined;
+    const amount = formula && readLeadingNumbers(formula)[0];
+    return amount === undefined ? undefined : { value: amount, unit: 'CY' };
   }
 
   /** A field on a background page shows the number or name of each page in front of it, so its formula matters. */
@@ -166,7 +179,7 @@ export class CellReader {
       return formula && formatCurve(encoding, readLeadingNumbers(formula));
     }
     const value = this.getValue(seekData(row, offset + OBJECT_VALUE_ID_OFFSET, 4).readInt32());
-    return value && formatCurve(encoding, readCurveArguments(encoding, readData(value, OBJECT_CLASS_ID_LENGTH)));
+    return value && formatCurve(encoding, readCurveArguments(encoding, readData(value)));
   }
 
   private findFormula(row: Chunk, cellIndex: number | undefined): ByteReader | undefined {
@@ -180,20 +193,6 @@ export class CellReader {
   }
 }
 
-export function readFiniteNumber(reader: ByteReader): number {
-  const value = reader.readFloat64();
-  if (!Number.isFinite(value)) throw new VisioFormatError(`cell value ${value} is not finite`);
-  return value;
-}
-
 function readUint8(row: Chunk, offset: number): number {
   return seekData(row, offset, 1).readUint8();
-}
-
-/** Reads an area or a volume, in square or cubic inches, with a display unit such as `FT^2`. */
-function readMultidimensionalValue(reader: ByteReader | undefined): Cell | undefined {
-  if (!reader) return undefined;
-  const value = readFiniteNumber(reader.skip(OBJECT_CLASS_ID_LENGTH));
-  const unitName = UNIT_NAMES_BY_CODE[reader.readUint8()] ?? 'IN';
-  return { value, unit: AREA_UNIT_NAMES.includes(unitName) ? unitName : `${unitName}^${reader.readUint8()}` };
 }

@@ -27,6 +27,7 @@ export const ChunkType = {
 
   subshapeList: 0x65,
   fieldList: 0x66,
+  userList: 0x67,
   singleRowList: 0x68,
   characterList: 0x69,
   paragraphList: 0x6a,

@@ -1,4 +1,4 @@
-import { OutOfBoundsError } from '../../binary/ByteReader';
+import { OutOfBoundsError, type ByteReader } from '../../binary/ByteReader';
 import { CompoundFileError } from '../../binary/compoundFile';
 import { VisioFormatError } from '../errors';
 
@@ -16,4 +16,10 @@ export function convertToFormatError(error: unknown): unknown {
 export function getDamageReason(error: unknown): string {
   if (isDamageError(error)) return error.message;
   throw error;
+}
+
+export function readFiniteNumber(reader: ByteReader): number {
+  const value = reader.readFloat64();
+  if (!Number.isFinite(value)) throw new VisioFormatError(`cell value ${value} is not finite`);
+  return value;
 }

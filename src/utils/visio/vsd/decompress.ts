@@ -6,6 +6,8 @@ const WINDOW_MASK = WINDOW_LENGTH - 1;
 const MIN_MATCH_LENGTH = 3;
 const MAX_MATCH_LENGTH = 18;
 const MAX_GROUP_OUTPUT_LENGTH = 8 * MAX_MATCH_LENGTH;
+// On Hermes, a loop copies shorter matches faster than a call does.
+const MIN_NATIVE_COPY_LENGTH = 6;
 // Page streams compress to about a quarter of their size.
 const TYPICAL_EXPANSION = 5;
 const BLOCK_INPUT_LENGTH = 16 * 1024;
@@ -65,7 +67,17 @@ class Decompressor {
           // A match names a position in a ring buffer, in which output starts MAX_MATCH_LENGTH before the end.
           const ringPosition = (firstByte | ((secondByte & 0xf0) << 4)) + MAX_MATCH_LENGTH;
           let sourceOffset = outputLength - 1 - ((outputLength - 1 - ringPosition) & WINDOW_MASK);
-          const matchEnd = outputLength + (secondByte & 0x0f) + MIN_MATCH_LENGTH;
+          const matchLength = (secondByte & 0x0f) + MIN_MATCH_LENGTH;
+          const matchEnd = outputLength + matchLength;
+          if (
+            matchLength >= MIN_NATIVE_COPY_LENGTH &&
+            sourceOffset >= 0 &&
+            sourceOffset + matchLength <= outputLength
+          ) {
+            output.copyWithin(outputLength, sourceOffset, sourceOffset + matchLength);
+            outputLength = matchEnd;
+            continue;
+          }
           // The ring buffer is initially zero, as is `output`.
           for (; sourceOffset < 0 && outputLength < matchEnd; sourceOffset++) outputLength++;
           while (outputLength < matchEnd) output[outputLength++] = output[sourceOffset++];

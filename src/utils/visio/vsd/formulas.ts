@@ -1,7 +1,9 @@
 import { ByteReader } from '../../binary/ByteReader';
 import { seekData, type Chunk } from './Chunk';
+import { readFiniteNumber } from './damage';
 import type { FileVersion } from './parseChunks';
 import { ROW_LAYOUTS } from './rowLayouts';
+import { isUnitCode } from './units';
 
 // A formula is a sequence of tokens in postfix order. Rows store every result, so no formula is evaluated: the reader
 // takes constants and references from the leading tokens.
@@ -9,8 +11,6 @@ import { ROW_LAYOUTS } from './rowLayouts';
 export const BlockKind = { formula: 2, objectValue: 4 } as const;
 
 const Token = {
-  firstUnit: 0x20,
-  lastUnit: 0x55,
   string: 0x60,
   uint16: 0x62,
   indexedCellReference: 0x70,
@@ -62,7 +62,7 @@ export function readLeadingNumbers(formula: ByteReader): number[] {
   for (;;) {
     const token = formula.readUint8();
     if (token === Token.uint16) numbers.push(formula.readUint16());
-    else if (token >= Token.firstUnit && token <= Token.lastUnit) numbers.push(formula.readFloat64());
+    else if (isUnitCode(token)) numbers.push(readFiniteNumber(formula));
     else return numbers;
   }
 }

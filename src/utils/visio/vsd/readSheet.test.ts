@@ -148,6 +148,24 @@ describe('shape data, links and fields', () => {
     expect(shape.getRows('Property')[0].getCell('Value')).toEqual({ value: 0, formula: expected });
   });
 
+  it('reads an area with its display unit', async () => {
+    const values = Buffer.concat([Buffer.of(0xe9, 0x29)], 36);
+    const block = Buffer.of(...encodeInt32s(32), 4, 0, ...Buffer.alloc(16), ...encodeFloat64s(144), 66, 2);
+    const children = [{ type: ChunkType.property, data: Buffer.concat([values, block]) }];
+
+    const shape = await resolveVsdShape({ chunks: [{ type: ChunkType.propertyList, children }] });
+
+    expect(shape.getRows('Property')[0].getCell('Value')).toEqual({ value: 144, unit: 'FT^2' });
+  });
+
+  it('takes an amount of money from its formula', async () => {
+    const formulas = { 0: Buffer.concat([encodeNumberToken(12.5), encodeStringToken('USD'), encodeCallToken(0x97)]) };
+
+    const shape = await resolveVsdShape(defineProperty({ cells: { Value: Buffer.of(0xe9, 0x6f) }, formulas }));
+
+    expect(shape.getRows('Property')[0].getCell('Value')).toEqual({ value: 12.5, unit: 'CY' });
+  });
+
   it('reads a string that is stored only in its formula', async () => {
     const formulas = { 1: encodeStringToken('Prompt'), 2: encodeStringToken('Tag number') };
 

@@ -1,7 +1,8 @@
 import type { Cells, Row, Section, Sheet } from '../model/shapeSheet';
-import { CellReader, readFiniteNumber } from './CellReader';
+import { CellReader } from './CellReader';
 import { findChild, readOptionalId, seekData, type Chunk } from './Chunk';
 import { ChunkType } from './chunkTypes';
+import { readFiniteNumber } from './damage';
 import type { DocumentTables } from './DocumentTables';
 import { ROW_LAYOUTS } from './rowLayouts';
 
@@ -26,6 +27,8 @@ const SECTION_LAYOUTS: Record<number, SectionLayout | undefined> = {
   [ChunkType.layerList]: { name: 'Layer', readRows: readIndexedRows },
   [ChunkType.propertyList]: { name: 'Property', readRows: readNamedRows },
   [ChunkType.hyperlinkList]: { name: 'Hyperlink', readRows: readNamedRows },
+  // Only the names of these rows are used, so they have no layout.
+  [ChunkType.userList]: { name: 'User', readRows: readNamedRows },
 };
 
 /** Reads the cells and sections of a shape, style sheet or page sheet. */

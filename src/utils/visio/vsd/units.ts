@@ -37,5 +37,12 @@ export const UNIT_NAMES_BY_CODE: Record<number, string | undefined> = {
   83: 'RAD',
   84: 'AM',
   85: 'AS',
-  111: 'CY',
 };
+
+const FIRST_UNIT_CODE = 32;
+const LAST_UNIT_CODE = 85;
+
+/** In cells and formulas, such a code is followed by a float64. */
+export function isUnitCode(code: number): boolean {
+  return code >= FIRST_UNIT_CODE && code <= LAST_UNIT_CODE;
+}
