@@ -4,6 +4,7 @@ import { cacheRecentPages } from './cacheRecentPages';
 import type { Diagram, DiagramFormat, EngineEnvironment } from './Diagram';
 import { NoPagesError } from './errors';
 import { getFileProblem } from './fileProblem';
+import { fitPageToShapes } from './fitPageToShapes';
 import { createDocumentResolver } from './inheritance/DocumentResolver';
 import { findLinkAreas } from './inspect/findLinkAreas';
 import { indexPage } from './inspect/indexPage';
@@ -21,10 +22,13 @@ export async function openDiagram(
   environment: EngineEnvironment,
   signal?: AbortSignal,
 ): Promise<Diagram> {
-  const document = await readDocument(bytes, format, createTimeSlicer(environment, signal));
+  const timeSlicer = createTimeSlicer(environment, signal);
+  const document = await readDocument(bytes, format, timeSlicer);
   const pages = getForegroundPages(document);
   if (pages.length === 0) throw new NoPagesError(`pageCount ${document.pages.length} includes no foreground page`);
-  const resolver = cacheRecentPages(createDocumentResolver(document));
+  const documentResolver = createDocumentResolver(document);
+  for (const page of pages) await fitPageToShapes(documentResolver, page, timeSlicer);
+  const resolver = cacheRecentPages(documentResolver);
   let commentsPromise: Promise<DiagramComment[]> | undefined;
 
   function getPage(pageIndex: number): Page {
@@ -57,8 +61,8 @@ export async function openDiagram(
       return { ...drawing, links };
     },
     async indexPage(pageIndex, indexSignal) {
-      const timeSlicer = createTimeSlicer(environment, indexSignal);
-      return indexPage(resolver, getPage(pageIndex), await findCommentedShapeIds(pageIndex), timeSlicer);
+      const commentedShapeIds = await findCommentedShapeIds(pageIndex);
+      return indexPage(resolver, getPage(pageIndex), commentedShapeIds, createTimeSlicer(environment, indexSignal));
     },
     loadComments,
   };

@@ -1,10 +1,9 @@
 import { getBoundingRect, getRectCorners, type Point, type Rect } from '../../graphics/geometry';
 import { transformPoint } from '../../graphics/matrix';
-import { getRecoverableErrorMessage } from '../inheritance/recoverableErrors';
 import { flattenSubpath } from '../render/geometry/polyline';
-import { getShapeOutline } from '../render/geometry/shapeOutline';
 import { getShapeBox } from '../render/shapeTransform';
 import { getLengthPt, readTextBlock } from '../render/text/textBlock';
+import { findShapeOutline } from './findShapeOutline';
 import type { InspectedShape } from './InspectedShape';
 import type { PageObject, TextAnchor } from './PageIndex';
 import type { ObjectShapes } from './splitIntoObjects';
@@ -21,7 +20,7 @@ export function getObjectGeometry(shapes: ObjectShapes): Pick<PageObject, 'outli
 }
 
 export function getTextAnchor({ shape, placement }: InspectedShape): TextAnchor {
-  const { blockToPage, textArea } = readTextBlock(shape, placement.shapeToPage, shape.getBoolean('FlipY'));
+  const { blockToPage, textArea } = readTextBlock(shape, placement.shapeToPage, placement.isFlippedY);
   const factorX = ALIGNMENT_FACTORS[shape.getTextRow('Paragraph', 0).getNumber('HorzAlign', 1)] ?? 0;
   const factorY = ALIGNMENT_FACTORS[shape.getNumber('VerticalAlign', 1)] ?? 0;
   const anchor = { x: textArea.x + factorX * textArea.width, y: textArea.y + factorY * textArea.height };
@@ -42,18 +41,10 @@ function getBoxCorners({ shape, placement }: InspectedShape): Point[] {
 
 /** Returns the route of a one-dimensional shape that is drawn as a line, unlike a wall or a block arrow. */
 function findLineRoute({ shape, placement }: InspectedShape): Point[] | undefined {
-  if (!shape.getCell('BeginX')) return undefined;
-  try {
-    const { strokedSubpaths, filledSubpaths } = getShapeOutline(shape, placement.shapeToPage);
-    const [subpath] = strokedSubpaths;
-    return subpath && !subpath.isClosed && filledSubpaths.length === 0
-      ? flattenSubpath(subpath, LINES_PER_CURVE)
-      : undefined;
-  } catch (error) {
-    // The renderer draws this shape as its box and reports it. The call rethrows what must end the page.
-    getRecoverableErrorMessage(error);
-    return undefined;
-  }
+  const outline = shape.getCell('BeginX') && findShapeOutline(shape, placement.shapeToPage);
+  if (!outline || outline.filledSubpaths.length > 0) return undefined;
+  const [subpath] = outline.strokedSubpaths;
+  return subpath && !subpath.isClosed ? flattenSubpath(subpath, LINES_PER_CURVE) : undefined;
 }
 
 /** Keeps the stored index small. Adding 0 turns -0, which JSON cannot store, into 0. */

@@ -3,7 +3,7 @@ import { decodeXml } from '../../xml/decodeXml';
 import { createListReader, createTextReader, type ElementReader, type XmlAttributes } from '../../xml/ElementReader';
 import { parseXml } from '../../xml/parseXml';
 import { XmlSyntaxError } from '../../xml/XmlSyntaxError';
-import type { Master, Page, PageContents, VisioDocument } from '../model/VisioDocument';
+import type { Connection, Master, Page, PageContents, VisioDocument } from '../model/VisioDocument';
 import {
   createMasterHeader,
   createPageHeader,
@@ -16,16 +16,19 @@ import { createConnectsReader, readPageContents } from '../sheetXml/readPageCont
 import { createPageSheetReader } from '../sheetXml/SheetSyntax';
 import { createVdxSyntax } from './createVdxSyntax';
 import { extractShapeLists } from './extractShapeLists';
+import { findUnlistedConnections, removePageSize, restoreZeroLocalPins } from './exportRepairs';
 import { readAnnotations } from './readAnnotations';
 
 const VISIO_2002_NAMESPACE = 'urn:schemas-microsoft-com:office:visio';
+const DIA_SIGNATURE = '<!-- Created by Dia';
 /** The top 6 bits of `BuildNumberEdited` are the major version. */
 const MAJOR_VERSION_SHIFT = 26;
 
 /** Reads a .vdx file. The shapes of a page or master are parsed when they are first needed. */
 export async function readVdx(bytes: Uint8Array, timeSlicer: TimeSlicer): Promise<VisioDocument> {
-  const { outlineXml, shapeListXmls } = extractShapeLists(restoreControlCharacters(decodeXml(bytes)));
-  const outlineReader = new OutlineReader(shapeListXmls);
+  const xml = restoreControlCharacters(decodeXml(bytes));
+  const { outlineXml, shapeListXmls } = extractShapeLists(xml);
+  const outlineReader = new OutlineReader(shapeListXmls, xml.includes(DIA_SIGNATURE));
   const documentReader = createListReader('VisioDocument', () => outlineReader);
   try {
     await parseXml(outlineXml, documentReader, timeSlicer);
@@ -58,7 +61,10 @@ class OutlineReader implements ElementReader {
   private readonly tables = createDocumentTables();
   private readonly tablesReader = createDocumentTablesReader(this.tables, this.syntax.readSheetChild);
 
-  constructor(private readonly shapeListXmls: readonly string[]) {}
+  constructor(
+    private readonly shapeListXmls: readonly string[],
+    private readonly isDiaExport: boolean,
+  ) {}
 
   readChild(name: string, getAttributes: () => XmlAttributes): ElementReader | undefined {
     switch (name) {
@@ -79,6 +85,7 @@ class OutlineReader implements ElementReader {
 
   createDocument(): VisioDocument {
     const { tables, visioVersion, mastersById, pages } = this;
+    if (this.isDiaExport) pages.forEach(removePageSize);
     return {
       ...tables,
       visioVersion,
@@ -118,14 +125,13 @@ class OutlineReader implements ElementReader {
   private createItem<Header extends PageHeader | MasterHeader>(
     header: Header,
   ): { item: Header & Pick<Page, 'loadContents'>; reader: ElementReader } {
-    const connections: PageContents['connections'] = [];
+    const connections: Connection[] = [];
     let shapeListXml = '';
 
-    const loadContents = async (timeSlicer: TimeSlicer): Promise<PageContents> => {
-      const contents = await readPageContents(`<PageContents>${shapeListXml}</PageContents>`, this.syntax, timeSlicer);
-      return { shapes: contents.shapes, connections, damageReason: contents.damageReason ?? this.damageReason };
+    const item = {
+      ...header,
+      loadContents: (timeSlicer: TimeSlicer) => this.readContents(shapeListXml, connections, timeSlicer),
     };
-    const item = { ...header, loadContents };
     const readChild: ElementReader['readChild'] = (name, getAttributes) => {
       if (name === 'PageSheet') return createPageSheetReader(item, getAttributes(), this.syntax.readSheetChild);
       if (name === 'Connects') return createConnectsReader(connections);
@@ -133,5 +139,16 @@ class OutlineReader implements ElementReader {
       return undefined;
     };
     return { item, reader: { readChild } };
+  }
+
+  private async readContents(
+    shapeListXml: string,
+    connections: Connection[],
+    timeSlicer: TimeSlicer,
+  ): Promise<PageContents> {
+    const contentsXml = `<PageContents>${shapeListXml}</PageContents>`;
+    const { shapes, damageReason = this.damageReason } = await readPageContents(contentsXml, this.syntax, timeSlicer);
+    if (this.isDiaExport) restoreZeroLocalPins(shapes);
+    return { shapes, connections: connections.concat(findUnlistedConnections(shapes, connections)), damageReason };
   }
 }
