@@ -8,6 +8,7 @@ import { getPageInfo } from '../pageInfo';
 import type { DrawingContext } from './DrawingContext';
 import { HatchCache } from './fills/HatchCache';
 import { getLayers } from './layers';
+import { hasOffPageContent } from './offPageContent';
 import { getPageRect } from './pageSize';
 import { getPageStack } from './pageStack';
 import { PatternLibrary } from './patterns/PatternLibrary';
@@ -50,7 +51,11 @@ export async function buildDisplayList(
   for (const { page: stackedPage, placement } of getPageStack(page, resolver.document.pages)) {
     const drawing = await resolver.resolvePage(stackedPage, context.timeSlicer);
     const pageContext = stackedPage === page ? foregroundContext : backgroundContext;
-    items.push({ type: 'group', items: await renderDrawing(drawing, placement, pageContext) });
+    const shapeGroups = await renderDrawing(drawing, placement, pageContext);
+    if (stackedPage === page && hasOffPageContent(shapeGroups, pageRect)) {
+      context.addWarning({ type: 'undrawableShape', detail: 'shapes lie outside the page' });
+    }
+    items.push({ type: 'group', items: shapeGroups });
   }
   return {
     displayList: { width: pageRect.width, height: pageRect.height, items },

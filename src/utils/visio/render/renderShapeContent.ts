@@ -1,6 +1,3 @@
-import { createSolidPaint, type DisplayItem, type Stroke } from '../../graphics/displayList';
-import type { Matrix } from '../../graphics/matrix';
-import { createRectPath, transformPath } from '../../graphics/path';
 import { getRecoverableErrorMessage } from '../inheritance/recoverableErrors';
 import type { ResolvedShape } from '../inheritance/ResolvedShape';
 import type { DrawingContext } from './DrawingContext';
@@ -8,16 +5,14 @@ import type { ShapeItems } from './effects/ShapeItems';
 import { coversPage } from './fills/coversPage';
 import type { GroupBoxProvider } from './fills/groupBox';
 import { renderFill } from './fills/renderFill';
-import { getShapeOutline, isDrawablePath } from './geometry/shapeOutline';
+import { getShapeOutline } from './geometry/shapeOutline';
 import { findCommonLayerPaint } from './layers';
 import { renderLine } from './lines/renderLine';
 import { hasCustomPattern } from './patterns/PatternLibrary';
 import { renderPicture } from './pictures/renderPicture';
 import type { Placement } from './placement';
-import { getShapeBox } from './shapeTransform';
+import { renderBoundingBox } from './renderBoundingBox';
 import { renderShapeText } from './text/renderShapeText';
-
-const FALLBACK_STROKE: Stroke = { paint: createSolidPaint(0x808080), width: 0.75, cap: 'butt', join: 'miter' };
 
 /** Draws a shape without its subshapes and effects. Graphics that cannot be drawn become the shape's bounding box. */
 export async function renderShapeContent(
@@ -49,9 +44,4 @@ export async function renderShapeContent(
     context.addWarning({ type: 'undrawableShape', detail: getRecoverableErrorMessage(error), shapeId: shape.id });
   }
   return items;
-}
-
-function renderBoundingBox(shape: ResolvedShape, shapeToPage: Matrix): DisplayItem[] {
-  const path = transformPath(shapeToPage, createRectPath(getShapeBox(shape)));
-  return isDrawablePath(path) ? [{ type: 'path', path, stroke: FALLBACK_STROKE }] : [];
 }

@@ -1,11 +1,7 @@
 import type { DisplayItem } from '../../graphics/displayList';
-import type { Matrix } from '../../graphics/matrix';
 import type { ResolvedShape } from '../inheritance/ResolvedShape';
 import type { DrawingContext } from './DrawingContext';
-import { renderGlow } from './effects/glow';
-import { warnOmittedEffects } from './effects/omittedEffects';
-import { findProjection } from './effects/rotation3d';
-import { renderShadow } from './effects/shadow';
+import { composeShape } from './effects/composeShape';
 import type { ShapeItems } from './effects/ShapeItems';
 import { createGroupBoxProvider, type GroupBoxProvider } from './fills/groupBox';
 import { areLayersShown } from './layers';
@@ -28,8 +24,8 @@ export async function renderShapes(
     if (isShapeOmitted(shape, context.visibility.target)) continue;
     const placement = placeShape(shape, parent, context.layers);
     const { shapeToPage, layers } = placement;
-    const hasContent =
-      getDisplayMode(shape, context) !== DISPLAY_MODES.hidden && areLayersShown(layers, context.visibility);
+    const displayMode = getDisplayMode(shape, context);
+    const hasContent = displayMode !== DISPLAY_MODES.hidden && areLayersShown(layers, context.visibility);
     const shapeItems: ShapeItems = hasContent
       ? await renderShapeContent(shape, placement, getGroupBox, context)
       : { graphics: [], text: [], members: [] };
@@ -39,7 +35,8 @@ export async function renderShapes(
       shapeItems.members = await renderShapes(shape.children, placement, context, getMemberGroupBox);
     }
     if (shapeItems.graphics.length + shapeItems.text.length + shapeItems.members.length === 0) continue;
-    const items = composeShape(shape, shapeToPage, shapeItems, getGroupBox === undefined, context);
+    const isBehindMembers = displayMode === DISPLAY_MODES.behindMembers;
+    const items = composeShape(shape, shapeItems, { shapeToPage, isTopLevel: !getGroupBox, isBehindMembers }, context);
     groups.push({
       type: 'group',
       items,
@@ -48,26 +45,6 @@ export async function renderShapes(
     });
   }
   return groups;
-}
-
-/** Puts the parts of a shape in painting order, and applies its effects. */
-function composeShape(
-  shape: ResolvedShape,
-  shapeToPage: Matrix,
-  shapeItems: ShapeItems,
-  isTopLevel: boolean,
-  context: DrawingContext,
-): DisplayItem[] {
-  const { graphics, text, members } = shapeItems;
-  warnOmittedEffects(shape, context);
-  const effects = renderShadow(shape, shapeItems, isTopLevel, context).concat(renderGlow(shape, shapeItems, context));
-  const projection = findProjection(shape, shapeToPage, context);
-  const isTextFlat = projection !== undefined && shape.getBoolean('KeepTextFlat');
-  const ownItems = isTextFlat ? graphics : graphics.concat(text);
-  const isBehindMembers = getDisplayMode(shape, context) === DISPLAY_MODES.behindMembers;
-  const items = isBehindMembers ? effects.concat(ownItems, members) : effects.concat(members, ownItems);
-  if (!projection) return items;
-  return [{ type: 'group', items, transform: projection }, ...(isTextFlat ? text : [])];
 }
 
 function getDisplayMode(shape: ResolvedShape, context: DrawingContext): number {

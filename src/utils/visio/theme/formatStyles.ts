@@ -21,11 +21,14 @@ const RECTANGULAR_DIRECTIONS = [
 ];
 const PATH_DIRECTION = 13;
 
+/** The theme part does not store the color behind a hatch. This is the one that most built-in themes use. */
+const DEFAULT_FILL_BACKGROUND: ThemeColor = { color: 0x4d4d4d, transparency: 0 };
+
 export function applyFillStyle(values: ThemedValues, fill: XmlElement, colors: ColorContext): void {
   const placeholder = { color: colors.placeholderColor, transparency: 0 };
   const foreground = readThemeColor(findElement(fill, 'fgClr') ?? fill, colors) ?? placeholder;
   setColor(values, 'FillForegnd', foreground);
-  setColor(values, 'FillBkgnd', readThemeColor(findElement(fill, 'bgClr'), colors) ?? foreground);
+  setColor(values, 'FillBkgnd', readThemeColor(findElement(fill, 'bgClr'), colors) ?? DEFAULT_FILL_BACKGROUND);
   values.set('FillPattern', fill.name === 'noFill' ? 0 : 1);
   values.set('RotateGradientWithShape', readNumber(fill, 'rotWithShape', 1));
   applyGradient(values, 'FillGradient', fill, colors);

@@ -1,8 +1,9 @@
 import { BLACK } from '../../../graphics/color';
-import { getPaintedBounds } from '../../../graphics/displayBounds';
-import type { DisplayItem } from '../../../graphics/displayList';
-import { clamp, getRectCenter } from '../../../graphics/geometry';
+import { getControlPointBounds, getPaintedBounds } from '../../../graphics/displayBounds';
+import { createSolidPaint, type DisplayItem } from '../../../graphics/displayList';
+import { clamp, getRectCenter, inflateRect } from '../../../graphics/geometry';
 import { createTranslation, multiplyMatrices, type Matrix } from '../../../graphics/matrix';
+import { createRectPath } from '../../../graphics/path';
 import { POINTS_PER_INCH } from '../../../graphics/units';
 import type { ResolvedShape } from '../../inheritance/ResolvedShape';
 import { readCellPaint } from '../cellPaint';
@@ -10,7 +11,7 @@ import type { DrawingContext } from '../DrawingContext';
 import { NO_FILL } from '../fills/renderFill';
 import { warnOmittedEffect } from './omittedEffects';
 import type { ShapeItems } from './ShapeItems';
-import { createSilhouette } from './silhouette';
+import { createSilhouette, type SilhouetteStyle } from './silhouette';
 
 const SHADOW_TYPES = { pageDefault: 0, simple: 1, oblique: 2, inner: 3 };
 /** The page's `ShdwType` has no value for "page default", so it counts from "simple". */
@@ -30,20 +31,40 @@ export function renderShadow(
   const paint = readCellPaint(shape, 'ShdwForegnd', BLACK);
   if (castingItems.length === 0 || paint.opacity === 0) return [];
   const shadowType = shape.getNumber('ShapeShdwType', SHADOW_TYPES.pageDefault);
-  if (shadowType === SHADOW_TYPES.inner) {
-    warnOmittedEffect('inner shadow', shape, context);
-    return [];
-  }
   const transform = findShadowTransform(shape, shadowType, castingItems, context);
   if (!transform) return [];
   const blurSize = shadowType === SHADOW_TYPES.pageDefault ? 0 : shape.getNumber('ShapeShdwBlur', 0) * POINTS_PER_INCH;
-  const items = createSilhouette(castingItems, {
+  const style: SilhouetteStyle = {
     paint,
     blurDeviation: blurSize * DEVIATION_PER_BLUR_SIZE,
     spread: 0,
     onOmittedImage: () => warnOmittedEffect('shadow of a transparent picture', shape, context),
-  });
-  return [{ type: 'group', items, transform }];
+  };
+  if (shadowType === SHADOW_TYPES.inner) return renderInnerShadow(shapeItems.graphics[0], transform, style);
+  return [{ type: 'group', items: createSilhouette(castingItems, style), transform }];
+}
+
+/** An inner shadow is drawn over the shape, and every other one behind it. */
+export function hasInnerShadow(shape: ResolvedShape): boolean {
+  return shape.getNumber('ShapeShdwType', SHADOW_TYPES.pageDefault) === SHADOW_TYPES.inner;
+}
+
+/** The surroundings of the fill cast the shadow, and it shows only on the fill. */
+function renderInnerShadow(
+  fillItem: DisplayItem | undefined,
+  transform: Matrix,
+  style: SilhouetteStyle,
+): DisplayItem[] {
+  const path = fillItem?.type === 'path' && fillItem.fill ? fillItem.path : undefined;
+  const bounds = path && getControlPointBounds(path);
+  if (!path || !bounds) return [];
+  const margin = Math.hypot(transform.e, transform.f) + 2 * style.blurDeviation;
+  const surroundings = [...createRectPath(inflateRect(bounds, margin)), ...path];
+  const items = createSilhouette(
+    [{ type: 'path', path: surroundings, fill: createSolidPaint(BLACK), fillRule: 'evenodd' }],
+    style,
+  );
+  return [{ type: 'group', items: [{ type: 'group', items, transform }], clip: { path, fillRule: 'evenodd' } }];
 }
 
 function selectCastingItems(
@@ -69,8 +90,11 @@ function findShadowTransform(
     usesPageDefault ? pageSheet.getNumber(cellName, defaultValue) : shape.getNumber(`Shape${cellName}`, defaultValue);
   const offsetX = getSetting('ShdwOffsetX', 0) * POINTS_PER_INCH;
   const offsetY = -getSetting('ShdwOffsetY', 0) * POINTS_PER_INCH;
-  // The root style stores 0 for the pages and shapes of producers that omit the cell.
-  const scale = clamp(getSetting('ShdwScaleFactor', 1), 0, MAX_SCALE_FACTOR) || 1;
+  if (shadowType === SHADOW_TYPES.inner) return createTranslation(offsetX, offsetY);
+  const storedScale = clamp(getSetting('ShdwScaleFactor', 1), 0, MAX_SCALE_FACTOR);
+  // A page that omits the cell inherits a meaningless 0 from the root style.
+  const scale = usesPageDefault && storedScale === 0 ? 1 : storedScale;
+  if (scale === 0) return undefined;
   const isOblique = usesPageDefault
     ? getSetting('ShdwType', 0) === PAGE_OBLIQUE_TYPE
     : shadowType === SHADOW_TYPES.oblique;

@@ -29,11 +29,18 @@ const HATCH_COVERAGE = 0.25;
 const PNG_COLOR_TYPE_OFFSET = 25;
 const PNG_ALPHA_FLAG = 4;
 
-/**
- * Draws `items` in one color, for a shadow or a glow. PDF has no blur, so a blurred silhouette is the sum of faint
- * copies on a circle with the same standard deviation.
- */
+/** The silhouette of a group leaves out those of its members, or nested groups would multiply the items at each level. */
+const silhouettes = new WeakSet<DisplayItem[]>();
+
+/** Returns the items of a group that draws `items` in one color, as a shadow or a glow. */
 export function createSilhouette(items: readonly DisplayItem[], style: SilhouetteStyle): DisplayItem[] {
+  const silhouette = createBlurredCopies(items, style);
+  silhouettes.add(silhouette);
+  return silhouette;
+}
+
+/** PDF has no blur, so a blurred silhouette is the sum of faint copies on a circle with the same standard deviation. */
+function createBlurredCopies(items: readonly DisplayItem[], style: SilhouetteStyle): DisplayItem[] {
   const { paint, blurDeviation } = style;
   if (blurDeviation < MIN_BLUR_DEVIATION_PT) return recolorItems(items, style);
   const copyCount = blurDeviation <= 1.5 ? 4 : blurDeviation <= 4 ? 8 : 12;
@@ -56,6 +63,7 @@ function recolorItems(items: readonly DisplayItem[], style: SilhouetteStyle): Di
     if (item.type === 'path') return [recolorPath(item, style)];
     if (item.type === 'glyphRun') return [recolorPath(convertGlyphsToPath(item), style)];
     if (item.type === 'image') return recolorImage(item, style);
+    if (silhouettes.has(item.items)) return [];
     const { transform, clip, opacity } = item;
     const children = recolorItems(item.items, style);
     return transform || clip || opacity !== undefined

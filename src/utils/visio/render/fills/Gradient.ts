@@ -54,13 +54,16 @@ export function findStopGradient(
 }
 
 export function findClassicGradient(
-  fillPattern: number,
+  shape: ResolvedShape,
   foreground: SolidPaint,
   background: SolidPaint,
 ): Gradient | undefined {
+  const fillPattern = shape.getNumber('FillPattern', 0);
   const layout = CLASSIC_LAYOUTS[fillPattern - FIRST_CLASSIC_PATTERN];
   if (!layout) return undefined;
   const stops = [foreground, background].map(({ color, opacity }, offset) => ({ offset, color, opacity }));
   if (MIRRORED_CLASSIC_PATTERNS.includes(fillPattern)) return { ...layout, stops: mirrorStops(stops, 0.5) };
-  return { ...layout, stops: layout.type === 'elliptical' ? stops : easeTwoColorGradient(stops) };
+  // Easing came with Visio 2013, as did the FillGradientEnabled cell. Older drawings keep the even blend their authors saw.
+  const isEased = layout.type !== 'elliptical' && shape.getCell('FillGradientEnabled') !== undefined;
+  return { ...layout, stops: isEased ? easeTwoColorGradient(stops) : stops };
 }

@@ -39,7 +39,7 @@ export function renderFill(paintedShape: PaintedShape, hatchCache: HatchCache): 
   );
   if (customPatterns.FillPattern)
     return [fillWithCustomPattern(path, customPatterns.FillPattern, box, { foreground, background })];
-  const classicGradient = findClassicGradient(fillPattern, foreground, background);
+  const classicGradient = findClassicGradient(shape, foreground, background);
   return classicGradient ? [fillWithGradient(path, classicGradient, box)] : fillPath(path, foreground);
 }
 

@@ -30,7 +30,7 @@ export function strokeSubpaths(subpaths: readonly Subpath[], stroke: Stroke, com
   if (!strands) return [{ type: 'path', path: joinSubpaths(subpaths), stroke }];
   return strands.map(({ start, end }) => {
     const path = subpaths.flatMap(subpath => {
-      const points = offsetPolyline(flattenSubpath(subpath), subpath.isClosed, ((start + end - 1) / 2) * stroke.width);
+      const points = offsetPolyline(flattenSubpath(subpath), ((start + end - 1) / 2) * stroke.width, subpath.isClosed);
       return subpath.isClosed ? createPolygonPath(points) : createPolylinePath(points);
     });
     return { type: 'path', path, stroke: { ...stroke, width: (end - start) * stroke.width } };

@@ -19,8 +19,8 @@ const MODE_MASK = 0x30;
 const MODES = { bent: 0x00, tiled: 0x10, stretched: 0x20, annotated: 0x30 };
 const SCALED_FLAG = 0x40;
 
-/** A pattern that repeats more often is too fine to see, and is drawn as a solid line. */
-const MAX_REPEAT_COUNT = 2000;
+/** A pattern that needs more items along one line is too fine to see, and is drawn as a solid line. */
+const MAX_ITEM_COUNT = 10_000;
 const LINES_PER_CURVE = 6;
 
 export function strokeWithCustomPattern(
@@ -35,7 +35,8 @@ export function strokeWithCustomPattern(
   const solidLine: DisplayItem = { type: 'path', path: joinSubpaths(subpaths), stroke };
   const lines = subpaths.flatMap(subpath => measureLines(subpath, mode === MODES.bent));
   const totalLength = lines.reduce((sum, line) => sum + line.length, 0);
-  if (mode !== MODES.stretched && totalLength > MAX_REPEAT_COUNT * pattern.width * scale) return [solidLine];
+  const itemCount = (Math.max(pattern.items.length, 1) * totalLength) / (pattern.width * scale);
+  if (mode !== MODES.stretched && itemCount > MAX_ITEM_COUNT) return [solidLine];
 
   const items = adaptPattern(pattern.items, new Map([[BLACK, stroke.paint]]), isRigid ? scale : 1);
   // The transform of an unflipped shape mirrors, because the y axis of the display list points down.
