@@ -3,6 +3,7 @@ import type { SqlDatabase, SqlStatement, SqlValue } from '../../api/device/SqlDa
 import type { RenderWarning } from '../../utils/graphics/RenderWarning';
 import type { PageSummary } from '../../utils/visio/Diagram';
 import type { FileProblem } from '../../utils/visio/fileProblem';
+import type { PageLayer } from '../../utils/visio/inspect/PageIndex';
 import { buildSelectList } from './rowStatements';
 
 /** The outcome of drawing a page as the file stores it. */
@@ -13,6 +14,7 @@ interface RenderRecord {
   svgPath: StoragePath | null;
   problem: FileProblem | null;
   warnings: RenderWarning[];
+  layers: PageLayer[];
 }
 
 export interface DiagramPage extends PageSummary, RenderRecord {
@@ -37,22 +39,34 @@ const PAGE_SELECT_LIST = buildSelectList('diagram_pages', [
   'svgPath',
   'problem',
   'warnings',
+  'layers',
 ] satisfies (keyof DiagramPage)[]);
 
+type PageRow = Omit<DiagramPage, 'warnings' | 'layers'> & { warnings: string; layers: string };
+
 async function selectPages(database: SqlDatabase, condition: string, parameters: SqlValue[]): Promise<DiagramPage[]> {
-  const rows = await database.execute<Omit<DiagramPage, 'warnings'> & { warnings: string }>(
+  const rows = await database.execute<PageRow>(
     `SELECT ${PAGE_SELECT_LIST} FROM diagram_pages WHERE ${condition} ORDER BY page_index`,
     parameters,
   );
-  return rows.map(row => ({ ...row, warnings: JSON.parse(row.warnings) }));
+  return rows.map(row => ({ ...row, warnings: JSON.parse(row.warnings), layers: JSON.parse(row.layers) }));
 }
 
 export function listPages(database: SqlDatabase, documentId: string): Promise<DiagramPage[]> {
   return selectPages(database, 'document_id = ?', [documentId]);
 }
 
-export async function getPage(database: SqlDatabase, documentId: string, pageIndex: number): Promise<DiagramPage> {
+export async function findPage(
+  database: SqlDatabase,
+  documentId: string,
+  pageIndex: number,
+): Promise<DiagramPage | undefined> {
   const [page] = await selectPages(database, 'document_id = ? AND page_index = ?', [documentId, pageIndex]);
+  return page;
+}
+
+export async function getPage(database: SqlDatabase, documentId: string, pageIndex: number): Promise<DiagramPage> {
+  const page = await findPage(database, documentId, pageIndex);
   if (page === undefined) throw new RangeError(`documentId ${documentId} has no page with pageIndex ${pageIndex}`);
   return page;
 }
@@ -74,10 +88,11 @@ export async function savePageResult(
   pageIndex: number,
   result: PageRenderResult,
 ): Promise<void> {
-  const { renderStatus, rendererVersion, svgPath, problem, warnings, text, searchText } = result;
+  const { renderStatus, rendererVersion, svgPath, problem, warnings, layers, text, searchText } = result;
   await database.execute(
     `UPDATE diagram_pages
-     SET render_status = ?, renderer_version = ?, svg_path = ?, problem = ?, warnings = ?, text = ?, search_text = ?
+     SET render_status = ?, renderer_version = ?, svg_path = ?, problem = ?, warnings = ?, layers = ?, text = ?,
+       search_text = ?
      WHERE document_id = ? AND page_index = ?`,
     [
       renderStatus,
@@ -85,6 +100,7 @@ export async function savePageResult(
       svgPath,
       problem,
       JSON.stringify(warnings),
+      JSON.stringify(layers),
       text,
       searchText,
       documentId,

@@ -9,16 +9,9 @@ import { writeFileAtomically } from '../storage/temporaryFiles';
 import type { StoreContext } from '../StoreContext';
 import { DiagramTaskQueue, type DiagramTask, type DiagramTaskScope } from './DiagramTaskQueue';
 import { recordFinalStatus, recordPageList, recordPdfPageCount } from './documentStatus';
-import {
-  DEFAULT_VARIANT,
-  getCommentsPath,
-  getPageIndexPath,
-  getSvgPath,
-  RENDERER_VERSION,
-  type PageVariant,
-} from './pageCachePaths';
-import { renderPage, writePageSvg } from './renderPage';
-import { runEngineStep, UndrawableError } from './runEngineStep';
+import { DEFAULT_VARIANT, getCommentsPath, getPageIndexPath, getSvgPath, type PageVariant } from './pageCachePaths';
+import { renderPage, throwIfPageFailed, writePageSvg } from './renderPage';
+import { runEngineStep } from './runEngineStep';
 
 export interface RenderProgress {
   renderedPageCount: number;
@@ -144,17 +137,10 @@ export class PageStore {
   }
 
   private async renderOnDemand(scope: DiagramTaskScope, pageIndex: number): Promise<void> {
-    await this.throwIfFailed(scope.document.id, pageIndex);
+    await throwIfPageFailed(this.context, scope.document.id, pageIndex);
     await renderPage(this.context, scope, pageIndex);
     await recordFinalStatus(this.context, scope.document.id);
-    await this.throwIfFailed(scope.document.id, pageIndex);
-  }
-
-  private async throwIfFailed(documentId: string, pageIndex: number): Promise<void> {
-    const { problem, rendererVersion } = await getPage(this.context.database, documentId, pageIndex);
-    if (problem !== null && rendererVersion === RENDERER_VERSION) {
-      throw new UndrawableError(problem, `pageIndex ${pageIndex} of documentId ${documentId} has problem ${problem}`);
-    }
+    await throwIfPageFailed(this.context, scope.document.id, pageIndex);
   }
 
   /** Each page is its own task, so that a page that the user asks for waits for one page at most. */

@@ -15,10 +15,14 @@ function getRenderDirectory(documentId: string): StoragePath {
   return `${getDocumentCacheDirectory(documentId)}/renderer-${RENDERER_VERSION}`;
 }
 
+/** Identifies a layer visibility. It is a checksum, so that it fits a file name on pages with hundreds of layers. */
+export function getLayerKey(visibleLayerIds: readonly number[] | undefined): string {
+  return visibleLayerIds ? (CRC32.str([...visibleLayerIds].sort().join()) >>> 0).toString(16) : 'stored';
+}
+
 export function getSvgPath(documentId: string, pageIndex: number, variant: PageVariant): StoragePath {
   const { target, background = 'asDrawn', visibleLayerIds } = variant;
-  // A checksum keeps the name within the file system's limit on pages with hundreds of layers.
-  const layerKey = visibleLayerIds ? (CRC32.str([...visibleLayerIds].sort().join()) >>> 0).toString(16) : 'stored';
+  const layerKey = getLayerKey(visibleLayerIds);
   return `${getRenderDirectory(documentId)}/page-${pageIndex}.${target}.${background}.${layerKey}.svg`;
 }
 

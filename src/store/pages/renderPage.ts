@@ -1,7 +1,7 @@
 import type { RenderWarning } from '../../utils/graphics/RenderWarning';
 import { TimeSlicer } from '../../utils/tasks/TimeSlicer';
 import type { PageIndex } from '../../utils/visio/inspect/PageIndex';
-import { savePageResult, type PageRenderResult } from '../database/pageRepository';
+import { findPage, savePageResult, type PageRenderResult } from '../database/pageRepository';
 import { writeFileAtomically } from '../storage/temporaryFiles';
 import type { StoreContext } from '../StoreContext';
 import type { DiagramTaskScope } from './DiagramTaskQueue';
@@ -48,7 +48,7 @@ async function writePageFiles(
   pageIndex: number,
 ): Promise<PageRenderResult> {
   const warnings = await writePageSvg(context, scope, pageIndex, DEFAULT_VARIANT);
-  const { objects } = await writePageIndex(context, scope, pageIndex);
+  const { objects, layers } = await writePageIndex(context, scope, pageIndex);
   const textLines = objects.flatMap(object => [object.text, ...object.data.map(row => row.value), object.masterName]);
   return {
     renderStatus: 'ok',
@@ -56,6 +56,7 @@ async function writePageFiles(
     svgPath: getSvgPath(scope.document.id, pageIndex, DEFAULT_VARIANT),
     problem: null,
     warnings,
+    layers,
     text: [...new Set(textLines)].filter(Boolean).join('\n'),
     searchText: [...new Set(objects.map(object => object.searchText))].join('\n'),
   };
@@ -69,6 +70,7 @@ function getFailureResult(error: unknown): PageRenderResult {
     svgPath: null,
     problem: error.problem,
     warnings: [],
+    layers: [],
     text: '',
     searchText: '',
   };
@@ -79,4 +81,19 @@ export async function renderPage(context: StoreContext, scope: DiagramTaskScope,
   const result = await writePageFiles(context, scope, pageIndex).catch(getFailureResult);
   await savePageResult(context.database, scope.document.id, pageIndex, result);
   invalidatePages(context, scope.document.id);
+}
+
+/** Rejects with `UndrawableError` for a page that this version of the renderer has failed to draw. */
+export async function throwIfPageFailed(
+  { database }: StoreContext,
+  documentId: string,
+  pageIndex: number,
+): Promise<void> {
+  const page = await findPage(database, documentId, pageIndex);
+  if (page?.problem && page.rendererVersion === RENDERER_VERSION) {
+    throw new UndrawableError(
+      page.problem,
+      `pageIndex ${pageIndex} of documentId ${documentId} has problem ${page.problem}`,
+    );
+  }
 }
