@@ -1,0 +1,30 @@
+import type { ReactElement } from 'react';
+import { Rect as SvgRect } from 'react-native-svg';
+import { inflateRect, type Rect } from '../../utils/graphics/geometry';
+
+// Pages are white in both themes, so these colors are the same in both.
+export const MATCH_COLOR = '#FFC800';
+export const CURRENT_MATCH_COLOR = '#F57C00';
+
+interface MatchOutlineProps {
+  /** In page points. */
+  rect: Rect;
+  /** The overlay's dp per point. */
+  scale: number;
+  isCurrent: boolean;
+}
+
+/** Marks a match in a viewport's page overlay. */
+export function MatchOutline({ rect, scale, isCurrent }: MatchOutlineProps): ReactElement {
+  return (
+    <SvgRect
+      testID={isCurrent ? 'current-match-outline' : 'match-outline'}
+      {...inflateRect(rect, 2 / scale)}
+      rx={4 / scale}
+      fill={MATCH_COLOR}
+      fillOpacity={0.14}
+      stroke={isCurrent ? CURRENT_MATCH_COLOR : MATCH_COLOR}
+      strokeWidth={(isCurrent ? 3 : 2) / scale}
+    />
+  );
+}
