@@ -65,6 +65,8 @@ export interface PositionedGlyph extends Point {
   glyphId: number;
   /** The characters that the glyph stands for, for search and copy. */
   text: string;
+  /** The distance from `x` to the end of the character's cell, where it is not the font's own advance. */
+  advance?: number;
 }
 
 export interface Stroke {

@@ -62,13 +62,14 @@ export class SubsetFont {
     this.glyphUnitsPerFontUnit = GLYPH_UNITS_PER_EM / font.unitsPerEm;
   }
 
-  includeGlyph({ glyphId, text }: PositionedGlyph): Character {
-    const key = glyphId + ' ' + text;
+  /** `cellWidth`, in glyph units, replaces the font's advance, so that readers see no word gap after the glyph. */
+  includeGlyph({ glyphId, text }: PositionedGlyph, cellWidth?: number): Character {
+    const key = glyphId + ' ' + cellWidth + ' ' + text;
     let character = this.charactersByKey.get(key);
     if (!character) {
       // Code 0 is reserved for the missing glyph.
       const code = formatHexUint16(this.charactersByKey.size + 1);
-      const advanceWidth = Math.round(this.font.getAdvanceWidth(glyphId) * this.glyphUnitsPerFontUnit);
+      const advanceWidth = cellWidth ?? Math.round(this.font.getAdvanceWidth(glyphId) * this.glyphUnitsPerFontUnit);
       character = { code, advanceWidth, glyphId, text };
       this.charactersByKey.set(key, character);
     }

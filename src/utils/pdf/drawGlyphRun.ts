@@ -33,7 +33,8 @@ function formatBaselineText(run: GlyphRunItem, glyphs: PositionedGlyph[], font: 
   for (const glyph of glyphs) {
     const glyphPosition = Math.round((glyph.x - origin.x) * glyphUnitsPerPoint);
     if (glyphPosition !== textPosition) operands.push(`>${formatNumber(textPosition - glyphPosition)}<`);
-    const { code, advanceWidth } = font.includeGlyph(glyph);
+    const cellWidth = glyph.advance && toPdfNumber(Math.round(glyph.advance * glyphUnitsPerPoint));
+    const { code, advanceWidth } = font.includeGlyph(glyph, cellWidth);
     operands.push(code);
     textPosition = glyphPosition + advanceWidth;
   }

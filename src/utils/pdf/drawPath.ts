@@ -65,6 +65,7 @@ function setGradientMask(stream: ContentStream, paint: GradientPaint, item: Path
 
 /** Paints the shading through a clip, which unlike a pattern needs no object per path. */
 function fillWithGradient(stream: ContentStream, item: PathItem, paint: GradientPaint): void {
+  stream.setOpacity('fill', 1);
   stream.saveState();
   stream.clipToPath(item.path, item.fillRule);
   stream.concatTransform(paint.transform);

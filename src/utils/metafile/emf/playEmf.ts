@@ -1,5 +1,6 @@
 import { ByteReader } from '../../binary/ByteReader';
 import type { Point, Rect } from '../../graphics/geometry';
+import { MILLIMETERS_PER_INCH } from '../../graphics/units';
 import { ImageFormatError } from '../../images/ImageFormatError';
 import { mapRect } from '../coordinates';
 import { EmfPlusPlayer } from '../emfPlus/EmfPlusPlayer';
@@ -19,6 +20,7 @@ const COMMENT_HEADER_BYTES = 8;
 const EMF_PLUS_IDENTIFIER = 0x2b464d45;
 const DEVICE_SIZE_OFFSET = 72;
 const FRAME_UNITS_PER_MILLIMETER = 100;
+const SCREEN_PIXELS_PER_MILLIMETER = 96 / MILLIMETERS_PER_INCH;
 
 const RECORD_HANDLERS: Partial<RecordHandlers<DeviceContext>> = {
   ...STATE_RECORD_HANDLERS,
@@ -31,13 +33,21 @@ for (const name of ['extFloodFill', 'widenPath', 'frameRgn', 'invertRgn', 'maskB
   RECORD_HANDLERS[EMF_RECORDS[name]] = (_reader, device) => device.warnOfOmission(`EMF record ${name}`);
 }
 
+/** Some writers leave the size of the reference device 0. */
+function getResolution(pixelCount: number, millimeters: number): number {
+  return pixelCount > 0 && millimeters > 0 ? pixelCount / millimeters : SCREEN_PIXELS_PER_MILLIMETER;
+}
+
 function readHeader(bytes: Uint8Array): { pixelFrame: Rect; pixelsPerMillimeter: Point } {
   const reader = new ByteReader(bytes).seek(RECORD_HEADER_BYTES);
   const bounds = readCornerRect(reader);
   const frame = readCornerRect(reader);
   const devicePixels = readPoint32(reader.seek(DEVICE_SIZE_OFFSET));
   const deviceMillimeters = readPoint32(reader);
-  const pixelsPerMillimeter = { x: devicePixels.x / deviceMillimeters.x, y: devicePixels.y / deviceMillimeters.y };
+  const pixelsPerMillimeter = {
+    x: getResolution(devicePixels.x, deviceMillimeters.x),
+    y: getResolution(devicePixels.y, deviceMillimeters.y),
+  };
 
   const scaleX = pixelsPerMillimeter.x / FRAME_UNITS_PER_MILLIMETER;
   const scaleY = pixelsPerMillimeter.y / FRAME_UNITS_PER_MILLIMETER;
@@ -47,8 +57,7 @@ function readHeader(bytes: Uint8Array): { pixelFrame: Rect; pixelsPerMillimeter:
     width: frame.width * scaleX,
     height: frame.height * scaleY,
   };
-  const frameArea = scaledFrame.width * scaledFrame.height;
-  const { x, y, width, height } = Number.isFinite(frameArea) && frameArea !== 0 ? scaledFrame : bounds;
+  const { x, y, width, height } = frame.width === 0 && frame.height === 0 ? bounds : scaledFrame;
   // Both rectangles include their last row and column of pixels.
   return { pixelFrame: { x, y, width: width + 1, height: height + 1 }, pixelsPerMillimeter };
 }

@@ -2,28 +2,28 @@ import { latin1toString } from '@exodus/bytes/single-byte.js';
 import { ByteReader } from '../../binary/ByteReader';
 import { decodeUtf16Text } from '../../binary/windowsText';
 import type { DeviceContext } from '../gdi/DeviceContext';
-import { decodeSpacedText, drawText, TEXT_OPTIONS, type TextOutput } from '../gdi/drawText';
+import { decodeSpacedText, drawText, TEXT_OPTIONS, type SpacedText, type TextOutput } from '../gdi/drawText';
 import type { RecordHandlers } from '../Playback';
 import { readArray, readCornerRect, readPoint32 } from '../readValues';
 import { BOUNDS_BYTES, EMF_RECORDS } from './emfRecordTypes';
+import { findGlyphCharacter } from './findGlyphCharacter';
 
 type TextEncoding = 'charset' | 'utf16';
 
 /** The graphics mode and its two scale factors. */
 const GRAPHICS_MODE_BYTES = 12;
-/** These fonts start with the standard Macintosh glyph order, in which printable ASCII begins at index 3. */
-const STANDARD_GLYPH_ORDER_FAMILIES = /^(arial|times new roman|courier new|segoe ui|tahoma|verdana)/i;
-const ASCII_CODE_MINUS_GLYPH_INDEX = 29;
+const RIGHT_TO_LEFT_LETTER = /[\u05d0-\u05ea\ufe81-\ufefc]/;
 
-/** The indexes refer to the original font, which is not available, so only a known glyph order gives the text. */
-function decodeGlyphIndexes(bytes: Uint8Array, device: DeviceContext): string {
+function decodeGlyphIndexes(bytes: Uint8Array, advances: number[] | undefined, device: DeviceContext): SpacedText {
   const { family } = device.state.font;
   const characters = readArray(new ByteReader(bytes), bytes.length / 2, reader =>
-    String.fromCharCode(reader.readUint16() + ASCII_CODE_MINUS_GLYPH_INDEX),
-  ).join('');
-  const text = STANDARD_GLYPH_ORDER_FAMILIES.test(family) ? characters.replace(/[^ -~]/g, ' ') : '';
-  if (text !== characters) device.warnOfOmission(`text stored as glyph indexes of ${family}`);
-  return text;
+    findGlyphCharacter(family, reader.readUint16()),
+  );
+  if (characters.includes(undefined)) device.warnOfOmission(`text stored as glyph indexes of ${family}`);
+  const text = characters.map(character => character ?? ' ').join('');
+  // Glyphs are stored from left to right, and text layout expects reading order.
+  if (!RIGHT_TO_LEFT_LETTER.test(text)) return { text, advances };
+  return { text: text.split('').reverse().join(''), advances: advances?.reverse() };
 }
 
 /** Reads an EmrText object ([MS-EMF] 2.2.5). */
@@ -42,8 +42,9 @@ function readTextOutput(reader: ByteReader, device: DeviceContext, encoding: Tex
 
   if (encoding === 'charset')
     return { origin, options, rect, ...decodeSpacedText(bytes, device.state.font.charset, advances) };
-  const text = options & TEXT_OPTIONS.glyphIndexes ? decodeGlyphIndexes(bytes, device) : decodeUtf16Text(bytes);
-  return { origin, options, rect, advances, text };
+  if (options & TEXT_OPTIONS.glyphIndexes)
+    return { origin, options, rect, ...decodeGlyphIndexes(bytes, advances, device) };
+  return { origin, options, rect, advances, text: decodeUtf16Text(bytes) };
 }
 
 async function drawTextList(reader: ByteReader, device: DeviceContext, encoding: TextEncoding): Promise<void> {

@@ -58,6 +58,7 @@ export function decodeSpacedText(bytes: Uint8Array, charset: number, byteAdvance
 
 function getTextStyle({ state, deviceToOutput }: DeviceContext): TextStyle {
   const { font, transform, textColor } = state;
+  const { pixelsPerMillimeter } = state.mapping;
   const usesDefaultHeight = font.height === 0 || font === SYSTEM_FONT;
   return {
     family: font.family.replace(/^@/, ''),
@@ -65,6 +66,8 @@ function getTextStyle({ state, deviceToOutput }: DeviceContext): TextStyle {
     fontSize: usesDefaultHeight
       ? SYSTEM_FONT.height * Math.abs(deviceToOutput.d)
       : Math.abs(font.height) * Math.hypot(transform.c, transform.d),
+    // The glyphs stretch with the picture.
+    horizontalScale: Math.abs((deviceToOutput.a * pixelsPerMillimeter.x) / (deviceToOutput.d * pixelsPerMillimeter.y)),
     color: textColor,
     isBold: font.weight >= MIN_BOLD_WEIGHT,
     isItalic: font.isItalic,
@@ -98,7 +101,11 @@ async function layoutText(device: DeviceContext, { text, advances, options }: Te
     // The original font's average width is unknown, so the advances tell how far `font.width` stretches the glyphs.
     const stretchedWidth = font.width === 0 ? undefined : outputAdvances?.reduce((sum, advance) => sum + advance, 0);
     const stretch = stretchedWidth && width > 0 ? stretchedWidth / (width * sizeScale) : 1;
-    const horizontalScale = clamp(stretch, 1 / MAX_HORIZONTAL_SCALE, MAX_HORIZONTAL_SCALE);
+    const horizontalScale = clamp(
+      stretch * (style.horizontalScale ?? 1),
+      1 / MAX_HORIZONTAL_SCALE,
+      MAX_HORIZONTAL_SCALE,
+    );
     style = { ...style, fontSize: style.fontSize * sizeScale, horizontalScale };
   }
   const isRightToLeft = (options & TEXT_OPTIONS.rightToLeft) !== 0 || (textAlignment & ALIGNMENTS.rightToLeft) !== 0;

@@ -1,4 +1,5 @@
 import type { Point, Rect } from '../../graphics/geometry';
+import { POINTS_PER_MILLIMETER } from '../../graphics/units';
 import { ImageFormatError } from '../../images/ImageFormatError';
 import { mapRect } from '../coordinates';
 import { DeviceContext } from '../gdi/DeviceContext';
@@ -41,7 +42,12 @@ export async function playWmf({ bounds, records, isTruncated }: WmfFile, playbac
     findPoint(records, WMF_RECORDS.setWindowExt) ?? (bounds && { x: bounds.width, y: bounds.height });
   if (!windowExtent) throw new ImageFormatError('WMF has neither a placeable header nor a window extent');
   const viewport = getViewport(records, windowExtent);
-  const device = new DeviceContext(playback, mapRect(viewport, { x: 0, y: 0, ...playback.outputSize }), { x: 1, y: 1 });
+  const deviceToOutput = mapRect(viewport, { x: 0, y: 0, ...playback.outputSize });
+  const pixelsPerMillimeter = {
+    x: POINTS_PER_MILLIMETER / deviceToOutput.a,
+    y: POINTS_PER_MILLIMETER / deviceToOutput.d,
+  };
+  const device = new DeviceContext(playback, deviceToOutput, pixelsPerMillimeter);
   device.setMapping({
     mapMode: MAP_MODES.anisotropic,
     windowOrigin: bounds ?? { x: 0, y: 0 },
