@@ -5,7 +5,7 @@ import { isBreakingSpace } from './LayoutGlyph';
 /** Hyphens, dashes, the slash and the zero-width space. */
 const BREAK_AFTER = '-/\u00ad\u2010\u2013\u2014\u200b';
 
-const NEVER_STARTS_LINE = '!%),.:;?]}¢°·’”…‰′″℃、。々〉》」』】〕〗ゝゞ・ーヽヾ！％），．：；？］｝～｡｣､';
+const NEVER_STARTS_LINE = '!%),.:;?]}¢°·’”…‰′″℃、。々〉》」』】〕〗ゝゞ・ヽヾ！％），．：；？］｝～｡｣､';
 const NEVER_ENDS_LINE = '$([{£¥‘“〈《「『【〔〖＄（［｛｢￡￥';
 
 // Thai has no spaces between words, and finding them needs a dictionary. A line can end between any two syllable parts

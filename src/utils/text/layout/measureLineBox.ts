@@ -4,9 +4,6 @@ import type { SpanFormat } from './LayoutGlyph';
 /** The baseline lies at this share of the line height in every font. */
 const BASELINE_SHARE = 0.75;
 
-/** The part of an ideograph's em square that lies above the baseline. */
-export const IDEOGRAPH_ASCENT_EM = 0.859;
-
 export interface LineBox {
   height: number;
   /** The distance from the top of the line to its baseline. */
@@ -22,7 +19,5 @@ export function measureLineBox(formats: readonly SpanFormat[], lineSpacing: Para
     descent = Math.max(descent, style.fontSize * (1 - font.metrics.ascentShare));
   }
   const height = lineSpacing.type === 'absolute' ? lineSpacing.value : lineSpacing.value * (ascent + descent);
-  if (!formats[0].style.isVertical) return { height, baselineOffset: height * BASELINE_SHARE };
-  // A vertical line has its ideographs in the middle.
-  return { height, baselineOffset: height / 2 + (IDEOGRAPH_ASCENT_EM - 0.5) * (ascent + descent) };
+  return { height, baselineOffset: height * (formats[0].style.isVertical ? 0.5 : BASELINE_SHARE) };
 }

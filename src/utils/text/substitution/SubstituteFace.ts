@@ -22,7 +22,7 @@ export interface SubstituteGlyph extends ShapedGlyph {
 
 export interface FaceAdjustments {
   sizeScale: number;
-  horizontalScale: number;
+  horizontalScale?: number;
   isSyntheticBold: boolean;
   isSyntheticItalic: boolean;
   widths?: WidthTable;
@@ -50,7 +50,7 @@ export class SubstituteFace {
         if (width > 0) this.advancesByCode.set(Number(firstCode) + index, width / WIDTH_TABLE_UNITS_PER_EM);
       });
     }
-    this.horizontalScale = this.measureWidthRatio() ?? adjustments.horizontalScale;
+    this.horizontalScale = adjustments.horizontalScale ?? this.measureWidthRatio() ?? 1;
   }
 
   /** Returns the original's advance for a character code, if its width table has one. */

@@ -95,14 +95,15 @@ export class SubstituteFont {
     }
     // fontkit reads past the end of the file for the no-break space of Carlito, which is its last glyph.
     const { code, character } = await this.decodeCharacter(cluster === NO_BREAK_SPACE ? ' ' : cluster);
-    const { symbolEncoding, isEastAsian } = this.substitution;
+    const { symbolEncoding, hasEastAsianForms } = this.substitution;
     const text = symbolEncoding ? character : cluster;
     const face = await this.findFace(character);
     if (!face) return [primaryFace.createGlyph(text)];
     if (SHAPED_WORD_PATTERN.test(cluster)) return face.shapeWord(cluster);
-    const originalAdvance = isEastAsian && isFullWidthSymbol(character) ? 1 : primaryFace.findOriginalAdvance(code);
+    const originalAdvance =
+      hasEastAsianForms && isFullWidthSymbol(character) ? 1 : primaryFace.findOriginalAdvance(code);
     const glyph = face.createGlyph(text, face.fontFace.findGlyphId(getCodePoint(character)), originalAdvance);
-    return [isEastAsian ? alignEastAsianForm(glyph) : { ...glyph, sourceLength: cluster.length }];
+    return [hasEastAsianForms ? alignEastAsianForm(glyph) : { ...glyph, sourceLength: cluster.length }];
   }
 
   /** Loads faces in the order of preference until one has `character`. */
@@ -131,7 +132,7 @@ export class SubstituteFont {
   private async loadFace(family: BundledFamily): Promise<SubstituteFace> {
     const cachedFace = this.facesByFamily.get(family);
     if (cachedFace) return cachedFace;
-    const { sizeScale = 1, horizontalScale = 1, widths = {} } = this.substitution;
+    const { sizeScale = 1, horizontalScale, widths = {} } = this.substitution;
     const isPrimary = family === this.substitution.family || family === this.substitution.fallbackFamily;
     const usesBoldFile = this.isBold && family.bold !== undefined;
     const fontFace = await this.loadFontFace(selectVariant(family, usesBoldFile, this.isItalic) ?? family.regular);

@@ -36,13 +36,14 @@ export interface Substitution {
   metrics: VerticalMetrics;
   widths?: StyleVariants<WidthTable>;
   sizeScale?: number;
-  /** Approximates the original's widths where `widths` has no table. */
+  /** Defaults to the scale that best matches the Latin letters of `widths`, or else to 1. */
   horizontalScale?: number;
   /** The original is bold or italic in its regular style. */
   isBold?: boolean;
   isItalic?: boolean;
   /** The original draws symbols and general punctuation one em wide. */
-  isEastAsian?: boolean;
+  hasEastAsianForms?: boolean;
+  hasIdeographs?: boolean;
   /** The original has its own character codes instead of Unicode. */
   symbolEncoding?: string;
 }
@@ -59,12 +60,12 @@ const COURIER: Substitution = { family: COUSINE, metrics: METRICS.courier };
 const SEGOE_UI: Substitution = { family: SELAWIK, fallbackFamily: OPEN_SANS, metrics: METRICS.segoe };
 const TIMES: Substitution = { family: LIBERATION_SERIF, metrics: METRICS.times, widths: ARABIC_WIDTHS };
 const VERDANA: Substitution = { family: DEJAVU_SANS, metrics: METRICS.verdana };
-const DINGBATS: Substitution = { family: DEJAVU_SANS, metrics: METRICS.arial };
+const DINGBATS: Substitution = { family: ARIMO, metrics: METRICS.arial };
+const EAST_ASIAN = { metrics: METRICS.simSun, hasEastAsianForms: true, hasIdeographs: true };
 const SIMSUN: Substitution = {
+  ...EAST_ASIAN,
   family: LIBERATION_SERIF,
-  metrics: METRICS.simSun,
   widths: { regular: HALF_WIDTH_ASCII, bold: HALF_WIDTH_ASCII },
-  isEastAsian: true,
 };
 
 /** Each entry lists the family names that share a substitution, separated by commas. */
@@ -106,7 +107,10 @@ export const SUBSTITUTION_TABLE: readonly (readonly [familyNames: string, substi
   ],
 
   // Symbol fonts.
-  ['Symbol', { ...TIMES, metrics: METRICS.symbol, widths: SYMBOL_WIDTHS, symbolEncoding: 'Symbol' }],
+  [
+    'Symbol',
+    { ...TIMES, metrics: METRICS.symbol, widths: SYMBOL_WIDTHS, horizontalScale: 1, symbolEncoding: 'Symbol' },
+  ],
   ['Wingdings', { ...DINGBATS, symbolEncoding: 'Wingdings' }],
   ['Wingdings 2', { ...DINGBATS, symbolEncoding: 'Wingdings 2' }],
   ['Wingdings 3', { ...DINGBATS, symbolEncoding: 'Wingdings 3' }],
@@ -133,28 +137,27 @@ export const SUBSTITUTION_TABLE: readonly (readonly [familyNames: string, substi
   ['Century, Century Schoolbook, Bookman Old Style, Lucida Bright, Rockwell', { ...CAMBRIA, horizontalScale: 1.08 }],
   [
     `Garamond, Baskerville, Baskerville Old Face, Bodoni, Goudy Old Style, Perpetua, MS Serif, David, FrankRuehl,
-     Narkisim, Simplified Arabic, Traditional Arabic, Arabic Typesetting, Sakkal Majalla, Aldhabi, MS Farsi, B Nazanin`,
+     Narkisim, Simplified Arabic, Traditional Arabic, Arabic Typesetting, Sakkal Majalla, Aldhabi, MS Farsi,
+     B Nazanin, B Titr`,
     TIMES,
   ],
   ['Angsana New, AngsanaUPC, DilleniaUPC, EucrosiaUPC', { ...TIMES, sizeScale: 0.68, widths: THAI_WIDTHS }],
   [
     'Microsoft YaHei, Microsoft JhengHei, Meiryo, PingFang SC, PingFang TC, 微软雅黑, 微軟正黑體, メイリオ',
-    { ...SEGOE_UI, metrics: METRICS.yaHei, sizeScale: 1.075 },
+    { ...SEGOE_UI, metrics: METRICS.yaHei, sizeScale: 1.075, hasIdeographs: true },
   ],
   [
     `DengXian, Yu Gothic, Malgun Gothic, STHeiti, STXihei, Hiragino Sans, Noto Sans CJK SC, Noto Sans CJK JP,
-     Source Han Sans, M PLUS 1p, 等线, 游ゴシック, 맑은 고딕, 华文细黑`,
-    SEGOE_UI,
+     Source Han Sans, M PLUS 1p, 等线, 游ゴシック, 맑은 고딕, 华文细黑, Adobe Heiti Std R, Adobe 黑体 Std R`,
+    { ...SEGOE_UI, metrics: METRICS.simSun, hasIdeographs: true },
   ],
-  [
-    'MS PGothic, MS UI Gothic, ＭＳ Ｐゴシック',
-    { ...ARIAL, metrics: METRICS.simSun, horizontalScale: 0.92, isEastAsian: true },
-  ],
-  ['Gulim, Dotum, 굴림, 돋움', { ...ARIAL, isEastAsian: true }],
+  ['MS PGothic, MS UI Gothic, ＭＳ Ｐゴシック', { ...ARIAL, ...EAST_ASIAN, horizontalScale: 0.92 }],
+  ['Gulim, Dotum, 굴림, 돋움', { ...ARIAL, ...EAST_ASIAN }],
   [
     `PMingLiU, MS PMincho, Yu Mincho, Batang, Gungsuh, STSong, STKaiti, STFangsong, STZhongsong, 新細明體, ＭＳ Ｐ明朝,
-     游明朝, 바탕, 궁서, 华文宋体, 华文楷体, 华文仿宋, 华文中宋`,
-    { ...TIMES, isEastAsian: true },
+     游明朝, 바탕, 궁서, 华文宋体, 华文楷体, 华文仿宋, 华文中宋, Adobe Song Std L, Adobe Kaiti Std R,
+     Adobe 宋体 Std L, Adobe 楷体 Std R, Adobe 仿宋 Std R`,
+    { ...TIMES, ...EAST_ASIAN },
   ],
 ];
 

@@ -1,3 +1,5 @@
+import { GENERAL_NUMBER_PICTURE } from './builtInPictures';
+
 /** The digit placeholders of a format picture: a fraction such as `# #/4`, or a decimal such as `#,##0.0#e+0`. */
 export const DIGITS_PATTERN: RegExp = /(?:[#0,]+ +)?[#0]+\/[#\d]+|(?:[#0][#0,]*(?:\.[#0]*)?|\.[#0]+)(?:[Ee][+-][#0]+)?/;
 
@@ -19,6 +21,9 @@ export function roundToPlaceholders(magnitude: number, placeholders: string): nu
 }
 
 function formatMagnitude(magnitude: number, placeholders: string): string {
+  if (placeholders === GENERAL_NUMBER_PICTURE && magnitude > 0 && roundToPlaceholders(magnitude, placeholders) === 0) {
+    return formatScientific(magnitude, '0.###E-0');
+  }
   if (placeholders.includes('/')) return formatFraction(magnitude, placeholders);
   return /e/i.test(placeholders) ? formatScientific(magnitude, placeholders) : formatDecimal(magnitude, placeholders);
 }

@@ -5,7 +5,7 @@ import { formatDate, parseDate } from './formatDate';
 import { DIGITS_PATTERN } from './formatDigits';
 import { ELAPSED_TIME_PATTERN, formatDuration } from './formatDuration';
 import { formatNumber } from './formatNumber';
-import { findTokens, replaceTokens } from './pictureTokens';
+import { findTokens, replaceTokens, splitSections } from './pictureTokens';
 import { findDisplayUnit } from './units';
 
 export interface FormatOptions {
@@ -32,10 +32,18 @@ const CURRENCY_SYMBOLS: Partial<Record<string, string>> = { USD: '$', EUR: '€'
 
 /** Returns the text that Visio shows for a cell under a format picture. Numbers have US separators. */
 export function formatValue(cell: Cell, picture: string | undefined, options: FormatOptions = {}): string {
-  const expandedPicture = expandPicture(picture ?? '');
-  if (!hasToken(expandedPicture, TEXT_TOKEN_PATTERN)) return formatByType(cell, expandedPicture, options);
+  // Semicolons separate the sections for positive numbers, negative numbers, zero and strings.
+  const [firstSection, negativeSection, zeroSection, stringSection] = splitSections(expandPicture(picture ?? ''));
+  if (cell.unit === 'STR') return formatSection(cell, stringSection || firstSection, options);
+  const number = Number(cell.value);
+  if (number < 0 && negativeSection) return formatSection({ ...cell, value: -number }, negativeSection, options);
+  return formatSection(cell, (number === 0 && zeroSection) || firstSection, options);
+}
+
+function formatSection(cell: Cell, picture: string, options: FormatOptions): string {
+  if (!hasToken(picture, TEXT_TOKEN_PATTERN)) return formatByType(cell, picture, options);
   const text = formatByType(cell, '', options);
-  return replaceTokens(expandedPicture, TEXT_TOKEN_PATTERN, token => {
+  return replaceTokens(picture, TEXT_TOKEN_PATTERN, token => {
     if (token === '@') return text;
     return token === '@+' ? text.toUpperCase() : text.toLowerCase();
   });
@@ -51,20 +59,27 @@ function formatByType({ value, unit }: Cell, fullPicture: string, options: Forma
   if (unit === 'BOOL') return Number(value) === 0 ? 'FALSE' : 'TRUE';
   const picture = fullPicture.replace(CONVERSION_PATTERN, '');
   const numberPicture = hasToken(picture, DIGITS_PATTERN) ? picture : undefined;
-  if (unit === 'CY' || options.type === CURRENCY_TYPE) return formatCurrency(String(value), numberPicture);
+  const targetUnit = CONVERSION_PATTERN.exec(fullPicture)?.[1] ?? unit;
+  const isCurrency = unit === 'CY' || targetUnit === '$' || options.type === CURRENCY_TYPE;
+  if (isCurrency) return formatCurrency(String(value), numberPicture);
   const isNumeric = Number.isFinite(Number(value));
   if (isNumeric && hasToken(picture, ELAPSED_TIME_PATTERN)) return formatDuration(Number(value), picture);
   const isDatePicture = !numberPicture && hasToken(picture, DATE_TOKEN_PATTERN);
   const date = unit === 'DATE' || options.type === DATE_TYPE || isDatePicture ? parseDate(value) : undefined;
   if (date) return formatDate(date, isDatePicture ? picture : 'c', getDateLocale(options.languageId));
   if (!isNumeric) return String(value);
-  const displayUnit = findDisplayUnit(CONVERSION_PATTERN.exec(fullPicture)?.[1] ?? unit, options.drawingUnit);
+  const displayUnit = findDisplayUnit(targetUnit, options.drawingUnit);
   return formatNumber(Number(value), numberPicture ?? `${GENERAL_NUMBER_PICTURE} u`, displayUnit);
 }
 
+/** An amount without a code is in the currency of the author's computer, which the file does not name. */
 function formatCurrency(value: string, picture: string = 'u#,##0.00'): string {
   const match = CURRENCY_VALUE_PATTERN.exec(value);
   if (!match) return value;
   const [, amount, code = ''] = match;
-  return formatNumber(Number(amount), picture, { size: 1, abbreviation: CURRENCY_SYMBOLS[code] ?? code, name: code });
+  return formatNumber(Number(amount), picture, {
+    size: 1,
+    abbreviation: CURRENCY_SYMBOLS[code] ?? code,
+    name: code,
+  }).trim();
 }

@@ -13,6 +13,16 @@ export function replaceTokens(picture: string, tokenPattern: RegExp, formatToken
   );
 }
 
+/** Splits a format picture at the semicolons outside its literal text. */
+export function splitSections(picture: string): string[] {
+  const sections = [''];
+  for (const part of picture.match(new RegExp(`${LITERAL}|[^]`, 'g')) ?? []) {
+    if (part === ';') sections.push('');
+    else sections[sections.length - 1] += part;
+  }
+  return sections;
+}
+
 /** Returns the matches of `tokenPattern` outside the literal text of a format picture. */
 export function findTokens(picture: string, tokenPattern: RegExp): string[] {
   const tokens: string[] = [];

@@ -61,7 +61,8 @@ function getLineSpacing(cellValue: number): ParagraphStyle['lineSpacing'] {
 
 function readTabStops(row: ResolvedCells): TabStop[] {
   const tabStops: TabStop[] = [];
-  for (let stopNumber = 1; row.getCell(`Position${stopNumber}`); stopNumber++) {
+  // Visio numbers the stops from 0, and other programs from 1.
+  for (let stopNumber = row.getCell('Position0') ? 0 : 1; row.getCell(`Position${stopNumber}`); stopNumber++) {
     tabStops.push({
       position: getLengthPt(row, `Position${stopNumber}`),
       alignment: TAB_ALIGNMENTS[row.getNumber(`Alignment${stopNumber}`, 0)] ?? 'left',

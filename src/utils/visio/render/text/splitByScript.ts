@@ -1,5 +1,6 @@
 import type { TextSpan, TextStyle } from '../../../text/richText';
 import { AMBIGUOUS_WIDTH_RANGES, COMPLEX_SCRIPT_RANGES, EAST_ASIAN_RANGES, JOINERS } from '../../../text/scripts';
+import { findSubstitution } from '../../../text/substitution/findSubstitution';
 import type { ResolvedCells } from '../../inheritance/ResolvedShape';
 import { findFontFamily, getRelativeSize, STYLE } from './characterFormat';
 
@@ -14,6 +15,9 @@ interface ScriptClass {
   getStyle(row: ResolvedCells, latinStyle: TextStyle): TextStyle;
 }
 
+/** What Windows uses when no font of the Character row has ideographs. */
+const SYSTEM_EAST_ASIAN_FAMILY = 'MS Gothic';
+
 const COMPLEX_RANGES = COMPLEX_SCRIPT_RANGES.join('') + JOINERS;
 const ASCII_NON_LETTER_RANGES = ' -@\\[-`{-~';
 const NON_LATIN_PATTERN = new RegExp(`[${EAST_ASIAN_RANGES}${AMBIGUOUS_WIDTH_RANGES}${COMPLEX_RANGES}]`);
@@ -22,7 +26,7 @@ const EAST_ASIAN: ScriptClass = {
   runPattern: new RegExp(`([${EAST_ASIAN_RANGES}]+)`),
   sharedRunPattern: new RegExp(`([${EAST_ASIAN_RANGES}${AMBIGUOUS_WIDTH_RANGES}]+)`),
   languagePattern: /^(zh|ja|ko|1028|2052|3076|4100|5124|1041|1042)\b/,
-  getStyle: (row, latinStyle) => ({ ...latinStyle, family: findFontFamily(row, 'AsianFont') ?? latinStyle.family }),
+  getStyle: getEastAsianStyle,
 };
 
 const COMPLEX: ScriptClass = {
@@ -52,6 +56,14 @@ function splitSpan(
     .split(pattern)
     .map((part, index) => ({ text: part, style: index % 2 === 1 ? scriptClass.getStyle(row, style) : style }))
     .filter(span => span.text !== '');
+}
+
+/** A font that is not in the substitution table is assumed to have ideographs only when it is the Asian font. */
+function getEastAsianStyle(row: ResolvedCells, style: TextStyle): TextStyle {
+  if (findSubstitution(style.family)?.hasIdeographs) return style;
+  const family = findFontFamily(row, 'AsianFont') ?? SYSTEM_EAST_ASIAN_FAMILY;
+  const substitution = findSubstitution(family);
+  return { ...style, family: substitution && !substitution.hasIdeographs ? SYSTEM_EAST_ASIAN_FAMILY : family };
 }
 
 function getComplexScriptStyle(row: ResolvedCells, style: TextStyle): TextStyle {
