@@ -1,6 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { LicenseNotice } from '../../store/settings/licenses';
+import type { ViewportPosition } from '../../utils/viewport/viewportPosition';
 
 export type TabParamList = {
   Files: undefined;
@@ -12,7 +13,8 @@ export type RootStackParamList = {
   /** `searchText` opens Find at its first match. */
   Viewer: { documentId: string; searchText?: string };
   Convert: { documentId: string; currentPageIndex: number };
-  Annotator: { documentId: string };
+  Annotator: { documentId: string; position?: ViewportPosition };
+  ConvertSettings: undefined;
   Licenses: undefined;
   LicenseText: { notice: LicenseNotice };
 };
