@@ -10,6 +10,11 @@ export function getListedItem(app: PreviewApp, name: string): Locator {
 export async function importFiles(app: PreviewApp, files: NamedFile[]): Promise<void> {
   await app.pickFiles('Import', files);
   await app.tapButton('Done');
+  await app.page.getByText('Done', { exact: true }).waitFor({ state: 'detached' });
+  await app.page
+    .getByText(/^Drawing page/)
+    .first()
+    .waitFor({ state: 'detached' });
 }
 
 export async function createFolder(app: PreviewApp, name: string): Promise<void> {

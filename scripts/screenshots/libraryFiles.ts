@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { buildVdx, encodeUtf8 } from '../../test/builders/vdx/buildVdx';
-import { buildVsd } from '../../test/builders/vsd/buildVsd';
+import { buildVsd, buildVsdPolyline } from '../../test/builders/vsd/buildVsd';
 import { buildVsdx } from '../../test/builders/vsdx/buildVsdx';
 import { createRectangle, type DiagramSpec, type PageSpec } from '../../test/builders/vsdx/diagramSpec';
 import type { NamedFile } from '../browser/PreviewApp';
@@ -22,6 +22,25 @@ function addDamagedPicture(page: PageSpec): PageSpec {
   return { ...page, shapes: [...(page.shapes ?? []), picture] };
 }
 
+function buildPermitSteps(): Uint8Array {
+  const colorsByStep = { Request: '#bcd4f6', Review: '#ffe2a8', Approve: '#bfe6cb' };
+  const shapes = Object.entries(colorsByStep).map(([step, FillForegnd], index) => ({
+    id: index + 1,
+    text: `${step}\n`,
+    cells: {
+      PinX: 2.5 + 3 * index,
+      PinY: 6.25 - 2 * index,
+      Width: 3,
+      Height: 2,
+      LocPinX: 1.5,
+      LocPinY: 1,
+      FillForegnd,
+    },
+    sections: [buildVsdPolyline([0, 0], [2.4, 0], [3, 1], [2.4, 2], [0, 2], [0.6, 1], [0, 0])],
+  }));
+  return buildVsd({ pages: [{ shapes }] });
+}
+
 const sampleBytes = readFileSync('assets/samples/site-a-network.vsdx');
 const floorPlan = describeDiagram(createFloorPlanPage());
 const racksBytes = buildVsdx(describeDiagram(createRacksPage()));
@@ -31,7 +50,7 @@ export const LIBRARY_FILES = {
   sample: { name: 'Site A network.vsdx', bytes: sampleBytes },
   floorPlan: { name: 'Level 2 floor plan.vdx', bytes: buildVdx(floorPlan) },
   racks: { name: 'Rack elevations.vsdx', bytes: racksBytes },
-  binary: { name: 'Permit approval.vsd', bytes: buildVsd() },
+  binary: { name: 'Permit approval.vsd', bytes: buildPermitSteps() },
   manyPages: {
     name: 'Campus backbone.vsdx',
     bytes: buildVsdx(describeDiagram(...Array.from({ length: 12 }, createNetworkPage))),

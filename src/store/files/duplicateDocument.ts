@@ -9,7 +9,7 @@ import type { StoreContext } from '../StoreContext';
 import type { LibraryContext } from './LibraryContext';
 
 /** The tables whose rows, found by `document_id`, a copy keeps. */
-const COPIED_TABLE_NAMES = ['annotations'];
+const COPIED_TABLE_NAMES = ['annotations', 'converted_pages', 'layer_overrides'];
 
 /** Adds a copy beside the document. A PDF keeps its annotations, and a diagram is drawn again. */
 export async function duplicateDocument(context: LibraryContext, documentId: string): Promise<Document> {

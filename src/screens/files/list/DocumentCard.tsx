@@ -9,6 +9,7 @@ import { ItemTouchable } from './ItemTouchable';
 import { useDocumentDescription } from './useDocumentDescription';
 
 const PREVIEW_ASPECT_RATIO = 1.55;
+const MIN_WIDTH_WITH_INLINE_DATE = 260;
 const PADDING = 12;
 
 export function DocumentCard({ document, width }: { document: DocumentItem; width: number }): ReactElement {
@@ -19,10 +20,15 @@ export function DocumentCard({ document, width }: { document: DocumentItem; widt
       <ItemTouchable item={document} spokenDetails={Object.values(description)} style={styles.content}>
         <DocumentPreview document={document} width={width} height={previewHeight} />
         <View style={styles.details}>
-          <DocumentDetails document={document} description={description} titleStyle={styles.title} />
+          <DocumentDetails
+            document={document}
+            description={description}
+            isNarrow={width < MIN_WIDTH_WITH_INLINE_DATE}
+            captionsStyle={styles.captions}
+          />
         </View>
       </ItemTouchable>
-      <ItemAccessory item={document} style={[styles.accessory, { top: previewHeight }]} />
+      <ItemAccessory item={document} style={styles.accessory} />
     </ItemCard>
   );
 }
@@ -30,6 +36,6 @@ export function DocumentCard({ document, width }: { document: DocumentItem; widt
 const styles = StyleSheet.create({
   content: { flexGrow: 1 },
   details: { padding: PADDING },
-  title: { marginRight: ACCESSORY_INSET - PADDING },
-  accessory: { justifyContent: 'flex-start' },
+  captions: { marginRight: ACCESSORY_INSET - PADDING },
+  accessory: { justifyContent: 'flex-end' },
 });

@@ -24,34 +24,49 @@ const STATUS_STYLES = {
 interface DocumentDetailsProps {
   document: DocumentItem;
   description: DocumentDescription;
-  titleStyle?: StyleProp<ViewStyle>;
+  /** Gives the date a line of its own. */
+  isNarrow: boolean;
+  /** The style of the lines below the name. */
+  captionsStyle?: StyleProp<ViewStyle>;
 }
 
 /** The text of a document's row or card. */
-export function DocumentDetails({ document, description, titleStyle }: DocumentDetailsProps): ReactElement {
+export function DocumentDetails({
+  document,
+  description,
+  isNarrow,
+  captionsStyle,
+}: DocumentDetailsProps): ReactElement {
   const { name, kind, parseStatus, annotationCount, textMatch } = document;
   return (
     <View style={styles.details}>
-      <View style={[styles.title, titleStyle]}>
+      <View style={styles.title}>
         <AppText variant="bodyStrong" numberOfLines={2} style={styles.shrinkingText}>
           {name}
         </AppText>
         {annotationCount > 0 && <IconCaption icon={PenLineIcon} text={String(annotationCount)} />}
       </View>
-      <View style={styles.metadata}>
-        <KindBadge kind={kind} />
-        <AppText variant="caption" color="onSurfaceVariant">
-          {description.size} · {description.date}
-        </AppText>
+      <View style={[styles.details, captionsStyle]}>
+        <View style={styles.metadata}>
+          <KindBadge kind={kind} />
+          <AppText variant="caption" color="onSurfaceVariant">
+            {isNarrow ? description.size : `${description.size} · ${description.date}`}
+          </AppText>
+        </View>
+        {isNarrow && (
+          <AppText variant="caption" color="onSurfaceVariant">
+            {description.date}
+          </AppText>
+        )}
+        {parseStatus !== 'ok' && <IconCaption {...STATUS_STYLES[parseStatus]} text={description.status} />}
+        {description.reason !== undefined && (
+          <AppText variant="caption" color="onSurfaceVariant" numberOfLines={2}>
+            {description.reason}
+          </AppText>
+        )}
+        {textMatch && <MatchSnippet documentId={document.id} textMatch={textMatch} pageLabel={description.matchPage} />}
+        {description.location !== undefined && <IconCaption icon={FolderIcon} text={description.location} />}
       </View>
-      {parseStatus !== 'ok' && <IconCaption {...STATUS_STYLES[parseStatus]} text={description.status} />}
-      {description.reason !== undefined && (
-        <AppText variant="caption" color="onSurfaceVariant" numberOfLines={2}>
-          {description.reason}
-        </AppText>
-      )}
-      {textMatch && <MatchSnippet documentId={document.id} textMatch={textMatch} pageLabel={description.matchPage} />}
-      {description.location !== undefined && <IconCaption icon={FolderIcon} text={description.location} />}
     </View>
   );
 }

@@ -29,7 +29,7 @@ export function DocumentRow({ document, isFirst, isLast }: DocumentRowProps): Re
       <ItemTouchable item={document} spokenDetails={Object.values(description)} style={styles.content}>
         <DocumentThumbnail document={document} {...(isNarrow ? NARROW_THUMBNAIL_SIZE : THUMBNAIL_SIZE)} />
         <View style={styles.details}>
-          <DocumentDetails document={document} description={description} />
+          <DocumentDetails document={document} description={description} isNarrow={isNarrow} />
         </View>
       </ItemTouchable>
       <ItemAccessory item={document} />

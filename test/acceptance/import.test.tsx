@@ -1,0 +1,156 @@
+import { screen } from '@testing-library/react-native';
+import { buildVdx, encodeUtf8 } from '../builders/vdx/buildVdx';
+import { buildVsd } from '../builders/vsd/buildVsd';
+import { createTestServices } from '../support/createTestServices';
+import {
+  expectListedNames,
+  findListedItem,
+  pickFiles,
+  pressListedItem,
+  sendFiles,
+  submitNewFolder,
+} from '../support/libraryActions';
+import {
+  createDiagramFile,
+  createPdfFile,
+  createServicesWithLibrary,
+  importDocument,
+  listStoredPaths,
+} from '../support/libraryData';
+import { renderApp } from '../support/renderApp';
+import { pressButton } from '../support/userActions';
+
+const TEXT_FILE = { name: 'notes.vdx', bytes: encodeUtf8('Call the site manager.') };
+const LARGE_FILE = { ...createDiagramFile('Campus.vsdx'), sizeBytes: 34_000_000 };
+
+it('acceptance check 3: a .vsd from Visio 2013 is unsupported, with the advice to save it as .vsdx', async () => {
+  await pickFiles(await renderApp(), { name: 'Plan.vsd', bytes: buildVsd({ applicationVersion: 15 }) });
+  await screen.findByText("Can't open this file");
+
+  expect(
+    screen.getByText("This .vsd was saved by Visio 2013, which isn't supported. Save it as .vsdx and import again."),
+  ).toBeOnTheScreen();
+  await pressButton('Done');
+  expect(await findListedItem('Plan.vsd')).toHaveTextContent(/Unsupported/);
+});
+
+it('acceptance check 4: a .txt file renamed to .vdx is refused and creates no document', async () => {
+  const services = await renderApp();
+
+  await pickFiles(services, TEXT_FILE);
+
+  expect(await screen.findByText('This file is not a valid Visio diagram.')).toBeOnTheScreen();
+  await pressButton('Done');
+  expect(await screen.findByText('No files yet.')).toBeOnTheScreen();
+  expect(listStoredPaths(services)).toEqual([]);
+});
+
+it.each([
+  [
+    'the wrong extension',
+    { name: 'Plan.vsd', bytes: buildVdx() },
+    'It looks like a .vdx file. Rename it and import again.',
+  ],
+  ['an edition before 2000', { name: 'Plan.vsd', bytes: buildVsd({ fileVersion: 5 }) }, /older than 2000/],
+  ["a stencil's extension", createDiagramFile('Shapes.vssx'), /is a Visio stencil/],
+  ['more than 100 MB', { ...LARGE_FILE, sizeBytes: 140_000_000 }, 'This file is larger than 100 MB.'],
+])('explains a file with %s', async (_description, file, expectedText) => {
+  await pickFiles(await renderApp(), file);
+
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+});
+
+it('keeps a damaged diagram, with its status and reason', async () => {
+  await pickFiles(await renderApp(), { name: 'Plan.vsd', bytes: buildVsd().slice(0, 600) });
+
+  await pressButton('Done');
+
+  expect(await findListedItem('Plan.vsd')).toHaveTextContent(/Failed.*damaged or incomplete/);
+});
+
+it('stops with "Not enough storage." below 50 MB', async () => {
+  const services = await renderApp();
+  services.fileSystem.freeBytes = 10_000_000;
+
+  await pickFiles(services, createDiagramFile());
+
+  expect(await screen.findByText('Not enough storage.')).toBeOnTheScreen();
+});
+
+it('says when the picker cannot open', async () => {
+  const services = await renderApp();
+  jest.spyOn(services.documentPicker, 'pickFiles').mockRejectedValueOnce(new Error('no activity found'));
+
+  await pressButton('Import');
+
+  expect(await screen.findByText(/The file picker couldn't open/)).toBeOnTheScreen();
+});
+
+describe('several files', () => {
+  it('each get their own result', async () => {
+    await pickFiles(await renderApp(), createDiagramFile(), TEXT_FILE, await createPdfFile('Permit.pdf', 2));
+
+    expect(await screen.findByText('Imported 2 of 3 files')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Plan.vsdx' })).toHaveTextContent(/1 page$/);
+    expect(screen.getByRole('button', { name: 'Permit.pdf' })).toHaveTextContent(/2 pages$/);
+    expect(screen.getByText('This file is not a valid Visio diagram.')).toBeOnTheScreen();
+  });
+
+  it('go into the open folder', async () => {
+    const services = await renderApp();
+    await submitNewFolder('Site A');
+    await pressListedItem('Site A');
+
+    await pickFiles(services, createDiagramFile('Plan.vsdx'), { name: 'Permit.vsd', bytes: buildVsd() });
+    await screen.findByText('To Site A');
+    await pressButton('Done');
+
+    await expectListedNames(['Permit.vsd', 'Plan.vsdx']);
+  });
+
+  it.each([
+    ['Import anyway', ['Plan.vsdx', 'Campus.vsdx']],
+    ['Skip', ['Plan.vsdx']],
+  ])('continue after "%s" on the warning for one above 20 MB', async (buttonName, expectedNames) => {
+    await pickFiles(await renderApp(), LARGE_FILE, createDiagramFile());
+    await screen.findByText('“Campus.vsdx” is 34 MB. Opening it may be slow.');
+
+    await pressButton(buttonName);
+    await pressButton('Done');
+
+    await expectListedNames(expectedNames);
+  });
+});
+
+it('closes at once when a slow copy is canceled', async () => {
+  const services = await renderApp();
+  jest.spyOn(services.fileSystem, 'writeFile').mockReturnValueOnce(new Promise(() => undefined));
+  await pickFiles(services, createDiagramFile());
+  await screen.findByRole('progressbar', { name: 'Plan.vsdx' });
+
+  await pressButton('Cancel');
+
+  expect(await screen.findByText('No files yet.')).toBeOnTheScreen();
+});
+
+describe('open in', () => {
+  it('imports the files that started the app', async () => {
+    const services = createTestServices();
+    services.incomingFiles.sendFiles([createDiagramFile('%E5%9B%B3%E9%9D%A2.vsdx'), { name: null, bytes: buildVdx() }]);
+
+    await renderApp(services);
+    await pressButton('Done');
+
+    await expectListedNames(['Untitled.vdx', '図面.vsdx']);
+  });
+
+  it('says which of several attachments is already there', async () => {
+    const attachment = createDiagramFile();
+    const services = await renderApp(await createServicesWithLibrary(store => importDocument(store, attachment)));
+
+    await sendFiles(services, attachment, createDiagramFile('Permit.vsdx'));
+
+    await screen.findByRole('button', { name: 'Done' });
+    expect(screen.getByRole('button', { name: 'Plan.vsdx' })).toHaveTextContent(/Already in your files/);
+  });
+});
