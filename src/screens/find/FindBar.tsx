@@ -42,8 +42,8 @@ export function FindBar<Match extends FindMatch>(props: FindBarProps<Match>): Re
     return () => clearTimeout(timer);
   }, [text, query]);
 
-  const nearestMatch: Match | undefined = matches.find(match => match.pageIndex >= currentPageIndex) ?? matches[0];
-  const isNearestFinal = nearestMatch !== undefined && (!isSearching || nearestMatch.pageIndex === currentPageIndex);
+  const nearestMatch = matches.find(match => match.pageIndex >= currentPageIndex) ?? matches[0];
+  const isNearestFinal = matches.length > 0 && (!isSearching || nearestMatch.pageIndex === currentPageIndex);
   const selectNearestMatch = useEffectEvent(() => onSelectMatch(nearestMatch));
   useEffect(() => {
     if (currentIndex === -1 && isNearestFinal) selectNearestMatch();

@@ -5,13 +5,12 @@ import { SerialQueue } from '../../utils/tasks/SerialQueue';
 import type { DiagramComment, PageIndex } from '../../utils/visio/inspect/PageIndex';
 import { getDocument, selectDocuments, type Document } from '../database/documentRepository';
 import { getPage, listPages } from '../database/pageRepository';
-import { writeFileAtomically } from '../storage/temporaryFiles';
 import type { StoreContext } from '../StoreContext';
 import { DiagramTaskQueue, type DiagramTask, type DiagramTaskScope } from './DiagramTaskQueue';
 import { recordFinalStatus, recordPageList, recordPdfPageCount } from './documentStatus';
 import { DEFAULT_VARIANT, getCommentsPath, getPageIndexPath, getSvgPath, type PageVariant } from './pageCachePaths';
 import { renderPage, throwIfPageFailed, writePageSvg } from './renderPage';
-import { runEngineStep } from './runEngineStep';
+import { writeComments } from './writeComments';
 
 export interface RenderProgress {
   renderedPageCount: number;
@@ -80,16 +79,11 @@ export class PageStore {
     return JSON.parse(await this.context.services.fileSystem.readText(path));
   }
 
-  async loadComments(document: Document, { signal }: TaskOptions = {}): Promise<DiagramComment[]> {
-    const { database, services } = this.context;
+  /** Resolves to null when the file's comments are damaged. */
+  async loadComments(document: Document, { signal }: TaskOptions = {}): Promise<DiagramComment[] | null> {
     const path = getCommentsPath(document.id);
-    const writeFile: DiagramTask<void> = async ({ loadDiagram }) => {
-      const diagram = await loadDiagram();
-      const comments = await runEngineStep(database, document.id, 'read comments', () => diagram.loadComments());
-      await writeFileAtomically(services.fileSystem, path, JSON.stringify(comments));
-    };
-    await this.ensureCacheFile(document, path, writeFile, signal);
-    return JSON.parse(await services.fileSystem.readText(path));
+    await this.ensureCacheFile(document, path, scope => writeComments(this.context, scope), signal);
+    return JSON.parse(await this.context.services.fileSystem.readText(path));
   }
 
   /** Stops all work on a document, so that nothing writes into its directories after they are removed. */
@@ -127,7 +121,9 @@ export class PageStore {
     const countPages = async (): Promise<number> => (await listPages(this.context.database, scope.document.id)).length;
     if ((await countPages()) === 0) await recordPageList(this.context, scope);
     const pageCount = await countPages();
-    if (pageCount > 0) await this.renderIfPending(scope, 0);
+    if (pageCount === 0) return 0;
+    await writeComments(this.context, scope);
+    await this.renderIfPending(scope, 0);
     return pageCount;
   }
 

@@ -1,5 +1,4 @@
 import type { UseQueryOptions } from '@tanstack/react-query';
-import type { PageLayer } from '../../utils/visio/inspect/PageIndex';
 import type { DiagramPage } from '../database/pageRepository';
 import {
   deleteLayerOverride,
@@ -7,6 +6,7 @@ import {
   upsertLayerOverride,
   type LayerOverrides,
 } from '../database/viewStateRepository';
+import { invalidatePageSources } from '../pages/contentQueries';
 import type { StoreContext } from '../StoreContext';
 
 export function getLayerOverridesQuery(
@@ -16,20 +16,28 @@ export function getLayerOverridesQuery(
   return { queryKey: ['layerOverrides', documentId], queryFn: () => getLayerOverrides(database, documentId) };
 }
 
-/** Returns the layers of `page`, with `isVisible` as the user has switched them. */
-export function applyLayerOverrides({ pageIndex, layers }: DiagramPage, overrides: LayerOverrides): PageLayer[] {
-  const visibleLayerIds = overrides.get(pageIndex);
-  return visibleLayerIds ? layers.map(layer => ({ ...layer, isVisible: visibleLayerIds.includes(layer.id) })) : layers;
+export function getVisibleLayerIds({ pageIndex, layers }: DiagramPage, overrides: LayerOverrides): readonly number[] {
+  return overrides.get(pageIndex) ?? layers.filter(layer => layer.isVisible).map(layer => layer.id);
 }
 
 /** A page that is switched back to the file's visibility loses its override, so that its first drawing is reused. */
-export async function setVisibleLayers(
+export async function setVisibleLayerIds(
   context: StoreContext,
-  { documentId, pageIndex, layers }: DiagramPage,
+  page: DiagramPage,
   visibleLayerIds: readonly number[],
 ): Promise<void> {
-  const matchesFile = layers.every(layer => layer.isVisible === visibleLayerIds.includes(layer.id));
-  if (matchesFile) await deleteLayerOverride(context.database, documentId, pageIndex);
-  else await upsertLayerOverride(context.database, documentId, pageIndex, visibleLayerIds);
+  const matchesFile = page.layers.every(layer => layer.isVisible === visibleLayerIds.includes(layer.id));
+  if (matchesFile) return resetVisibleLayers(context, page);
+  await upsertLayerOverride(context.database, page.documentId, page.pageIndex, visibleLayerIds);
+  await invalidateLayers(context, page);
+}
+
+export async function resetVisibleLayers(context: StoreContext, page: DiagramPage): Promise<void> {
+  await deleteLayerOverride(context.database, page.documentId, page.pageIndex);
+  await invalidateLayers(context, page);
+}
+
+async function invalidateLayers(context: StoreContext, { documentId, pageIndex }: DiagramPage): Promise<void> {
   await context.queryClient.invalidateQueries({ queryKey: getLayerOverridesQuery(context, documentId).queryKey });
+  invalidatePageSources(context, documentId, pageIndex);
 }

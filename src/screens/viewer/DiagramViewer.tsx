@@ -1,0 +1,158 @@
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+import type { ViewportTarget } from '../../utils/viewport/viewportPosition';
+import { ConversionDialogs } from '../convert/ConversionDialogs';
+import { useBackButton } from '../hooks/useBackButton';
+import type { RootNavigation } from '../navigation/routes';
+import type { PageListProps } from '../pages/PageTile';
+import type { ViewportTouch } from '../viewport/ViewportProps';
+import { DiagramFindBar } from './chrome/DiagramFindBar';
+import { PagePills } from './chrome/PagePills';
+import { PageThumbnail } from './chrome/PageThumbnail';
+import { PartialBanner } from './chrome/PartialBanner';
+import { useViewerLayout } from './chrome/useViewerLayout';
+import type { ViewerActions } from './chrome/ViewerActions';
+import { ViewerFrame } from './chrome/ViewerFrame';
+import { ViewerHeader } from './chrome/ViewerHeader';
+import { DiagramViewport } from './DiagramViewport';
+import { Inspector } from './inspector/Inspector';
+import { ViewerSheets, type ViewerSheetName } from './sheets/ViewerSheets';
+import { useDiagramFind } from './useDiagramFind';
+import { useDiagramNavigation } from './useDiagramNavigation';
+import { useMarkup } from './useMarkup';
+import type { ViewedDiagram } from './ViewedDiagram';
+
+interface DiagramViewerProps {
+  diagram: ViewedDiagram;
+  initialTarget: ViewportTarget;
+  /** Opens Find with this query. */
+  searchText: string | undefined;
+}
+
+export function DiagramViewer({ diagram, initialTarget, searchText }: DiagramViewerProps): ReactElement {
+  const { document, pages } = diagram;
+  const { t } = useTranslation('viewer');
+  const screenNavigation = useNavigation<RootNavigation>();
+  const navigation = useDiagramNavigation(diagram, initialTarget.pageIndex);
+  const { currentPageIndex, selection } = navigation;
+  const find = useDiagramFind(diagram, searchText);
+  const markup = useMarkup(document, navigation.getPosition);
+  const [areControlsHidden, setAreControlsHidden] = useState(false);
+  const [areLayersOpen, setAreLayersOpen] = useState(false);
+  const [isBannerDismissed, setIsBannerDismissed] = useState(false);
+  const [openSheetName, setOpenSheetName] = useState<ViewerSheetName>();
+  const isInspectorOpen = selection !== undefined || areLayersOpen;
+  const layout = useViewerLayout(pages.length, isInspectorOpen);
+  // A phone's sheet has room for one section, and returns to the layers when the shape is closed.
+  const showsLayers = areLayersOpen && (layout.hasSidePanels || selection === undefined);
+
+  function closeInspector(): void {
+    navigation.clearSelection();
+    setAreLayersOpen(false);
+  }
+
+  function handleTap(touch: ViewportTouch): void {
+    Keyboard.dismiss();
+    if (navigation.selectTappedObject(touch)) setAreControlsHidden(false);
+    else if (selection) navigation.clearSelection();
+    else if (areLayersOpen) setAreLayersOpen(false);
+    else if (!find.isOpen) setAreControlsHidden(!areControlsHidden);
+  }
+
+  useBackButton(
+    useIsFocused() && (isInspectorOpen || find.isOpen || navigation.linkOriginPageIndex !== undefined),
+    () => {
+      if (isInspectorOpen) closeInspector();
+      else if (find.isOpen) find.closeFind();
+      else navigation.returnFromLink();
+    },
+  );
+
+  const actions: ViewerActions = {
+    openFind() {
+      closeInspector();
+      find.setQuery('');
+    },
+    toggleLayers() {
+      if (!showsLayers) navigation.clearSelection();
+      setAreLayersOpen(!showsLayers);
+    },
+    openMenu: () => setOpenSheetName('menu'),
+    openPagePicker: () => setOpenSheetName('pagePicker'),
+    openConvert: () => screenNavigation.navigate('Convert', { documentId: document.id, currentPageIndex }),
+    startMarkup: markup.startConversion,
+  };
+
+  const pageList: PageListProps = {
+    pageCount: pages.length,
+    currentPageIndex,
+    getPageName: pageIndex => pages[pageIndex].name,
+    renderThumbnail: (pageIndex, size) => <PageThumbnail document={document} page={pages[pageIndex]} size={size} />,
+    onSelectPage: navigation.goToPage,
+  };
+
+  const header = find.isOpen ? (
+    <DiagramFindBar diagram={diagram} find={find} navigation={navigation} />
+  ) : (
+    <>
+      <ViewerHeader
+        diagram={diagram}
+        actions={actions}
+        areLayersOpen={showsLayers}
+        hasMainButtons={layout.hasSidePanels}
+      />
+      {!isBannerDismissed && <PartialBanner pages={pages} onDismiss={() => setIsBannerDismissed(true)} />}
+    </>
+  );
+
+  const inspector = (
+    <Inspector
+      key={selection?.object.id}
+      diagram={diagram}
+      navigation={navigation}
+      areLayersOpen={showsLayers}
+      onCloseLayers={() => setAreLayersOpen(false)}
+    />
+  );
+
+  return (
+    <>
+      <ViewerFrame
+        layout={layout}
+        areControlsVisible={!areControlsHidden || isInspectorOpen}
+        isFindOpen={find.isOpen}
+        pageList={pageList}
+        actions={actions}
+        header={header}
+        pills={<PagePills pages={pages} navigation={navigation} onOpenPagePicker={actions.openPagePicker} />}
+        inspector={isInspectorOpen ? inspector : undefined}
+        onCloseInspector={closeInspector}
+        renderViewport={insets => (
+          <DiagramViewport
+            {...insets}
+            ref={navigation.viewportRef}
+            diagram={diagram}
+            initialTarget={initialTarget}
+            currentPageIndex={currentPageIndex}
+            matches={find.matches}
+            currentMatch={find.currentMatch}
+            selection={selection}
+            onTap={handleTap}
+            onPageChange={navigation.onPageChange}
+            onPositionChange={navigation.onPositionChange}
+          />
+        )}
+      />
+      <ViewerSheets
+        diagram={diagram}
+        navigation={navigation}
+        pageList={pageList}
+        openSheetName={openSheetName}
+        onChangeSheet={setOpenSheetName}
+      />
+      <ConversionDialogs conversion={markup} title={t('preparingMarkup')} message={t('markupExplanation')} />
+    </>
+  );
+}

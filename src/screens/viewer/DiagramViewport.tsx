@@ -1,0 +1,67 @@
+import { useQueries } from '@tanstack/react-query';
+import { useCallback, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { getPageSourceQuery } from '../../store/pages/contentQueries';
+import { getDrawingSize } from '../../utils/pdf/pageLayout';
+import { useAppStore } from '../hooks/useAppStore';
+import { Viewport } from '../viewport/Viewport';
+import type { PageOverlayInfo, ViewportPage, ViewportProps } from '../viewport/ViewportProps';
+import { FailedPage } from './FailedPage';
+import { renderObjectOutlines, type MarkedObjects } from './ObjectOutlines';
+import type { ViewedDiagram } from './ViewedDiagram';
+
+type ForwardedProps = Omit<ViewportProps, 'mode' | 'pages' | 'accessibilityLabel' | 'renderFailedPage'>;
+
+interface DiagramViewportProps extends ForwardedProps, MarkedObjects {
+  diagram: ViewedDiagram;
+  currentPageIndex: number;
+}
+
+/** The viewport, supplied with the drawings of the current page and its neighbors. */
+export function DiagramViewport(props: DiagramViewportProps): ReactElement {
+  const { diagram, currentPageIndex, matches, currentMatch, selection, ...viewportProps } = props;
+  const { document, pages } = diagram;
+  const { t } = useTranslation('viewer');
+  const store = useAppStore();
+
+  // Pages that are not in the cache are drawn in this order.
+  const loadedPageIndexes = [0, 1, -1].map(offset => currentPageIndex + offset).filter(pageIndex => pageIndex in pages);
+  const sourceQueries = useQueries({
+    queries: loadedPageIndexes.map(pageIndex => getPageSourceQuery(store, document, pageIndex)),
+  });
+  const queriesByPageIndex = new Map(sourceQueries.map((query, index) => [loadedPageIndexes[index], query]));
+  const viewportPages = pages.map((page): ViewportPage => {
+    const query = queriesByPageIndex.get(page.pageIndex);
+    return {
+      ...getDrawingSize(page),
+      source: query?.data,
+      hasFailed: page.renderStatus === 'failed' || query?.isError,
+    };
+  });
+
+  const renderPageOverlay = useCallback(
+    (info: PageOverlayInfo) => renderObjectOutlines({ matches, currentMatch, selection }, info),
+    [matches, currentMatch, selection],
+  );
+
+  function renderFailedPage(pageIndex: number, retryDrawing?: () => void): ReactElement {
+    // The system may have emptied the cache, so the source is rebuilt before it is drawn again.
+    const retryPage = (): void => void queriesByPageIndex.get(pageIndex)?.refetch().then(retryDrawing);
+    return <FailedPage onRetry={pages[pageIndex].renderStatus === 'failed' ? undefined : retryPage} />;
+  }
+
+  return (
+    <Viewport
+      {...viewportProps}
+      mode="paged"
+      pages={viewportPages}
+      accessibilityLabel={t('pages.viewportLabel', {
+        name: pages[currentPageIndex].name,
+        pageNumber: currentPageIndex + 1,
+        pageCount: pages.length,
+      })}
+      renderPageOverlay={renderPageOverlay}
+      renderFailedPage={renderFailedPage}
+    />
+  );
+}

@@ -1,0 +1,81 @@
+import type { ReactElement, ReactNode } from 'react';
+import { Polygon, Polyline, Rect as SvgRect } from 'react-native-svg';
+import { inflateRect, intersectRects } from '../../utils/graphics/geometry';
+import type { PageObject } from '../../utils/visio/inspect/PageIndex';
+import { CURRENT_MATCH_COLOR, MATCH_COLOR, MatchOutline } from '../find/MatchOutline';
+import { LIGHT_COLORS } from '../theme/colors';
+import type { PageOverlayInfo } from '../viewport/ViewportProps';
+import type { LocatedObject } from './ViewedDiagram';
+
+/** Each outline is a native view, and one letter can match thousands of shapes. Zooming in shows the others. */
+const MAX_OUTLINE_COUNT = 300;
+/** Pages stay white in dark mode. */
+const SELECTION_COLOR = LIGHT_COLORS.primary;
+
+export interface MarkedObjects {
+  matches: readonly LocatedObject[];
+  currentMatch: LocatedObject | undefined;
+  selection: LocatedObject | undefined;
+}
+
+/** Returns the outlines that fall in one tile of a page, or null when there are none. */
+export function renderObjectOutlines(
+  { matches, currentMatch, selection }: MarkedObjects,
+  { pageIndex, region, scale }: PageOverlayInfo,
+): ReactNode {
+  // A straight line has bounds without area.
+  const isInTile = (located: LocatedObject | undefined): located is LocatedObject =>
+    located?.pageIndex === pageIndex && intersectRects(inflateRect(located.object.bounds, 1), region) !== undefined;
+  const shownMatches = matches.filter(match => match !== currentMatch && isInTile(match)).slice(0, MAX_OUTLINE_COUNT);
+  if (isInTile(currentMatch)) shownMatches.push(currentMatch);
+
+  const outlines = shownMatches.map(match => (
+    <ObjectMatchOutline key={match.object.id} object={match.object} scale={scale} isCurrent={match === currentMatch} />
+  ));
+  if (isInTile(selection)) outlines.push(<SelectionOutline key="selection" object={selection.object} scale={scale} />);
+  return outlines.length > 0 ? outlines : null;
+}
+
+interface OutlineProps {
+  object: PageObject;
+  scale: number;
+}
+
+function isAxisAlignedBox({ isLine, outline: [first, second] }: PageObject): boolean {
+  return !isLine && (first.x === second.x || first.y === second.y);
+}
+
+function ObjectMatchOutline({ object, scale, isCurrent }: OutlineProps & { isCurrent: boolean }): ReactElement {
+  if (isAxisAlignedBox(object)) return <MatchOutline rect={object.bounds} scale={scale} isCurrent={isCurrent} />;
+  return <PathOutline object={object} scale={scale} color={isCurrent ? CURRENT_MATCH_COLOR : MATCH_COLOR} />;
+}
+
+function SelectionOutline({ object, scale }: OutlineProps): ReactElement {
+  if (!isAxisAlignedBox(object)) return <PathOutline object={object} scale={scale} color={SELECTION_COLOR} />;
+  return (
+    <SvgRect
+      testID="selection-outline"
+      {...inflateRect(object.bounds, 5 / scale)}
+      rx={7 / scale}
+      fill="none"
+      stroke={SELECTION_COLOR}
+      strokeWidth={2.5 / scale}
+    />
+  );
+}
+
+/** Follows a line or a rotated box, translucent so that the line below it stays visible. */
+function PathOutline({ object, scale, color }: OutlineProps & { color: string }): ReactElement {
+  const Shape = object.isLine ? Polyline : Polygon;
+  return (
+    <Shape
+      points={object.outline.map(({ x, y }) => `${x},${y}`).join(' ')}
+      fill="none"
+      stroke={color}
+      strokeOpacity={0.5}
+      strokeWidth={7 / scale}
+      strokeLinecap="round"
+      strokeLinejoin="round"
+    />
+  );
+}

@@ -1,0 +1,9 @@
+/** What the viewer's bars and menu can start. */
+export interface ViewerActions {
+  openFind(): void;
+  toggleLayers(): void;
+  openMenu(): void;
+  openPagePicker(): void;
+  openConvert(): void;
+  startMarkup(): void;
+}

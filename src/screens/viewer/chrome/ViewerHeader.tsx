@@ -1,0 +1,53 @@
+import EllipsisIcon from 'lucide-react-native/icons/ellipsis';
+import LayersIcon from 'lucide-react-native/icons/layers';
+import SearchIcon from 'lucide-react-native/icons/search';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { IconButton } from '../../components/IconButton';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { useScreenLayout } from '../../hooks/useScreenLayout';
+import { MIN_TOUCH_TARGET } from '../../theme/tokens';
+import type { ViewedDiagram } from '../ViewedDiagram';
+import { MainButtons } from './MainButtons';
+import type { ViewerActions } from './ViewerActions';
+
+interface ViewerHeaderProps {
+  diagram: ViewedDiagram;
+  actions: ViewerActions;
+  areLayersOpen: boolean;
+  /** Set where the screen has no bottom bar. */
+  hasMainButtons: boolean;
+}
+
+export function ViewerHeader({ diagram, actions, areLayersOpen, hasMainButtons }: ViewerHeaderProps): ReactElement {
+  const { document, pages } = diagram;
+  const { t } = useTranslation(['viewer', 'common', 'inspect']);
+  const { isWide } = useScreenLayout();
+  const pageCount = t('common:pageCount', { count: pages.length });
+  return (
+    <ScreenHeader title={document.name} subtitle={t('subtitle', { kind: document.kind.toUpperCase(), pageCount })}>
+      <IconButton icon={SearchIcon} label={t('inspect:find.title')} onPress={actions.openFind} />
+      {pages.some(page => page.layers.length > 0) && (
+        <IconButton
+          icon={LayersIcon}
+          label={t('inspect:layers.title')}
+          isTonal={areLayersOpen}
+          aria-expanded={areLayersOpen}
+          onPress={actions.toggleLayers}
+        />
+      )}
+      <IconButton icon={EllipsisIcon} label={t('more')} onPress={actions.openMenu} />
+      {hasMainButtons && (
+        <View style={styles.mainButtons}>
+          <MainButtons actions={actions} isCompact={!isWide} buttonStyle={styles.mainButton} />
+        </View>
+      )}
+    </ScreenHeader>
+  );
+}
+
+const styles = StyleSheet.create({
+  mainButtons: { flexDirection: 'row', gap: 10, marginHorizontal: 10 },
+  mainButton: { minHeight: MIN_TOUCH_TARGET },
+});

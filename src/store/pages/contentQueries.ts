@@ -1,0 +1,74 @@
+// These queries keep nothing after their screen closes: indexes are large, and the files can leave the cache.
+import type { UseQueryOptions } from '@tanstack/react-query';
+import type { RasterSource } from '../../api/rasterizer/PageRasterizer';
+import type { DiagramComment, PageIndex } from '../../utils/visio/inspect/PageIndex';
+import type { Document } from '../database/documentRepository';
+import { getLayerOverrides } from '../database/viewStateRepository';
+import type { LibraryContext } from '../files/LibraryContext';
+import type { StoreContext } from '../StoreContext';
+import { DEFAULT_VARIANT, type PageVariant } from './pageCachePaths';
+
+const PAGE_SOURCE_KEY = 'pageSource';
+
+/** Succeeds once a `pending` document has its first page or has failed, and at once for any other. */
+export function getPreparationQuery({ pages }: LibraryContext, documentId: string): UseQueryOptions<null> {
+  return {
+    queryKey: ['preparation', documentId],
+    queryFn: () => pages.prepareDocument(documentId).then(() => null),
+    gcTime: 0,
+  };
+}
+
+/** The drawing of a page, with its layers as the user has switched them. */
+export function getPageSourceQuery(
+  { database, pages }: LibraryContext,
+  document: Document,
+  pageIndex: number,
+  variant: Omit<PageVariant, 'visibleLayerIds'> = DEFAULT_VARIANT,
+): UseQueryOptions<RasterSource> {
+  return {
+    queryKey: [PAGE_SOURCE_KEY, document.id, pageIndex, variant],
+    queryFn: async ({ signal }) => {
+      const visibleLayerIds = (await getLayerOverrides(database, document.id)).get(pageIndex);
+      return pages.getRasterSource(document, pageIndex, { variant: { ...variant, visibleLayerIds }, signal });
+    },
+    gcTime: 0,
+  };
+}
+
+/** Draws a page again wherever it is shown. It never rejects. */
+export async function invalidatePageSources(
+  { queryClient }: StoreContext,
+  documentId: string,
+  pageIndex: number,
+): Promise<void> {
+  const filters = { queryKey: [PAGE_SOURCE_KEY, documentId, pageIndex] };
+  // Invalidation alone lets a query's first fetch finish, with the previous layers.
+  await queryClient.cancelQueries(filters);
+  await queryClient.invalidateQueries(filters);
+}
+
+export function getPageIndexQuery(
+  { pages }: LibraryContext,
+  document: Document,
+  pageIndex: number,
+): UseQueryOptions<PageIndex> {
+  return {
+    queryKey: ['pageIndex', document.id, pageIndex],
+    queryFn: ({ signal }) => pages.loadPageIndex(document, pageIndex, { signal }),
+    structuralSharing: false,
+    gcTime: 0,
+  };
+}
+
+/** The data is null when the file's comments are damaged. */
+export function getCommentsQuery(
+  { pages }: LibraryContext,
+  document: Document,
+): UseQueryOptions<DiagramComment[] | null> {
+  return {
+    queryKey: ['comments', document.id],
+    queryFn: ({ signal }) => pages.loadComments(document, { signal }),
+    gcTime: 0,
+  };
+}
