@@ -5,20 +5,20 @@ import type { WebViewConnection } from './bridge/WebViewConnection';
 
 export function createImageProcessor(connection: WebViewConnection): ImageProcessor {
   return {
-    async transcodeImage(bytes, { maxLongSidePx, isGrayscale, signal }) {
+    async transcodeImage(bytes, { signal, ...options }) {
       const mimeType = detectPictureFormat(bytes) === 'jpeg' ? 'image/jpeg' : 'image/png';
       const { base64, width, height } = await connection.callMethod(
         'transcodeImage',
-        { base64: toBase64(bytes), maxLongSidePx, isGrayscale, outputMimeType: mimeType },
+        { ...options, base64: toBase64(bytes), outputMimeType: mimeType },
         { signal },
       );
       return { mimeType, bytes: fromBase64(base64), width, height };
     },
 
-    async extractSamples(bytes, { maxLongSidePx, isGrayscale, signal }) {
+    async extractSamples(bytes, { signal, ...options }) {
       const { colorBase64, alphaBase64, width, height } = await connection.callMethod(
         'extractSamples',
-        { base64: toBase64(bytes), maxLongSidePx, isGrayscale },
+        { ...options, base64: toBase64(bytes) },
         { signal },
       );
       const alphaBytes = alphaBase64 === undefined ? undefined : fromBase64(alphaBase64);

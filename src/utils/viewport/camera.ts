@@ -8,7 +8,8 @@ const STANDARD_MAX_ZOOM = 32;
 const SMALL_PRINT_SCALE = 4;
 /** In dp per point. A tile is scaled by the inverse, and Android ignores a transform of less than 1/316. */
 const MAX_SCALE = 256;
-const FITTED_ZOOM_TOLERANCE = 0.001;
+/** Zooms whose ratio is this close to 1 count as equal. */
+export const ZOOM_TOLERANCE = 0.001;
 
 /** Maps the layout to the screen: screen = layout × zoom + offset. Pages are fitted at zoom 1. */
 export type Camera = { zoom: number; offsetX: number; offsetY: number };
@@ -25,7 +26,7 @@ export interface PageRange {
 
 export function isFitted(camera: Camera): boolean {
   'worklet';
-  return Math.abs(camera.zoom - 1) < FITTED_ZOOM_TOLERANCE;
+  return Math.abs(camera.zoom - 1) < ZOOM_TOLERANCE;
 }
 
 export function clampPageIndex(layout: ViewportLayout, pageIndex: number): number {

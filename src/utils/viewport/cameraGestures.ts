@@ -89,9 +89,10 @@ export function applyTouchTransform(startState: CameraState, transform: TouchTra
 function getPageTurnMove({ layout, camera, pageIndex }: CameraState, velocityX: number): CameraMove {
   'worklet';
   const { min, max } = getOffsetRange(layout, pageIndex, 1, 'x');
-  const projectedOffset = camera.offsetX + velocityX * FLING_PROJECTION_MS;
-  const excess = projectedOffset - clamp(projectedOffset, min, max);
-  const pageStep = Math.abs(excess) > layout.size.width * PAGE_TURN_FRACTION ? -Math.sign(excess) : 0;
+  const swipeDistance = camera.offsetX - clamp(camera.offsetX, min, max);
+  const direction = Math.sign(swipeDistance);
+  const projectedDistance = direction * (swipeDistance + velocityX * FLING_PROJECTION_MS);
+  const pageStep = projectedDistance > layout.size.width * PAGE_TURN_FRACTION ? -direction : 0;
   const nextPageIndex = clampPageIndex(layout, pageIndex + pageStep);
   return { camera: clampOffsets(layout, nextPageIndex, { ...camera, zoom: 1 }), pageIndex: nextPageIndex };
 }

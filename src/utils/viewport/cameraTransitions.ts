@@ -1,4 +1,14 @@
-import { clampOffsets, clampPageIndex, getPageTransform, getZoomRange, isFitted, type Camera } from './camera';
+import { clamp, getRectCenter } from '../graphics/geometry';
+import {
+  clampOffsets,
+  clampPageIndex,
+  getPageFrame,
+  getPageTransform,
+  getZoomRange,
+  isFitted,
+  zoomAroundPoint,
+  type Camera,
+} from './camera';
 import type { CameraMove, CameraState } from './cameraGestures';
 import type { ViewportLayout } from './viewportLayout';
 import { getCameraForTransform, getPosition, resolveTarget, type ViewportTarget } from './viewportPosition';
@@ -17,6 +27,20 @@ export function planTargetTransition(state: CameraState, target: ViewportTarget)
   return { camera, pageIndex, startCamera: isAnimated ? undefined : camera };
 }
 
+function carryCamera(state: CameraState, layout: ViewportLayout, pageIndex: number): CameraTransition {
+  const previousFrame = getPageFrame(state.layout, pageIndex);
+  const { x, y, scale } = getPageFrame(layout, pageIndex);
+  if (x === previousFrame.x && y === previousFrame.y && scale === previousFrame.scale) {
+    return { camera: clampOffsets(layout, pageIndex, state.camera), pageIndex };
+  }
+
+  const startCamera = getCameraForTransform(layout, pageIndex, getPageTransform(state.layout, state.camera, pageIndex));
+  const { min, max } = getZoomRange(layout, pageIndex);
+  const zoom = isFitted(state.camera) ? 1 : clamp(startCamera.zoom, min, max);
+  const zoomedCamera = zoomAroundPoint(startCamera, zoom, getRectCenter(layout.contentArea));
+  return { camera: clampOffsets(layout, pageIndex, zoomedCamera), pageIndex, startCamera };
+}
+
 /**
  * Carries the position over to `layout`. A resized viewport keeps the page point at its center. When only the insets
  * or pages change, a zoomed page stays where it is and a fitted page glides to its new size.
@@ -27,23 +51,13 @@ export function planLayoutTransition(
   layout: ViewportLayout,
   activeTarget?: ViewportTarget,
 ): CameraTransition {
-  const pageIndex = clampPageIndex(layout, state.pageIndex);
-  const position = getPosition(state.layout, state.camera, pageIndex);
-  const unmovedCamera = getCameraForTransform(
-    layout,
-    pageIndex,
-    getPageTransform(state.layout, state.camera, pageIndex),
-  );
-
+  const pageIndex = clampPageIndex(layout, activeTarget?.pageIndex ?? state.pageIndex);
   const { width, height } = state.layout.size;
   const isResized = layout.size.width !== width || layout.size.height !== height;
-  const { min, max } = getZoomRange(layout, pageIndex);
-  const keepsZoom = position.isFitted
-    ? unmovedCamera.zoom === 1
-    : unmovedCamera.zoom >= min && unmovedCamera.zoom <= max;
-  const carriedCamera =
-    keepsZoom && !isResized ? clampOffsets(layout, pageIndex, unmovedCamera) : resolveTarget(layout, position);
+  const carried: CameraTransition = isResized
+    ? { camera: resolveTarget(layout, getPosition(state.layout, state.camera, pageIndex)), pageIndex }
+    : carryCamera(state, layout, pageIndex);
 
-  const camera = activeTarget ? resolveTarget(layout, activeTarget, carriedCamera) : carriedCamera;
-  return { camera, pageIndex, startCamera: isResized ? camera : unmovedCamera };
+  const camera = activeTarget ? resolveTarget(layout, activeTarget, carried.camera) : carried.camera;
+  return { camera, pageIndex, startCamera: isResized ? camera : carried.startCamera };
 }

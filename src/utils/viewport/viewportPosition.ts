@@ -7,7 +7,15 @@ import {
   type Point,
   type Rect,
 } from '../graphics/geometry';
-import { clampOffsets, getPageFrame, getPageTransform, getZoomRange, isFitted, type Camera } from './camera';
+import {
+  clampOffsets,
+  getPageFrame,
+  getPageTransform,
+  getZoomRange,
+  isFitted,
+  ZOOM_TOLERANCE,
+  type Camera,
+} from './camera';
 import { toPagePoint, toScreenRect, type PageTransform } from './pageTransform';
 import type { ViewportLayout } from './viewportLayout';
 
@@ -98,7 +106,8 @@ function resolveRect(layout: ViewportLayout, target: RectTarget, camera: Camera)
     ? clampScale(layout, pageIndex, transform.scale)
     : getReadableScale(layout, target, transform.scale);
   const corners = getRectCorners(toScreenRect(transform, rect));
-  const isRevealed = scale === transform.scale && corners.every(corner => containsPoint(layout.clearArea, corner));
+  const keepsScale = Math.abs(scale / transform.scale - 1) < ZOOM_TOLERANCE;
+  const isRevealed = keepsScale && corners.every(corner => containsPoint(layout.clearArea, corner));
   return isRevealed
     ? clampOffsets(layout, pageIndex, camera)
     : centerInArea(layout, layout.clearArea, { pageIndex, center: getRectCenter(rect), scale });

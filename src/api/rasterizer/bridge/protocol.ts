@@ -1,6 +1,6 @@
 import type { Size } from '../../../utils/graphics/geometry';
 import type { PageTextRun } from '../../../utils/graphics/PageTextRun';
-import type { EncodedImage } from '../../../utils/images/ImageProcessor';
+import type { EncodedImage, TranscodeOptions } from '../../../utils/images/ImageProcessor';
 import type { PageLink, RasterPage, RasterRegion, RasterSource } from '../PageRasterizer';
 
 /** The WebView's first message. */
@@ -19,10 +19,8 @@ export interface PageReference extends DocumentReference {
   pageIndex: number;
 }
 
-export interface ImageRequest {
+export interface ImageRequest extends Omit<TranscodeOptions, 'signal'> {
   base64: string;
-  maxLongSidePx: number;
-  isGrayscale?: boolean;
 }
 
 /** The methods that the app calls in the WebView. */

@@ -1,6 +1,5 @@
 import type { Size } from '../../../utils/graphics/geometry';
 import { ImageFormatError } from '../../../utils/images/ImageFormatError';
-import { convertToGrayscale } from '../../../utils/images/pixelOperations';
 
 /** iOS leaves a larger canvas blank. */
 const MAX_CANVAS_PIXELS = 4096 * 4096;
@@ -29,10 +28,10 @@ export function readPixels(context: CanvasRenderingContext2D): ImageData {
   return context.getImageData(0, 0, context.canvas.width, context.canvas.height);
 }
 
-// WebKit has no `context.filter`.
-export function applyGrayscale(context: CanvasRenderingContext2D): void {
+// WebKit has no `context.filter`, so color effects work on the pixels.
+export function editPixels(context: CanvasRenderingContext2D, edit: (pixels: ImageData) => void): void {
   const pixels = readPixels(context);
-  convertToGrayscale(pixels);
+  edit(pixels);
   context.putImageData(pixels, 0, 0);
 }
 

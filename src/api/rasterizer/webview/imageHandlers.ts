@@ -1,10 +1,15 @@
 import { toBase64 } from '@exodus/bytes/base64.js';
 import { ImageFormatError } from '../../../utils/images/ImageFormatError';
-import { getDownscaledSize, splitImageSamples } from '../../../utils/images/pixelOperations';
+import {
+  applyToneCurve,
+  convertToGrayscale,
+  getDownscaledSize,
+  splitImageSamples,
+} from '../../../utils/images/pixelOperations';
 import { LIMITS } from '../../../utils/limits';
 import type { ImageRequest, WebViewMethods } from '../bridge/protocol';
 import type { RpcHandlers } from '../bridge/RpcEndpoint';
-import { applyGrayscale, loadImage, readPixels, withCanvas } from './canvas';
+import { editPixels, loadImage, readPixels, withCanvas } from './canvas';
 
 const JPEG_QUALITY = 0.9;
 
@@ -28,7 +33,9 @@ async function withDrawnImage<Result>(
 export const imageHandlers: RpcHandlers<Pick<WebViewMethods, 'transcodeImage' | 'extractSamples'>> = {
   transcodeImage: request =>
     withDrawnImage(request, context => {
-      if (request.isGrayscale) applyGrayscale(context);
+      const { toneCurve, isGrayscale } = request;
+      if (toneCurve) editPixels(context, pixels => applyToneCurve(pixels, toneCurve));
+      if (isGrayscale) editPixels(context, convertToGrayscale);
       const { canvas } = context;
       const [, base64] = canvas.toDataURL(request.outputMimeType, JPEG_QUALITY).split(',');
       return { base64, width: canvas.width, height: canvas.height };

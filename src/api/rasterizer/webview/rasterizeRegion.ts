@@ -1,7 +1,8 @@
 import { createScale, createTranslation, multiplyMatrices } from '../../../utils/graphics/matrix';
+import { convertToGrayscale } from '../../../utils/images/pixelOperations';
 import { throwIfAborted } from '../../../utils/tasks/abort';
 import type { RasterRegion } from '../PageRasterizer';
-import { applyGrayscale, withCanvas } from './canvas';
+import { editPixels, withCanvas } from './canvas';
 import type { LoadedDocument } from './LoadedDocument';
 
 /** Line drawings stay below this as PNG. Photos and scans exceed it, and JPEG does not harm them. */
@@ -22,7 +23,7 @@ export function rasterizeRegion(
     context.fillStyle = 'white';
     context.fillRect(0, 0, sizePx.width, sizePx.height);
     await document.drawPage({ context, pageIndex, pageToCanvas, signal });
-    if (isGrayscale) applyGrayscale(context);
+    if (isGrayscale) editPixels(context, convertToGrayscale);
     const pngUri = context.canvas.toDataURL('image/png');
     return pngUri.length <= MAX_PNG_URI_LENGTH ? pngUri : context.canvas.toDataURL('image/jpeg', JPEG_QUALITY);
   });

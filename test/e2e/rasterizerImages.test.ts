@@ -1,0 +1,81 @@
+import { inflateSync } from 'node:zlib';
+import sharp, { type Color, type Sharp } from 'sharp';
+import type { TranscodeOptions } from '../../src/utils/images/ImageProcessor';
+import { decodeImage, rasterizer } from '../support/rasterizer/browserRasterizer';
+
+const TRANSLUCENT_RED = { r: 255, g: 0, b: 0, alpha: 0.2 };
+
+function createImage(width: number, height: number, background: Color = 'red') {
+  return sharp({ create: { width, height, channels: 4, background } });
+}
+
+async function processImage(
+  methodName: 'transcodeImage' | 'extractSamples',
+  image: Sharp,
+  options?: Partial<TranscodeOptions>,
+) {
+  const bytes = new Uint8Array(await image.toBuffer());
+  return rasterizer.callService('imageProcessor', methodName, bytes, { maxLongSidePx: 2048, ...options });
+}
+
+it('downscales a large photo and keeps it a JPEG', async () => {
+  const result = await processImage('transcodeImage', createImage(4000, 3000).jpeg());
+
+  expect(result).toMatchObject({ mimeType: 'image/jpeg', width: 2048, height: 1536 });
+  expect(await sharp(result.bytes).metadata()).toMatchObject({ format: 'jpeg', width: 2048, height: 1536 });
+});
+
+it('applies the EXIF orientation', async () => {
+  const leftHalf = { input: await createImage(32, 32, 'black').png().toBuffer(), left: 0, top: 0 };
+  // Orientation 6 turns the left edge into the top edge.
+  const photo = createImage(64, 32, 'white').composite([leftHalf]).withMetadata({ orientation: 6 }).jpeg();
+
+  const image = await decodeImage((await processImage('transcodeImage', photo)).bytes);
+
+  expect(image.findColorBounds([0, 0, 0, 255])).toEqual({ x: 0, y: 0, width: 32, height: 32 });
+  expect(image).toMatchObject({ width: 32, height: 64 });
+});
+
+it('removes metadata', async () => {
+  const photo = createImage(8, 8).withExif({ IFD3: { GPSLatitudeRef: 'N', GPSLatitude: '51/1 30/1 0/1' } });
+
+  const result = await processImage('transcodeImage', photo.jpeg());
+
+  expect((await sharp(result.bytes).metadata()).exif).toBeUndefined();
+});
+
+it('turns a small WebP into a PNG of the same size', async () => {
+  const result = await processImage('transcodeImage', createImage(30, 20).webp());
+
+  expect(await sharp(result.bytes).metadata()).toMatchObject({ format: 'png', width: 30, height: 20 });
+});
+
+it('converts to grayscale and keeps transparency', async () => {
+  const result = await processImage('transcodeImage', createImage(1, 1, TRANSLUCENT_RED).png(), { isGrayscale: true });
+
+  const gray = expect.closeTo(76, -1);
+  expect((await decodeImage(result.bytes)).getPixel(0, 0)).toEqual([gray, gray, gray, 51]);
+});
+
+it('applies a tone curve', async () => {
+  const toneCurve = Array.from({ length: 256 }, (_, value) => 255 - value);
+
+  const result = await processImage('transcodeImage', createImage(1, 1).png(), { toneCurve });
+
+  expect((await decodeImage(result.bytes)).getPixel(0, 0)).toEqual([0, 255, 255, 255]);
+});
+
+it('extracts color and alpha samples', async () => {
+  const { colorBytes, alphaBytes } = await processImage('extractSamples', createImage(2, 1, TRANSLUCENT_RED).png());
+
+  expect([...inflateSync(colorBytes)]).toEqual([255, 0, 0, 255, 0, 0]);
+  expect([...inflateSync(alphaBytes)]).toEqual([51, 51]);
+});
+
+it('rejects bytes that are not an image', async () => {
+  const resultPromise = rasterizer.callService('imageProcessor', 'transcodeImage', new Uint8Array(16), {
+    maxLongSidePx: 2048,
+  });
+
+  await expect(resultPromise).rejects.toMatchObject({ name: 'ImageFormatError' });
+});
