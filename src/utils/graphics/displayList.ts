@@ -23,6 +23,8 @@ export interface GroupItem {
   /** Applies to the group as a whole, so overlapping items do not show through each other. */
   opacity?: number;
   blendMode?: 'multiply';
+  /** Other groups can have the same `items` array, which the writers then store once. */
+  hasSharedItems?: boolean;
   shapeId?: number;
   layerIds?: number[];
 }

@@ -4,6 +4,8 @@ import type { DisplayItem, GlyphRunItem, GroupItem, ImageItem, PathItem } from '
 export interface DisplayItemVisitor {
   enterGroup(group: GroupItem): void;
   leaveGroup(group: GroupItem): void;
+  /** Takes the place of the calls for the items of a group with `hasSharedItems`. */
+  visitSharedItems(items: DisplayItem[]): void;
   visitPath(item: PathItem): void;
   visitImage(item: ImageItem): void;
   visitGlyphRun(item: GlyphRunItem): void;
@@ -30,7 +32,8 @@ export async function visitDisplayItems(
     else if (item.type === 'image') visitor.visitImage(item);
     else if (item.items.length > 0) {
       visitor.enterGroup(item);
-      stack.push({ group: item, items: item.items, nextIndex: 0 });
+      if (item.hasSharedItems) visitor.visitSharedItems(item.items);
+      stack.push({ group: item, items: item.hasSharedItems ? [] : item.items, nextIndex: 0 });
     }
   }
 }

@@ -1,6 +1,6 @@
 import type { PDFRef } from 'pdf-lib';
 import type { FillRule } from '../graphics/displayList';
-import { formatMatrix, formatNumber } from '../graphics/formatNumber';
+import { formatMatrix, formatSegmentPoints } from '../graphics/formatNumber';
 import { IDENTITY_MATRIX, multiplyMatrices, type Matrix } from '../graphics/matrix';
 import type { Path } from '../graphics/path';
 import { toPdfNumber } from './pdfObjects';
@@ -19,6 +19,8 @@ interface GraphicsState {
   stroke?: string;
   lineStyle?: string;
 }
+
+const SEGMENT_OPERATORS = { move: ' m', line: ' l', cubic: ' c' };
 
 /** The operators of one page or form. It tracks the graphics state, to omit operators that would change nothing. */
 export class ContentStream {
@@ -84,18 +86,7 @@ export class ContentStream {
   appendPath(path: Path): void {
     const { operators } = this;
     for (const segment of path) {
-      if (segment.type === 'close') {
-        operators.push('h');
-        continue;
-      }
-      const endPoint = formatNumber(segment.x) + ' ' + formatNumber(segment.y);
-      if (segment.type === 'cubic') {
-        const firstControlPoint = formatNumber(segment.x1) + ' ' + formatNumber(segment.y1);
-        const secondControlPoint = formatNumber(segment.x2) + ' ' + formatNumber(segment.y2);
-        operators.push(`${firstControlPoint} ${secondControlPoint} ${endPoint} c`);
-      } else {
-        operators.push(endPoint + (segment.type === 'move' ? ' m' : ' l'));
-      }
+      operators.push(segment.type === 'close' ? 'h' : formatSegmentPoints(segment) + SEGMENT_OPERATORS[segment.type]);
     }
   }
 

@@ -1,6 +1,6 @@
 import type { PDFContext, PDFObject, PDFRef } from 'pdf-lib';
 import { getColorChannels, type Color } from '../graphics/color';
-import type { DisplayList } from '../graphics/displayList';
+import type { DisplayItem, DisplayList } from '../graphics/displayList';
 import { formatMatrix } from '../graphics/formatNumber';
 import type { Rect } from '../graphics/geometry';
 import { getLuma } from '../graphics/luma';
@@ -10,7 +10,8 @@ import type { TimeSlicer } from '../tasks/TimeSlicer';
 import type { FontFace } from '../text/FontFace';
 import { createImageStream } from './createImageStream';
 import { createShading, type GradientPaint } from './createShading';
-import { createCompressedStream, toPdfMatrix, toPdfNumber, toPdfRect, type PdfDictionary } from './pdfObjects';
+import { toPdfMatrix, toPdfNumber, toPdfRect, type PdfDictionary } from './pdfObjects';
+import { StreamEncoder } from './StreamEncoder';
 import { SubsetFont } from './SubsetFont';
 
 export interface PdfWriterOptions {
@@ -41,18 +42,20 @@ function getOrCreate<Key, Value>(map: Map<Key, Value>, key: Key, createValue: ()
  * the slow work behind it waits for `createPendingObjects`.
  */
 export class PdfResourcePool {
-  /** The pattern tiles whose form the caller has yet to add. */
-  readonly pendingTiles: { tile: DisplayList; formRef: PDFRef }[] = [];
+  /** The shared items whose form the caller has yet to add. */
+  readonly pendingForms: { items: DisplayItem[]; formRef: PDFRef }[] = [];
   private readonly pendingObjects: { ref: PDFRef; createObject: () => Promise<PDFObject> }[] = [];
-  private readonly refsByKey = new Map<string | EncodedImage | DisplayList, PDFRef>();
+  private readonly refsByKey = new Map<string | EncodedImage | DisplayItem[], PDFRef>();
   private readonly subsetsByFont = new Map<FontFace, SubsetFont>();
   private readonly operandsByColor = new Map<Color, string>();
+  private readonly streamEncoder: StreamEncoder;
   readonly isGrayscale: boolean;
 
   constructor(
     private readonly context: PDFContext,
     private readonly options: PdfWriterOptions,
   ) {
+    this.streamEncoder = new StreamEncoder(context, options.timeSlicer);
     this.isGrayscale = options.isGrayscale ?? false;
   }
 
@@ -107,11 +110,7 @@ export class PdfResourcePool {
 
   /** `transform` maps the tile's coordinates to the initial coordinates of the content stream. */
   getTilingPattern(tile: DisplayList, transform: Matrix): PDFRef {
-    const formRef = getOrCreate(this.refsByKey, tile, () => {
-      const ref = this.context.nextRef();
-      this.pendingTiles.push({ tile, formRef: ref });
-      return ref;
-    });
+    const formRef = this.getSharedForm(tile.items);
     return getOrCreate(this.refsByKey, `pattern ${formRef.objectNumber} ${formatMatrix(transform)}`, () => {
       const [width, height] = [tile.width, tile.height].map(toPdfNumber);
       const pattern = this.context.stream('/Tile Do', {
@@ -128,6 +127,14 @@ export class PdfResourcePool {
     });
   }
 
+  getSharedForm(items: DisplayItem[]): PDFRef {
+    return getOrCreate(this.refsByKey, items, () => {
+      const formRef = this.context.nextRef();
+      this.pendingForms.push({ items, formRef });
+      return formRef;
+    });
+  }
+
   addForm({ operators, resources }: PdfContent, entries: PdfDictionary, ref: PDFRef = this.context.nextRef()): PDFRef {
     return this.addContentStream(
       operators,
@@ -137,11 +144,7 @@ export class PdfResourcePool {
   }
 
   addContentStream(content: string, dictionary?: PdfDictionary, ref: PDFRef = this.context.nextRef()): PDFRef {
-    const { context, options } = this;
-    this.pendingObjects.push({
-      ref,
-      createObject: () => createCompressedStream(context, { content, dictionary }, options.timeSlicer),
-    });
+    this.pendingObjects.push({ ref, createObject: () => this.streamEncoder.createStream(content, dictionary) });
     return ref;
   }
 
@@ -153,7 +156,7 @@ export class PdfResourcePool {
 
   async embedFonts(): Promise<void> {
     for (const font of this.subsetsByFont.values()) {
-      this.context.assign(font.ref, await font.createFontDictionary(this.context, this.options.timeSlicer));
+      this.context.assign(font.ref, await font.createFontDictionary(this.context, this.streamEncoder));
     }
     this.subsetsByFont.clear();
   }

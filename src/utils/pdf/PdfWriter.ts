@@ -1,4 +1,5 @@
 import { PDFName, type PDFDocument, type PDFPage, type PDFRef } from 'pdf-lib';
+import { getPaintedBounds, UNIT_SQUARE } from '../graphics/displayBounds';
 import type { DisplayItem, DisplayList } from '../graphics/displayList';
 import type { Size } from '../graphics/geometry';
 import { createScale, multiplyMatrices, type Matrix } from '../graphics/matrix';
@@ -85,11 +86,12 @@ export class PdfWriter {
     return this.resourcePool.embedFonts();
   }
 
-  /** Also writes the pattern tiles that `items` use for the first time. */
+  /** Also writes the shared items and pattern tiles that `items` use for the first time. */
   private async writeItems(items: DisplayItem[]): Promise<PdfContent> {
     const content = await writeContent(items, this.resourcePool, this.options.timeSlicer);
-    for (const { tile, formRef } of this.resourcePool.pendingTiles.splice(0)) {
-      this.resourcePool.addForm(await this.writeItems(tile.items), { BBox: getBoundingBox(tile) }, formRef);
+    for (const form of this.resourcePool.pendingForms.splice(0)) {
+      const entries = { BBox: toPdfRect(getPaintedBounds(form.items) ?? UNIT_SQUARE) };
+      this.resourcePool.addForm(await this.writeItems(form.items), entries, form.formRef);
     }
     return content;
   }

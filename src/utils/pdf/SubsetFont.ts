@@ -1,9 +1,9 @@
 import { PDFString, type PDFContext, type PDFDict, type PDFRef } from 'pdf-lib';
 import type { PositionedGlyph } from '../graphics/displayList';
 import { createScale, transformRect } from '../graphics/matrix';
-import type { TimeSlicer } from '../tasks/TimeSlicer';
 import type { FontFace } from '../text/FontFace';
-import { createCompressedStream, toPdfNumber, toPdfRect, type PdfDictionary } from './pdfObjects';
+import { toPdfNumber, toPdfRect, type PdfDictionary } from './pdfObjects';
+import type { StreamEncoder } from './StreamEncoder';
 
 export const GLYPH_UNITS_PER_EM = 1000;
 
@@ -76,9 +76,9 @@ export class SubsetFont {
     return character;
   }
 
-  async createFontDictionary(context: PDFContext, timeSlicer: TimeSlicer): Promise<PDFDict> {
+  async createFontDictionary(context: PDFContext, streamEncoder: StreamEncoder): Promise<PDFDict> {
     const registerStream = async (content: string | Uint8Array, dictionary?: PdfDictionary): Promise<PDFRef> =>
-      context.register(await createCompressedStream(context, { content, dictionary }, timeSlicer));
+      context.register(await streamEncoder.createStream(content, dictionary));
 
     const characters = Array.from(this.charactersByKey.values());
     const subset = this.font.createSubset();

@@ -5,7 +5,8 @@ import { createTranslation } from '../graphics/matrix';
 import { AbortError, throwIfAborted } from '../tasks/abort';
 import { TimeSlicer } from '../tasks/TimeSlicer';
 import type { FontLibrary } from '../text/FontLibrary';
-import type { Diagram, EngineEnvironment } from '../visio/Diagram';
+import { layoutTextParagraphs } from '../text/layoutPlainText';
+import type { Diagram, EngineEnvironment, RenderedPage } from '../visio/Diagram';
 import type { ConvertSettings } from './convertSettings';
 import { addBookmarks, addLinks, type ConvertedPage } from './navigation';
 import { computePageLayout, getDrawingSize } from './pageLayout';
@@ -31,7 +32,6 @@ const FAILED_PAGE_TEXT_COLOR = 0x595959;
 const FAILED_PAGE_FONT_SIZE_PER_SHORT_SIDE = 1 / 30;
 
 async function buildFailedPage({ width, height }: Size, text: string, fontLibrary: FontLibrary): Promise<DisplayList> {
-  const { layoutTextParagraphs } = await import('../text/layoutPlainText');
   const fontSize = Math.min(width, height) * FAILED_PAGE_FONT_SIZE_PER_SHORT_SIDE;
   const style = { family: 'Arial', fontSize, color: FAILED_PAGE_TEXT_COLOR };
   const layout = await layoutTextParagraphs(fontLibrary, text, style, { width, alignment: 'center' });
@@ -47,16 +47,19 @@ async function convertPage(
   const { name } = diagram.pages[pageIndex];
   const drawingSize = getDrawingSize(diagram.pages[pageIndex]);
   const layout = computePageLayout(drawingSize, request.settings);
+  let renderedPage: RenderedPage | undefined;
   try {
-    const { displayList, links } = await diagram.buildDisplayList(pageIndex, {
+    renderedPage = await diagram.buildDisplayList(pageIndex, {
       target: 'print',
       visibleLayerIds: request.visibleLayerIdsByPageIndex?.get(pageIndex),
       background: request.settings.background,
       signal: request.signal,
     });
-    return { ...(await writer.addPage(displayList, layout)), pageIndex, name, links };
+    return { ...(await writer.addPage(renderedPage.displayList, layout)), pageIndex, name, links: renderedPage.links };
   } catch (error) {
-    if (error instanceof AbortError) throw error;
+    // The writer rejects a page's numbers with RangeError. Its other errors, such as a timeout, can pass on a retry.
+    const isPageFault = renderedPage ? error instanceof RangeError : !(error instanceof AbortError);
+    if (!isPageFault) throw error;
     request.onPageError?.(pageIndex, error);
     const displayList = await buildFailedPage(drawingSize, request.failedPageText, fontLibrary);
     return { ...(await writer.addPage(displayList, layout)), pageIndex, name, links: [] };

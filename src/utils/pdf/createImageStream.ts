@@ -1,6 +1,7 @@
-import type { PDFContext, PDFRawStream } from 'pdf-lib';
+import type { PDFContext, PDFStream } from 'pdf-lib';
 import type { Size } from '../graphics/geometry';
 import { concatBytes } from '../images/concatBytes';
+import { ImageFormatError } from '../images/ImageFormatError';
 import {
   MAX_EMBEDDED_LONG_SIDE_PX,
   type EncodedImage,
@@ -9,6 +10,7 @@ import {
 } from '../images/ImageProcessor';
 import { readJpegInfo } from '../images/jpegSegments';
 import { PNG_COLOR_TYPES, readPngInfo, type PngInfo } from '../images/readPngInfo';
+import { EncodedStream } from './EncodedStream';
 import type { PdfDictionary } from './pdfObjects';
 
 interface ImageStreamOptions {
@@ -17,6 +19,7 @@ interface ImageStreamOptions {
   signal?: AbortSignal;
 }
 
+const PLACEHOLDER_GRAY_LEVEL = 0xc0;
 const JPEG_COLOR_ENTRIES_BY_COMPONENT_COUNT: Record<number, PdfDictionary> = {
   1: { ColorSpace: 'DeviceGray' },
   3: { ColorSpace: 'DeviceRGB' },
@@ -24,50 +27,56 @@ const JPEG_COLOR_ENTRIES_BY_COMPONENT_COUNT: Record<number, PdfDictionary> = {
   4: { ColorSpace: 'DeviceCMYK', Decode: [1, 0, 1, 0, 1, 0, 1, 0] },
 };
 
-function getImageEntries({ width, height }: Size, filterName: string): PdfDictionary {
+function getImageEntries({ width, height }: Size, filterName?: string): PdfDictionary {
   return { Type: 'XObject', Subtype: 'Image', Width: width, Height: height, BitsPerComponent: 8, Filter: filterName };
 }
 
-function createJpegStream(context: PDFContext, bytes: Uint8Array): PDFRawStream {
+function createJpegStream(context: PDFContext, bytes: Uint8Array): PDFStream {
   const info = readJpegInfo(bytes);
-  return context.stream(bytes, {
+  return new EncodedStream(context, bytes, {
     ...getImageEntries(info, 'DCTDecode'),
     ...JPEG_COLOR_ENTRIES_BY_COMPONENT_COUNT[info.componentCount],
   });
 }
 
 /** PDF's Flate filter undoes PNG's row filters, so the compressed data needs no decoding. */
-function createOpaquePngStream(context: PDFContext, info: PngInfo): PDFRawStream {
+function createOpaquePngStream(context: PDFContext, info: PngInfo): PDFStream {
   const { width, bitDepth, colorType, palette } = info;
   const isRgb = colorType === PNG_COLOR_TYPES.rgb;
   const directColorSpace = isRgb ? 'DeviceRGB' : 'DeviceGray';
-  return context.stream(concatBytes(info.dataChunks), {
+  return new EncodedStream(context, concatBytes(info.dataChunks), {
     ...getImageEntries(info, 'FlateDecode'),
     BitsPerComponent: bitDepth,
     ColorSpace:
       colorType === PNG_COLOR_TYPES.indexed && palette
-        ? ['Indexed', 'DeviceRGB', Math.floor(palette.length / 3) - 1, context.register(context.stream(palette))]
+        ? [
+            'Indexed',
+            'DeviceRGB',
+            Math.floor(palette.length / 3) - 1,
+            context.register(new EncodedStream(context, palette)),
+          ]
         : directColorSpace,
     DecodeParms: { Predictor: 15, Colors: isRgb ? 3 : 1, BitsPerComponent: bitDepth, Columns: width },
   });
 }
 
-function createSampleStream(context: PDFContext, samples: ImageSamples, isGrayscale: boolean): PDFRawStream {
+function createSampleStream(context: PDFContext, samples: ImageSamples, isGrayscale: boolean): PDFStream {
   const entries = getImageEntries(samples, 'FlateDecode');
   const { colorBytes, alphaBytes } = samples;
-  return context.stream(colorBytes, {
+  return new EncodedStream(context, colorBytes, {
     ...entries,
     ColorSpace: isGrayscale ? 'DeviceGray' : 'DeviceRGB',
-    SMask: alphaBytes && context.register(context.stream(alphaBytes, { ...entries, ColorSpace: 'DeviceGray' })),
+    SMask:
+      alphaBytes && context.register(new EncodedStream(context, alphaBytes, { ...entries, ColorSpace: 'DeviceGray' })),
   });
 }
 
-/** Returns an image XObject. Only an image that PDF cannot hold as it is goes through the image processor. */
-export async function createImageStream(
+/** Only an image that PDF cannot hold as it is goes through the image processor. */
+async function convertImage(
   context: PDFContext,
   image: EncodedImage,
   { imageProcessor, isGrayscale, signal }: ImageStreamOptions,
-): Promise<PDFRawStream> {
+): Promise<PDFStream> {
   const options = { maxLongSidePx: MAX_EMBEDDED_LONG_SIDE_PX, isGrayscale, signal };
   const isUnchanged = !isGrayscale && Math.max(image.width, image.height) <= MAX_EMBEDDED_LONG_SIDE_PX;
   if (image.mimeType === 'image/jpeg') {
@@ -77,4 +86,19 @@ export async function createImageStream(
   const info = readPngInfo(image.bytes);
   if (isUnchanged && !info.hasTransparency && !info.isInterlaced) return createOpaquePngStream(context, info);
   return createSampleStream(context, await imageProcessor.extractSamples(image.bytes, options), isGrayscale);
+}
+
+/** Returns an image XObject. An image whose pixels turn out to be damaged becomes a gray box. */
+export async function createImageStream(
+  context: PDFContext,
+  image: EncodedImage,
+  options: ImageStreamOptions,
+): Promise<PDFStream> {
+  try {
+    return await convertImage(context, image, options);
+  } catch (error) {
+    if (!(error instanceof ImageFormatError)) throw error;
+    const entries = { ...getImageEntries({ width: 1, height: 1 }), ColorSpace: 'DeviceGray' };
+    return new EncodedStream(context, Uint8Array.of(PLACEHOLDER_GRAY_LEVEL), entries);
+  }
 }

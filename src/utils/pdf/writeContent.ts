@@ -50,6 +50,13 @@ class ContentWriter implements DisplayItemVisitor {
     this.stream.restoreState();
   }
 
+  visitSharedItems(items: DisplayItem[]): void {
+    // A form inherits the graphics state.
+    this.stream.setOpacity('fill', 1);
+    this.stream.setOpacity('stroke', 1);
+    this.stream.drawXObject(this.stream.resourcePool.getSharedForm(items));
+  }
+
   visitPath(item: PathItem): void {
     drawPath(this.stream, item);
   }

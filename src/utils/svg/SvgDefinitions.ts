@@ -1,7 +1,7 @@
 import { toBase64 } from '@exodus/bytes/base64.js';
 import { formatHexColor } from '../graphics/color';
 import type {
-  DisplayList,
+  DisplayItem,
   FillRule,
   GradientStop,
   LinearGradientPaint,
@@ -22,8 +22,8 @@ function formatStop({ offset, color, opacity }: GradientStop): string {
 /** The content of an SVG file's `defs` element. Each `define` method returns the id to refer to. */
 export class SvgDefinitions {
   readonly elements: string[] = [];
-  /** The pattern tiles in use. The writer adds a group with each tile's id and items to `elements`. */
-  readonly idsByTile = new Map<DisplayList, string>();
+  /** The writer adds a group to `elements` for each entry. */
+  readonly idsBySharedItems = new Map<DisplayItem[], string>();
   private readonly idsByImage = new Map<EncodedImage, string>();
   private readonly glyphIdsByFont = new Map<FontFace, Map<number, string | null>>();
   private idCount = 0;
@@ -56,6 +56,12 @@ export class SvgDefinitions {
     return id;
   }
 
+  defineSharedItems(items: DisplayItem[]): string {
+    const id = this.idsBySharedItems.get(items) ?? this.createId();
+    this.idsBySharedItems.set(items, id);
+    return id;
+  }
+
   defineClipPath(path: Path, fillRule: FillRule): string {
     return this.addElement('clipPath', `clip-rule="${fillRule}"`, `<path d="${formatPathData(path)}"/>`);
   }
@@ -70,13 +76,11 @@ export class SvgDefinitions {
   }
 
   definePattern({ tile, transform }: PatternPaint): string {
-    const tileId = this.idsByTile.get(tile) ?? this.createId();
-    this.idsByTile.set(tile, tileId);
     const size = `width="${formatNumber(tile.width)}" height="${formatNumber(tile.height)}"`;
     return this.addElement(
       'pattern',
       `${size} patternUnits="userSpaceOnUse" patternTransform="matrix(${formatMatrix(transform)})"`,
-      `<use href="#${tileId}"/>`,
+      `<use href="#${this.defineSharedItems(tile.items)}"/>`,
     );
   }
 

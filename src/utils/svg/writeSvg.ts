@@ -1,6 +1,15 @@
 import { formatHexColor } from '../graphics/color';
 import { DEFAULT_MITER_LIMIT } from '../graphics/displayBounds';
-import type { DisplayList, GlyphRunItem, GroupItem, ImageItem, Paint, PathItem, Stroke } from '../graphics/displayList';
+import type {
+  DisplayItem,
+  DisplayList,
+  GlyphRunItem,
+  GroupItem,
+  ImageItem,
+  Paint,
+  PathItem,
+  Stroke,
+} from '../graphics/displayList';
 import { formatMatrix, formatNumber } from '../graphics/formatNumber';
 import { getGlyphTransform, isGlyphRunEmpty } from '../graphics/glyphTransform';
 import { createScale, multiplyMatrices, type Matrix } from '../graphics/matrix';
@@ -38,6 +47,10 @@ class SvgElementWriter implements DisplayItemVisitor {
 
   leaveGroup(group: GroupItem): void {
     if (needsGroupElement(group)) this.tags.push('</g>');
+  }
+
+  visitSharedItems(items: DisplayItem[]): void {
+    this.tags.push(`<use href="#${this.definitions.defineSharedItems(items)}"/>`);
   }
 
   visitPath({ path, fill, fillRule, stroke }: PathItem): void {
@@ -96,17 +109,17 @@ class SvgElementWriter implements DisplayItemVisitor {
 /** Returns a self-contained SVG file. It holds no text of the drawing, only the outlines of its glyphs. */
 export async function writeSvg(displayList: DisplayList, timeSlicer: TimeSlicer): Promise<string> {
   const definitions = new SvgDefinitions();
-  const writeElements = async ({ items }: DisplayList): Promise<string> => {
+  const writeElements = async (items: DisplayItem[]): Promise<string> => {
     const writer = new SvgElementWriter(definitions);
     await visitDisplayItems(items, writer, timeSlicer);
     return writer.tags.join('');
   };
 
-  const body = await writeElements(displayList);
-  // The iterator also reaches the tiles that writing a tile adds.
-  for (const [tile, id] of definitions.idsByTile) {
-    const tileElements = await writeElements(tile);
-    definitions.elements.push(`<g id="${id}">${tileElements}</g>`);
+  const body = await writeElements(displayList.items);
+  // The iterator also reaches the entries that are added meanwhile.
+  for (const [items, id] of definitions.idsBySharedItems) {
+    const elements = await writeElements(items);
+    definitions.elements.push(`<g id="${id}">${elements}</g>`);
   }
 
   const width = formatNumber(displayList.width);

@@ -86,10 +86,13 @@ export const DRAWING_RECORD_HANDLERS: RecordHandlers<DeviceContext> = {
   [EMF_RECORDS.setPixel]: (reader, device) => drawPixel(device, readPoint32(reader), readColorRef(reader)),
   [EMF_RECORDS.gradientFill]: fillGradient,
   [EMF_RECORDS.paintRgn]: (reader, device) =>
-    device.fillWithBrush(readRegionPath(reader.skip(BOUNDS_BYTES + REGION_SIZE_BYTES)), device.state.brush),
+    device.fillWithBrush(
+      readRegionPath(reader.skip(BOUNDS_BYTES + REGION_SIZE_BYTES), device.state.transform),
+      device.state.brush,
+    ),
   [EMF_RECORDS.fillRgn]: (reader, device) => {
     const brush = getObject(device, reader.skip(BOUNDS_BYTES + REGION_SIZE_BYTES).readUint32());
-    if (brush?.type === 'brush') device.fillWithBrush(readRegionPath(reader), brush);
+    if (brush?.type === 'brush') device.fillWithBrush(readRegionPath(reader, device.state.transform), brush);
   },
 
   [EMF_RECORDS.beginPath]: (_reader, device) => device.beginPath(),

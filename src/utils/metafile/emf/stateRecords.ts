@@ -1,8 +1,9 @@
 import type { ByteReader } from '../../binary/ByteReader';
 import type { Point } from '../../graphics/geometry';
-import { IDENTITY_MATRIX, multiplyMatrices } from '../../graphics/matrix';
-import { createRectPath, transformPath, type Path } from '../../graphics/path';
+import { IDENTITY_MATRIX, multiplyMatrices, type Matrix } from '../../graphics/matrix';
+import { transformPath, type Path } from '../../graphics/path';
 import { createClip, NO_CLIP, offsetClip, type ClipMode } from '../clip';
+import { createRegionPath } from '../createRegionPath';
 import type { DeviceContext } from '../gdi/DeviceContext';
 import type { RecordHandlers } from '../Playback';
 import { readArray, readColorRef, readCornerRect, readMatrix, readPoint32 } from '../readValues';
@@ -14,17 +15,18 @@ const TRANSFORM_MODES = { identity: 1, applyBefore: 2, applyAfter: 3 };
 const CLOCKWISE_ARC_DIRECTION = 2;
 
 /** Reads a RegionData object, which is a header and a list of rectangles. */
-export function readRegionPath(reader: ByteReader): Path {
+export function readRegionPath(reader: ByteReader, transform: Matrix): Path {
   const rectCount = reader.skip(8).readUint32();
-  return readArray(reader.skip(4 + BOUNDS_BYTES), rectCount, readCornerRect).flatMap(createRectPath);
+  return createRegionPath(readArray(reader.skip(4 + BOUNDS_BYTES), rectCount, readCornerRect), transform);
 }
 
 function selectClipRegion(reader: ByteReader, device: DeviceContext): void {
   const hasRegion = reader.readUint32() > 0;
   const mode = CLIP_MODES[reader.readUint32()];
   // A clipping region is in device pixels.
+  const { deviceToOutput } = device;
   device.combineClip(
-    hasRegion ? createClip(transformPath(device.deviceToOutput, readRegionPath(reader))) : NO_CLIP,
+    hasRegion ? createClip(transformPath(deviceToOutput, readRegionPath(reader, deviceToOutput))) : NO_CLIP,
     mode,
   );
 }

@@ -1,7 +1,8 @@
 import type { ByteReader } from '../../binary/ByteReader';
-import { createRectPath, type Path } from '../../graphics/path';
+import type { Rect } from '../../graphics/geometry';
 import { readDib } from '../../images/dib';
 import { createRectBetween } from '../coordinates';
+import { createRegionPath } from '../createRegionPath';
 import type { DeviceContext } from '../gdi/DeviceContext';
 import { createBrush, createPen, type Brush, type GdiObject, type Region } from '../gdi/gdiObjects';
 import { readFont } from '../gdi/readFont';
@@ -14,7 +15,7 @@ const REGION_SCAN_COUNT_OFFSET = 16;
 const REGION_SCANS_OFFSET = 28;
 
 /** A scan is a horizontal band and the intervals in it that belong to the region. Its count stands at both ends. */
-function readScan(reader: ByteReader): Path {
+function readScan(reader: ByteReader): Rect[] {
   const coordinateCount = reader.readUint16();
   const top = reader.readInt16();
   const bottom = reader.readInt16();
@@ -22,12 +23,13 @@ function readScan(reader: ByteReader): Path {
     createRectBetween({ x: reader.readInt16(), y: top }, { x: reader.readInt16(), y: bottom }),
   );
   reader.skip(2);
-  return rects.flatMap(createRectPath);
+  return rects;
 }
 
-function readRegion(reader: ByteReader): Region {
+function readRegion(reader: ByteReader, device: DeviceContext): Region {
   const scanCount = reader.seek(REGION_SCAN_COUNT_OFFSET).readUint16();
-  return { type: 'region', path: readArray(reader.seek(REGION_SCANS_OFFSET), scanCount, readScan).flat() };
+  const rects = readArray(reader.seek(REGION_SCANS_OFFSET), scanCount, readScan).flat();
+  return { type: 'region', path: createRegionPath(rects, device.state.transform) };
 }
 
 function readBitmapBrush(reader: ByteReader): Brush {

@@ -15,6 +15,8 @@ import { PictureCache } from './PictureCache';
 export interface Picture {
   displayList: DisplayList;
   warnings: RenderWarning[];
+  /** Whether other shapes with this picture get the same items. */
+  hasSharedItems?: boolean;
 }
 
 const previewCache = new PictureCache<Uint8Array>();
@@ -55,7 +57,7 @@ function loadMetafile(bytes: Uint8Array, size: Size, context: RenderContext): Pr
     const warningsByDetail = new Map<string, RenderWarning>();
     const addWarning = (warning: RenderWarning): void => void warningsByDetail.set(warning.detail, warning);
     const { items } = await playMetafile(bytes, size, { ...context, addWarning });
-    return { displayList: { ...size, items }, warnings: Array.from(warningsByDetail.values()) };
+    return { displayList: { ...size, items }, warnings: Array.from(warningsByDetail.values()), hasSharedItems: true };
   });
 }
 

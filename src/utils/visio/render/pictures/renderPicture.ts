@@ -39,7 +39,11 @@ async function renderForeignData(
   if (getDeterminant(placement) === 0) return [];
 
   const { decodePicture } = await import('./decodePicture');
-  const { displayList, warnings } = await decodePicture(foreignData, { cells: shape, placement }, context);
+  const { displayList, warnings, hasSharedItems } = await decodePicture(
+    foreignData,
+    { cells: shape, placement },
+    context,
+  );
   for (const warning of warnings) context.addWarning({ ...warning, shapeId: shape.id });
   const { width, height, items } = displayList;
   if (items.length === 0 && warnings.length > 0) return renderBoundingBox(shape, shapeToPage);
@@ -47,6 +51,7 @@ async function renderForeignData(
   const group: DisplayItem = {
     type: 'group',
     items,
+    hasSharedItems,
     transform: multiplyMatrices(placement, createScale(1 / width, 1 / height)),
   };
   const path = findPictureClip(shape, shapeToPage, rect);
