@@ -27,7 +27,7 @@ export async function shapeParagraph(fontLibrary: FontLibrary, { spans, style }:
   const allSpans: TextSpan[] = style.bullet ? [style.bullet, ...spans] : spans;
   for (const span of allSpans) {
     const font = await fontLibrary.loadFont(span.style);
-    const spanGlyphs = font.findCachedGlyphs(span.text) ?? (await font.loadGlyphs(span.text));
+    const spanGlyphs = font.findGlyphs(span.text) ?? (await font.loadGlyphs(span.text));
     const format = { style: span.style, font };
     formats.push(format);
     appendAll(span === style.bullet ? bulletGlyphs : glyphs, createLayoutGlyphs(spanGlyphs, format));

@@ -1,3 +1,4 @@
+import { codePoint as findDingbat } from 'dingbat-to-unicode';
 import type { RenderWarning } from '../../graphics/RenderWarning';
 import type { FontkitFace } from '../FontkitFace';
 import type { FontRequest } from '../richText';
@@ -15,7 +16,12 @@ import type { VerticalMetrics } from './originalMetrics';
 import { SubstituteFace, type SubstituteGlyph } from './SubstituteFace';
 import { CALIBRI, type Substitution } from './substitutionTable';
 
-const SHAPED_WORD = COMPLEX_SCRIPT_RANGES.map(ranges => `[${ranges}][${ranges}${JOINERS}]*`).join('|');
+/** The time to shape a word grows faster than its length, so a longer one is shaped in parts. */
+const MAX_WORD_LENGTH = 500;
+
+const SHAPED_WORD = COMPLEX_SCRIPT_RANGES.map(
+  ranges => `[${ranges}][${ranges}${JOINERS}]{0,${MAX_WORD_LENGTH - 1}}`,
+).join('|');
 const SHAPED_WORD_PATTERN = new RegExp(`^(?:${SHAPED_WORD})`);
 
 /** A cluster is the unit that is mapped to glyphs and cached: a word in a complex script, or any other character. */
@@ -26,10 +32,16 @@ const LONG_CLUSTER_PATTERN = new RegExp(`[${COMPLEX_SCRIPT_RANGES.join('')}\\ud8
 const INVISIBLE_PATTERN =
   /[^ -~\u00a0-\uffff]|[\u00ad\u200b-\u200f\u2028-\u202e\u2060-\u206f\ufeff\ufffc]|[\ufe00-\ufe0f]/;
 const NO_BREAK_SPACE = '\u00a0';
-const SPACE_CODE_POINT = 0x20;
+const SPACE: DecodedCharacter = { code: 0x20, character: ' ' };
 
 /** Windows maps the 256 character codes of a symbol font to U+F000 and up. */
 const SYMBOL_CODE_OFFSET = 0xf000;
+
+interface DecodedCharacter {
+  /** The original font's code, which differs from the code point of `character` in a symbol font. */
+  code: number;
+  character: string;
+}
 
 /** One style of an original font, drawn with whichever bundled faces have its characters. */
 export class SubstituteFont {
@@ -54,12 +66,12 @@ export class SubstituteFont {
     this.isItalic = Boolean(request.isItalic || this.substitution.isItalic);
   }
 
-  /** Returns the result of `loadGlyphs` without a promise, or undefined if a cluster of `text` is not yet cached. */
-  findCachedGlyphs(text: string): SubstituteGlyph[] | undefined {
+  /** Returns the result of `loadGlyphs` without a promise, or undefined if `text` needs a face that is not loaded. */
+  findGlyphs(text: string): SubstituteGlyph[] | undefined {
     const clusters = splitClusters(text);
     const glyphs: SubstituteGlyph[] = [];
     for (let clusterIndex = 0; clusterIndex < clusters.length; clusterIndex++) {
-      const clusterGlyphs = this.glyphsByCluster.get(clusters[clusterIndex]);
+      const clusterGlyphs = this.findClusterGlyphs(clusters[clusterIndex]);
       if (!clusterGlyphs) return undefined;
       for (let index = 0; index < clusterGlyphs.length; index++) glyphs.push(clusterGlyphs[index]);
     }
@@ -70,8 +82,11 @@ export class SubstituteFont {
   async loadGlyphs(text: string): Promise<SubstituteGlyph[]> {
     const glyphs: SubstituteGlyph[] = [];
     for (const cluster of splitClusters(text)) {
-      const clusterGlyphs = this.glyphsByCluster.get(cluster) ?? (await this.mapCluster(cluster));
-      this.glyphsByCluster.set(cluster, clusterGlyphs);
+      let clusterGlyphs = this.findClusterGlyphs(cluster);
+      while (!clusterGlyphs) {
+        await this.loadFace(this.selectFamily(this.decodeCharacter(cluster).character));
+        clusterGlyphs = this.findClusterGlyphs(cluster);
+      }
       for (const glyph of clusterGlyphs) glyphs.push(glyph);
     }
     return glyphs;
@@ -87,51 +102,53 @@ export class SubstituteFont {
     return warnings;
   }
 
-  private async mapCluster(cluster: string): Promise<SubstituteGlyph[]> {
-    const primaryFace = await this.loadFace(this.substitution.family);
-    if (INVISIBLE_PATTERN.test(cluster)) {
-      const space = primaryFace.createGlyph(cluster, primaryFace.fontFace.findGlyphId(SPACE_CODE_POINT));
-      return [{ ...space, advance: 0, isInvisible: true }];
-    }
+  private findClusterGlyphs(cluster: string): SubstituteGlyph[] | undefined {
+    const cachedGlyphs = this.glyphsByCluster.get(cluster);
+    if (cachedGlyphs) return cachedGlyphs;
+    const decodedCharacter = this.decodeCharacter(cluster);
+    const face = this.facesByFamily.get(this.selectFamily(decodedCharacter.character));
+    if (!face) return undefined;
+    const glyphs = SHAPED_WORD_PATTERN.test(cluster)
+      ? face.shapeWord(cluster)
+      : [this.createGlyph(face, cluster, decodedCharacter)];
+    this.glyphsByCluster.set(cluster, glyphs);
+    return glyphs;
+  }
+
+  /** Decodes the first character of `cluster`. */
+  private decodeCharacter(cluster: string): DecodedCharacter {
     // fontkit reads past the end of the file for the no-break space of Carlito, which is its last glyph.
-    const { code, character } = await this.decodeCharacter(cluster === NO_BREAK_SPACE ? ' ' : cluster);
-    const { symbolEncoding, hasEastAsianForms } = this.substitution;
-    const text = symbolEncoding ? character : cluster;
-    const face = await this.findFace(character);
-    if (!face) return [primaryFace.createGlyph(text)];
-    if (SHAPED_WORD_PATTERN.test(cluster)) return face.shapeWord(cluster);
-    const originalAdvance =
-      hasEastAsianForms && isFullWidthSymbol(character) ? 1 : primaryFace.findOriginalAdvance(code);
-    const glyph = face.createGlyph(text, face.fontFace.findGlyphId(getCodePoint(character)), originalAdvance);
-    return [hasEastAsianForms ? alignEastAsianForm(glyph) : { ...glyph, sourceLength: cluster.length }];
-  }
-
-  /** Loads faces in the order of preference until one has `character`. */
-  private async findFace(character: string): Promise<SubstituteFace | undefined> {
-    const { family, fallbackFamily } = this.substitution;
-    for (const candidate of [findScriptFamily(character), family, fallbackFamily, ...FALLBACK_FAMILIES]) {
-      const face = candidate && (this.facesByFamily.get(candidate) ?? (await this.loadFace(candidate)));
-      if (face?.fontFace.findGlyphId(getCodePoint(character)) !== undefined) return face;
-    }
-    return undefined;
-  }
-
-  /** Returns the original font's code for the first character of `cluster`, and the Unicode character that it shows. */
-  private async decodeCharacter(cluster: string): Promise<{ code: number; character: string }> {
+    if (cluster === NO_BREAK_SPACE || INVISIBLE_PATTERN.test(cluster)) return SPACE;
     const codePoint = getCodePoint(cluster);
     const { symbolEncoding } = this.substitution;
-    if (symbolEncoding) {
-      const dingbats = await import('dingbat-to-unicode');
-      const code = codePoint >= SYMBOL_CODE_OFFSET ? codePoint - SYMBOL_CODE_OFFSET : codePoint;
-      const symbol = dingbats.codePoint(symbolEncoding, code);
-      if (symbol) return { code, character: symbol.string };
-    }
-    return { code: codePoint, character: String.fromCodePoint(codePoint) };
+    const symbolCode = codePoint >= SYMBOL_CODE_OFFSET ? codePoint - SYMBOL_CODE_OFFSET : codePoint;
+    const symbol = symbolEncoding ? findDingbat(symbolEncoding, symbolCode) : undefined;
+    return symbol
+      ? { code: symbolCode, character: symbol.string }
+      : { code: codePoint, character: String.fromCodePoint(codePoint) };
   }
 
-  private async loadFace(family: BundledFamily): Promise<SubstituteFace> {
-    const cachedFace = this.facesByFamily.get(family);
-    if (cachedFace) return cachedFace;
+  /** Returns the first family in the order of preference that has `character` or is not yet loaded. */
+  private selectFamily(character: string): BundledFamily {
+    const { family, fallbackFamily } = this.substitution;
+    for (const candidate of [findScriptFamily(character), family, fallbackFamily, ...FALLBACK_FAMILIES]) {
+      if (!candidate) continue;
+      const face = this.facesByFamily.get(candidate);
+      if (!face || face.fontFace.findGlyphId(getCodePoint(character)) !== undefined) return candidate;
+    }
+    return family;
+  }
+
+  private createGlyph(face: SubstituteFace, cluster: string, { code, character }: DecodedCharacter): SubstituteGlyph {
+    const { symbolEncoding, hasEastAsianForms } = this.substitution;
+    const originalAdvance = hasEastAsianForms && isFullWidthSymbol(character) ? 1 : face.findOriginalAdvance(code);
+    const glyph = face.createGlyph(cluster, face.fontFace.findGlyphId(getCodePoint(character)), originalAdvance);
+    if (INVISIBLE_PATTERN.test(cluster)) return { ...glyph, advance: 0, offsetX: 0, isInvisible: true };
+    if (symbolEncoding) return { ...glyph, text: character };
+    return hasEastAsianForms ? alignEastAsianForm(glyph) : glyph;
+  }
+
+  private async loadFace(family: BundledFamily): Promise<void> {
     const { sizeScale = 1, horizontalScale, widths = {} } = this.substitution;
     const isPrimary = family === this.substitution.family || family === this.substitution.fallbackFamily;
     const usesBoldFile = this.isBold && family.bold !== undefined;
@@ -145,7 +162,6 @@ export class SubstituteFont {
       widths: selectVariant(widths, this.isBold, this.isItalic),
     });
     this.facesByFamily.set(family, face);
-    return face;
   }
 }
 
@@ -154,7 +170,7 @@ function splitClusters(text: string): readonly string[] {
 }
 
 function getCodePoint(text: string): number {
-  return text.codePointAt(0) ?? SPACE_CODE_POINT;
+  return text.codePointAt(0) ?? SPACE.code;
 }
 
 /** An italic style that `variants` lacks falls back to the upright style of the same weight. */

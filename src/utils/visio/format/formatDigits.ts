@@ -6,6 +6,7 @@ export const DIGITS_PATTERN: RegExp = /(?:[#0,]+ +)?[#0]+\/[#\d]+|(?:[#0][#0,]*(
 /** The number of decimal digits that a double always holds. */
 const SIGNIFICANT_DIGIT_COUNT = 15;
 const MAX_DENOMINATOR_DIGIT_COUNT = 3;
+const GENERAL_SCIENTIFIC_PICTURE = '0.###E-0';
 
 /** Formats `value` with `placeholders`, which must match `DIGITS_PATTERN`. */
 export function formatDigits(value: number, placeholders: string): string {
@@ -22,10 +23,12 @@ export function roundToPlaceholders(magnitude: number, placeholders: string): nu
 
 function formatMagnitude(magnitude: number, placeholders: string): string {
   if (placeholders === GENERAL_NUMBER_PICTURE && magnitude > 0 && roundToPlaceholders(magnitude, placeholders) === 0) {
-    return formatScientific(magnitude, '0.###E-0');
+    return formatScientific(magnitude, GENERAL_SCIENTIFIC_PICTURE);
   }
+  if (/e/i.test(placeholders)) return formatScientific(magnitude, placeholders);
+  if (magnitude >= 10 ** SIGNIFICANT_DIGIT_COUNT) return formatScientific(magnitude, GENERAL_SCIENTIFIC_PICTURE);
   if (placeholders.includes('/')) return formatFraction(magnitude, placeholders);
-  return /e/i.test(placeholders) ? formatScientific(magnitude, placeholders) : formatDecimal(magnitude, placeholders);
+  return formatDecimal(magnitude, placeholders);
 }
 
 function getDecimalCount(placeholders: string): number {

@@ -6,8 +6,12 @@ import type { DisplayUnit } from './units';
 const UNIT_LABEL_PATTERN = / *(?:u{1,3}|U{1,3})/;
 const TOKEN_PATTERN = new RegExp(`${DIGITS_PATTERN.source}|${UNIT_LABEL_PATTERN.source}`);
 
+/** Beyond this value and its inverse, scaling to a unit and to decimal places could overflow. */
+const MAX_MAGNITUDE = 1e100;
+
 /** Formats `value`, which is in Visio's internal units, in `unit`. */
 export function formatNumber(value: number, picture: string, unit?: DisplayUnit): string {
+  if (Math.abs(value) > MAX_MAGNITUDE || (value !== 0 && Math.abs(value) < 1 / MAX_MAGNITUDE)) return String(value);
   if (unit?.subunit) return formatCompoundNumber(value, picture, unit, unit.subunit);
   return replaceTokens(picture, TOKEN_PATTERN, token =>
     UNIT_LABEL_PATTERN.test(token) ? formatUnitLabel(token, unit) : formatDigits(value / (unit?.size ?? 1), token),
@@ -32,7 +36,7 @@ function formatCompoundNumber(value: number, picture: string, unit: DisplayUnit,
 function formatUnitLabel(token: string, unit: DisplayUnit | undefined): string {
   if (!unit) return '';
   return token.replace(/u+/i, letters => {
-    const label = [unit.abbreviation, unit.name, unit.abbreviation.replace('.', '')][letters.length - 1];
+    const label = [unit.abbreviation, unit.name, unit.universalName][letters.length - 1];
     return letters.startsWith('U') ? label.toUpperCase() : label;
   });
 }

@@ -58,7 +58,8 @@ function formatByType({ value, unit }: Cell, fullPicture: string, options: Forma
   if (unit === 'STR' || value === '') return String(value);
   if (unit === 'BOOL') return Number(value) === 0 ? 'FALSE' : 'TRUE';
   const picture = fullPicture.replace(CONVERSION_PATTERN, '');
-  const numberPicture = hasToken(picture, DIGITS_PATTERN) ? picture : undefined;
+  const isLiteral = picture.trim() !== '' && !hasToken(picture, /\S/);
+  const numberPicture = isLiteral || hasToken(picture, DIGITS_PATTERN) ? picture : undefined;
   const targetUnit = CONVERSION_PATTERN.exec(fullPicture)?.[1] ?? unit;
   const isCurrency = unit === 'CY' || targetUnit === '$' || options.type === CURRENCY_TYPE;
   if (isCurrency) return formatCurrency(String(value), numberPicture);
@@ -77,9 +78,6 @@ function formatCurrency(value: string, picture: string = 'u#,##0.00'): string {
   const match = CURRENCY_VALUE_PATTERN.exec(value);
   if (!match) return value;
   const [, amount, code = ''] = match;
-  return formatNumber(Number(amount), picture, {
-    size: 1,
-    abbreviation: CURRENCY_SYMBOLS[code] ?? code,
-    name: code,
-  }).trim();
+  const unit = { size: 1, abbreviation: CURRENCY_SYMBOLS[code] ?? code, name: code, universalName: code };
+  return formatNumber(Number(amount), picture, unit).trim();
 }

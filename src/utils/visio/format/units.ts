@@ -6,12 +6,13 @@ export interface DisplayUnit {
   size: number;
   abbreviation: string;
   name: string;
+  universalName: string;
   /** The smaller part of a compound unit, such as the inches of feet and inches. */
   subunit?: DisplayUnit;
 }
 
 function createUnit(size: number, abbreviation: string, name: string): DisplayUnit {
-  return { size, abbreviation, name };
+  return { size, abbreviation, name, universalName: abbreviation.replace('.', '') };
 }
 
 const INCHES = createUnit(1, 'in.', 'inches');

@@ -1,6 +1,6 @@
 import { WHITE, type Color } from '../../../graphics/color';
 import { createSolidPaint, type DisplayItem } from '../../../graphics/displayList';
-import { clamp } from '../../../graphics/geometry';
+import { clamp, getBoundingRect, getRectCorners } from '../../../graphics/geometry';
 import { createTranslation, multiplyMatrices, type Matrix } from '../../../graphics/matrix';
 import { createRectPath } from '../../../graphics/path';
 import { layoutParagraphs } from '../../../text/layout/layoutParagraphs';
@@ -46,6 +46,6 @@ function renderBackground(shape: ResolvedShape, lines: readonly TextLine[], laye
   const color = shape.getColor('TextBkgnd', NO_COLOR);
   if (color === NO_COLOR) return [];
   const opacity = 1 - clamp(shape.getNumber('TextBkgndTrans', 0), 0, 1);
-  const path = lines.filter(line => line.width > 0).flatMap(line => createRectPath(line));
+  const path = createRectPath(getBoundingRect(lines.flatMap(getRectCorners)));
   return [{ type: 'path', path, fill: createSolidPaint(layerColor === undefined ? color : WHITE, opacity) }];
 }
