@@ -19,11 +19,6 @@ interface TouchOptions {
 
 type TouchCallback = 'onTouchesDown' | 'onTouchesMove' | 'onTouchesUp' | 'onTouchesCancelled';
 
-/** Inside `waitFor` React renders as it does on a device, whereas `act` holds renders back until it ends. */
-function waitForDuration(durationMs: number) {
-  return waitFor(() => sleep(durationMs));
-}
-
 function getSharedCamera(): SharedCamera {
   return screen.getByTestId('viewport').findByType(ViewportGestureDetector).props.sharedCamera;
 }
@@ -32,7 +27,7 @@ function getSharedCamera(): SharedCamera {
 export async function waitForPageTransform(pageIndex = 0) {
   await screen.findByTestId('viewport');
   // A command reaches the camera with the next frame.
-  await waitForDuration(TWO_FRAMES_MS);
+  await sleep(TWO_FRAMES_MS);
   const { layout, camera, lastMove } = getSharedCamera();
   await waitFor(() => expect(camera.get()).toEqual(lastMove.get().camera));
   return getPageTransform(layout.get(), camera.get(), pageIndex);
@@ -64,13 +59,13 @@ export async function dragOnPage(pagePoints: Point[], { pageIndex, isStylus }: T
   const transform = await waitForPageTransform(pageIndex);
   const keyframes = pagePoints.map(point => [toScreenPoint(transform, point)]);
   await withFrozenClock(() => moveFingers(keyframes, isStylus));
-  await waitForDuration(TWO_FRAMES_MS);
+  await sleep(TWO_FRAMES_MS);
 }
 
 /** Taps once, and waits until the tap can no longer become a double tap. */
 export async function tapOnPage(pagePoint: Point, options?: TouchOptions) {
   await dragOnPage([pagePoint], options);
-  await waitForDuration(DOUBLE_TAP_INTERVAL_MS);
+  await sleep(DOUBLE_TAP_INTERVAL_MS);
 }
 
 export async function doubleTapOnPage(pagePoint: Point, { pageIndex }: TouchOptions = {}) {

@@ -40,6 +40,10 @@ it('reveals a line of text at a readable size', () => {
   expect(revealRect({ rect: LABEL_RECT }).height).toBe(20);
 });
 
+it('reveals small print at the scale that the caller knows to be readable', () => {
+  expect(revealRect({ rect: LABEL_RECT, readableScale: 6 }).height).toBe(60);
+});
+
 it('reveals a large rectangle whole', () => {
   expect(revealRect({ rect: { x: 200, y: 200, width: 400, height: 200 } }).width).toBe(320);
 });

@@ -43,6 +43,8 @@ export interface RectTarget {
   rect: Rect;
   /** Only pans. Otherwise the zoom changes to one at which `rect` is readable. */
   keepsZoom?: boolean;
+  /** The dp per point at which the rectangle's text is readable, where its font size is known. */
+  readableScale?: number;
 }
 
 /** A position, a rectangle to reveal, or a page to show fitted. */
@@ -92,8 +94,9 @@ function resolvePage(layout: ViewportLayout, pageIndex: number): Camera {
   return centerInArea(layout, layout.contentArea, { pageIndex, center, scale });
 }
 
-function getReadableScale(layout: ViewportLayout, { pageIndex, rect }: RectTarget, currentScale: number): number {
-  const minScale = Math.max(READABLE_SCALE, READABLE_SIDE_DP / Math.min(rect.width, rect.height));
+function getReadableScale(layout: ViewportLayout, target: RectTarget, currentScale: number): number {
+  const { pageIndex, rect, readableScale } = target;
+  const minScale = readableScale ?? Math.max(READABLE_SCALE, READABLE_SIDE_DP / Math.min(rect.width, rect.height));
   const maxScale = getFitScale(rect, layout.clearArea) * MAX_REVEALED_FRACTION;
   const fittedScale = getPageFrame(layout, pageIndex).scale;
   return clampScale(layout, pageIndex, Math.max(fittedScale, clamp(currentScale, minScale, maxScale)));
