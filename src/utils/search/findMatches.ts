@@ -37,7 +37,7 @@ export function findMatches(
   return phraseMatches.length > 0 || words.length === 1 ? phraseMatches : findTerms(words);
 }
 
-function compareReadingOrder(a: PageObject, b: PageObject): number {
+export function compareReadingOrder(a: PageObject, b: PageObject): number {
   const rowDifference = Math.floor(a.bounds.y / ROW_HEIGHT_PT) - Math.floor(b.bounds.y / ROW_HEIGHT_PT);
   return rowDifference || a.bounds.x - b.bounds.x || a.id - b.id;
 }

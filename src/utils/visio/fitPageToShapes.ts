@@ -6,18 +6,20 @@ import {
   type Point,
   type Rect,
 } from '../graphics/geometry';
-import { IDENTITY_MATRIX, transformPoint } from '../graphics/matrix';
+import { IDENTITY_MATRIX, transformPoint, type Matrix } from '../graphics/matrix';
 import type { TimeSlicer } from '../tasks/TimeSlicer';
 import { getFileProblem } from './fileProblem';
 import type { DocumentResolver } from './inheritance/DocumentResolver';
 import type { ResolvedShape } from './inheritance/ResolvedShape';
 import { findShapeOutline } from './inspect/findShapeOutline';
 import type { Page } from './model/VisioDocument';
+import { flattenSubpath } from './render/geometry/polyline';
 import { getShapeBox, getShapeToPage } from './render/shapeTransform';
 
 /** The `DrawingResizeType` of a page that grows with its shapes. */
 const AUTOMATIC_RESIZE_TYPE = 1;
 const MARGIN_IN = 0.5;
+const LINES_PER_CURVE = 2;
 
 /**
  * Sizes a page whose writer left that to Visio, so that no shape is cut off. Dia states no page size, and Lucidchart
@@ -29,21 +31,29 @@ export async function fitPageToShapes(resolver: DocumentResolver, page: Page, ti
   const isGrowing = getNumber(page, 'DrawingResizeType') === AUTOMATIC_RESIZE_TYPE;
   if (hasSize && !(isGrowing && resolver.document.visioVersion === null)) return;
 
-  const corners = await listShapeCorners(resolver, page, timeSlicer);
-  const outsideCorners = hasSize ? corners.filter(corner => !containsPoint(pageRect, corner)) : corners;
+  const shapes = await resolveShapes(resolver, page, timeSlicer);
+  const outsideCorners: Point[] = [];
+  for (const shape of shapes) {
+    if (timeSlicer.isSliceExpired()) await timeSlicer.startNextSlice();
+    const points = getDrawnPoints(shape, IDENTITY_MATRIX).filter(point => !hasSize || !containsPoint(pageRect, point));
+    if (points.length > 0) outsideCorners.push(...getRectCorners(getBoundingRect(points)));
+  }
   if (outsideCorners.length === 0) return;
   const outsideRect = inflateRect(getBoundingRect(outsideCorners), MARGIN_IN);
-  resizePage(page, hasSize ? getBoundingRect([pageRect, outsideRect].flatMap(getRectCorners)) : outsideRect);
+  resizePage(page, shapes, hasSize ? getBoundingRect([pageRect, outsideRect].flatMap(getRectCorners)) : outsideRect);
 }
 
 function getNumber(page: Page, cellName: string): number {
   return Number(page.pageSheet.cells.get(cellName)?.value);
 }
 
-async function listShapeCorners(resolver: DocumentResolver, page: Page, timeSlicer: TimeSlicer): Promise<Point[]> {
+async function resolveShapes(
+  resolver: DocumentResolver,
+  page: Page,
+  timeSlicer: TimeSlicer,
+): Promise<readonly ResolvedShape[]> {
   try {
-    const { shapes } = await resolver.resolvePage(page, timeSlicer);
-    return shapes.filter(shape => shape.type !== 'Guide').flatMap(getShapeCorners);
+    return (await resolver.resolvePage(page, timeSlicer)).shapes;
   } catch (error) {
     // A damaged page fails when it is drawn, and the other pages still open.
     if (getFileProblem(error) === 'damaged') return [];
@@ -51,25 +61,35 @@ async function listShapeCorners(resolver: DocumentResolver, page: Page, timeSlic
   }
 }
 
-/** Includes the vertices of the geometry, which Dia draws outside the shape's box. */
-function getShapeCorners(shape: ResolvedShape): Point[] {
-  const shapeToDrawing = getShapeToPage(shape, IDENTITY_MATRIX);
+/** Measures the geometry itself, because exporters draw outside a shape's box, or leave most of the box empty. */
+function getDrawnPoints(shape: ResolvedShape, parentToDrawing: Matrix): Point[] {
+  if (shape.type === 'Guide') return [];
+  const shapeToDrawing = getShapeToPage(shape, parentToDrawing);
   const outline = findShapeOutline(shape, shapeToDrawing);
   const subpaths = outline ? outline.filledSubpaths.concat(outline.strokedSubpaths) : [];
-  const boxCorners = getRectCorners(getShapeBox(shape)).map(corner => transformPoint(shapeToDrawing, corner));
-  return boxCorners.concat(subpaths.flatMap(({ start, segments }) => [start, ...segments]));
+  const fillsBox = shape.foreignData !== undefined || shape.text.some(token => token.type === 'text');
+  const boxCorners = fillsBox ? getRectCorners(getShapeBox(shape)) : [];
+  return [
+    ...subpaths.flatMap(subpath => flattenSubpath(subpath, LINES_PER_CURVE)),
+    ...boxCorners.map(corner => transformPoint(shapeToDrawing, corner)),
+    ...shape.children.flatMap(child => getDrawnPoints(child, shapeToDrawing)),
+  ];
 }
 
 /** `rect` is in the page's present drawing coordinates. */
-function resizePage(page: Page, rect: Rect): void {
+function resizePage(page: Page, shapes: readonly ResolvedShape[], rect: Rect): void {
   page.pageSheet.cells.set('PageWidth', { value: rect.width }).set('PageHeight', { value: rect.height });
+  // A shape can inherit its pin from its master, so the resolved pins are moved.
+  const pins = shapes.map(shape => ({
+    x: shape.getNumber('PinX', 0) - rect.x,
+    y: shape.getNumber('PinY', 0) - rect.y,
+  }));
   const loadStoredContents = page.loadContents.bind(page);
   page.loadContents = async timeSlicer => {
     const contents = await loadStoredContents(timeSlicer);
-    for (const { cells } of contents.shapes) {
-      cells.set('PinX', { value: Number(cells.get('PinX')?.value ?? 0) - rect.x });
-      cells.set('PinY', { value: Number(cells.get('PinY')?.value ?? 0) - rect.y });
-    }
+    contents.shapes
+      .filter(shape => !shape.isDeleted)
+      .forEach(({ cells }, index) => cells.set('PinX', { value: pins[index].x }).set('PinY', { value: pins[index].y }));
     return contents;
   };
 }

@@ -63,6 +63,17 @@ describe('page size', () => {
     expect((await diagram.indexPage(0)).objects[0].bounds).toEqual({ x: 36, y: 36, width: 144, height: 72 });
   });
 
+  it('also moves a shape that inherits its position', async () => {
+    const masters = [{ id: 1, name: 'Pump', shapes }];
+
+    const diagram = await openTestDiagram({
+      masters,
+      pages: [{ cells: { PageWidth: undefined }, shapes: [{ masterId: 1 }] }],
+    });
+
+    expect((await diagram.indexPage(0)).objects[0].bounds).toMatchObject({ x: 36, y: 36 });
+  });
+
   it('grows an automatically sized page that another program wrote', async () => {
     const diagram = await openTestDiagram({ pages: [growingPage], parts: partsWithoutVersion });
 
