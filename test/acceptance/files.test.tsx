@@ -143,6 +143,14 @@ describe('search', () => {
     expect(await screen.findByText('Page 2 · Database DB-01 standby')).toBeOnTheScreen();
   });
 
+  it('opens a text result at its match', async () => {
+    await searchLibrary('db01');
+
+    await pressListedItem('Network.vsdx');
+
+    expect(await screen.findByText('1 of 1')).toBeOnTheScreen();
+  });
+
   it('says when nothing matches', async () => {
     await searchLibrary('turbine');
 

@@ -86,11 +86,37 @@ it('says when the picker cannot open', async () => {
   expect(await screen.findByText(/The file picker couldn't open/)).toBeOnTheScreen();
 });
 
+describe('a single diagram', () => {
+  it('opens in the viewer without another tap', async () => {
+    await pickFiles(await renderApp(), createDiagramFile('Plan.vsdx', ['Pump', 'Valve']));
+
+    expect(await screen.findByText('Page 1 of 2')).toBeOnTheScreen();
+  });
+
+  it('can be the bundled sample', async () => {
+    await renderApp();
+
+    await pressButton('Try a sample diagram');
+    await screen.findByText('Page 1 of 3');
+    await pressButton('Back');
+
+    await expectListedNames(['Site A network.vsdx']);
+  });
+});
+
 describe('several files', () => {
+  it('open from their results', async () => {
+    await pickFiles(await renderApp(), createDiagramFile('Plan.vsdx', ['Pump', 'Valve']), TEXT_FILE);
+
+    await pressButton('Plan.vsdx');
+
+    expect(await screen.findByText('Page 1 of 2')).toBeOnTheScreen();
+  });
+
   it('each get their own result', async () => {
     await pickFiles(await renderApp(), createDiagramFile(), TEXT_FILE, await createPdfFile('Permit.pdf', 2));
 
-    expect(await screen.findByText('Imported 2 of 3 files')).toBeOnTheScreen();
+    expect(await screen.findByText('2 of 3 files ready')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Plan.vsdx' })).toHaveTextContent(/1 page$/);
     expect(screen.getByRole('button', { name: 'Permit.pdf' })).toHaveTextContent(/2 pages$/);
     expect(screen.getByText('This file is not a valid Visio diagram.')).toBeOnTheScreen();
@@ -102,7 +128,7 @@ describe('several files', () => {
     await pressListedItem('Site A');
 
     await pickFiles(services, createDiagramFile('Plan.vsdx'), { name: 'Permit.vsd', bytes: buildVsd() });
-    await screen.findByText('To Site A');
+    await screen.findByText('Saved in Site A');
     await pressButton('Done');
 
     await expectListedNames(['Permit.vsd', 'Plan.vsdx']);
@@ -134,6 +160,37 @@ it('closes at once when a slow copy is canceled', async () => {
 });
 
 describe('open in', () => {
+  it('shows the file that started the app', async () => {
+    const services = createTestServices();
+    services.incomingFiles.sendFiles([createDiagramFile('Plan.vsdx', ['Pump', 'Valve'])]);
+
+    await renderApp(services);
+
+    expect(await screen.findByText('Page 1 of 2')).toBeOnTheScreen();
+  });
+
+  it('replaces the diagram on screen, and leads back to Files', async () => {
+    const services = await renderApp(await createServicesWithLibrary(importDocument));
+    await pressListedItem('Plan.vsdx');
+
+    await sendFiles(services, createDiagramFile('Permit.vsdx', ['Request', 'Approve']));
+    await screen.findByText('Page 1 of 2');
+    await pressButton('Back');
+
+    await expectListedNames(['Permit.vsdx', 'Plan.vsdx']);
+  });
+
+  it('opens the existing document for the same attachment', async () => {
+    const attachment = createDiagramFile('Plan.vsdx', ['Pump', 'Valve']);
+    const services = await renderApp(await createServicesWithLibrary(store => importDocument(store, attachment)));
+
+    await sendFiles(services, attachment);
+    await screen.findByText('Page 1 of 2');
+    await pressButton('Back');
+
+    await expectListedNames(['Plan.vsdx']);
+  });
+
   it('imports the files that started the app', async () => {
     const services = createTestServices();
     services.incomingFiles.sendFiles([createDiagramFile('%E5%9B%B3%E9%9D%A2.vsdx'), { name: null, bytes: buildVdx() }]);

@@ -6,11 +6,20 @@ import { enterText, pressButton } from './userActions';
 /** An item's label is its name, followed by "Folder" or by its size. */
 const ITEM_LABEL_PATTERN = /^(.+?), (Folder|[\d.]+ [KMG]B), /;
 
+type TestElement = ReturnType<typeof screen.getByLabelText>;
+
+function getRowIndex(element: TestElement): number {
+  return element.props.index ?? getRowIndex(element.parent!);
+}
+
+// The list recycles its cells, so their order in the tree is not their order on screen.
+function getListedItems() {
+  return screen.queryAllByLabelText(ITEM_LABEL_PATTERN).sort((a, b) => getRowIndex(a) - getRowIndex(b));
+}
+
 /** Returns the names of the folders and the file names of the documents that Files shows, in order. */
 export function getListedNames() {
-  return screen
-    .queryAllByLabelText(ITEM_LABEL_PATTERN)
-    .map(element => ITEM_LABEL_PATTERN.exec(element.props.accessibilityLabel)![1]);
+  return getListedItems().map(element => ITEM_LABEL_PATTERN.exec(element.props.accessibilityLabel)![1]);
 }
 
 export function expectListedNames(expectedNames: string[]) {
@@ -19,7 +28,7 @@ export function expectListedNames(expectedNames: string[]) {
 
 export async function findListedItem(name: string) {
   await waitFor(() => expect(getListedNames()).toContain(name));
-  return screen.getAllByLabelText(ITEM_LABEL_PATTERN)[getListedNames().indexOf(name)];
+  return getListedItems()[getListedNames().indexOf(name)];
 }
 
 export async function pressListedItem(name: string) {

@@ -20,6 +20,7 @@ interface BreadcrumbProps {
 export function Breadcrumb({ path, onOpenFolder, onShowMenu }: BreadcrumbProps): ReactElement {
   const { t } = useTranslation('files');
   const scrollViewRef = useRef<ScrollView>(null);
+  const scrollToEnd = (): void => scrollViewRef.current?.scrollToEnd({ animated: false });
   const segments = [{ id: null, name: t('allFiles') }, ...path];
   const currentName = segments[segments.length - 1].name;
   const currentText = (
@@ -34,7 +35,8 @@ export function Breadcrumb({ path, onOpenFolder, onShowMenu }: BreadcrumbProps):
       alwaysBounceHorizontal={false}
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
-      onContentSizeChange={() => scrollViewRef.current?.scrollToEnd({ animated: false })}
+      onContentSizeChange={scrollToEnd}
+      onLayout={scrollToEnd}
     >
       {segments.slice(0, -1).map(({ id, name }) => (
         <Touchable key={id ?? ''} onPress={() => onOpenFolder(id)} style={styles.segment}>

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useMemo, useState } from 'react';
 import type { Folder } from '../../store/database/folderRepository';
@@ -5,7 +6,11 @@ import { getFolderQuery, type ItemListing, type LibraryItem } from '../../store/
 import { SORT_ORDER_PREFERENCE } from '../../store/files/listPreferences';
 import { getSearchQuery } from '../../store/files/searchLibrary';
 import { useAppStore } from '../hooks/useAppStore';
+import { useDebouncedValue } from '../hooks/useDebouncedValue';
 import { usePreference } from '../hooks/usePreference';
+
+/** A search reads the text of every page, so it waits for a pause in typing. */
+const SEARCH_DELAY_MS = 150;
 
 export interface FileBrowser {
   folderId: string | null;
@@ -32,11 +37,11 @@ export function useFileBrowser(): FileBrowser {
   const [sortOrder] = usePreference(SORT_ORDER_PREFERENCE);
   const [folderId, setFolderId] = useState<string | null>(null);
   const [searchText, setSearchText] = useState('');
-  const folderQuery = useQuery({ ...getFolderQuery(store, folderId, sortOrder), placeholderData: keepPreviousData });
-  const searchQuery = useQuery({
-    ...getSearchQuery(store, searchText.trim(), sortOrder),
-    placeholderData: keepPreviousData,
-  });
+  const queryText = useDebouncedValue(searchText.trim(), searchText === '' ? 0 : SEARCH_DELAY_MS);
+  // While another screen covers Files, its changes must not reload the list and its thumbnails.
+  const queryOptions = { enabled: useIsFocused(), placeholderData: keepPreviousData };
+  const folderQuery = useQuery({ ...getFolderQuery(store, folderId, sortOrder), ...queryOptions });
+  const searchQuery = useQuery({ ...getSearchQuery(store, queryText, sortOrder), ...queryOptions });
 
   const isSearching = searchText.trim() !== '' && searchQuery.data !== null;
   const activeQuery = isSearching ? searchQuery : folderQuery;

@@ -18,10 +18,9 @@ function getTitle(t: TFunction<'fileImport'>, entries: ImportEntry[]): string {
   if (!entries.every(isEntryFinished)) return t('title.importing', { count });
   const documents = entries.flatMap(({ state }) => ('document' in state ? state.document : []));
   if (documents.length === 0) return t('title.notImported', { count });
-  if (!documents.some(canOpenDocument)) return t('title.notOpened', { count });
-  return documents.length === count
-    ? t('title.imported', { count })
-    : t('title.partlyImported', { importedCount: documents.length, count });
+  const readyCount = documents.filter(canOpenDocument).length;
+  if (readyCount === 0) return t('title.notOpened', { count });
+  return t(readyCount === count ? 'title.imported' : 'title.partlyImported', { readyCount, count });
 }
 
 export function ImportSheet({ entries }: { entries: ImportEntry[] }): ReactElement {
@@ -31,6 +30,7 @@ export function ImportSheet({ entries }: { entries: ImportEntry[] }): ReactEleme
   const isOpen = entries.length > 0;
   const isFinished = entries.every(isEntryFinished);
   const hasDestination = !isFinished || entries.some(({ state }) => state.status === 'imported');
+  const folderName = folderPath?.at(-1)?.name ?? t('files:allFiles');
   const title = getTitle(t, entries);
   const closeSheet = (): void => store.imports.clearEntries();
   useAnnouncement(isOpen ? title : undefined);
@@ -49,9 +49,7 @@ export function ImportSheet({ entries }: { entries: ImportEntry[] }): ReactEleme
             onPress={closeSheet}
           />
         }
-        subtitle={
-          hasDestination ? t('destination', { folderName: folderPath?.at(-1)?.name ?? t('files:allFiles') }) : undefined
-        }
+        subtitle={hasDestination ? t(isFinished ? 'location' : 'destination', { folderName }) : undefined}
       >
         <Card>
           {entries.map(entry => (

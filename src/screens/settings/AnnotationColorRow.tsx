@@ -2,6 +2,7 @@ import PaletteIcon from 'lucide-react-native/icons/palette';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ANNOTATION_COLOR_PREFERENCE } from '../../store/settings/annotationDefaults';
+import { ANNOTATION_COLORS, type AnnotationColorName } from '../../utils/annotations/annotationColors';
 import { ColorSwatch, ColorSwatches } from '../components/ColorSwatches';
 import { Icon } from '../components/Icon';
 import { NavigationRow } from '../components/NavigationRow';
@@ -9,9 +10,12 @@ import { Sheet } from '../components/Sheet';
 import { usePreference } from '../hooks/usePreference';
 
 export function AnnotationColorRow(): ReactElement {
-  const { t } = useTranslation('settings');
+  const { t } = useTranslation(['settings', 'common']);
   const [color, setColor] = usePreference(ANNOTATION_COLOR_PREFERENCE);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const colorName = (Object.keys(ANNOTATION_COLORS) as AnnotationColorName[]).find(
+    name => ANNOTATION_COLORS[name] === color,
+  );
 
   function chooseColor(nextColor: string): void {
     setColor(nextColor);
@@ -24,6 +28,7 @@ export function AnnotationColorRow(): ReactElement {
         title={t('annotationColor.title')}
         leading={<Icon icon={PaletteIcon} color="onSurfaceVariant" />}
         value={<ColorSwatch color={color} size={22} />}
+        accessibilityValue={{ text: colorName && t(`common:colors.${colorName}`) }}
         onPress={() => setIsSheetOpen(true)}
       />
       <Sheet
