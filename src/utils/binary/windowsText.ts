@@ -3,7 +3,7 @@ import { latin1toString } from '@exodus/bytes/single-byte.js';
 import { utf16toStringLoose } from '@exodus/bytes/utf16.js';
 
 export const ANSI_CHARSET = 0;
-export const SYMBOL_CHARSET = 2;
+const SYMBOL_CHARSET = 2;
 
 export const ANSI_CODE_PAGE = 1252;
 

@@ -34,7 +34,7 @@ export interface VsdShape extends VsdSheet {
   children?: VsdShape[];
 }
 
-const SINGLE_ROW_TYPES = [
+export const SINGLE_ROW_TYPES = [
   ChunkType.transform,
   ChunkType.endpoints,
   ChunkType.textTransform,
@@ -45,6 +45,7 @@ const SINGLE_ROW_TYPES = [
   ChunkType.layerMembership,
   ChunkType.groupProperties,
   ChunkType.foreignProperties,
+  ChunkType.imageProperties,
   ChunkType.pageProperties,
 ];
 const NO_ID = -1;

@@ -5,7 +5,7 @@ import { ChunkType } from './chunkTypes';
 import type { FileVersion } from './parseChunks';
 import { findPointer, type StreamPointer, type StreamStore } from './StreamStore';
 
-export interface Font {
+interface Font {
   family: string;
   charset: number;
 }
@@ -18,7 +18,9 @@ export interface Names {
 const COLOR_COUNT_OFFSET = 2;
 const FIRST_COLOR_OFFSET = 4;
 const NAME_TEXT_OFFSET = 4;
-const NAME_INDEX_ENTRY_LENGTH = 13;
+const FIRST_NAME_ENTRY_OFFSET = 4;
+const NAME_ENTRY_LENGTH = 13;
+const NAME_OWNER_OFFSET = 8;
 const UNICODE_FONT_FAMILY_OFFSET = 4;
 const ANSI_FONT_CHARSET_OFFSET = 2;
 const ANSI_FONT_FAMILY_OFFSET = 6;
@@ -68,17 +70,21 @@ export class DocumentTables {
     return this.fontsById.get(fontId);
   }
 
-  /** Returns the names that `nameIndex` gives to the pages, masters, shapes or rows beside it, by their ids. */
-  readNameIndex(nameIndex: Chunk | undefined): Map<number, Names> {
-    const namesByOwnerId = new Map<number, Names>();
-    if (!nameIndex) return namesByOwnerId;
+  /** `nameIndex` names the pages, masters, shapes or rows beside it. Returns a function that looks one up by its id. */
+  readNameIndex(nameIndex: Chunk | undefined): (ownerId: number) => Names {
+    if (!nameIndex) return () => ({});
+    const entryOffsetsByOwnerId = new Map<number, number>();
     const entryCount = seekData(nameIndex, 0, 4).readUint32();
     for (let index = 0; index < entryCount; index++) {
-      const reader = seekData(nameIndex, 4 + index * NAME_INDEX_ENTRY_LENGTH, NAME_INDEX_ENTRY_LENGTH);
-      const names = { name: this.getName(reader.readInt32()), universalName: this.getName(reader.readInt32()) };
-      namesByOwnerId.set(reader.readInt32(), names);
+      const entryOffset = FIRST_NAME_ENTRY_OFFSET + index * NAME_ENTRY_LENGTH;
+      entryOffsetsByOwnerId.set(seekData(nameIndex, entryOffset + NAME_OWNER_OFFSET, 4).readInt32(), entryOffset);
     }
-    return namesByOwnerId;
+    return ownerId => {
+      const entryOffset = entryOffsetsByOwnerId.get(ownerId);
+      if (entryOffset === undefined) return {};
+      const reader = seekData(nameIndex, entryOffset, NAME_OWNER_OFFSET);
+      return { name: this.getName(reader.readInt32()), universalName: this.getName(reader.readInt32()) };
+    };
   }
 
   private getName(nameId: number): string | undefined {

@@ -8,7 +8,7 @@ const MAX_MATCH_LENGTH = 18;
 const MAX_GROUP_OUTPUT_LENGTH = 8 * MAX_MATCH_LENGTH;
 // On Hermes, a loop copies shorter matches faster than a call does.
 const MIN_NATIVE_COPY_LENGTH = 6;
-// Page streams compress to about a quarter of their size.
+// Sizes the first output buffer, so that a small stream rarely needs a second one.
 const TYPICAL_EXPANSION = 5;
 const BLOCK_INPUT_LENGTH = 16 * 1024;
 

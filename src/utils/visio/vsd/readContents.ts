@@ -36,7 +36,7 @@ export async function readContents(
 ): Promise<PageContents> {
   const pageSheet = findChild(drawing.root, ChunkType.pageSheet);
   if (!pageSheet) throw new VisioFormatError(drawing.damageReason ?? `drawing ${drawing.root.id} has no page sheet`);
-  const namesByShapeId = context.tables.readNameIndex(findChild(pageSheet, ChunkType.nameIndex));
+  const getNames = context.tables.readNameIndex(findChild(pageSheet, ChunkType.nameIndex));
   const unreadShapesById = indexShapeChunks(drawing.root);
   const shapes: Shape[] = [];
   const connections: Connection[] = [];
@@ -48,8 +48,8 @@ export async function readContents(
     if (!chunk) throw new VisioFormatError(`shapeId ${shapeId} is missing or has more than one parent`);
     unreadShapesById.delete(shapeId);
 
-    const names = namesByShapeId.get(shapeId);
-    const shape = readShape(chunk, names?.name ?? names?.universalName, context);
+    const { name, universalName } = getNames(shapeId);
+    const shape = readShape(chunk, name ?? universalName, context);
     const masterId = shape.masterId ?? ancestorMasterId;
     // The file names the master in each subshape of an instance, and the model only in its outermost shape.
     if (masterId === ancestorMasterId && readOptionalId(chunk, INSTANCE_ROOT_OFFSET) !== shapeId) {

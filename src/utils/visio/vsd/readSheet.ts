@@ -81,10 +81,10 @@ function readIndexedRows(list: Chunk, cellReader: CellReader): Row[] {
 function readNamedRows(list: Chunk, cellReader: CellReader): Row[] {
   const rows = list.children.filter(row => row.type !== ChunkType.nameIndex);
   if (rows.length === 0) return [];
-  const namesByRowId = cellReader.tables.readNameIndex(findChild(list, ChunkType.nameIndex));
+  const getNames = cellReader.tables.readNameIndex(findChild(list, ChunkType.nameIndex));
   return rows.map(row => {
-    const names = namesByRowId.get(row.id);
-    const name = names?.universalName ?? names?.name ?? `Row_${row.id}`;
+    const names = getNames(row.id);
+    const name = names.universalName ?? names.name ?? `Row_${row.id}`;
     return { name, isDeleted: false, cells: cellReader.readRow(row) };
   });
 }

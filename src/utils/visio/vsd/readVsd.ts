@@ -64,10 +64,8 @@ async function readDocument(streamsByPath: Map<string, Uint8Array>, timeSlicer: 
   function listDrawings(listType: number, drawingType: number): NamedPointer[] {
     const pointers = store.readPointerList(findPointer(rootPointers, listType));
     const nameIndexPointer = findPointer(pointers, ChunkType.nameIndex);
-    const namesById = tables.readNameIndex(nameIndexPointer && store.readStream(nameIndexPointer));
-    return pointers
-      .filter(({ type }) => type === drawingType)
-      .map(pointer => ({ pointer, ...namesById.get(pointer.id) }));
+    const getNames = tables.readNameIndex(nameIndexPointer && store.readStream(nameIndexPointer));
+    return pointers.filter(({ type }) => type === drawingType).map(pointer => ({ pointer, ...getNames(pointer.id) }));
   }
 
   const masterEntries = listDrawings(ChunkType.masterList, ChunkType.master);

@@ -3,9 +3,9 @@ import { readCompoundFileStreams } from '../../binary/compoundFile';
 import { convertToFormatError } from './damage';
 import { readApplicationMajorVersion } from './summaryProperties';
 
-export type VsdEdition = VsdDrawingEdition | { type: 'rightsProtected' } | { type: 'notVisio' };
+type VsdEdition = VsdDrawingEdition | { type: 'rightsProtected' } | { type: 'notVisio' };
 
-export interface VsdDrawingEdition {
+interface VsdDrawingEdition {
   type: 'drawing';
   /** 5 or less before Visio 2000, 6 for 2000 and 2002, and 11 for every later edition. */
   fileVersion: number;

@@ -2,7 +2,7 @@ import { ChunkType } from './chunkTypes';
 import type { FileVersion } from './parseChunks';
 
 /** How a cell's value is stored. docs/vsd-format.md describes each encoding. */
-export type CellEncoding =
+type CellEncoding =
   | 'uint8'
   | 'uint16'
   | 'float64'
@@ -34,7 +34,7 @@ export interface CellLayout {
   fileVersion?: FileVersion;
 }
 
-export interface RowLayout {
+interface RowLayout {
   geometryType?: string;
   /** Where the formulas start, in rows whose formulas are read. */
   formulaOffsets?: Record<FileVersion, number>;
@@ -126,7 +126,6 @@ export const ROW_LAYOUTS: Record<number, RowLayout | undefined> = {
     cells: [
       { name: 'NonPrinting', offset: 0, encoding: 'flag', mask: 0x02 },
       { name: 'HideText', offset: 0, encoding: 'flag', mask: 0x20 },
-      { name: 'ObjType', offset: 6, encoding: 'uint8' },
       { name: 'LangID', offset: 18, encoding: 'uint16', fileVersion: 11 },
     ],
   },
