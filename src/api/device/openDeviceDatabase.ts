@@ -1,4 +1,5 @@
 import { open } from '@op-engineering/op-sqlite';
+import { SerialQueue } from '../../utils/tasks/SerialQueue';
 import type { SqlDatabase, SqlValue } from './SqlDatabase';
 
 export async function openDeviceDatabase(): Promise<SqlDatabase> {
@@ -7,24 +8,19 @@ export async function openDeviceDatabase(): Promise<SqlDatabase> {
   await connection.execute('PRAGMA foreign_keys = ON');
 
   // op-sqlite defers executeBatch, so a later execute or close would overtake it.
-  let previousCall: Promise<unknown> = Promise.resolve();
-  function enqueueCall<Result>(call: () => Promise<Result>): Promise<Result> {
-    const result = previousCall.then(call, call);
-    previousCall = result;
-    return result;
-  }
+  const calls = new SerialQueue();
 
   return {
     execute: <Row>(sql: string, parameters?: SqlValue[]) =>
-      enqueueCall(async () => (await connection.execute(sql, parameters)).rows as Row[]),
+      calls.runTask(async () => (await connection.execute(sql, parameters)).rows as Row[]),
 
     runTransaction: statements =>
-      enqueueCall(async () => {
+      calls.runTask(async () => {
         // executeBatch runs in a transaction of its own, and rejects an empty batch.
         if (statements.length === 0) return;
         await connection.executeBatch(statements.map(({ sql, parameters = [] }) => [sql, parameters]));
       }),
 
-    close: () => enqueueCall(() => connection.closeAsync()),
+    close: () => calls.runTask(() => connection.closeAsync()),
   };
 }
