@@ -151,7 +151,7 @@ describe('faults', () => {
 
   it.each([
     ['a large part of the drawing', [1, 20], 1],
-    ['one leftover shape', [1, 2, 3, 4, 20], 0],
+    ['one leftover shape', [...new Array(10).fill(1), 20], 0],
   ])('warns about shapes outside the page only for a large part: %s', async (_title, positions, expectedCount) => {
     const shapes = positions.map(PinX => buildRectangle({ cells: { PinX } }));
 

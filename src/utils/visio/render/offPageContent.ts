@@ -3,14 +3,21 @@ import type { DisplayItem } from '../../graphics/displayList';
 import { containsPoint, intersectRects, type Rect } from '../../graphics/geometry';
 
 /** A few shapes beside the page are leftovers, which Visio does not print either. */
-const MIN_OFF_PAGE_SHARE = 0.25;
+const MIN_OFF_PAGE_SHARE = 0.1;
 
-/** True if so many top-level shapes lie outside `pageRect` that the page shows only a part of the drawing. */
+/** True if so many shapes lie outside `pageRect` that the page shows only a part of the drawing. */
 export function hasOffPageContent(shapeGroups: readonly DisplayItem[], pageRect: Rect): boolean {
-  const offPageCount = shapeGroups.filter(
+  const leafGroups = shapeGroups.flatMap(listLeafShapeGroups);
+  const offPageCount = leafGroups.filter(
     group => !startsInRect(group, pageRect) && isOutsideRect(group, pageRect),
   ).length;
-  return offPageCount > 0 && offPageCount >= MIN_OFF_PAGE_SHARE * shapeGroups.length;
+  return offPageCount > 0 && offPageCount >= MIN_OFF_PAGE_SHARE * leafGroups.length;
+}
+
+function listLeafShapeGroups(item: DisplayItem): DisplayItem[] {
+  if (item.type !== 'group' || item.shapeId === undefined) return [];
+  const memberGroups = item.items.flatMap(listLeafShapeGroups);
+  return memberGroups.length > 0 ? memberGroups : [item];
 }
 
 /** Decides for most shapes without computing their bounds. */
