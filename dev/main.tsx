@@ -1,6 +1,7 @@
 import { createRoot } from 'react-dom/client';
 import { App } from '../src/App';
 import { readBrowserFiles } from './browser/browserFiles';
+import { suppressRetargetedClick } from './browser/suppressRetargetedClick';
 import { createDevServices } from './createDevServices';
 import { PREVIEW_DEVICES, type PreviewDeviceName } from './previewDevices';
 
@@ -21,6 +22,7 @@ addEventListener('drop', async event => {
   services.incomingFiles.sendFiles(await readBrowserFiles(event.dataTransfer?.files ?? []));
 });
 addEventListener('keydown', event => event.key === 'Escape' && services.backButton.press(), { capture: true });
+addEventListener('touchend', suppressRetargetedClick, { capture: true });
 document.addEventListener('visibilitychange', () => services.foregroundStatus.setValue(!document.hidden));
 
 createRoot(document.getElementById('root')!).render(<App services={services} />);

@@ -15,6 +15,7 @@ import { ModalLayer } from './ModalLayer';
 const ANIMATION_CONFIG = { duration: MOTION_DURATION_MS };
 const LIST_SNAP_POINTS = ['85%'];
 const TOP_GAP = 12;
+const FOOTER_GAP = 4;
 export const SHEET_PADDING = 16;
 
 export const InsideSheetContext = createContext(false);
@@ -124,7 +125,7 @@ function SheetSurface({
             </>
           ) : (
             <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-              <View style={[styles.content, { paddingBottom: footer ? footerHeight : bottomPadding }]}>
+              <View style={[styles.content, { paddingBottom: footer ? footerHeight + FOOTER_GAP : bottomPadding }]}>
                 {header}
                 {children}
               </View>
@@ -146,5 +147,5 @@ const useStyles = createThemedStyles(colors => ({
   handleIndicator: { width: 36, height: 5, backgroundColor: colors.outlineVariant },
   content: { paddingHorizontal: SHEET_PADDING },
   header: { paddingBottom: 14 },
-  footer: { padding: SHEET_PADDING, backgroundColor: colors.surface },
+  footer: { padding: SHEET_PADDING, paddingTop: SHEET_PADDING - FOOTER_GAP, backgroundColor: colors.surface },
 }));
