@@ -73,7 +73,7 @@ export class Canvas {
       ...shape,
       masterId: master.id,
       cells: { PinX: pin.x, PinY: pin.y, ...shape.cells },
-      children: master.shapes[0].children?.map(child => ({ masterShapeId: child.id })),
+      children: master.shapes[0].children?.map(child => ({ masterShapeId: child.id, layerIds: shape.layerIds })),
     };
   }
 

@@ -1,5 +1,4 @@
-import type { MasterSpec, ShapeSpec } from '../../test/builders/vsdx/diagramSpec';
-import { createConnector } from '../../test/builders/vsdx/diagramSpec';
+import { createConnector, type MasterSpec, type ShapeSpec } from '../../test/builders/vsdx/diagramSpec';
 import { Canvas, repeat } from './Canvas';
 import { COLORS, createStyleCells, createTextSections, toInches, type ShapeStyle } from './style';
 

@@ -3,7 +3,7 @@ import { decodeXml } from '../xml/decodeXml';
 import { parseXml } from '../xml/parseXml';
 import { XmlSyntaxError } from '../xml/XmlSyntaxError';
 import { VisioFormatError } from './errors';
-import { DOCUMENT_PART_NAME, listZipEntries, readContentTypes } from './vsdx/zipDirectory';
+import { DOCUMENT_PART_NAME, isStencilPackage, listZipEntries } from './vsdx/zipDirectory';
 
 /** What a file holds, whatever its name says. */
 export type DetectedContent =
@@ -46,7 +46,7 @@ async function detectCompoundFileContent(bytes: Uint8Array): Promise<DetectedCon
 function detectZipContent(bytes: Uint8Array, head: string): DetectedContent {
   try {
     if (!listZipEntries(bytes).has(DOCUMENT_PART_NAME)) return { type: 'unknown' };
-    return { type: readContentTypes(bytes).includes('vnd.ms-visio.stencil') ? 'stencil' : 'vsdx' };
+    return { type: isStencilPackage(bytes) ? 'stencil' : 'vsdx' };
   } catch (error) {
     if (!(error instanceof VisioFormatError)) throw error;
     // A truncated archive has lost its directory, but its first entries still carry their names.
@@ -57,7 +57,7 @@ function detectZipContent(bytes: Uint8Array, head: string): DetectedContent {
 async function readRootElementName(headBytes: Uint8Array): Promise<string | undefined> {
   const topLevelNames: string[] = [];
   try {
-    const xml = decodeXml(headBytes);
+    const xml = await decodeXml(headBytes);
     if (/^\s*</.test(xml)) await parseXml(xml, { readChild: name => void topLevelNames.push(name) });
   } catch (error) {
     // `headBytes` usually ends in the middle of the document.

@@ -25,6 +25,7 @@ export interface Master {
   universalName?: string;
   /** Nonzero for a custom fill pattern, line pattern or line end. */
   patternFlags: number;
+  /** Needed only when `patternFlags` is nonzero. */
   pageSheet?: Sheet;
   loadContents(timeSlicer: TimeSlicer): Promise<PageContents>;
 }

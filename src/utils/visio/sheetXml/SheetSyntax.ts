@@ -20,12 +20,13 @@ export function createSheetReader(sheet: Sheet, readSheetChild: SheetChildReader
   return { readChild: (name, getAttributes) => readSheetChild(sheet, name, getAttributes) };
 }
 
-/** Returns the reader of the `PageSheet` element of a page or master. */
+/** Returns the reader of the `PageSheet` element of a page or pattern master. No other master's is drawn with. */
 export function createPageSheetReader(
   owner: PageHeader | MasterHeader,
   attributes: XmlAttributes,
   readSheetChild: SheetChildReader,
-): ElementReader {
+): ElementReader | undefined {
+  if ('patternFlags' in owner && owner.patternFlags === 0) return undefined;
   owner.pageSheet = createSheet(attributes);
   return createSheetReader(owner.pageSheet, readSheetChild);
 }

@@ -23,6 +23,7 @@ export async function readPageContents(
   syntax: SheetSyntax,
   timeSlicer: TimeSlicer,
 ): Promise<PageContents> {
+  enforceLimit('shapesPerPage', countShapeTags(xml));
   const contents: PageContents = { shapes: [], connections: [] };
   try {
     await parseXml(xml, { readChild: () => new PageContentsReader(contents, syntax) }, timeSlicer);
@@ -31,6 +32,15 @@ export async function readPageContents(
     contents.damageReason = error.message;
   }
   return contents;
+}
+
+/** Much faster than parsing, so that a page over the limit is refused at once. */
+function countShapeTags(xml: string): number {
+  let tagCount = 0;
+  for (const tagStart of ['<Shape ', ':Shape ']) {
+    for (let index = xml.indexOf(tagStart); index !== -1; index = xml.indexOf(tagStart, index + 1)) tagCount++;
+  }
+  return tagCount;
 }
 
 export function createConnectsReader(connections: Connection[]): ElementReader {
@@ -44,7 +54,11 @@ export function createConnectsReader(connections: Connection[]): ElementReader {
 }
 
 class PageContentsReader implements ElementReader {
-  private shapeCount: number = 0;
+  /** The white space before the child of a shape that is being read. */
+  private indentation: string = '';
+  private readonly setIndentation = (text: string): void => {
+    this.indentation = text;
+  };
 
   constructor(
     private readonly contents: PageContents,
@@ -60,10 +74,12 @@ class PageContentsReader implements ElementReader {
   private createShapeListReader(shapes: Shape[], depth: number): ElementReader {
     return createListReader('Shape', attributes => {
       enforceLimit('nestingDepth', depth);
-      enforceLimit('shapesPerPage', ++this.shapeCount);
       const shape = createShape(attributes);
       shapes.push(shape);
-      return { readChild: (name, getAttributes) => this.readShapeChild(shape, depth, name, getAttributes) };
+      return {
+        readChild: (name, getAttributes) => this.readShapeChild(shape, depth, name, getAttributes),
+        readText: this.setIndentation,
+      };
     });
   }
 
@@ -78,7 +94,7 @@ class PageContentsReader implements ElementReader {
         return this.createShapeListReader(shape.children, depth + 1);
       case 'Text':
         shape.text = [];
-        return new ShapeTextReader(shape.text);
+        return new ShapeTextReader(shape.text, this.indentation);
       case 'ForeignData':
         return this.createForeignDataReader(shape, getAttributes());
       default:

@@ -64,7 +64,11 @@ export function createVdxSyntax(fontNamesById: FontNamesById): SheetSyntax {
 function getGeometrySection(sheet: Sheet, attributes: XmlAttributes): Section {
   const section = createSection('Geometry', attributes);
   if (attributes.IX === undefined) section.index = sheet.sections.filter(({ name }) => name === 'Geometry').length;
-  return addSection(sheet, section);
+  // A shape converted from CAD has thousands of sections, in ascending order, so those skip the search.
+  const lastSection: Section | undefined = sheet.sections[sheet.sections.length - 1];
+  if (lastSection?.name !== 'Geometry' || lastSection.index >= section.index) return addSection(sheet, section);
+  sheet.sections.push(section);
+  return section;
 }
 
 /** Returns the sheet's section with the name and index of `section`, which is added when there is none. */

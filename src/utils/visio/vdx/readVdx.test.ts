@@ -2,18 +2,27 @@ import { buildVdxXml, encodeUtf8, VISIO_2003_NAMESPACE } from '../../../../test/
 import { createRectangle } from '../../../../test/builders/vsdx/diagramSpec';
 import { testTimeSlicer } from '../../../../test/builders/vsdx/testTimeSlicer';
 import { XmlSyntaxError } from '../../xml/XmlSyntaxError';
-import type { Cells } from '../model/shapeSheet';
+import type { Cells, TextToken } from '../model/shapeSheet';
 import { readVdx } from './readVdx';
 
 const VISIO_2002_NAMESPACE = 'urn:schemas-microsoft-com:office:visio';
 
+const FORMATTED_TEXT: TextToken[] = [
+  { type: 'character', rowIndex: 0 },
+  { type: 'paragraph', rowIndex: 0 },
+  { type: 'text', text: '  Area:\n' },
+  { type: 'field', rowIndex: 0, cachedText: '12' },
+];
 const CLEAN_XML = buildVdxXml({
   pages: [
     {
       name: 'Entrée',
       shapes: [{ id: 1, children: [createRectangle({ text: 'Shapes\ncafé', data: { Tag: 'P-1' } })] }],
     },
-    { name: 'Second', shapes: [createRectangle({ id: 8 }), createRectangle({ id: 9, beginShapeId: 8 })] },
+    {
+      name: 'Second',
+      shapes: [createRectangle({ id: 8, text: FORMATTED_TEXT }), createRectangle({ id: 9, beginShapeId: 8 })],
+    },
   ],
 });
 

@@ -18,15 +18,15 @@ import { createVdxSyntax } from './createVdxSyntax';
 import { extractShapeLists } from './extractShapeLists';
 import { findUnlistedConnections, removePageSize, restoreZeroLocalPins } from './exportRepairs';
 import { readAnnotations } from './readAnnotations';
+import { restoreControlCharacters } from './restoreControlCharacters';
 
-const VISIO_2002_NAMESPACE = 'urn:schemas-microsoft-com:office:visio';
 const DIA_SIGNATURE = '<!-- Created by Dia';
 /** The top 6 bits of `BuildNumberEdited` are the major version. */
 const MAJOR_VERSION_SHIFT = 26;
 
 /** Reads a .vdx file. The shapes of a page or master are parsed when they are first needed. */
 export async function readVdx(bytes: Uint8Array, timeSlicer: TimeSlicer): Promise<VisioDocument> {
-  const xml = restoreControlCharacters(decodeXml(bytes));
+  const xml = restoreControlCharacters(await decodeXml(bytes, timeSlicer));
   const { outlineXml, shapeListXmls } = extractShapeLists(xml);
   const outlineReader = new OutlineReader(shapeListXmls, xml.includes(DIA_SIGNATURE));
   const documentReader = createListReader('VisioDocument', () => outlineReader);
@@ -37,15 +37,6 @@ export async function readVdx(bytes: Uint8Array, timeSlicer: TimeSlicer): Promis
     outlineReader.damageReason = error.message;
   }
   return outlineReader.createDocument();
-}
-
-/** Visio 2002 writes NUL, tab and line feed at their offset from U+E000. NUL stands for an empty string. */
-function restoreControlCharacters(xml: string): string {
-  if (!xml.includes(`${VISIO_2002_NAMESPACE}'`) && !xml.includes(`${VISIO_2002_NAMESPACE}"`)) return xml;
-  return xml
-    .replace(/&#x[eE]000;|&#57344;|\ue000/g, '')
-    .replace(/&#x[eE]009;|&#57353;|\ue009/g, '\t')
-    .replace(/&#x[eE]00[aA];|&#57354;|\ue00a/g, '\n');
 }
 
 /** Reads the children of `VisioDocument` from the `outlineXml` of `extractShapeLists`. */

@@ -47,7 +47,7 @@ export class OpcPackage {
   }
 
   async readXml(partName: string, timeSlicer?: TimeSlicer): Promise<string> {
-    return decodeXml(await this.readBytes(partName, timeSlicer));
+    return decodeXml(await this.readBytes(partName, timeSlicer), timeSlicer);
   }
 
   /** Passes the content of the part's root element to `rootReader`. */

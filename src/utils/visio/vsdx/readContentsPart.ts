@@ -1,6 +1,5 @@
 import type { TimeSlicer } from '../../tasks/TimeSlicer';
 import { createListReader, getLocalName, type XmlAttributes } from '../../xml/ElementReader';
-import type { ForeignData } from '../model/shapeSheet';
 import type { PageContents } from '../model/VisioDocument';
 import { readPageContents } from '../sheetXml/readPageContents';
 import type { SheetSyntax } from '../sheetXml/SheetSyntax';

@@ -127,7 +127,7 @@ describe('limits', () => {
   });
 
   it('refuses a page with too many shapes', async () => {
-    const parts = { [PAGE_PART_NAME]: writePagePart('<Shape/>'.repeat(LIMITS.shapesPerPage + 1)) };
+    const parts = { [PAGE_PART_NAME]: writePagePart('<Shape ID="1"/>'.repeat(LIMITS.shapesPerPage + 1)) };
 
     await expect(readFirstPage(buildVsdx({ parts }))).rejects.toMatchObject({ limitName: 'shapesPerPage' });
   });

@@ -1,8 +1,8 @@
 // JSZip does not expose an entry's size before it is inflated, so these functions read the directory with fflate.
 
+import { isomorphicDecode } from '@exodus/bytes/encoding.js';
 import { unzipSync, type UnzipFileInfo } from 'fflate';
 import { getErrorMessage } from '../../errors';
-import { decodeXml } from '../../xml/decodeXml';
 import { VisioFormatError } from '../errors';
 
 export const DOCUMENT_PART_NAME = 'visio/document.xml';
@@ -20,25 +20,24 @@ export function normalizePartName(path: string): string {
 /** Returns the inflated size of each part by normalized name. It inflates nothing. */
 export function listZipEntries(bytes: Uint8Array): Map<string, number> {
   const sizesByPartName = new Map<string, number>();
-  readXmlEntries(bytes, ({ name, originalSize }) => {
+  readEntries(bytes, ({ name, originalSize }) => {
     sizesByPartName.set(normalizePartName(name), originalSize);
     return false;
   });
   return sizesByPartName;
 }
 
-/** Returns the XML that lists the package's content types, or an empty string. */
-export function readContentTypes(bytes: Uint8Array): string {
-  const [xml = ''] = readXmlEntries(
+export function isStencilPackage(bytes: Uint8Array): boolean {
+  const contentTypeParts = readEntries(
     bytes,
     entry => normalizePartName(entry.name) === CONTENT_TYPES_PART_NAME && entry.originalSize <= MAX_CONTENT_TYPES_BYTES,
   );
-  return xml;
+  return contentTypeParts.some(part => isomorphicDecode(part).includes('vnd.ms-visio.stencil'));
 }
 
-function readXmlEntries(bytes: Uint8Array, filter: (entry: UnzipFileInfo) => boolean): string[] {
+function readEntries(bytes: Uint8Array, filter: (entry: UnzipFileInfo) => boolean): Uint8Array[] {
   try {
-    return Object.values(unzipSync(bytes, { filter })).map(decodeXml);
+    return Object.values(unzipSync(bytes, { filter }));
   } catch (error) {
     throw new VisioFormatError(`ZIP archive cannot be read: ${getErrorMessage(error)}`);
   }
