@@ -1,7 +1,8 @@
 import { inflateSync } from 'node:zlib';
 import sharp, { type Color, type Sharp } from 'sharp';
 import type { TranscodeOptions } from '../../src/utils/images/ImageProcessor';
-import { decodeImage, rasterizer } from '../support/rasterizer/browserRasterizer';
+import { rasterizer } from '../support/rasterizer/browserRasterizer';
+import { decodeImage } from '../support/rasterizer/decodeImage';
 
 const TRANSLUCENT_RED = { r: 255, g: 0, b: 0, alpha: 0.2 };
 

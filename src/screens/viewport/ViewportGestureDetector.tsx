@@ -67,7 +67,7 @@ export function ViewportGestureDetector({
 
   return (
     <GestureDetector gesture={gesture}>
-      <View collapsable={false} style={StyleSheet.absoluteFill}>
+      <View testID="viewport-surface" collapsable={false} style={StyleSheet.absoluteFill}>
         {children}
       </View>
     </GestureDetector>
