@@ -4,8 +4,8 @@ import { useStore } from 'zustand';
 import { canOpenDocument, type Document } from '../../store/database/documentRepository';
 import type { ImportEntry } from '../../store/import/ImportQueue';
 import { useAppStore } from '../hooks/useAppStore';
-import { useOpenDocument } from '../hooks/useOpenDocument';
 import { ImportSheet } from './ImportSheet';
+import { useOpenImportedDocument } from './useOpenImportedDocument';
 import { useStartImport } from './useStartImport';
 
 /** A single file goes straight to its screen, unless there is a problem to show. */
@@ -19,7 +19,7 @@ function getDocumentToOpen(entries: ImportEntry[]): Document | undefined {
 export function ImportHost(): ReactElement {
   const { imports, services } = useAppStore();
   const startImport = useStartImport();
-  const openDocument = useOpenDocument();
+  const openDocument = useOpenImportedDocument();
   const entries = useStore(imports.entries);
   const documentToOpen = getDocumentToOpen(entries);
 
@@ -33,10 +33,8 @@ export function ImportHost(): ReactElement {
   );
 
   useEffect(() => {
-    if (documentToOpen === undefined) return;
-    imports.clearEntries();
-    openDocument(documentToOpen);
-  }, [documentToOpen, imports, openDocument]);
+    if (documentToOpen) openDocument(documentToOpen);
+  }, [documentToOpen, openDocument]);
 
   return <ImportSheet entries={documentToOpen ? [] : entries} />;
 }

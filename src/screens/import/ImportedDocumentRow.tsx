@@ -13,8 +13,8 @@ import { ProgressBar } from '../components/ProgressBar';
 import { useDrawingProgress } from '../files/useDrawingProgress';
 import { useAppStore } from '../hooks/useAppStore';
 import { useDocument } from '../hooks/useDocument';
-import { useOpenDocument } from '../hooks/useOpenDocument';
 import { DocumentThumbnail } from '../thumbnails/DocumentThumbnail';
+import { useOpenImportedDocument } from './useOpenImportedDocument';
 
 export const LEADING_SIZE = 44;
 
@@ -27,16 +27,11 @@ interface ImportedDocumentRowProps {
 export function ImportedDocumentRow({ importedDocument, isExisting }: ImportedDocumentRowProps): ReactElement {
   const { t } = useTranslation(['fileImport', 'fileProblems', 'common']);
   const { imports } = useAppStore();
-  const openDocument = useOpenDocument();
+  const openDocument = useOpenImportedDocument();
   const document = useDocument(importedDocument.id) ?? importedDocument;
   const progress = useDrawingProgress(document.id);
   const isQueueFinished = useStore(imports.entries, entries => entries.every(isEntryFinished));
   const title = getFileName(document);
-
-  function closeSheetAndOpen(): void {
-    imports.clearEntries();
-    openDocument(document);
-  }
 
   if (!canOpenDocument(document)) {
     const tone = document.parseStatus === 'unsupported' ? 'warning' : 'error';
@@ -59,7 +54,7 @@ export function ImportedDocumentRow({ importedDocument, isExisting }: ImportedDo
       leading={<DocumentThumbnail document={document} width={LEADING_SIZE} height={LEADING_SIZE} />}
       trailing={!progress && <Icon icon={CircleCheckIcon} color="success" size={24} />}
       // Closing the sheet would cancel the imports that are still running.
-      onPress={isQueueFinished ? closeSheetAndOpen : undefined}
+      onPress={isQueueFinished ? () => openDocument(document) : undefined}
     >
       {progress && <ProgressBar label={title} progress={progress.fraction} style={styles.progressBar} />}
     </ListRow>

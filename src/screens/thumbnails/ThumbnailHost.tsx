@@ -3,18 +3,27 @@ import { Image, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import type { CaptureRequest } from '../../store/thumbnails/ThumbnailStore';
 import { useAppStore } from '../hooks/useAppStore';
+import { useAppTheme } from '../theme/appTheme';
 
 /** Lays out the thumbnail that is being captured. It must be attached, so it is mounted behind the screens. */
 export function ThumbnailHost(): ReactElement | null {
   const request = useStore(useAppStore().thumbnails.captureRequest);
-  return request && <CapturedPage key={request.id} request={request} />;
+  const { colors } = useAppTheme();
+  if (request === null) return null;
+  // The screens cover it too, but they are translucent during a transition.
+  return (
+    <View aria-hidden style={styles.host}>
+      <CapturedPage key={request.id} request={request} />
+      <View style={[StyleSheet.absoluteFill, { backgroundColor: colors.background }]} />
+    </View>
+  );
 }
 
 function CapturedPage({ request }: { request: CaptureRequest }): ReactElement {
   const { document, imageUri, size, onReady, onError } = request;
   const viewRef = useRef<View>(null);
   return (
-    <View ref={viewRef} aria-hidden collapsable={false} style={[styles.page, size]}>
+    <View ref={viewRef} collapsable={false} style={size}>
       <Image
         testID="thumbnail-page-image"
         source={{ uri: imageUri }}
@@ -28,5 +37,5 @@ function CapturedPage({ request }: { request: CaptureRequest }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  page: { position: 'absolute', top: 0, left: 0, pointerEvents: 'none' },
+  host: { position: 'absolute', top: 0, left: 0, pointerEvents: 'none' },
 });

@@ -50,15 +50,16 @@ export function getDeletionSummaryQuery(
 }
 
 /** Deletes the folders and documents in `itemIds`, with everything that they contain. Rows go before files. */
-export function deleteItems(context: LibraryContext, itemIds: readonly string[]): Promise<void> {
+export async function deleteItems(context: LibraryContext, itemIds: readonly string[]): Promise<void> {
   const { database, pages } = context;
   const parameters = [JSON.stringify(itemIds)];
-  return changeLibrary(context, async () => {
-    const documents = await database.execute<{ id: string }>(
-      `${DELETED_ROWS} SELECT id FROM deleted_documents`,
-      parameters,
-    );
-    await Promise.all(documents.map(({ id }) => pages.releaseDocument(id)));
+  const documents = await database.execute<{ id: string }>(
+    `${DELETED_ROWS} SELECT id FROM deleted_documents`,
+    parameters,
+  );
+  // This waits for running tasks, which may themselves be waiting to change the library.
+  await Promise.all(documents.map(({ id }) => pages.releaseDocument(id)));
+  await changeLibrary(context, async () => {
     await database.runTransaction([
       { sql: 'DELETE FROM documents WHERE id IN (SELECT value FROM json_each(?))', parameters },
       { sql: 'DELETE FROM folders WHERE id IN (SELECT value FROM json_each(?))', parameters },

@@ -11,8 +11,8 @@ import { DocumentRow } from './DocumentRow';
 import { FolderCard } from './FolderCard';
 import { buildListingRows, type ListingRow } from './listingRows';
 
-const PHONE_GRID = { minCardWidth: 165, gap: 10 };
-const WIDE_GRID = { minCardWidth: 225, gap: 16 };
+const PHONE_GRID = { minCardWidth: 138, gap: 10 };
+const TABLET_GRID = { minCardWidth: 225, gap: 16 };
 
 interface ItemListProps {
   listing: ItemListing;
@@ -22,9 +22,9 @@ interface ItemListProps {
 
 export function ItemList({ listing, layout, paddingBottom }: ItemListProps): ReactElement {
   const { t } = useTranslation('files');
-  const { screenPadding, isWide } = useScreenLayout();
+  const { screenPadding, isTablet } = useScreenLayout();
   const { width, fontScale } = useWindowDimensions();
-  const { minCardWidth, gap } = isWide ? WIDE_GRID : PHONE_GRID;
+  const { minCardWidth, gap } = isTablet ? TABLET_GRID : PHONE_GRID;
   const contentWidth = width - screenPadding.paddingLeft - screenPadding.paddingRight;
   // About half of a card's width is text, which grows with the system's text size.
   const columnCount = Math.max(1, Math.floor((contentWidth + gap) / ((minCardWidth * (1 + fontScale)) / 2 + gap)));
