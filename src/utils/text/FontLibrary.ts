@@ -10,7 +10,7 @@ export class FontLibrary {
 
   constructor(private readonly fontLoader: FontLoader) {}
 
-  loadFace(postScriptName: string): Promise<FontkitFace> {
+  private loadFace(postScriptName: string): Promise<FontkitFace> {
     return loadOnce(this.facesByName, postScriptName, async () => {
       const [bytes, { FontkitFace }] = await Promise.all([
         this.fontLoader(`${postScriptName}.ttf`),

@@ -55,8 +55,9 @@ describe('FontkitFace', () => {
 
   it.each([
     ['NotoNaskhArabic-Regular', 'السَّلام'],
+    ['NotoNaskhArabic-Regular', '\u06c0\u065f'],
     ['Arimo-Regular', 'שָׁלוֹם'],
-    ['NotoLoopedThai-Regular', 'น้ำประปา'],
+    ['NotoSerifThai-Regular', 'น้ำประปา'],
     ['NotoSansDevanagari-Regular', 'क्षत्रिय'],
     ['NotoSansBengali-Regular', 'কোম্পানি'],
     ['NotoSansTamil-Regular', 'கொள்கை'],
@@ -67,7 +68,7 @@ describe('FontkitFace', () => {
   });
 
   it('gives the text of Thai marks to their consonant', async () => {
-    const glyphs = (await openFace('NotoLoopedThai-Regular')).shapeWord('ที่');
+    const glyphs = (await openFace('NotoSerifThai-Regular')).shapeWord('ที่');
 
     expect(glyphs.map(glyph => glyph.text)).toEqual(['ที่', '', '']);
   });

@@ -1,5 +1,5 @@
 import './installTextCodecs';
-import { create, type Font, type PathCommand } from 'fontkit';
+import { create, type Font, type GlyphRun, type PathCommand } from 'fontkit';
 import type { Rect } from '../graphics/geometry';
 import type { Path } from '../graphics/path';
 import type { FontFace, FontSubset } from './FontFace';
@@ -8,7 +8,7 @@ import type { FontFace, FontSubset } from './FontFace';
 declare module 'fontkit' {
   function create(bytes: Uint8Array): Font;
   interface Font {
-    layout(glyphs: Pick<Glyph, 'id' | 'codePoints'>[]): GlyphRun;
+    layout(glyphs: Pick<Glyph, 'id' | 'codePoints'>[], features?: Record<string, boolean>): GlyphRun;
   }
   interface Subset {
     includeGlyph(glyphId: number): number;
@@ -68,12 +68,7 @@ export class FontkitFace implements FontFace {
 
   /** Applies the font's OpenType rules to a word in one script. The result is in logical order and font units. */
   shapeWord(word: string): ShapedGlyph[] {
-    // Given a string, fontkit would take the code points from its glyph cache, where a glyph first used by id has none.
-    const inputGlyphs = Array.from(word, character => {
-      const codePoint = character.charCodeAt(0);
-      return { id: this.findGlyphId(codePoint) ?? 0, codePoints: [codePoint] };
-    });
-    const { glyphs, positions, direction } = this.font.layout(inputGlyphs);
+    const { glyphs, positions, direction } = this.layoutWord(word);
     if (direction === 'rtl') {
       glyphs.reverse();
       positions.reverse();
@@ -91,6 +86,20 @@ export class FontkitFace implements FontFace {
     }));
     if (direction !== 'rtl') moveMarkTextToBases(shapedGlyphs);
     return shapedGlyphs;
+  }
+
+  private layoutWord(word: string): GlyphRun {
+    // Given a string, fontkit would take the code points from its glyph cache, where a glyph first used by id has none.
+    const glyphs = Array.from(word, character => {
+      const codePoint = character.charCodeAt(0);
+      return { id: this.findGlyphId(codePoint) ?? 0, codePoints: [codePoint] };
+    });
+    try {
+      return this.font.layout(glyphs);
+    } catch {
+      // fontkit throws for a mark on a glyph without an anchor for it, which OpenType allows.
+      return this.font.layout(glyphs, { mark: false, mkmk: false });
+    }
   }
 }
 

@@ -78,6 +78,10 @@ describe('layoutTextLine', () => {
     expect(joinGlyphTexts((await layoutLine('a\u200e\ufeff\rb')).glyphs)).toBe('ab');
   });
 
+  it('draws a Persian word that contains a zero-width non-joiner', async () => {
+    expect((await layoutLine('می\u200cخواهم')).warnings).toEqual([]);
+  });
+
   it('warns about a font without a substitute', async () => {
     const { warnings } = await layoutLine('A', { family: 'Brand Sans' });
 
@@ -110,6 +114,12 @@ describe('layoutTextParagraphs', () => {
     const layout = await layoutTextParagraphs(testFontLibrary, 'one two six\r\nten', MONOSPACED_STYLE, { width: 60 });
 
     expect(layout).toMatchObject({ width: expect.closeTo(42, 1), height: expect.closeTo(36) });
+  });
+
+  it('draws a letter and its combining accent as one glyph', async () => {
+    const layout = await layoutTextParagraphs(testFontLibrary, 'e\u0301', MONOSPACED_STYLE, { width: 60 });
+
+    expect(listGlyphs(layout.items)).toMatchObject([{ text: '\u00e9' }]);
   });
 
   it('takes the direction of a paragraph from its first letter', async () => {

@@ -11,6 +11,7 @@ import {
   type TextLayout,
   type TextStyle,
 } from './richText';
+import { composeCharacters } from './substitution/clusters';
 
 export interface TextLineOptions {
   /** Replaces the font's advances, with one entry per UTF-16 unit of the text. */
@@ -65,7 +66,7 @@ export function layoutTextParagraphs(
     alignment,
     lineSpacing: { type: 'relative', value: lineSpacing },
   };
-  const paragraphs = text
+  const paragraphs = composeCharacters(text)
     .split(/\r\n?|\n/)
     .map(paragraphText => ({ spans: [{ text: paragraphText, style }], style: paragraphStyle }));
   return layoutParagraphs(fontLibrary, paragraphs, { width });

@@ -4,7 +4,7 @@ import { LINE_SEPARATOR, type Paragraph, type TextLayout, type TextLine } from '
 import { distributeLine, getAlignmentFactor, justifyLine } from './alignment';
 import { drawLine } from './drawLine';
 import { findLineEnd, type LineExtent } from './findLineEnd';
-import { isBreakingSpace, sumAdvances, type LayoutGlyph, type SpanFormat } from './LayoutGlyph';
+import { isBreakingSpace, sumAdvances, type SpanFormat } from './LayoutGlyph';
 import { measureLineBox } from './measureLineBox';
 import { shapeParagraph, type ShapedParagraph } from './shapeParagraph';
 
@@ -97,7 +97,7 @@ function layoutLine(paragraph: ShapedParagraph, range: LineRange, columnWidth: n
   if (style.alignment === 'justify' && range.endIndex < paragraph.glyphs.length) justifyLine(glyphs, availableWidth);
   const width = sumAdvances(glyphs);
   const left = isRightToLeft ? columnWidth - range.end : range.start;
-  const x = left + (availableWidth - width) * getAlignmentFactor(style.alignment, isRightToLeft);
+  const x = left + Math.max(0, availableWidth - width) * getAlignmentFactor(style.alignment, isRightToLeft);
   const { height, baselineOffset } = measureLineBox(getLineFormats(paragraph, range), style.lineSpacing);
   const baseline = y + baselineOffset;
   const line = { x, y, width, height, baseline, items: drawLine(glyphs, { x, y: baseline }) };

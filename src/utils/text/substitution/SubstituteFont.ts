@@ -2,7 +2,6 @@ import { codePoint as findDingbat } from 'dingbat-to-unicode';
 import type { RenderWarning } from '../../graphics/RenderWarning';
 import type { FontkitFace } from '../FontkitFace';
 import type { FontRequest } from '../richText';
-import { COMPLEX_SCRIPT_RANGES, JOINERS } from '../scripts';
 import {
   FALLBACK_FAMILIES,
   findScriptFamily,
@@ -10,27 +9,13 @@ import {
   type BundledFamily,
   type StyleVariants,
 } from './bundledFamilies';
+import { isInvisible, isShapedWord, splitClusters } from './clusters';
 import { alignEastAsianForm, isFullWidthSymbol } from './eastAsianForms';
 import { findSubstitution } from './findSubstitution';
 import type { VerticalMetrics } from './originalMetrics';
 import { SubstituteFace, type SubstituteGlyph } from './SubstituteFace';
 import { CALIBRI, type Substitution } from './substitutionTable';
 
-/** The time to shape a word grows faster than its length, so a longer one is shaped in parts. */
-const MAX_WORD_LENGTH = 500;
-
-const SHAPED_WORD = COMPLEX_SCRIPT_RANGES.map(
-  ranges => `[${ranges}][${ranges}${JOINERS}]{0,${MAX_WORD_LENGTH - 1}}`,
-).join('|');
-const SHAPED_WORD_PATTERN = new RegExp(`^(?:${SHAPED_WORD})`);
-
-/** A cluster is the unit that is mapped to glyphs and cached: a word in a complex script, or any other character. */
-const CLUSTER_PATTERN = new RegExp(`${SHAPED_WORD}|[\\ud800-\\udbff][\\udc00-\\udfff]|[^]`, 'g');
-const LONG_CLUSTER_PATTERN = new RegExp(`[${COMPLEX_SCRIPT_RANGES.join('')}\\ud800-\\udbff]`);
-
-/** Control characters, the soft hyphen, joiners, direction marks and variation selectors. */
-const INVISIBLE_PATTERN =
-  /[^ -~\u00a0-\uffff]|[\u00ad\u200b-\u200f\u2028-\u202e\u2060-\u206f\ufeff\ufffc]|[\ufe00-\ufe0f]/;
 const NO_BREAK_SPACE = '\u00a0';
 const SPACE: DecodedCharacter = { code: 0x20, character: ' ' };
 
@@ -108,7 +93,7 @@ export class SubstituteFont {
     const decodedCharacter = this.decodeCharacter(cluster);
     const face = this.facesByFamily.get(this.selectFamily(decodedCharacter.character));
     if (!face) return undefined;
-    const glyphs = SHAPED_WORD_PATTERN.test(cluster)
+    const glyphs = isShapedWord(cluster)
       ? face.shapeWord(cluster)
       : [this.createGlyph(face, cluster, decodedCharacter)];
     this.glyphsByCluster.set(cluster, glyphs);
@@ -118,7 +103,7 @@ export class SubstituteFont {
   /** Decodes the first character of `cluster`. */
   private decodeCharacter(cluster: string): DecodedCharacter {
     // fontkit reads past the end of the file for the no-break space of Carlito, which is its last glyph.
-    if (cluster === NO_BREAK_SPACE || INVISIBLE_PATTERN.test(cluster)) return SPACE;
+    if (cluster === NO_BREAK_SPACE || isInvisible(cluster)) return SPACE;
     const codePoint = getCodePoint(cluster);
     const { symbolEncoding } = this.substitution;
     const symbolCode = codePoint >= SYMBOL_CODE_OFFSET ? codePoint - SYMBOL_CODE_OFFSET : codePoint;
@@ -143,7 +128,7 @@ export class SubstituteFont {
     const { symbolEncoding, hasEastAsianForms } = this.substitution;
     const originalAdvance = hasEastAsianForms && isFullWidthSymbol(character) ? 1 : face.findOriginalAdvance(code);
     const glyph = face.createGlyph(cluster, face.fontFace.findGlyphId(getCodePoint(character)), originalAdvance);
-    if (INVISIBLE_PATTERN.test(cluster)) return { ...glyph, advance: 0, offsetX: 0, isInvisible: true };
+    if (isInvisible(cluster)) return { ...glyph, advance: 0, offsetX: 0, isInvisible: true };
     if (symbolEncoding) return { ...glyph, text: character };
     return hasEastAsianForms ? alignEastAsianForm(glyph) : glyph;
   }
@@ -163,10 +148,6 @@ export class SubstituteFont {
     });
     this.facesByFamily.set(family, face);
   }
-}
-
-function splitClusters(text: string): readonly string[] {
-  return LONG_CLUSTER_PATTERN.test(text) ? (text.match(CLUSTER_PATTERN) ?? []) : text.split('');
 }
 
 function getCodePoint(text: string): number {

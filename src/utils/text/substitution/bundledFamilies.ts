@@ -40,7 +40,7 @@ export const LIBERATION_SERIF: BundledFamily = { ...createFullFamily('Liberation
 export const OPEN_SANS: BundledFamily = createUprightFamily('OpenSans');
 export const ROBOTO: BundledFamily = createUprightFamily('Roboto');
 export const SELAWIK: BundledFamily = createUprightFamily('Selawik');
-export const NOTO_THAI: BundledFamily = createUprightFamily('NotoLoopedThai');
+export const NOTO_THAI: BundledFamily = createUprightFamily('NotoSerifThai');
 
 const DROID_SANS_FALLBACK: BundledFamily = { regular: 'DroidSansFallback' };
 

@@ -6,6 +6,9 @@ import {
   type Substitution,
 } from './substitutionTable';
 
+/** The limit of a PostScript name. It bounds the number of suffixes that are removed. */
+const MAX_NAME_LENGTH = 63;
+
 /** Endings that a PostScript name or the name of a single weight adds to a family name. */
 const NAME_SUFFIXES: readonly { pattern: RegExp; adjustment?: Partial<Substitution> }[] = [
   { pattern: /((semi|demi|extra)?bold|demi|black|heavy)$/, adjustment: { isBold: true } },
@@ -33,7 +36,10 @@ export function findSubstitution(family: string): Substitution | undefined {
 
 /** Windows prefixes the vertical variant of a font with `@`. */
 function normalizeName(familyName: string): string {
-  return familyName.toLowerCase().replace(/[\s'"@-]/g, '');
+  return familyName
+    .toLowerCase()
+    .replace(/[\s'"@-]/g, '')
+    .slice(0, MAX_NAME_LENGTH);
 }
 
 function findByNormalizedName(name: string): Substitution | undefined {

@@ -1,4 +1,5 @@
 import type { Paragraph, TextSpan } from '../../../text/richText';
+import { composeCharacters } from '../../../text/substitution/clusters';
 import type { ResolvedShape } from '../../inheritance/ResolvedShape';
 import { readTextStyle, type SharedTextStyle } from './characterFormat';
 import { applyCase, applySmallCapitals } from './letterCase';
@@ -17,8 +18,12 @@ export function readParagraphs(
     let text = '';
     for (const run of paragraphRuns) {
       const row = shape.getTextRow('Character', run.rowIndexes.character);
-      const runSpans = splitByScript(applyCase(run.text, row, text), row, readTextStyle(row, sharedStyle));
+      const style = readTextStyle(row, sharedStyle);
+      const runSpans = splitByScript(applyCase(composeCharacters(run.text), row, text), row, style);
       for (const span of applySmallCapitals(runSpans, row)) spans.push(span);
+      // The paragraph mark is in the Latin font, which then counts for the height of the last line.
+      const isLastRun = run === paragraphRuns[paragraphRuns.length - 1];
+      if (isLastRun && spans[spans.length - 1].style !== style) spans.push({ text: '', style });
       text += run.text;
     }
     return {

@@ -21,8 +21,8 @@ export async function renderShapeText(
   shape: ResolvedShape,
   shapeToPage: Matrix,
   context: RenderContext,
-  layerColor?: Color,
-  isFlippedY: boolean = shape.getBoolean('FlipY'),
+  layerColor: Color | undefined,
+  isFlippedY: boolean,
 ): Promise<DisplayItem[]> {
   if (shape.getBoolean('HideText')) return [];
   const runs = getTextRuns(shape, context.page);
@@ -42,6 +42,7 @@ export async function renderShapeText(
   return [{ type: 'group', transform, items: renderBackground(shape, layout.lines, layerColor).concat(layout.items) }];
 }
 
+/** On a colored layer, the background is white like every other fill. */
 function renderBackground(shape: ResolvedShape, lines: readonly TextLine[], layerColor?: Color): DisplayItem[] {
   const color = shape.getColor('TextBkgnd', NO_COLOR);
   if (color === NO_COLOR) return [];
