@@ -4,6 +4,7 @@ import { readBrowserFiles } from './browser/browserFiles';
 import { suppressRetargetedClick } from './browser/suppressRetargetedClick';
 import { createDevServices } from './createDevServices';
 import { PREVIEW_DEVICES, type PreviewDeviceName } from './previewDevices';
+import { emulateViewportGestures } from './rasterizer/emulateViewportGestures';
 
 const deviceName = (new URLSearchParams(location.search).get('device') ?? 'phone') as PreviewDeviceName;
 const previewDevice = PREVIEW_DEVICES[deviceName];
@@ -24,5 +25,6 @@ addEventListener('drop', async event => {
 addEventListener('keydown', event => event.key === 'Escape' && services.backButton.press(), { capture: true });
 addEventListener('touchend', suppressRetargetedClick, { capture: true });
 document.addEventListener('visibilitychange', () => services.foregroundStatus.setValue(!document.hidden));
+emulateViewportGestures();
 
 createRoot(document.getElementById('root')!).render(<App services={services} />);

@@ -1,5 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
+import { AnnotatorScreen } from '../annotator/AnnotatorScreen';
 import { ConvertScreen } from '../convert/ConvertScreen';
 import { ConvertSettingsScreen } from '../convert/ConvertSettingsScreen';
 import { LicensesScreen } from '../settings/LicensesScreen';
@@ -20,6 +21,7 @@ export function RootNavigator(): ReactElement {
     <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
       <Stack.Screen name="Tabs" component={TabNavigator} />
       <Stack.Screen name="Viewer" component={ViewerScreen} />
+      <Stack.Screen name="Annotator" component={AnnotatorScreen} />
       <Stack.Screen
         name="Convert"
         component={ConvertScreen}
