@@ -73,9 +73,9 @@ export const SUBSTITUTION_TABLE: readonly (readonly [familyNames: string, substi
   // The substitute has the original's widths.
   ['Arial, Arial Unicode MS, Helvetica, Helv, Arimo, Liberation Sans, Nimbus Sans, sans, sans-serif', ARIAL],
   ['Calibri, Carlito', CALIBRI],
-  ['Cambria, Cambria Math, Caladea', CAMBRIA],
+  ['Caladea', CAMBRIA],
   ['Courier New, Courier, Cousine, Liberation Mono, Lucida Console, Lucida Sans Typewriter, monospace', COURIER],
-  ['Andale Mono, DejaVu Sans Mono, Menlo, Monaco, Roboto Mono, Source Code Pro, Fira Code, JetBrains Mono', COURIER],
+  ['Andale Mono, Aptos Mono, DejaVu Sans Mono, Menlo, Monaco, Roboto Mono, Source Code Pro, Fira Code', COURIER],
   ['Times New Roman, Times, Tms Rmn, Tinos, Liberation Serif, Nimbus Roman, serif', TIMES],
   ['Segoe UI Light', { ...SEGOE_UI, family: { regular: 'Selawik-Light' } }],
   ['Segoe UI Semilight', { ...SEGOE_UI, family: { regular: 'Selawik-Semilight' } }],
@@ -118,14 +118,16 @@ export const SUBSTITUTION_TABLE: readonly (readonly [familyNames: string, substi
 
   // The substitute has a similar design and approximately the original's widths.
   [
-    `Helvetica Neue, Microsoft Sans Serif, MS Sans Serif, MS Shell Dlg, System, Arial Nova, Arial Rounded, Aptos,
+    `Helvetica Neue, Microsoft Sans Serif, MS Sans Serif, MS Shell Dlg, System, Arial Nova, Arial Rounded,
      Avenir, Avenir Next, Bahnschrift, Futura, Geneva, Optima, SF Pro, SF Pro Text, SF Pro Display, Lato, Ubuntu,
      Miriam, Mangal, Latha, Vrinda, Raavi, Shruti, Gautami, Tunga, Estrangelo Edessa`,
     ARIAL,
   ],
   ['Arial Black', { ...ARIAL, isBold: true, horizontalScale: 1.17 }],
-  ['Impact', { ...ARIAL, isBold: true, horizontalScale: 0.86 }],
-  ['Franklin Gothic, Aptos Display', { ...ARIAL, horizontalScale: 0.95 }],
+  ['Impact', { ...ARIAL, isBold: true, horizontalScale: 0.84 }],
+  ['Aptos, Franklin Gothic', { ...ARIAL, horizontalScale: 0.95 }],
+  ['Aptos Display', { ...ARIAL, horizontalScale: 0.89 }],
+  ['Calibri Light', { ...CALIBRI, horizontalScale: 0.988 }],
   ['Century Gothic', { ...ARIAL, horizontalScale: 1.08 }],
   ['Candara, Corbel, Gill Sans, Myriad Pro, Source Sans Pro, Tw Cen', CALIBRI],
   ['Segoe, Segoe Pro, Segoe Pro Display, Segoe WP, Ebrima, Gadugi, Gisha, Leelawadee, Nirmala UI', SEGOE_UI],
@@ -133,8 +135,11 @@ export const SUBSTITUTION_TABLE: readonly (readonly [familyNames: string, substi
   ['Gotham, Montserrat, Poppins', VERDANA],
   ['Consolas', { ...COURIER, horizontalScale: 0.916 }],
   ['Cascadia Code, Cascadia Mono', { ...COURIER, horizontalScale: 0.976 }],
-  ['Book Antiqua, Palatino, Palatino Linotype, Constantia, Sylfaen, Calisto', CAMBRIA],
-  ['Century, Century Schoolbook, Bookman Old Style, Lucida Bright, Rockwell', { ...CAMBRIA, horizontalScale: 1.08 }],
+  [
+    'Cambria, Cambria Math, Book Antiqua, Palatino, Palatino Linotype, Constantia, Sylfaen, Calisto',
+    { ...CAMBRIA, horizontalScale: 1.04 },
+  ],
+  ['Century, Century Schoolbook, Bookman Old Style, Lucida Bright, Rockwell', { ...CAMBRIA, horizontalScale: 1.1 }],
   [
     `Garamond, Baskerville, Baskerville Old Face, Bodoni, Goudy Old Style, Perpetua, MS Serif, David, FrankRuehl,
      Narkisim, Simplified Arabic, Traditional Arabic, Arabic Typesetting, Sakkal Majalla, Aldhabi, MS Farsi,
