@@ -60,10 +60,10 @@ it('lists the comment of rental-uml-comments.vsdx', async () => {
   ]);
 });
 
-it('finds and hit-tests a box of nbelyh-process-tree.vsdx in the stored index', async () => {
+it('finds and hit-tests a box that lies outside its page in nbelyh-process-tree.vsdx', async () => {
   const indexes = await loadStoredIndexes('diagrams/nbelyh-process-tree.vsdx');
 
-  const [{ pageIndex, object }] = findMatches(indexes, 'N14210');
+  const [{ pageIndex, object }] = findMatches(indexes, 'N19646');
 
   expect(hitTest(indexes[pageIndex], getRectCenter(object.bounds), { tolerancePt: 12 })).toBe(object);
 });

@@ -21,7 +21,7 @@ export interface PageSummary {
 }
 
 export interface RenderOptions {
-  /** `print` omits non-printing layers and shapes. */
+  /** `print` omits non-printing layers and shapes, and never shows shapes outside the page. */
   target: 'screen' | 'print';
   /** Replaces the layer visibility that the file stores for the foreground page. */
   visibleLayerIds?: readonly number[];

@@ -11,6 +11,7 @@ import { indexPage } from './inspect/indexPage';
 import { listComments } from './inspect/listComments';
 import type { DiagramComment } from './inspect/PageIndex';
 import { getForegroundPages, type Page } from './model/VisioDocument';
+import { createOverview, getOverviewTransform } from './overview';
 import { readDocument } from './readDocument';
 import { buildDisplayList } from './render/buildDisplayList';
 import { getPageSize } from './render/pageSize';
@@ -57,8 +58,11 @@ export async function openDiagram(
     async buildDisplayList(pageIndex, options) {
       const page = getPage(pageIndex);
       const drawing = await buildDisplayList(resolver, page, options, environment);
-      const links = await findLinkAreas(resolver, page, options, createTimeSlicer(environment, options.signal));
-      return { ...drawing, links };
+      const pageTimeSlicer = createTimeSlicer(environment, options.signal);
+      const renderedPage = { ...drawing, links: await findLinkAreas(resolver, page, options, pageTimeSlicer) };
+      if (options.target === 'print') return renderedPage;
+      const overviewTransform = getOverviewTransform(page, (await resolver.resolvePage(page, pageTimeSlicer)).shapes);
+      return overviewTransform ? createOverview(renderedPage, overviewTransform) : renderedPage;
     },
     async indexPage(pageIndex, indexSignal) {
       const commentedShapeIds = await findCommentedShapeIds(pageIndex);

@@ -2,7 +2,7 @@ import type { Point, Rect } from '../../graphics/geometry';
 
 /**
  * What find and tap need to know about one page. It is plain JSON, so it can be stored and used without the engine.
- * Coordinates are those of the page's display list.
+ * Coordinates are those of the page's display list for the screen.
  */
 export interface PageIndex {
   /** The layers that at least one shape of the page belongs to. */

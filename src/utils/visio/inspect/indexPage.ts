@@ -1,12 +1,15 @@
 import type { TimeSlicer } from '../../tasks/TimeSlicer';
 import type { DocumentResolver } from '../inheritance/DocumentResolver';
 import { getForegroundPages, type Page } from '../model/VisioDocument';
+import { getOverviewTransform, isOnPage } from '../overview';
 import { getPageInfo } from '../pageInfo';
 import { areLayersShown, getLayers, type Layer } from '../render/layers';
+import { getPageRect } from '../render/pageSize';
 import { getPageStack, type StackedPage } from '../render/pageStack';
 import { connectObjects } from './connectObjects';
 import { createPageObject } from './createPageObject';
 import { flattenShape, inspectShapes, type InspectedShape } from './InspectedShape';
+import { transformObject } from './objectGeometry';
 import type { PageIndex, PageLayer } from './PageIndex';
 import { splitIntoObjects } from './splitIntoObjects';
 
@@ -19,6 +22,8 @@ export async function indexPage(
 ): Promise<PageIndex> {
   const { document } = resolver;
   const pageContext = { pageInfo: getPageInfo(page, document), foregroundPages: getForegroundPages(document) };
+  const pageRect = getPageRect(page);
+  const overviewTransform = getOverviewTransform(page, (await resolver.resolvePage(page, timeSlicer)).shapes);
   const index: PageIndex = { layers: [], objects: [] };
 
   async function addStackedPage({ page: stackedPage, placement }: StackedPage): Promise<void> {
@@ -42,7 +47,9 @@ export async function indexPage(
 
   function addObjects(root: InspectedShape, isForeground: boolean): void {
     for (const objectShapes of splitIntoObjects(root)) {
-      const object = createPageObject(index.objects.length, objectShapes);
+      let object = createPageObject(index.objects.length, objectShapes);
+      if (overviewTransform) object = transformObject(object, overviewTransform);
+      if (!isOnPage(object.bounds, pageRect)) continue;
       if (isForeground) {
         index.objects.push(object);
       } else if (areLayersShown(objectShapes[0].placement.layers, { target: 'screen' })) {

@@ -1,5 +1,5 @@
 import { getBoundingRect, getRectCorners, type Point, type Rect } from '../../graphics/geometry';
-import { transformPoint } from '../../graphics/matrix';
+import { transformPoint, transformRect, type Matrix } from '../../graphics/matrix';
 import { flattenSubpath } from '../render/geometry/polyline';
 import { getShapeBox } from '../render/shapeTransform';
 import { getLengthPt, readTextBlock } from '../render/text/textBlock';
@@ -26,6 +26,20 @@ export function getTextAnchor({ shape, placement }: InspectedShape): TextAnchor 
   const anchor = { x: textArea.x + factorX * textArea.width, y: textArea.y + factorY * textArea.height };
   const fontSize = getLengthPt(shape.getTextRow('Character', 0), 'Size') || DEFAULT_FONT_SIZE_PT;
   return { ...roundPoint(transformPoint(blockToPage, anchor)), fontSize: roundLength(fontSize) };
+}
+
+/** `transform` scales uniformly and translates. */
+export function transformObject(object: PageObject, transform: Matrix): PageObject {
+  const { outline, bounds, textAnchor } = object;
+  return {
+    ...object,
+    outline: outline.map(point => roundPoint(transformPoint(transform, point))),
+    bounds: roundRect(transformRect(transform, bounds)),
+    textAnchor: textAnchor && {
+      ...roundPoint(transformPoint(transform, textAnchor)),
+      fontSize: roundLength(textAnchor.fontSize * transform.a),
+    },
+  };
 }
 
 function getBoxOutline(shapes: ObjectShapes): Point[] {

@@ -1,0 +1,46 @@
+import { createRectangle } from '../../../test/builders/vsdx/diagramSpec';
+import { openTestDiagram } from '../../../test/builders/vsdx/openTestDiagram';
+import { getPaintedBounds } from '../graphics/displayBounds';
+import type { Diagram, RenderOptions } from './Diagram';
+
+const PAGE_WIDTH_PT = 11 * 72;
+
+function openWithShapeCounts(insideCount: number, outsideCount: number) {
+  const inside = createRectangle({ text: 'Inside' });
+  const outside = createRectangle({ x: 30, text: 'Outside', links: [{ address: 'https://example.com' }] });
+  return openTestDiagram({
+    pages: [{ shapes: [...Array(insideCount).fill(inside), ...Array(outsideCount).fill(outside)] }],
+  });
+}
+
+async function getRightEdge(diagram: Diagram, target: RenderOptions['target']) {
+  const { x, width } = getPaintedBounds((await diagram.buildDisplayList(0, { target })).displayList.items);
+  return x + width;
+}
+
+it('brings a drawing that is mostly outside its page onto the screen', async () => {
+  expect(await getRightEdge(await openWithShapeCounts(1, 10), 'screen')).toBeLessThan(PAGE_WIDTH_PT);
+});
+
+it('prints that page unscaled', async () => {
+  expect(await getRightEdge(await openWithShapeCounts(1, 10), 'print')).toBeGreaterThan(PAGE_WIDTH_PT);
+});
+
+it('indexes an object where the overview draws it', async () => {
+  const diagram = await openWithShapeCounts(0, 10);
+
+  const [{ bounds }] = (await diagram.indexPage(0)).objects;
+
+  const [{ rect }] = (await diagram.buildDisplayList(0, { target: 'screen' })).links;
+  expect([bounds.x, bounds.width]).toEqual([732, 48]);
+  expect([rect.x, rect.width]).toEqual([expect.closeTo(732), expect.closeTo(48)]);
+});
+
+it.each([
+  [1, 9],
+  [31, 10],
+])('with %i shapes inside, leaves %i outside shapes out of the index', async (insideCount, outsideCount) => {
+  const diagram = await openWithShapeCounts(insideCount, outsideCount);
+
+  expect((await diagram.indexPage(0)).objects).toHaveLength(insideCount);
+});
