@@ -24,7 +24,7 @@ import { renderDocument, roundValue } from './shapeSheetRendering';
 /** Every Latin character is 6 points wide, and a line is 12 points high with its baseline at 9. */
 export const MONOSPACED_STYLE: TextStyle = { family: 'Courier New', fontSize: 10, color: 0 };
 
-export interface DrawnGlyph extends PositionedGlyph {
+interface DrawnGlyph extends PositionedGlyph {
   run: GlyphRunItem;
   /** The direction of the baseline, in clockwise degrees. */
   angle: number;
@@ -68,7 +68,7 @@ export async function layoutColumn(paragraphs: Paragraph[], width: number = 60) 
   return { ...layout, ...describeGlyphs(layout.items), lineTexts };
 }
 
-export interface TextShapeOptions extends ShapeOptions {
+interface TextShapeOptions extends ShapeOptions {
   character?: CellValues;
   paragraph?: CellValues;
 }

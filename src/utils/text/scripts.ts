@@ -1,7 +1,7 @@
 // Unicode ranges by script, as the contents of regular expression character classes. Hermes has no `\p{…}`.
 
 export const ARABIC_RANGES = '\\u0600-\\u06ff\\u0750-\\u077f\\u08a0-\\u08ff\\ufb50-\\ufdff\\ufe70-\\ufefc';
-export const HEBREW_RANGES = '\\u0590-\\u05ff\\ufb1d-\\ufb4f';
+const HEBREW_RANGES = '\\u0590-\\u05ff\\ufb1d-\\ufb4f';
 export const THAI_RANGES = '\\u0e00-\\u0e7f';
 export const DEVANAGARI_RANGES = '\\u0900-\\u097f';
 export const BENGALI_RANGES = '\\u0980-\\u09ff';

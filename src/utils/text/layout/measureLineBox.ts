@@ -4,7 +4,7 @@ import type { SpanFormat } from './LayoutGlyph';
 /** The baseline lies at this share of the line height in every font. */
 const BASELINE_SHARE = 0.75;
 
-export interface LineBox {
+interface LineBox {
   height: number;
   /** The distance from the top of the line to its baseline. */
   baselineOffset: number;

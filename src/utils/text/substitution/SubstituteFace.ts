@@ -20,7 +20,7 @@ export interface SubstituteGlyph extends ShapedGlyph {
   sourceLength: number;
 }
 
-export interface FaceAdjustments {
+interface FaceAdjustments {
   sizeScale: number;
   horizontalScale?: number;
   isSyntheticBold: boolean;
