@@ -15,12 +15,13 @@ const FILES = [createFilledDiagram('Red.vsdx', '#ff0000'), createFilledDiagram('
 function readThumbnailColor(app: PreviewApp, fileName: string) {
   return getListedItem(app, fileName)
     .locator('img')
-    .evaluate(async (image: HTMLImageElement) => {
-      await image.decode();
-      const context = new OffscreenCanvas(1, 1).getContext('2d')!;
-      context.drawImage(image, -image.naturalWidth / 2, -image.naturalHeight / 2);
-      return Array.from(context.getImageData(0, 0, 1, 1).data.slice(0, 3), channel => Math.round(channel / 255));
-    });
+    .evaluate((image: HTMLImageElement) =>
+      image.decode().then(() => {
+        const context = new OffscreenCanvas(1, 1).getContext('2d')!;
+        context.drawImage(image, -image.naturalWidth / 2, -image.naturalHeight / 2);
+        return Array.from(context.getImageData(0, 0, 1, 1).data.slice(0, 3), channel => Math.round(channel / 255));
+      }),
+    );
 }
 
 it("shows each document's own first page as its thumbnail", async () => {

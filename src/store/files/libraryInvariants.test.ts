@@ -5,11 +5,10 @@ import {
   addPdfDocument,
   createDiagramFile,
   importDocument,
-  listStoredPaths,
   type TestStore,
 } from '../../../test/support/libraryData';
+import { findLibraryViolations } from '../../../test/support/libraryViolations';
 import { InvalidNameError } from '../../utils/names/itemName';
-import { selectDocuments } from '../database/documentRepository';
 import { deleteItems } from './deleteItems';
 import { duplicateDocument } from './duplicateDocument';
 import { FolderCycleError, moveItems } from './moveItems';
@@ -64,28 +63,6 @@ function ignoreRefusal(error: unknown) {
   if (!(error instanceof InvalidNameError || error instanceof FolderCycleError)) throw error;
 }
 
-async function findViolations({ database, services }: TestStore) {
-  const documents = await selectDocuments(database, 'true');
-  const images = await database.execute<{ path: string }>(
-    "SELECT 'documents/' || document_id || '/' || image_path AS path FROM annotations",
-  );
-  const expectedPaths = [...documents.map(({ filePath }) => filePath), ...images.map(({ path }) => path)];
-  const storedPaths = listStoredPaths(services).filter(
-    path => !documents.some(({ id }) => path.startsWith(`cache/documents/${id}/`)),
-  );
-  return {
-    orphanedRows: await database.execute('PRAGMA foreign_key_check'),
-    orphanedFiles: storedPaths.filter(path => !expectedPaths.includes(path)),
-    missingFiles: expectedPaths.filter(path => !storedPaths.includes(path)),
-    unreachableFolders: await database.execute(
-      `WITH RECURSIVE reachable (id) AS (
-        SELECT id FROM folders WHERE parent_id IS NULL
-        UNION SELECT folders.id FROM folders JOIN reachable ON parent_id = reachable.id
-      ) SELECT name FROM folders WHERE id NOT IN reachable`,
-    ),
-  };
-}
-
 it('has no orphaned row, orphaned file or folder cycle after any sequence of operations', async () => {
   const property = fc.asyncProperty(fc.array(operationArbitrary, { maxLength: 50, size: 'max' }), async operations => {
     const store = await createTestStore();
@@ -93,12 +70,7 @@ it('has no orphaned row, orphaned file or folder cycle after any sequence of ope
     for (const operation of operations) await applyOperation(store, operation).catch(ignoreRefusal);
     await store.pages.resumePendingDocuments();
 
-    expect(await findViolations(store)).toEqual({
-      orphanedRows: [],
-      orphanedFiles: [],
-      missingFiles: [],
-      unreachableFolders: [],
-    });
+    expect(await findLibraryViolations(store)).toEqual([]);
   });
 
   await fc.assert(property, { seed: 1, numRuns: 40 });
