@@ -1,12 +1,24 @@
 import { CACHE_DIRECTORY, type FileSystem, type StoragePath } from '../../src/api/device/FileSystem';
-import type { MailDraft, Mailer, OutgoingFile, Printer, SystemShare } from '../../src/api/device/OutgoingFile';
+import type {
+  MailDraft,
+  Mailer,
+  MailFields,
+  OutgoingFile,
+  Printer,
+  PrintOptions,
+  SystemShare,
+} from '../../src/api/device/OutgoingFile';
 
-export interface SentFile {
+interface Delivery {
   destination: 'share' | 'mail' | 'print';
+  draft?: MailFields;
+  printOptions?: PrintOptions;
+}
+
+export interface SentFile extends Delivery {
   name: string;
   mimeType: string;
   bytes: Uint8Array;
-  draft?: MailDraft;
 }
 
 /** Stands in for the share sheet, the mail composer and the print dialog, and keeps the file that each received. */
@@ -17,30 +29,26 @@ export class FakeOutbox implements SystemShare, Mailer, Printer {
 
   constructor(private readonly fileSystem: FileSystem) {}
 
-  shareFile(file: OutgoingFile): Promise<void> {
-    return this.recordFile('share', file);
+  shareFile(file: OutgoingFile, draft?: MailFields): Promise<void> {
+    return this.recordFile(file, { destination: 'share', draft });
   }
 
   async openDraft(draft: MailDraft): Promise<'opened' | 'noMailAccount'> {
     if (!this.hasMailAccount) return 'noMailAccount';
-    await this.recordFile('mail', draft.attachment, draft);
+    await this.recordFile(draft.attachment, { destination: 'mail', draft });
     return 'opened';
   }
 
-  printPdf(path: StoragePath): Promise<void> {
-    return this.recordFile('print', { path, mimeType: 'application/pdf' });
+  printPdf(path: StoragePath, printOptions: PrintOptions): Promise<void> {
+    return this.recordFile({ path, mimeType: 'application/pdf' }, { destination: 'print', printOptions });
   }
 
-  private async recordFile(
-    destination: SentFile['destination'],
-    { path, mimeType }: OutgoingFile,
-    draft?: MailDraft,
-  ): Promise<void> {
-    if (destination !== 'print' && !path.startsWith(`${CACHE_DIRECTORY}/`)) {
+  private async recordFile({ path, mimeType }: OutgoingFile, delivery: Delivery): Promise<void> {
+    if (delivery.destination !== 'print' && !path.startsWith(`${CACHE_DIRECTORY}/`)) {
       throw new Error(`path '${path}' is outside the cache, so other apps cannot read it`);
     }
     const name = path.slice(path.lastIndexOf('/') + 1);
-    const sentFile = { destination, name, mimeType, bytes: await this.fileSystem.readFile(path), draft };
+    const sentFile = { ...delivery, name, mimeType, bytes: await this.fileSystem.readFile(path) };
     this.sentFiles.push(sentFile);
     this.onFileSent?.(sentFile);
   }

@@ -17,6 +17,7 @@ export interface FakeDevice {
   systemShare: FakeOutbox;
   mailer: FakeOutbox;
   printer: FakeOutbox;
+  supportAddress: string | undefined;
   deviceInfo: DeviceInfo;
   systemActions: FakeSystemActions;
   backButton: FakeBackButton;
@@ -35,6 +36,7 @@ export function createFakeDevice(fileSystem: MemoryFileSystem): FakeDevice {
     systemShare: outbox,
     mailer: outbox,
     printer: outbox,
+    supportAddress: 'support@example.com',
     deviceInfo: {
       appVersion: version,
       buildNumber: '1',

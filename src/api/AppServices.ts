@@ -23,6 +23,8 @@ export interface AppServices {
   systemShare: SystemShare;
   mailer: Mailer;
   printer: Printer;
+  /** The recipient of problem reports. */
+  supportAddress: string | undefined;
 
   deviceInfo: DeviceInfo;
   systemActions: SystemActions;

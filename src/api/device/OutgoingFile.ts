@@ -9,15 +9,18 @@ export interface OutgoingFile {
   mimeType: string;
 }
 
-export interface SystemShare {
-  /** Also resolves when the user cancels. The receiving app may read the file later. */
-  shareFile(file: OutgoingFile): Promise<void>;
-}
-
-export interface MailDraft {
+export interface MailFields {
   recipient?: string;
   subject: string;
   body: string;
+}
+
+export interface SystemShare {
+  /** Also resolves when the user cancels. The receiving app may read the file later. */
+  shareFile(file: OutgoingFile, mailFields?: MailFields): Promise<void>;
+}
+
+export interface MailDraft extends MailFields {
   attachment: OutgoingFile;
 }
 

@@ -1,6 +1,7 @@
 import { Platform } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import type { AppServices } from '../AppServices';
+import { readBuildConfig } from '../buildConfig';
 import { createDeviceRasterizer } from '../rasterizer/createDeviceRasterizer';
 import { watchAndroidIncomingFiles } from './androidExternalFiles';
 import { bufferIncomingFiles } from './bufferIncomingFiles';
@@ -22,6 +23,7 @@ import { yieldToEventLoop } from './yieldToEventLoop';
 
 /** Subscribes to system events for the life of the JavaScript runtime, so the entry point calls it once. */
 export function createDeviceServices(): AppServices {
+  const buildConfig = readBuildConfig(Platform.OS === 'ios' ? 'ios' : 'android');
   const foregroundStatus = createForegroundStatus();
   return {
     openDatabase: openDeviceDatabase,
@@ -35,6 +37,7 @@ export function createDeviceServices(): AppServices {
     systemShare: deviceSystemShare,
     mailer: deviceMailer,
     printer: devicePrinter,
+    supportAddress: buildConfig.supportAddress,
 
     deviceInfo: readDeviceInfo(),
     systemActions: deviceSystemActions,

@@ -1,29 +1,32 @@
 import { Platform } from 'react-native';
 import { getBundleId } from 'react-native-device-info';
-import Share, { Social, type ShareOptions } from 'react-native-share';
+import Share, { Social } from 'react-native-share';
 import { getErrorMessage } from '../../utils/errors';
 import { getFileName, getFileUri } from './devicePaths';
-import type { MailDraft, Mailer, OutgoingFile, SystemShare } from './OutgoingFile';
+import type { MailDraft, Mailer, MailFields, OutgoingFile, SystemShare } from './OutgoingFile';
 
 // react-native-share has no specific error code for this case.
 const NO_MAIL_ACCOUNT_MESSAGE = 'Mail services are not available.';
 
 export const deviceSystemShare: SystemShare = {
-  shareFile: file => openShareSheet(file),
+  shareFile: openShareSheet,
 };
 
 export const deviceMailer: Mailer = {
   async openDraft(draft) {
     if (Platform.OS === 'ios') return openIosMailComposer(draft);
     // On Android, Social.Email opens only Gmail. Every mail app reads these fields from the share intent.
-    await openShareSheet(draft.attachment, { email: draft.recipient, subject: draft.subject, message: draft.body });
+    await openShareSheet(draft.attachment, draft);
     return 'opened';
   },
 };
 
-async function openShareSheet(file: OutgoingFile, mailFields?: ShareOptions): Promise<void> {
+async function openShareSheet(file: OutgoingFile, mailFields?: MailFields): Promise<void> {
   await Share.open({
-    ...mailFields,
+    email: mailFields?.recipient,
+    subject: mailFields?.subject,
+    // On iOS, even an empty message is shared as a second item.
+    message: mailFields?.body || undefined,
     url: getFileUri(file.path),
     type: file.mimeType,
     failOnCancel: false,

@@ -1,0 +1,15 @@
+import type { AppServices } from '../../api/AppServices';
+import type { MailDraft } from '../../api/device/OutgoingFile';
+import type { ExportedFile } from './outgoingFiles';
+
+/** Opens the mail composer, or the system's share sheet on a device without a mail account. */
+export async function emailFile({ mailer, systemShare }: AppServices, draft: MailDraft): Promise<void> {
+  if ((await mailer.openDraft(draft)) === 'noMailAccount') await systemShare.shareFile(draft.attachment, draft);
+}
+
+export async function printFile({ pageRasterizer, printer }: AppServices, pdfFile: ExportedFile): Promise<void> {
+  const pdf = await pageRasterizer.openDocument({ type: 'pdf', path: pdfFile.path });
+  const [{ width, height }] = pdf.pages;
+  pageRasterizer.closeDocument(pdf);
+  await printer.printPdf(pdfFile.path, { jobName: pdfFile.fileName, isLandscape: width > height });
+}
