@@ -1,3 +1,6 @@
+import { BLACK, getColorChannels, parseHexColor, WHITE, type Color } from '../graphics/color';
+import { getLuma } from '../graphics/luma';
+
 export const ANNOTATION_COLORS = {
   red: '#E5322D',
   orange: '#F57C00',
@@ -10,3 +13,16 @@ export const ANNOTATION_COLORS = {
 };
 
 export type AnnotationColorName = keyof typeof ANNOTATION_COLORS;
+
+const DARK_TEXT_COLOR: Color = 0x121d22;
+const MIN_LUMA_FOR_DARK_TEXT = 140;
+
+export function parseAnnotationColor(hexColor: string): Color {
+  return parseHexColor(hexColor) ?? BLACK;
+}
+
+/** Returns the color in which text is readable on `backgroundColor`. */
+export function getTextColor(backgroundColor: Color): Color {
+  const { red, green, blue } = getColorChannels(backgroundColor);
+  return getLuma(red, green, blue) >= MIN_LUMA_FOR_DARK_TEXT ? DARK_TEXT_COLOR : WHITE;
+}

@@ -1,0 +1,123 @@
+import { PDFDocument } from 'pdf-lib';
+import { getErrorMessage } from '../../errors';
+import type { DisplayItem, DisplayList } from '../../graphics/displayList';
+import { PdfWriter } from '../../pdf/PdfWriter';
+import { TimeSlicer } from '../../tasks/TimeSlicer';
+import type { EngineEnvironment } from '../../visio/Diagram';
+import { isDrawingType, type Annotation, type AnnotationDraft, type PageGeometry } from '../Annotation';
+import { buildAppearance } from '../appearance';
+import { buildArtwork, getArtworkKey, type ArtworkResources } from '../artwork';
+import { addAnnotationObjects } from './addAnnotationObjects';
+import { addNotesPages, type NotesLabels } from './addNotesPages';
+import type { ExportContext, ExportPage } from './ExportContext';
+import { flattenPage } from './flattenPage';
+import type { Note } from './noteMarkers';
+import { serializePdf } from './serializePdf';
+
+/** pdf-lib's parser yields through a timer after this many objects, which is about one time slice on Hermes. */
+const PARSED_OBJECTS_PER_TICK = 200;
+/** The fractions of the progress at which the file has been parsed, and the annotations have been drawn. */
+const PARSED_PROGRESS = 0.2;
+const DRAWN_PROGRESS = 0.8;
+
+/** `flattenedWithNotes` appends the notes page only when an annotation has text. */
+export type ExportMode = 'annotations' | 'flattened' | 'flattenedWithNotes';
+
+export interface ExportOptions {
+  mode: ExportMode;
+  labels: NotesLabels;
+  signal?: AbortSignal;
+  /** `fraction` runs from 0 to 1. */
+  onProgress?(fraction: number): void;
+}
+
+export interface ExportRequest extends ExportOptions, Pick<ArtworkResources, 'loadImage'> {
+  /** The pages as the annotator displays them. */
+  pages: readonly PageGeometry[];
+  /** From back to front. */
+  annotations: readonly Annotation[];
+  authorName: string;
+}
+
+export class PdfStructureError extends Error {
+  override readonly name = 'PdfStructureError';
+}
+
+async function loadDocument(pdfBytes: Uint8Array, expectedPageCount: number): Promise<PDFDocument> {
+  try {
+    const document = await PDFDocument.load(pdfBytes, { updateMetadata: false, parseSpeed: PARSED_OBJECTS_PER_TICK });
+    const pageCount = document.getPageCount();
+    if (pageCount !== expectedPageCount) {
+      throw new Error(`pageCount ${pageCount} differs from expectedPageCount ${expectedPageCount}`);
+    }
+    return document;
+  } catch (error) {
+    throw new PdfStructureError(getErrorMessage(error));
+  }
+}
+
+function createExportContext(
+  document: PDFDocument,
+  { annotations, authorName, loadImage, signal, onProgress }: ExportRequest,
+  { fontLibrary, imageProcessor, yieldToEventLoop }: EngineEnvironment,
+): ExportContext {
+  const timeSlicer = new TimeSlicer(yieldToEventLoop, signal);
+  const writer = new PdfWriter(document, { imageProcessor, timeSlicer });
+  // The writer embeds each artwork object once, however many annotations show it.
+  const artworksByKey = new Map<string, DisplayList>();
+  let drawnCount = 0;
+
+  async function loadAppearance(annotation: AnnotationDraft): Promise<DisplayItem[]> {
+    drawnCount++;
+    if (timeSlicer.isSliceExpired()) {
+      onProgress?.(PARSED_PROGRESS + (DRAWN_PROGRESS - PARSED_PROGRESS) * Math.min(1, drawnCount / annotations.length));
+      await timeSlicer.startNextSlice();
+    }
+    if (isDrawingType(annotation.type)) return buildAppearance(annotation);
+    const key = getArtworkKey(annotation);
+    if (!artworksByKey.has(key)) artworksByKey.set(key, await buildArtwork(annotation, { fontLibrary, loadImage }));
+    return buildAppearance(annotation, artworksByKey.get(key));
+  }
+
+  return { document, writer, timeSlicer, fontLibrary, authorName, loadAppearance };
+}
+
+function listExportPages(document: PDFDocument, request: ExportRequest): ExportPage[] {
+  const pages = document
+    .getPages()
+    .map(({ node }, pageIndex): ExportPage => ({
+      pageIndex,
+      node,
+      geometry: request.pages[pageIndex],
+      annotations: [],
+    }));
+  for (const annotation of request.annotations) pages[annotation.pageIndex].annotations.push(annotation);
+  return pages;
+}
+
+/** Returns a copy of `pdfBytes` with the annotations. Rejects with `PdfStructureError` when it cannot be rewritten. */
+export async function writeAnnotatedPdf(
+  pdfBytes: Uint8Array,
+  request: ExportRequest,
+  environment: EngineEnvironment,
+): Promise<Uint8Array> {
+  const document = await loadDocument(pdfBytes, request.pages.length);
+  request.onProgress?.(PARSED_PROGRESS);
+  const context = createExportContext(document, request, environment);
+  await context.timeSlicer.startNextSlice();
+
+  const notes: Note[] = [];
+  for (const page of listExportPages(document, request)) {
+    if (context.timeSlicer.isSliceExpired()) await context.timeSlicer.startNextSlice();
+    if (request.mode === 'annotations') await addAnnotationObjects(context, page);
+    else if (request.mode === 'flattened') await flattenPage(context, page);
+    else notes.push(...(await flattenPage(context, page, notes.length + 1)));
+  }
+  if (notes.length > 0) await addNotesPages(context, notes, request.labels, request.pages[0]);
+  await context.writer.finish();
+  request.onProgress?.(DRAWN_PROGRESS);
+
+  const bytes = await serializePdf(document.context, context.timeSlicer);
+  request.onProgress?.(1);
+  return bytes;
+}
