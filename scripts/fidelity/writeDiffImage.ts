@@ -25,5 +25,6 @@ export async function writeDiffImage(
   }));
   await sharp({ create: { ...raw, width: panels.length * raw.width, background: 'white' } })
     .composite(panels)
+    .removeAlpha()
     .toFile(outputPath);
 }

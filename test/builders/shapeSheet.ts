@@ -26,7 +26,7 @@ export interface DocumentOptions {
   colorsByIndex?: Map<number, number>;
 }
 
-export function buildCells(values: CellValues = {}): Cells {
+function buildCells(values: CellValues = {}): Cells {
   return new Map(Object.entries(values).map(([name, value]) => [name, typeof value === 'object' ? value : { value }]));
 }
 

@@ -1,7 +1,7 @@
 import type { RenderWarning } from '../../graphics/RenderWarning';
 
 /** These have one cause however many shapes show it, so only the first shape is named. */
-const PAGE_WIDE_TYPES: RenderWarning['type'][] = ['omittedEffect', 'missingGlyph', 'unknownFont', 'damagedContent'];
+const PAGE_WIDE_TYPES: RenderWarning['type'][] = ['missingGlyph', 'unknownFont', 'damagedContent'];
 
 /** Collects the warnings of one page, without duplicates. */
 export class WarningList {

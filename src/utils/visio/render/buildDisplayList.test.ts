@@ -150,14 +150,14 @@ describe('faults', () => {
   });
 
   it.each([
-    ['a large part of the drawing', [1, 20], 1],
-    ['one leftover shape', [...new Array(10).fill(1), 20], 0],
-  ])('warns about shapes outside the page only for a large part: %s', async (_title, positions, expectedCount) => {
+    ['warns where a large part of the drawing lies', [1, 20], ['offPageContent']],
+    ['accepts one leftover shape', [...new Array(10).fill(1), 20], []],
+  ])('%s outside the page', async (_title, positions, expectedTypes) => {
     const shapes = positions.map(PinX => buildRectangle({ cells: { PinX } }));
 
     const { warnings } = await renderDocument({ pages: [buildPage({ shapes })] });
 
-    expect(warnings).toHaveLength(expectedCount);
+    expect(warnings.map(warning => warning.type)).toEqual(expectedTypes);
   });
 
   it('rejects once the signal is aborted', async () => {

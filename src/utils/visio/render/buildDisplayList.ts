@@ -53,7 +53,7 @@ export async function buildDisplayList(
     const pageContext = stackedPage === page ? foregroundContext : backgroundContext;
     const shapeGroups = await renderDrawing(drawing, placement, pageContext);
     if (stackedPage === page && hasOffPageContent(shapeGroups, pageRect)) {
-      context.addWarning({ type: 'undrawableShape', detail: 'shapes lie outside the page' });
+      context.addWarning({ type: 'offPageContent', detail: 'shapes lie outside the page' });
     }
     items.push({ type: 'group', items: shapeGroups });
   }

@@ -3,7 +3,7 @@ import type { DisplayItem } from '../../graphics/displayList';
 import { containsPoint, intersectRects, type Rect } from '../../graphics/geometry';
 
 /** A few shapes beside the page are leftovers, which Visio does not print either. */
-const MIN_OFF_PAGE_SHARE = 0.1;
+const MIN_OFF_PAGE_SHARE = 0.2;
 
 /** True if so many shapes lie outside `pageRect` that the page shows only a part of the drawing. */
 export function hasOffPageContent(shapeGroups: readonly DisplayItem[], pageRect: Rect): boolean {

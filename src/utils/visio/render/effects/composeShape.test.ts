@@ -109,9 +109,9 @@ it.each([
   ['soft edges', { SoftEdgesSize: 0.1 }],
   ['sketch', { SketchEnabled: 1 }],
   ['3-D perspective', { RotationXAngle: 1, Perspective: 1 }],
-])('warns once per page that %s is omitted', async (detail, cells) => {
+])('warns that %s is omitted', async (detail, cells) => {
   const { warnings } = await renderDocument({
-    pages: [buildPage({ shapes: [buildSquare(cells), buildSquare(cells)] })],
+    pages: [buildPage({ shapes: [buildSquare(cells)] })],
   });
 
   expect(warnings).toEqual([{ type: 'omittedEffect', detail, shapeId: 1 }]);

@@ -1,11 +1,18 @@
 import { approximateArc } from '../../../graphics/approximateArc';
 import type { Point } from '../../../graphics/geometry';
 import { createRotation, createScale, multiplyMatrices, transformPoint } from '../../../graphics/matrix';
-import { createEllipsePath, transformPath, type Path } from '../../../graphics/path';
+import { transformPath, type Path } from '../../../graphics/path';
 
 /** Below this sine of the angle between its three points, an arc is a straight line. */
 const COLLINEAR_TOLERANCE = 1e-7;
 const MIN_AXIS_RATIO = 1e-6;
+
+/** It starts on the first axis, where the dashes of an ellipse begin. */
+const UNIT_CIRCLE: Path = [
+  { type: 'move', x: 1, y: 0 },
+  ...approximateArc({ x: 0, y: 0 }, 1, 0, 2 * Math.PI),
+  { type: 'close' },
+];
 
 /** Returns the segments of the circular arc from `start` to `end` whose midpoint is `bow` to the right of the chord. */
 export function createBowedArc(start: Point, end: Point, bow: number): Path {
@@ -47,7 +54,7 @@ export function createEllipse(center: Point, firstAxisEnd: Point, secondAxisEnd:
     e: center.x,
     f: center.y,
   };
-  return transformPath(fromUnitCircle, createEllipsePath({ x: -1, y: -1, width: 2, height: 2 }));
+  return transformPath(fromUnitCircle, UNIT_CIRCLE);
 }
 
 function createCircularArc(start: Point, through: Point, end: Point): Path {

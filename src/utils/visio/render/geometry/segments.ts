@@ -35,7 +35,7 @@ export function reverseSegment({ x, y }: Point, segment: DrawnSegment): DrawnSeg
 }
 
 /** Returns the part of `segment` between the curve parameters 0 and `parameter`. */
-export function truncateSegment(start: Point, segment: DrawnSegment, parameter: number): DrawnSegment {
+function truncateSegment(start: Point, segment: DrawnSegment, parameter: number): DrawnSegment {
   if (segment.type === 'line') {
     const { x, y } = interpolatePoints(start, segment, parameter);
     return { type: 'line', x, y };

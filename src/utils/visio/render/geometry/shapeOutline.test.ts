@@ -61,6 +61,12 @@ describe('row types', () => {
     expect(getPathBounds(path)).toEqual({ left: 0, top: 648, right: 144, bottom: 720 });
   });
 
+  it('starts an ellipse at the end of its first axis', async () => {
+    const path = await renderRows(['Ellipse', { X: 1, Y: 0.5, A: 2, B: 0.5, C: 1, D: 1 }]);
+
+    expect(path[0]).toEqual({ type: 'move', x: 144, y: 684 });
+  });
+
   it('extends an infinite line past both sides of the page', async () => {
     const path = await renderRows(['InfiniteLine', { X: 0, Y: 1, A: 1, B: 1 }]);
 
