@@ -1,5 +1,7 @@
 import { version } from '../../package.json';
+import type { CloudProviderId } from '../../src/api/cloud/CloudProvider';
 import type { DeviceInfo } from '../../src/api/device/systemServices';
+import { createFakeCloudProviders, type FakeCloudProvider } from '../cloud/FakeCloudProvider';
 import { FakeBackButton } from './FakeBackButton';
 import { FakeFileProvider } from './FakeFileProvider';
 import { FakeFlag } from './FakeFlag';
@@ -18,6 +20,7 @@ export interface FakeDevice {
   mailer: FakeOutbox;
   printer: FakeOutbox;
   supportAddress: string | undefined;
+  cloudProviders: Record<CloudProviderId, FakeCloudProvider>;
   deviceInfo: DeviceInfo;
   systemActions: FakeSystemActions;
   backButton: FakeBackButton;
@@ -28,6 +31,7 @@ export interface FakeDevice {
 export function createFakeDevice(fileSystem: MemoryFileSystem): FakeDevice {
   const fileProvider = new FakeFileProvider(fileSystem);
   const outbox = new FakeOutbox(fileSystem);
+  const onlineStatus = new FakeFlag(true);
   return {
     fileSystem,
     documentPicker: fileProvider,
@@ -37,6 +41,7 @@ export function createFakeDevice(fileSystem: MemoryFileSystem): FakeDevice {
     mailer: outbox,
     printer: outbox,
     supportAddress: 'support@example.com',
+    cloudProviders: createFakeCloudProviders({ fileSystem, onlineStatus }),
     deviceInfo: {
       appVersion: version,
       buildNumber: '1',
@@ -47,7 +52,7 @@ export function createFakeDevice(fileSystem: MemoryFileSystem): FakeDevice {
     },
     systemActions: new FakeSystemActions(),
     backButton: new FakeBackButton(),
-    onlineStatus: new FakeFlag(true),
+    onlineStatus,
     foregroundStatus: new FakeFlag(true),
   };
 }

@@ -1,5 +1,6 @@
 import type { ComponentType, PropsWithChildren } from 'react';
 import type { ImageProcessor } from '../utils/images/ImageProcessor';
+import type { CloudProvider, CloudProviderId } from './cloud/CloudProvider';
 import type { BackButton } from './device/BackButton';
 import type { DocumentPicker, IncomingFiles } from './device/ExternalFile';
 import type { FileSystem } from './device/FileSystem';
@@ -25,6 +26,7 @@ export interface AppServices {
   printer: Printer;
   /** The recipient of problem reports. */
   supportAddress: string | undefined;
+  cloudProviders: Record<CloudProviderId, CloudProvider>;
 
   deviceInfo: DeviceInfo;
   systemActions: SystemActions;

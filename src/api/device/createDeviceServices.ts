@@ -2,16 +2,20 @@ import { Platform } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import type { AppServices } from '../AppServices';
 import { readBuildConfig } from '../buildConfig';
+import { createCloudProviders } from '../cloud/createCloudProviders';
 import { createDeviceRasterizer } from '../rasterizer/createDeviceRasterizer';
 import { watchAndroidIncomingFiles } from './androidExternalFiles';
 import { bufferIncomingFiles } from './bufferIncomingFiles';
 import { deviceBackButton } from './deviceBackButton';
+import { deviceBrowserAuthorizer } from './deviceBrowserAuthorizer';
 import { deviceBundledAssets } from './deviceBundledAssets';
 import { deviceDocumentPicker } from './deviceDocumentPicker';
 import { deviceFileSystem } from './deviceFileSystem';
+import { deviceHttpTransport } from './deviceHttpTransport';
 import { deviceImagePicker } from './deviceImagePicker';
 import { DevicePdfView } from './DevicePdfView';
 import { devicePrinter } from './devicePrinter';
+import { deviceSecureStore } from './deviceSecureStore';
 import { deviceMailer, deviceSystemShare } from './deviceSharing';
 import { deviceSystemActions } from './deviceSystemActions';
 import { createForegroundStatus, createOnlineStatus } from './deviceSystemFlags';
@@ -38,6 +42,10 @@ export function createDeviceServices(): AppServices {
     mailer: deviceMailer,
     printer: devicePrinter,
     supportAddress: buildConfig.supportAddress,
+    cloudProviders: createCloudProviders(
+      { transport: deviceHttpTransport, authorizer: deviceBrowserAuthorizer, secureStore: deviceSecureStore },
+      buildConfig,
+    ),
 
     deviceInfo: readDeviceInfo(),
     systemActions: deviceSystemActions,
