@@ -1,7 +1,9 @@
 import type { AppServices } from '../api/AppServices';
+import { AnnotationStore } from './annotations/AnnotationStore';
 import { createStoreContext } from './createStoreContext';
 import { ImportQueue } from './import/ImportQueue';
 import { PageStore } from './pages/PageStore';
+import { removeExpiredOutgoingFiles } from './share/outgoingFiles';
 import { removeOrphanedFiles } from './storage/orphanedFiles';
 import type { StoreContext } from './StoreContext';
 import { ThumbnailStore } from './thumbnails/ThumbnailStore';
@@ -9,6 +11,7 @@ import { ThumbnailStore } from './thumbnails/ThumbnailStore';
 /** The context plus the workflows that hold state and outlive a screen. */
 export interface AppStore extends StoreContext {
   pages: PageStore;
+  annotations: AnnotationStore;
   imports: ImportQueue;
   thumbnails: ThumbnailStore;
   /** Stops background work and closes the database. */
@@ -19,14 +22,18 @@ export interface AppStore extends StoreContext {
 export async function createAppStore(services: AppServices): Promise<AppStore> {
   const context = await createStoreContext(services);
   await removeOrphanedFiles(context);
+  removeExpiredOutgoingFiles(services.fileSystem);
+  const annotations = new AnnotationStore(context);
   const pages = new PageStore(context);
   pages.resumePendingDocuments();
   return {
     ...context,
     pages,
+    annotations,
     imports: new ImportQueue({ ...context, pages }),
     thumbnails: new ThumbnailStore({ ...context, pages }),
     async dispose(): Promise<void> {
+      await annotations.dispose();
       await pages.dispose();
       context.queryClient.clear();
       await context.database.close();

@@ -6,6 +6,8 @@ import { ToastProvider } from '../components/ToastProvider';
 import { usePreference } from '../hooks/usePreference';
 import { useServices } from '../hooks/useServices';
 import { ImportHost } from '../import/ImportHost';
+import { ShareHost } from '../share/ShareHost';
+import { ShareRequestProvider } from '../share/ShareRequestProvider';
 import { ErrorBoundary } from '../startup/ErrorBoundary';
 import { WebViewGate } from '../startup/WebViewGate';
 import { useAppTheme } from '../theme/appTheme';
@@ -41,11 +43,14 @@ function Navigation(): ReactElement {
   return (
     <NavigationContainer theme={navigationTheme} onReady={() => systemActions.hideLaunchScreen()}>
       <ToastProvider>
-        <ModalLayerHost>
-          <ThumbnailHost />
-          <RootNavigator />
-          <ImportHost />
-        </ModalLayerHost>
+        <ShareRequestProvider>
+          <ModalLayerHost>
+            <ThumbnailHost />
+            <RootNavigator />
+            <ImportHost />
+            <ShareHost />
+          </ModalLayerHost>
+        </ShareRequestProvider>
       </ToastProvider>
     </NavigationContainer>
   );
