@@ -17,6 +17,7 @@ export const flows: ScreenshotFlow[] = [
     isMainScreen: true,
     async run(app, captureState): Promise<void> {
       await openSampleDiagram(app);
+      await app.getButton('Page 3, Floor plan').locator('img').waitFor({ state: 'attached' });
       await captureState('viewer-fitted');
       await tapSamplePoint(app, SAMPLE_POINTS.emptyArea);
       await app.getButton('Mark up').waitFor({ state: 'hidden' });

@@ -24,6 +24,6 @@ export function ChoiceRow<Value extends string>({ hidesLabel, ...controlProps }:
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', padding: 6 },
-  label: { minWidth: 104, paddingHorizontal: 8, paddingVertical: 6 },
+  label: { minWidth: 104, paddingLeft: 8, paddingRight: 4, paddingVertical: 6 },
   control: { flexGrow: 1, maxWidth: '100%' },
 });

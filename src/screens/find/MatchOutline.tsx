@@ -19,10 +19,9 @@ export function MatchOutline({ rect, scale, isCurrent }: MatchOutlineProps): Rea
   return (
     <SvgRect
       testID={isCurrent ? 'current-match-outline' : 'match-outline'}
-      {...inflateRect(rect, 2 / scale)}
-      rx={4 / scale}
-      fill={MATCH_COLOR}
-      fillOpacity={0.14}
+      {...inflateRect(rect, 3 / scale)}
+      rx={5 / scale}
+      fill="none"
       stroke={isCurrent ? CURRENT_MATCH_COLOR : MATCH_COLOR}
       strokeWidth={(isCurrent ? 3 : 2) / scale}
     />

@@ -14,6 +14,7 @@ import { MessageState } from '../components/MessageState';
 import { ScreenHeader } from '../components/ScreenHeader';
 import { useAppStore } from '../hooks/useAppStore';
 import { useDocument } from '../hooks/useDocument';
+import { useReportProblem } from '../share/ShareRequestProvider';
 import { createThemedStyles } from '../theme/appTheme';
 import type { ViewedDiagram } from './ViewedDiagram';
 
@@ -27,6 +28,7 @@ export function DiagramLoader({ documentId, children }: DiagramLoaderProps): Rea
   const { t } = useTranslation(['viewer', 'common', 'fileProblems']);
   const styles = useStyles();
   const store = useAppStore();
+  const reportProblem = useReportProblem();
   const document = useDocument(documentId);
   const preparationQuery = useQuery(getPreparationQuery(store, documentId));
   const pagesQuery = useQuery(getPagesQuery(store, documentId));
@@ -40,7 +42,13 @@ export function DiagramLoader({ documentId, children }: DiagramLoaderProps): Rea
 
   function renderStatus(): ReactElement {
     if (document === null) return <OpenError message={t('openError.missing')} />;
-    if (document?.parseError) return <OpenError message={t(`fileProblems:${document.parseError}`)} />;
+    if (document?.parseError) {
+      return (
+        <OpenError message={t(`fileProblems:${document.parseError}`)}>
+          <Button variant="tonal" label={t('reportProblem')} onPress={() => reportProblem(document)} />
+        </OpenError>
+      );
+    }
     const failedQuery = [preparationQuery, pagesQuery, layerOverridesQuery].find(query => query.isError);
     if (!failedQuery) return <LoadingState message={t('opening')} />;
     return (

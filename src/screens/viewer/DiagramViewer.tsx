@@ -7,6 +7,7 @@ import { ConversionDialogs } from '../convert/ConversionDialogs';
 import { useBackButton } from '../hooks/useBackButton';
 import type { RootNavigation } from '../navigation/routes';
 import type { PageListProps } from '../pages/PageTile';
+import { useReportProblem, useShareDocument } from '../share/ShareRequestProvider';
 import type { ViewportTouch } from '../viewport/ViewportProps';
 import { DiagramFindBar } from './chrome/DiagramFindBar';
 import { PagePills } from './chrome/PagePills';
@@ -39,6 +40,8 @@ export function DiagramViewer({ diagram, initialTarget, searchText }: DiagramVie
   const { currentPageIndex, selection } = navigation;
   const find = useDiagramFind(diagram, searchText);
   const markup = useMarkup(document, navigation.getPosition);
+  const shareDocument = useShareDocument();
+  const reportProblem = useReportProblem();
   const [areControlsHidden, setAreControlsHidden] = useState(false);
   const [areLayersOpen, setAreLayersOpen] = useState(false);
   const [isBannerDismissed, setIsBannerDismissed] = useState(false);
@@ -82,6 +85,8 @@ export function DiagramViewer({ diagram, initialTarget, searchText }: DiagramVie
     openMenu: () => setOpenSheetName('menu'),
     openPagePicker: () => setOpenSheetName('pagePicker'),
     openConvert: () => screenNavigation.navigate('Convert', { documentId: document.id, currentPageIndex }),
+    openShare: () => shareDocument(document),
+    openReport: () => reportProblem(document, currentPageIndex),
     startMarkup: markup.startConversion,
   };
 
@@ -103,7 +108,9 @@ export function DiagramViewer({ diagram, initialTarget, searchText }: DiagramVie
         areLayersOpen={showsLayers}
         hasMainButtons={layout.hasSidePanels}
       />
-      {!isBannerDismissed && <PartialBanner pages={pages} onDismiss={() => setIsBannerDismissed(true)} />}
+      {!isBannerDismissed && (
+        <PartialBanner pages={pages} onReport={actions.openReport} onDismiss={() => setIsBannerDismissed(true)} />
+      )}
     </>
   );
 
@@ -128,6 +135,7 @@ export function DiagramViewer({ diagram, initialTarget, searchText }: DiagramVie
         header={header}
         pills={<PagePills pages={pages} navigation={navigation} onOpenPagePicker={actions.openPagePicker} />}
         inspector={isInspectorOpen ? inspector : undefined}
+        fitsPageAboveSheet={showsLayers}
         onCloseInspector={closeInspector}
         renderViewport={insets => (
           <DiagramViewport
@@ -139,6 +147,7 @@ export function DiagramViewer({ diagram, initialTarget, searchText }: DiagramVie
             matches={find.matches}
             currentMatch={find.currentMatch}
             selection={selection}
+            onReport={actions.openReport}
             onTap={handleTap}
             onPageChange={navigation.onPageChange}
             onPositionChange={navigation.onPositionChange}
@@ -150,6 +159,7 @@ export function DiagramViewer({ diagram, initialTarget, searchText }: DiagramVie
         navigation={navigation}
         pageList={pageList}
         openSheetName={openSheetName}
+        onReport={actions.openReport}
         onChangeSheet={setOpenSheetName}
       />
       <ConversionDialogs conversion={markup} title={t('preparingMarkup')} message={t('markupExplanation')} />

@@ -1,7 +1,7 @@
 import { useQueries } from '@tanstack/react-query';
 import { useCallback, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { getPageSourceQuery } from '../../store/pages/contentQueries';
+import { getPageSourceQuery, retryPage } from '../../store/pages/contentQueries';
 import { getDrawingSize } from '../../utils/pdf/pageLayout';
 import { useAppStore } from '../hooks/useAppStore';
 import { Viewport } from '../viewport/Viewport';
@@ -15,11 +15,12 @@ type ForwardedProps = Omit<ViewportProps, 'mode' | 'pages' | 'accessibilityLabel
 interface DiagramViewportProps extends ForwardedProps, MarkedObjects {
   diagram: ViewedDiagram;
   currentPageIndex: number;
+  onReport(): void;
 }
 
 /** The viewport, supplied with the drawings of the current page and its neighbors. */
 export function DiagramViewport(props: DiagramViewportProps): ReactElement {
-  const { diagram, currentPageIndex, matches, currentMatch, selection, ...viewportProps } = props;
+  const { diagram, currentPageIndex, matches, currentMatch, selection, onReport, ...viewportProps } = props;
   const { document, pages } = diagram;
   const { t } = useTranslation('viewer');
   const store = useAppStore();
@@ -45,9 +46,10 @@ export function DiagramViewport(props: DiagramViewportProps): ReactElement {
   );
 
   function renderFailedPage(pageIndex: number, retryDrawing?: () => void): ReactElement {
-    // The system may have emptied the cache, so the source is rebuilt before it is drawn again.
-    const retryPage = (): void => void queriesByPageIndex.get(pageIndex)?.refetch().then(retryDrawing);
-    return <FailedPage onRetry={pages[pageIndex].renderStatus === 'failed' ? undefined : retryPage} />;
+    const handleRetry = (): Promise<void> => retryPage(store, document.id, pageIndex).then(retryDrawing);
+    return (
+      <FailedPage onReport={onReport} onRetry={pages[pageIndex].renderStatus === 'failed' ? undefined : handleRetry} />
+    );
   }
 
   return (

@@ -8,9 +8,10 @@ import { MessageState } from '../components/MessageState';
 interface FailedPageProps {
   /** Present when the fault is not in the file, so that another attempt can succeed. */
   onRetry?(): void;
+  onReport(): void;
 }
 
-export function FailedPage({ onRetry }: FailedPageProps): ReactElement {
+export function FailedPage({ onRetry, onReport }: FailedPageProps): ReactElement {
   const { t } = useTranslation(['viewer', 'common']);
   return (
     <MessageState
@@ -18,7 +19,7 @@ export function FailedPage({ onRetry }: FailedPageProps): ReactElement {
       title={t('failedPage.title')}
       message={t(onRetry ? 'failedPage.retryMessage' : 'failedPage.message')}
     >
-      {onRetry && <Button variant="tonal" label={t('common:retry')} onPress={onRetry} />}
+      <Button variant="tonal" label={t(onRetry ? 'common:retry' : 'reportProblem')} onPress={onRetry ?? onReport} />
     </MessageState>
   );
 }

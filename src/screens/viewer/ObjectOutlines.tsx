@@ -29,9 +29,16 @@ export function renderObjectOutlines(
   const shownMatches = matches.filter(match => match !== currentMatch && isInTile(match)).slice(0, MAX_OUTLINE_COUNT);
   if (isInTile(currentMatch)) shownMatches.push(currentMatch);
 
-  const outlines = shownMatches.map(match => (
-    <ObjectMatchOutline key={match.object.id} object={match.object} scale={scale} isCurrent={match === currentMatch} />
-  ));
+  const outlines = shownMatches
+    .filter(match => match.object !== selection?.object)
+    .map(match => (
+      <ObjectMatchOutline
+        key={match.object.id}
+        object={match.object}
+        scale={scale}
+        isCurrent={match === currentMatch}
+      />
+    ));
   if (isInTile(selection)) outlines.push(<SelectionOutline key="selection" object={selection.object} scale={scale} />);
   return outlines.length > 0 ? outlines : null;
 }

@@ -54,7 +54,10 @@ export function useDiagramNavigation(diagram: ViewedDiagram, initialPageIndex: n
   const [currentPageIndex, setCurrentPageIndex] = useState(initialPageIndex);
   const [selection, setSelection] = useState<LocatedObject>();
   const [followedLinks, setFollowedLinks] = useState<FollowedLink[]>([]);
-  const { data: currentIndex } = useQuery(getPageIndexQuery(store, document, currentPageIndex));
+  const { data: currentIndex } = useQuery({
+    ...getPageIndexQuery(store, document, currentPageIndex),
+    enabled: pages[currentPageIndex].renderStatus === 'ok',
+  });
   const [lastLink, ...earlierLinks] = followedLinks;
 
   function getViewport(): ViewportHandle {

@@ -72,3 +72,9 @@ export function getCommentsQuery(
     gcTime: 0,
   };
 }
+
+/** Repeats whatever a storage fault has stopped, and rebuilds the page in case the system has emptied the cache. */
+export async function retryPage(context: StoreContext, documentId: string, pageIndex: number): Promise<void> {
+  await invalidatePageSources(context, documentId, pageIndex);
+  context.queryClient.refetchQueries({ type: 'active', predicate: query => query.state.status === 'error' });
+}

@@ -5,6 +5,7 @@ import type { DiagramPage } from '../database/pageRepository';
 const PROBLEM_TYPES = [
   'failedPage',
   'damagedContent',
+  'offPageContent',
   'undrawableShape',
   'undrawableImage',
   'missingGlyph',
@@ -22,7 +23,7 @@ type RenderedPage = Pick<DiagramPage, 'pageIndex' | 'renderStatus' | 'warnings'>
 
 function getSubject({ type, detail, shapeId }: RenderWarning, pageIndex: number): string {
   if (type === 'unknownFont' || type === 'missingGlyph') return detail;
-  return type === 'damagedContent' ? `page ${pageIndex}` : `page ${pageIndex} shape ${shapeId}`;
+  return shapeId === undefined ? `page ${pageIndex}` : `page ${pageIndex} shape ${shapeId}`;
 }
 
 function listSubjects({ pageIndex, renderStatus, warnings }: RenderedPage, type: RenderProblem['type']): string[] {

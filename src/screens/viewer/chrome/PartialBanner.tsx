@@ -8,11 +8,12 @@ const MAX_NAMED_PROBLEM_COUNT = 2;
 
 interface PartialBannerProps {
   pages: readonly DiagramPage[];
+  onReport(): void;
   onDismiss(): void;
 }
 
 /** Says what is approximated or omitted in the pages that have been drawn so far. */
-export function PartialBanner({ pages, onDismiss }: PartialBannerProps): ReactElement | null {
+export function PartialBanner({ pages, onReport, onDismiss }: PartialBannerProps): ReactElement | null {
   const { t } = useTranslation('viewer');
   const problems = summarizeRenderProblems(pages);
   if (problems.length === 0) return null;
@@ -21,5 +22,7 @@ export function PartialBanner({ pages, onDismiss }: PartialBannerProps): ReactEl
     .slice(0, MAX_NAMED_PROBLEM_COUNT)
     .map(({ type, subjects }) => t(`partial.${type}`, { count: subjects.length, detail: subjects[0] }));
   if (problems.length > MAX_NAMED_PROBLEM_COUNT) sentences.push(t('partial.others'));
-  return <Banner message={sentences.join(' ')} onDismiss={onDismiss} />;
+  return (
+    <Banner message={sentences.join(' ')} action={{ label: t('report'), onPress: onReport }} onDismiss={onDismiss} />
+  );
 }

@@ -5,5 +5,7 @@ export interface ViewerActions {
   openMenu(): void;
   openPagePicker(): void;
   openConvert(): void;
+  openShare(): void;
+  openReport(): void;
   startMarkup(): void;
 }

@@ -27,6 +27,8 @@ interface ViewerFrameProps {
   pills: ReactNode;
   /** Undefined while the inspector is closed. */
   inspector: ReactElement | undefined;
+  /** Fits the page above a phone's inspector. Otherwise the page keeps its size and position below it. */
+  fitsPageAboveSheet: boolean;
   onCloseInspector(): void;
   renderViewport(insets: Pick<ViewportProps, 'contentInsets' | 'obscuredInsets'>): ReactNode;
 }
@@ -38,16 +40,19 @@ export function ViewerFrame(props: ViewerFrameProps): ReactElement {
   const styles = useStyles();
   const safeArea = useSafeAreaInsets();
   const keyboardHeight = useKeyboardState(keyboard => (keyboard.isVisible ? keyboard.height : 0));
+  // Any other keyboard belongs to a screen or dialog above this one.
+  const findKeyboardHeight = isFindOpen ? keyboardHeight : 0;
   const [{ height: top }, handleHeaderLayout] = useMeasuredSize();
   const [bottomBarSize, handleBottomBarLayout] = useMeasuredSize();
   const [sheetHeight, setSheetHeight] = useState(0);
 
   const hasBottomBar = !hasSidePanels && !isFindOpen;
   const isSheetOpen = !hasSidePanels && inspector !== undefined;
-  const bottom = hasBottomBar ? bottomBarSize.height : safeArea.bottom;
+  const barHeight = hasBottomBar ? bottomBarSize.height : safeArea.bottom;
+  const bottom = isSheetOpen && props.fitsPageAboveSheet ? Math.max(sheetHeight, barHeight) : barHeight;
   const left = Math.max(railWidth, safeArea.left);
   const right = Math.max(panelWidth, safeArea.right);
-  const obscuredHeight = Math.max(isSheetOpen ? sheetHeight : 0, isFindOpen ? keyboardHeight : 0);
+  const obscuredHeight = Math.max(isSheetOpen ? sheetHeight : 0, findKeyboardHeight);
 
   return (
     <View style={styles.screen}>
@@ -61,7 +66,7 @@ export function ViewerFrame(props: ViewerFrameProps): ReactElement {
       })}
       <FadingView
         isVisible={areControlsVisible && !isSheetOpen}
-        style={[styles.pills, { left, right, bottom: Math.max(bottom, isFindOpen ? keyboardHeight : 0) + PILL_MARGIN }]}
+        style={[styles.pills, { left, right, bottom: Math.max(barHeight, findKeyboardHeight) + PILL_MARGIN }]}
       >
         {props.pills}
       </FadingView>
@@ -88,7 +93,7 @@ export function ViewerFrame(props: ViewerFrameProps): ReactElement {
           >
             <ViewerBottomBar pageList={pageList} actions={props.actions} />
           </FadingView>
-          <InspectorSheet topInset={top} onChangeHeight={setSheetHeight} onClose={props.onCloseInspector}>
+          <InspectorSheet onChangeHeight={setSheetHeight} onClose={props.onCloseInspector}>
             {inspector}
           </InspectorSheet>
         </>

@@ -1,6 +1,7 @@
 import EllipsisIcon from 'lucide-react-native/icons/ellipsis';
 import LayersIcon from 'lucide-react-native/icons/layers';
 import SearchIcon from 'lucide-react-native/icons/search';
+import ShareIcon from 'lucide-react-native/icons/share';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -37,6 +38,7 @@ export function ViewerHeader({ diagram, actions, areLayersOpen, hasMainButtons }
           onPress={actions.toggleLayers}
         />
       )}
+      {hasMainButtons && <IconButton icon={ShareIcon} label={t('common:share')} onPress={actions.openShare} />}
       <IconButton icon={EllipsisIcon} label={t('more')} onPress={actions.openMenu} />
       {hasMainButtons && (
         <View style={styles.mainButtons}>

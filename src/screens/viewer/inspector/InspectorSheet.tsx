@@ -1,25 +1,22 @@
 import BottomSheet, { BottomSheetScrollView, type BottomSheetScrollViewMethods } from '@gorhom/bottom-sheet';
-import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SHEET_PADDING } from '../../components/Sheet';
 import { useDelayedFlag } from '../../hooks/useDelayedFlag';
-import { useMeasuredSize } from '../../hooks/useMeasuredSize';
 import { createThemedStyles } from '../../theme/appTheme';
 import { MOTION_DURATION_MS, RADII, SHADOWS } from '../../theme/tokens';
 
 const ANIMATION_CONFIG = { duration: MOTION_DURATION_MS };
 const HANDLE_HEIGHT = 21;
-const TOP_GAP = 12;
-/** Of the window's height. Longer content shows when the user drags the sheet up. */
-const MAX_COLLAPSED_FRACTION = 0.44;
+/** Of the window's height. Longer content scrolls, so that the page stays in view. */
+const MAX_HEIGHT_FRACTION = 0.47;
 
 interface InspectorSheetProps {
-  topInset: number;
-  /** Reports how much of the screen the collapsed sheet covers. */
+  /** Reports how much of the screen the sheet covers. */
   onChangeHeight(height: number): void;
   onClose(): void;
-  /** Undefined closes the sheet. It collapses and scrolls back to its top when the key of this element changes. */
+  /** Undefined closes the sheet. It scrolls back to its top when the key of this element changes. */
   children: ReactElement | undefined;
 }
 
@@ -41,24 +38,22 @@ interface SheetSurfaceProps extends InspectorSheetProps {
   children: ReactElement;
 }
 
-function SheetSurface({ isOpen, topInset, onChangeHeight, onClose, children }: SheetSurfaceProps): ReactElement {
+function SheetSurface({ isOpen, onChangeHeight, onClose, children }: SheetSurfaceProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const windowHeight = useWindowDimensions().height;
   const sheetRef = useRef<BottomSheet>(null);
   const scrollViewRef = useRef<BottomSheetScrollViewMethods>(null);
-  const maxCollapsedHeight = Math.round(windowHeight * MAX_COLLAPSED_FRACTION);
-  const [contentSize, handleContentLayout] = useMeasuredSize({ height: maxCollapsedHeight });
-  const expandedHeight = Math.min(HANDLE_HEIGHT + contentSize.height, windowHeight - topInset - TOP_GAP);
-  const collapsedHeight = Math.min(expandedHeight, maxCollapsedHeight);
-  const snapPoints = useMemo(() => [...new Set([collapsedHeight, expandedHeight])], [collapsedHeight, expandedHeight]);
+  const maxHeight = Math.round(windowHeight * MAX_HEIGHT_FRACTION);
 
-  useEffect(() => onChangeHeight(collapsedHeight), [collapsedHeight, onChangeHeight]);
   useEffect(() => {
-    if (isOpen) sheetRef.current?.collapse();
+    if (isOpen) sheetRef.current?.snapToIndex(0);
     else sheetRef.current?.close();
+  }, [isOpen]);
+
+  useEffect(() => {
     scrollViewRef.current?.scrollTo({ y: 0, animated: false });
-  }, [isOpen, children.key]);
+  }, [children.key]);
 
   return (
     <BottomSheet
@@ -68,8 +63,7 @@ function SheetSurface({ isOpen, topInset, onChangeHeight, onClose, children }: S
       accessibilityRole={null}
       accessibilityLabel={null}
       animationConfigs={ANIMATION_CONFIG}
-      snapPoints={snapPoints}
-      enableDynamicSizing={false}
+      maxDynamicContentSize={maxHeight}
       enablePanDownToClose
       onClose={isOpen ? onClose : undefined}
       backgroundStyle={styles.background}
@@ -80,7 +74,7 @@ function SheetSurface({ isOpen, topInset, onChangeHeight, onClose, children }: S
         <View
           aria-hidden={!isOpen}
           onAccessibilityEscape={onClose}
-          onLayout={handleContentLayout}
+          onLayout={event => onChangeHeight(Math.min(HANDLE_HEIGHT + event.nativeEvent.layout.height, maxHeight))}
           style={{ paddingHorizontal: SHEET_PADDING, paddingBottom: Math.max(insets.bottom, SHEET_PADDING) }}
         >
           {children}

@@ -1,4 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
+import FlagIcon from 'lucide-react-native/icons/flag';
 import LayoutGridIcon from 'lucide-react-native/icons/layout-grid';
 import MessageSquareTextIcon from 'lucide-react-native/icons/message-square-text';
 import TypeIcon from 'lucide-react-native/icons/type';
@@ -22,11 +23,12 @@ interface ViewerSheetsProps {
   pageList: PageListProps;
   openSheetName: ViewerSheetName | undefined;
   onChangeSheet(sheetName: ViewerSheetName | undefined): void;
+  onReport(): void;
 }
 
 /** The viewer's menu and the modal sheets that it leads to. */
 export function ViewerSheets(props: ViewerSheetsProps): ReactElement {
-  const { diagram, navigation, pageList, openSheetName, onChangeSheet } = props;
+  const { diagram, navigation, pageList, openSheetName, onChangeSheet, onReport } = props;
   const { document, pages } = diagram;
   const { t } = useTranslation(['viewer', 'inspect']);
   const { data: comments = [] } = useQuery(getCommentsQuery(useAppStore(), document));
@@ -43,6 +45,7 @@ export function ViewerSheets(props: ViewerSheetsProps): ReactElement {
   if (navigation.currentIndex) {
     actions.push({ label: t('inspect:pageText.title'), icon: TypeIcon, onPress: () => onChangeSheet('pageText') });
   }
+  actions.push({ label: t('reportProblem'), icon: FlagIcon, onPress: onReport });
 
   return (
     <>
