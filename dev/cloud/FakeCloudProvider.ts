@@ -1,3 +1,4 @@
+import { nanoid } from 'nanoid';
 import { CloudError } from '../../src/api/cloud/CloudError';
 import type {
   CloudProvider,
@@ -38,6 +39,7 @@ export class FakeCloudProvider implements CloudProvider {
 
   readonly filesByPath = new Map<string, Uint8Array>();
   uploadCallCount: number = 0;
+  private readonly filesBySessionId = new Map<string, RemoteFile>();
 
   constructor(private readonly device: Device) {}
 
@@ -56,6 +58,10 @@ export class FakeCloudProvider implements CloudProvider {
 
   async upload(file: LocalFile, remotePath: string, options: UploadOptions): Promise<RemoteFile> {
     this.uploadCallCount++;
+    const sessionId = options.checkpoint?.sessionId ?? nanoid();
+    const committedFile = this.filesBySessionId.get(sessionId);
+    if (committedFile) return committedFile;
+
     const bytes = await this.device.fileSystem.readFile(file.path);
     const chunkBytes = Math.ceil(bytes.length / CHUNK_COUNT);
     let confirmedBytes = options.checkpoint?.confirmedBytes ?? 0;
@@ -63,7 +69,7 @@ export class FakeCloudProvider implements CloudProvider {
       await rejectOnAbort(this.transferChunk(confirmedBytes / chunkBytes), options.signal);
       confirmedBytes = Math.min(confirmedBytes + chunkBytes, bytes.length);
       options.onProgress(confirmedBytes);
-      await options.onCheckpoint({ sessionId: this.accountName, confirmedBytes });
+      await options.onCheckpoint({ sessionId, confirmedBytes });
     }
     if (this.isFull) throw new CloudError('quotaExceeded', 'isFull is true');
 
@@ -72,7 +78,9 @@ export class FakeCloudProvider implements CloudProvider {
     const path = addCopyNumber(remotePath, copyNumber);
     this.filesByPath.set(path, bytes);
     this.onFileUploaded?.(path, file.mimeType, bytes);
-    return { id: `file-${this.filesByPath.size}`, path };
+    const remoteFile = { id: `file-${this.filesByPath.size}`, path };
+    this.filesBySessionId.set(sessionId, remoteFile);
+    return remoteFile;
   }
 
   async disconnect(): Promise<void> {

@@ -2,7 +2,7 @@ import { createContext, useCallback, useContext, useState, type PropsWithChildre
 import { Keyboard } from 'react-native';
 import type { Document } from '../../store/database/documentRepository';
 
-interface ShareRequest {
+export interface ShareRequest {
   id: number;
   type: 'share' | 'report';
   document: Document;

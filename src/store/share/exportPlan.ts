@@ -1,3 +1,4 @@
+import type { ExportMode } from '../../utils/annotations/export/writeAnnotatedPdf';
 import type { Document } from '../database/documentRepository';
 import type { Preference } from '../preferences/PreferenceStore';
 
@@ -25,7 +26,7 @@ export interface ShareChoice {
 export interface ExportPlan {
   source: Document;
   /** `stored` is the file of `source` as it is, and `converted` is a diagram as a PDF. The others rewrite a PDF. */
-  mode: 'stored' | 'converted' | 'annotations' | 'flattened' | 'flattenedWithNotes';
+  mode: 'stored' | 'converted' | ExportMode;
 }
 
 export function getAvailableFormat({ pdfSource }: ShareSources, preferredFormat: ShareFormat): ShareFormat {
@@ -41,8 +42,8 @@ export function planExport(sources: ShareSources, choice: ShareChoice): ExportPl
   if (choice.format === 'original' || !pdfSource) return { source: original, mode: 'stored' };
   if (pdfSource.kind !== 'pdf') return { source: pdfSource, mode: 'converted' };
   if (choice.format === 'pdf') return { source: pdfSource, mode: 'annotations' };
-  const hasNotesPage = choice.includesNotesPage && canAddNotesPage(sources, choice.format);
-  return { source: pdfSource, mode: hasNotesPage ? 'flattenedWithNotes' : 'flattened' };
+  // Without text there is no page. Notes that came with an imported PDF are listed too, though they show no switch.
+  return { source: pdfSource, mode: choice.includesNotesPage ? 'flattenedWithNotes' : 'flattened' };
 }
 
 /**
@@ -51,9 +52,10 @@ export function planExport(sources: ShareSources, choice: ShareChoice): ExportPl
  */
 export function planPrint(sources: ShareSources, choice: ShareChoice): ExportPlan | undefined {
   if (!sources.pdfSource) return undefined;
-  const { source, mode } = planExport(sources, choice);
+  const { source } = planExport(sources, choice);
   if (source.kind !== 'pdf') return { source, mode: 'converted' };
-  return { source, mode: mode === 'flattenedWithNotes' ? mode : 'flattened' };
+  const hasNotesPage = choice.includesNotesPage && canAddNotesPage(sources, choice.format);
+  return { source, mode: hasNotesPage ? 'flattenedWithNotes' : 'flattened' };
 }
 
 /** Returns undefined unless the outgoing file is a PDF that opens without a password. */

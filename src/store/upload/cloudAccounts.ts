@@ -1,0 +1,69 @@
+import { nanoid } from 'nanoid';
+import type { CloudProviderId } from '../../api/cloud/CloudProvider';
+import {
+  buildAccountDelete,
+  buildAccountInsert,
+  buildAccountUpdate,
+  listAccounts,
+  type CloudAccount,
+} from '../database/cloudAccountRepository';
+import { buildJobUpdate, listJobs } from '../database/uploadJobRepository';
+import type { Preference } from '../preferences/PreferenceStore';
+import type { UploadContext } from './UploadQueue';
+
+export const UPLOAD_PROVIDER_PREFERENCE: Preference<CloudProviderId> = {
+  key: 'uploadProvider',
+  defaultValue: 'dropbox',
+};
+
+export interface Connection {
+  account: CloudAccount;
+  /** They stay failed until the user retries them, because the new sign-in can be another person's. */
+  failedJobIds: string[];
+}
+
+/** Returns the connected account of `preferredProvider`, or else any connected account. */
+export function chooseUploadAccount(
+  accounts: readonly CloudAccount[],
+  preferredProvider: CloudProviderId,
+): CloudAccount | undefined {
+  const connectedAccounts = accounts.filter(account => account.status === 'connected');
+  return connectedAccounts.find(account => account.provider === preferredProvider) ?? connectedAccounts[0];
+}
+
+/** Signs in, and links the provider's account or reconnects it. */
+export async function connectAccount(context: UploadContext, provider: CloudProviderId): Promise<Connection> {
+  const { database, services, uploads } = context;
+  // With one key for each provider, a sign-in replaces any secret that an interrupted one left behind.
+  const tokenRef = `cloud.${provider}`;
+  const displayName = await services.cloudProviders[provider].connect(tokenRef);
+
+  return uploads.applyChange(async () => {
+    const previousAccount = (await listAccounts(database)).find(account => account.provider === provider);
+    const id = previousAccount?.id ?? nanoid();
+    const linkedAt = new Date().toISOString();
+    const account: CloudAccount = { id, provider, displayName, tokenRef, linkedAt, status: 'connected' };
+    const failedJobs = (await listJobs(database)).filter(job => job.accountId === id && job.state === 'failed');
+    // An upload session belongs to the user who started it.
+    const restartedJobs = previousAccount?.displayName === displayName ? [] : failedJobs;
+    await database.runTransaction([
+      previousAccount ? buildAccountUpdate(id, account) : buildAccountInsert(account),
+      ...restartedJobs.map(job => buildJobUpdate(job.id, { checkpointJson: null, confirmedBytes: 0 })),
+    ]);
+    return { account, failedJobIds: failedJobs.map(job => job.id) };
+  });
+}
+
+/** Removes the account with its jobs and its secret, also when the provider cannot be asked to revoke the token. */
+export async function disconnectAccount(
+  { database, services, uploads }: UploadContext,
+  { id, provider, tokenRef }: CloudAccount,
+): Promise<'revoked' | 'notRevoked'> {
+  await uploads.applyChange(() => database.runTransaction([buildAccountDelete(id)]));
+  try {
+    await services.cloudProviders[provider].disconnect(tokenRef);
+    return 'revoked';
+  } catch {
+    return 'notRevoked';
+  }
+}
