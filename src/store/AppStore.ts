@@ -7,6 +7,7 @@ import { removeExpiredOutgoingFiles } from './share/outgoingFiles';
 import { removeOrphanedFiles } from './storage/orphanedFiles';
 import type { StoreContext } from './StoreContext';
 import { ThumbnailStore } from './thumbnails/ThumbnailStore';
+import { UploadQueue } from './upload/UploadQueue';
 
 /** The context plus the workflows that hold state and outlive a screen. */
 export interface AppStore extends StoreContext {
@@ -14,6 +15,7 @@ export interface AppStore extends StoreContext {
   annotations: AnnotationStore;
   imports: ImportQueue;
   thumbnails: ThumbnailStore;
+  uploads: UploadQueue;
   /** Stops background work and closes the database. */
   dispose(): Promise<void>;
 }
@@ -26,14 +28,18 @@ export async function createAppStore(services: AppServices): Promise<AppStore> {
   const annotations = new AnnotationStore(context);
   const pages = new PageStore(context);
   pages.resumePendingDocuments();
+  const uploads = new UploadQueue(context);
+  uploads.resumeJobs();
   return {
     ...context,
     pages,
     annotations,
     imports: new ImportQueue({ ...context, pages }),
     thumbnails: new ThumbnailStore({ ...context, pages }),
+    uploads,
     async dispose(): Promise<void> {
       await annotations.dispose();
+      await uploads.dispose();
       await pages.dispose();
       context.queryClient.clear();
       await context.database.close();

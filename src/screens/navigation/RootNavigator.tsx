@@ -6,6 +6,8 @@ import { ConvertSettingsScreen } from '../convert/ConvertSettingsScreen';
 import { LicensesScreen } from '../settings/LicensesScreen';
 import { LicenseTextScreen } from '../settings/LicenseTextScreen';
 import { MOTION_DURATION_MS } from '../theme/tokens';
+import { UploadScreen } from '../upload/UploadScreen';
+import { UploadsScreen } from '../upload/UploadsScreen';
 import { ViewerScreen } from '../viewer/ViewerScreen';
 import type { RootStackParamList } from './routes';
 import { TabNavigator } from './TabNavigator';
@@ -27,6 +29,8 @@ export function RootNavigator(): ReactElement {
         component={ConvertScreen}
         options={{ animation: 'slide_from_bottom', animationDuration: MOTION_DURATION_MS }}
       />
+      <Stack.Screen name="Upload" component={UploadScreen} />
+      <Stack.Screen name="Uploads" component={UploadsScreen} />
       <Stack.Screen name="ConvertSettings" component={ConvertSettingsScreen} />
       <Stack.Screen name="Licenses" component={LicensesScreen} />
       <Stack.Screen name="LicenseText" component={LicenseTextScreen} />

@@ -1,6 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { LicenseNotice } from '../../store/settings/licenses';
+import type { UploadSource } from '../../store/upload/uploadJobs';
 import type { ViewportPosition } from '../../utils/viewport/viewportPosition';
 
 export type TabParamList = {
@@ -14,6 +15,8 @@ export type RootStackParamList = {
   Viewer: { documentId: string; searchText?: string };
   Convert: { documentId: string; currentPageIndex: number };
   Annotator: { documentId: string; position?: ViewportPosition };
+  Upload: { source: UploadSource };
+  Uploads: undefined;
   ConvertSettings: undefined;
   Licenses: undefined;
   LicenseText: { notice: LicenseNotice };
