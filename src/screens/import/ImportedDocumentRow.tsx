@@ -10,9 +10,11 @@ import { Icon } from '../components/Icon';
 import { IconTile } from '../components/IconTile';
 import { ListRow } from '../components/ListRow';
 import { ProgressBar } from '../components/ProgressBar';
+import { TextButton } from '../components/TextButton';
 import { useDrawingProgress } from '../files/useDrawingProgress';
 import { useAppStore } from '../hooks/useAppStore';
 import { useDocument } from '../hooks/useDocument';
+import { useReportProblem } from '../share/ShareRequestProvider';
 import { DocumentThumbnail } from '../thumbnails/DocumentThumbnail';
 import { useOpenImportedDocument } from './useOpenImportedDocument';
 
@@ -25,9 +27,10 @@ interface ImportedDocumentRowProps {
 }
 
 export function ImportedDocumentRow({ importedDocument, isExisting }: ImportedDocumentRowProps): ReactElement {
-  const { t } = useTranslation(['fileImport', 'fileProblems', 'common']);
+  const { t } = useTranslation(['fileImport', 'fileProblems', 'share', 'common']);
   const { imports } = useAppStore();
   const openDocument = useOpenImportedDocument();
+  const reportProblem = useReportProblem();
   const document = useDocument(importedDocument.id) ?? importedDocument;
   const progress = useDrawingProgress(document.id);
   const isQueueFinished = useStore(imports.entries, entries => entries.every(isEntryFinished));
@@ -41,7 +44,13 @@ export function ImportedDocumentRow({ importedDocument, isExisting }: ImportedDo
         subtitle={t(`fileProblems:${document.parseError ?? 'unexpectedError'}`)}
         subtitleColor={tone}
         leading={<IconTile icon={FileXIcon} tone={tone} size={LEADING_SIZE} />}
-      />
+      >
+        <TextButton
+          label={t('share:report.title')}
+          onPress={() => reportProblem(document)}
+          style={styles.reportButton}
+        />
+      </ListRow>
     );
   }
 
@@ -62,5 +71,6 @@ export function ImportedDocumentRow({ importedDocument, isExisting }: ImportedDo
 }
 
 const styles = StyleSheet.create({
+  reportButton: { alignSelf: 'flex-start', marginBottom: -10 },
   progressBar: { marginTop: 6 },
 });

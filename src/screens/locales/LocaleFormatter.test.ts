@@ -36,5 +36,5 @@ it("uses the locale's order of day and month", () => {
 });
 
 it('follows the 24-hour clock setting', () => {
-  expect(germanFormatter.formatTime('2026-03-01T17:05')).toBe('17:05');
+  expect(germanFormatter.formatDate('2026-03-01T17:05')).toBe('Today, 17:05');
 });

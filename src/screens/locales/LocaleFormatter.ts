@@ -5,9 +5,9 @@ import { i18n } from './i18n';
 export interface LocaleFormatter {
   /** "412 KB", "1.2 MB". */
   formatSize(sizeBytes: number): string;
-  /** "9:32 AM", or "09:32" with a 24-hour clock. */
-  formatTime(isoDate: string): string;
-  /** "Today, 9:32 AM", "Yesterday", "Jan 4" within this year, and otherwise "Dec 18, 2025". */
+  /** "Today", "Yesterday", "Jan 4" within this year, and otherwise "Dec 18, 2025". */
+  formatDay(isoDate: string): string;
+  /** Like `formatDay`, but today has its time: "Today, 9:32 AM". */
   formatDate(isoDate: string): string;
 }
 
@@ -28,16 +28,26 @@ export function createLocaleFormatter({
   });
   const dayFormat = new Intl.DateTimeFormat(localeTag, { month: 'short', day: 'numeric' });
   const yearFormat = new Intl.DateTimeFormat(localeTag, { year: 'numeric', month: 'short', day: 'numeric' });
+
+  function formatDay(isoDate: string): string {
+    const date = new Date(isoDate);
+    const today = new Date();
+    const yesterday = new Date(today.getFullYear(), today.getMonth(), today.getDate() - 1);
+    if (isSameDay(date, today)) return i18n.t('files:today');
+    if (isSameDay(date, yesterday)) return i18n.t('files:yesterday');
+    return (date.getFullYear() === today.getFullYear() ? dayFormat : yearFormat).format(date);
+  }
+
+  function formatDate(isoDate: string): string {
+    const date = new Date(isoDate);
+    return isSameDay(date, new Date())
+      ? i18n.t('files:todayAt', { time: timeFormat.format(date) })
+      : formatDay(isoDate);
+  }
+
   return {
     formatSize: sizeBytes => formatFileSize(sizeBytes, value => numberFormat.format(value)),
-    formatTime: isoDate => timeFormat.format(new Date(isoDate)),
-    formatDate(isoDate): string {
-      const date = new Date(isoDate);
-      const today = new Date();
-      const yesterday = new Date(today.getFullYear(), today.getMonth(), today.getDate() - 1);
-      if (isSameDay(date, today)) return i18n.t('files:today', { time: timeFormat.format(date) });
-      if (isSameDay(date, yesterday)) return i18n.t('files:yesterday');
-      return (date.getFullYear() === today.getFullYear() ? dayFormat : yearFormat).format(date);
-    },
+    formatDay,
+    formatDate,
   };
 }

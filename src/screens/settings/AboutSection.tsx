@@ -6,6 +6,7 @@ import { Card } from '../components/Card';
 import { NavigationRow } from '../components/NavigationRow';
 import { useServices } from '../hooks/useServices';
 import type { RootNavigation } from '../navigation/routes';
+import { ReportProblemRow } from '../share/ReportProblemRow';
 import { AppIcon } from './AppIcon';
 
 export function AboutSection(): ReactElement {
@@ -14,6 +15,7 @@ export function AboutSection(): ReactElement {
   const { appVersion, buildNumber } = useServices().deviceInfo;
   return (
     <Card style={styles.card}>
+      <ReportProblemRow />
       <NavigationRow
         title={t('about.appName')}
         subtitle={t('about.version', { appVersion, buildNumber })}

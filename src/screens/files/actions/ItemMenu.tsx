@@ -1,20 +1,25 @@
 import CircleCheckIcon from 'lucide-react-native/icons/circle-check';
 import CopyIcon from 'lucide-react-native/icons/copy';
+import FlagIcon from 'lucide-react-native/icons/flag';
 import FolderInputIcon from 'lucide-react-native/icons/folder-input';
 import FolderOpenIcon from 'lucide-react-native/icons/folder-open';
 import PencilIcon from 'lucide-react-native/icons/pencil';
+import ShareIcon from 'lucide-react-native/icons/share';
 import TrashIcon from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { getFileName } from '../../../store/database/documentRepository';
+import { getFileName, type ParseStatus } from '../../../store/database/documentRepository';
 import { duplicateDocument } from '../../../store/files/duplicateDocument';
 import type { LibraryItem } from '../../../store/files/folderListing';
 import { ActionSheet, type SheetAction } from '../../components/ActionSheet';
 import { useShowToast } from '../../components/ToastProvider';
 import { useAppStore } from '../../hooks/useAppStore';
+import { useReportProblem, useShareDocument } from '../../share/ShareRequestProvider';
 import { describeChangeError } from './describeChangeError';
 import type { ItemAction } from './ItemAction';
 import { ItemMenuHeader } from './ItemMenuHeader';
+
+const REPORTABLE_STATUSES: ParseStatus[] = ['partial', 'unsupported', 'failed'];
 
 interface ItemMenuProps {
   /** Undefined while the menu is closed. */
@@ -26,9 +31,11 @@ interface ItemMenuProps {
 }
 
 export function ItemMenu({ item: menuItem, onClose, onAction, onSelect, onShowInFolder }: ItemMenuProps): ReactElement {
-  const { t } = useTranslation(['files', 'common']);
+  const { t } = useTranslation(['files', 'share', 'common']);
   const store = useAppStore();
   const showToast = useShowToast();
+  const shareDocument = useShareDocument();
+  const reportProblem = useReportProblem();
 
   async function createCopy(documentId: string): Promise<void> {
     try {
@@ -39,7 +46,10 @@ export function ItemMenu({ item: menuItem, onClose, onAction, onSelect, onShowIn
   }
 
   function listActions(item: LibraryItem): SheetAction[] {
+    const isReportable = item.type === 'document' && REPORTABLE_STATUSES.includes(item.parseStatus);
     const actions = [
+      item.type === 'document' && { label: t('common:share'), icon: ShareIcon, onPress: () => shareDocument(item) },
+      isReportable && { label: t('share:report.title'), icon: FlagIcon, onPress: () => reportProblem(item) },
       item.location !== undefined && {
         label: t('menu.showInFolder'),
         icon: FolderOpenIcon,

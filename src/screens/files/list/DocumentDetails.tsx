@@ -10,6 +10,7 @@ import type { DocumentItem } from '../../../store/files/folderListing';
 import { AppText } from '../../components/AppText';
 import { Icon, type IconComponent } from '../../components/Icon';
 import { KindBadge } from '../../components/KindBadge';
+import { useLocaleFormatter } from '../../hooks/useLocaleFormatter';
 import type { ColorName } from '../../theme/colors';
 import { MatchSnippet } from './MatchSnippet';
 import type { DocumentDescription } from './useDocumentDescription';
@@ -24,7 +25,7 @@ const STATUS_STYLES = {
 interface DocumentDetailsProps {
   document: DocumentItem;
   description: DocumentDescription;
-  /** Gives the date a line of its own. */
+  /** Gives the date a line of its own, without the time. */
   isNarrow: boolean;
   /** The style of the lines below the name. */
   captionsStyle?: StyleProp<ViewStyle>;
@@ -37,6 +38,7 @@ export function DocumentDetails({
   isNarrow,
   captionsStyle,
 }: DocumentDetailsProps): ReactElement {
+  const { formatDay } = useLocaleFormatter();
   const { name, kind, parseStatus, annotationCount, textMatch } = document;
   return (
     <View style={styles.details}>
@@ -55,7 +57,7 @@ export function DocumentDetails({
         </View>
         {isNarrow && (
           <AppText variant="caption" color="onSurfaceVariant">
-            {description.date}
+            {formatDay(document.updatedAt)}
           </AppText>
         )}
         {parseStatus !== 'ok' && <IconCaption {...STATUS_STYLES[parseStatus]} text={description.status} />}
