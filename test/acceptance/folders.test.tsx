@@ -10,13 +10,13 @@ import {
 import {
   addImageAnnotationRow,
   addPdfDocument,
-  addUploadJobRow,
   createServicesWithLibrary,
   importDocument,
   listStoredPaths,
 } from '../support/libraryData';
 import { pressBackButton, renderApp } from '../support/renderApp';
 import type { TestServices } from '../support/createTestServices';
+import { addEndedUpload } from '../support/uploadData';
 import { enterText, pressButton } from '../support/userActions';
 
 let services: TestServices;
@@ -29,7 +29,7 @@ beforeEach(async () => {
     const pdf = await addPdfDocument(store, { folderId: folder.id, sourceDocumentId: diagram.id });
     await addImageAnnotationRow(store, pdf.id);
     await addImageAnnotationRow(store, pdf.id);
-    await addUploadJobRow(store, pdf.id, 'failed');
+    await addEndedUpload(store, pdf.id, 'failed');
   });
   await renderApp(services);
   await findListedItem('Site A');

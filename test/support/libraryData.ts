@@ -99,28 +99,6 @@ export async function addImageAnnotationRow({ database, services }: AppStore, do
   return imagePath;
 }
 
-export async function addUploadJobRow({ database }: AppStore, documentId: string, state: 'failed' | 'done') {
-  const accountId = nanoid();
-  await database.runTransaction([
-    buildInsert('cloud_accounts', {
-      id: accountId,
-      provider: 'dropbox',
-      displayName: 'Site A',
-      tokenRef: accountId,
-      linkedAt: new Date().toISOString(),
-    }),
-    buildInsert('upload_jobs', {
-      id: nanoid(),
-      documentId,
-      accountId,
-      format: 'pdf',
-      remotePath: '/Diagrams/Plan.pdf',
-      state,
-      attempts: 0,
-    }),
-  ]);
-}
-
 export async function listStoredFileNames({ database }: AppStore) {
   return (await selectDocuments(database, 'true')).map(getFileName).sort();
 }

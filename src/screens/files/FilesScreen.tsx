@@ -5,6 +5,7 @@ import { canOpenDocument } from '../../store/database/documentRepository';
 import type { LibraryItem } from '../../store/files/folderListing';
 import { useBackButton } from '../hooks/useBackButton';
 import { useOpenDocument } from '../hooks/useOpenDocument';
+import { UploadBanner } from '../upload/UploadBanner';
 import type { ItemAction } from './actions/ItemAction';
 import { ItemActionLayers } from './actions/ItemActionLayers';
 import { FilesContent } from './FilesContent';
@@ -54,7 +55,7 @@ export function FilesScreen(): ReactElement {
           </>
         )}
         <FilesContent browser={browser} />
-        {selection.isActive && <SelectionBar items={selection.items} onAction={startAction} />}
+        {selection.isActive ? <SelectionBar items={selection.items} onAction={startAction} /> : <UploadBanner />}
         <ItemActionLayers action={action} onChange={setAction} browser={browser} selection={selection} />
       </View>
     </ItemControlsContext>

@@ -4,6 +4,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { TabHeader } from '../components/TabHeader';
 import { useScreenLayout } from '../hooks/useScreenLayout';
 import { MAX_CONTENT_WIDTH } from '../theme/tokens';
+import { CloudSection } from '../upload/CloudSection';
 import { AboutSection } from './AboutSection';
 import { DefaultsSection } from './DefaultsSection';
 import { StorageSection } from './StorageSection';
@@ -16,6 +17,7 @@ export function SettingsScreen(): ReactElement {
       <TabHeader title={t('tabs.settings')} />
       <ScrollView contentContainerStyle={screenPadding}>
         <View style={styles.sections}>
+          <CloudSection />
           <DefaultsSection />
           <StorageSection />
           <AboutSection />

@@ -2,8 +2,11 @@ import { useRef, type ReactElement } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import type { CaptureRequest } from '../../store/thumbnails/ThumbnailStore';
+import { ThumbnailAnnotations } from '../annotator/overlay/ThumbnailAnnotations';
 import { useAppStore } from '../hooks/useAppStore';
 import { useAppTheme } from '../theme/appTheme';
+
+type Layer = 'page' | 'annotations';
 
 /** Lays out the thumbnail that is being captured. It must be attached, so it is mounted behind the screens. */
 export function ThumbnailHost(): ReactElement | null {
@@ -22,16 +25,24 @@ export function ThumbnailHost(): ReactElement | null {
 function CapturedPage({ request }: { request: CaptureRequest }): ReactElement {
   const { document, imageUri, size, onReady, onError } = request;
   const viewRef = useRef<View>(null);
+  const loadingLayersRef = useRef(new Set<Layer>(['page', 'annotations']));
+
+  function handleLayerLoad(layer: Layer): void {
+    loadingLayersRef.current.delete(layer);
+    if (loadingLayersRef.current.size === 0 && viewRef.current) onReady(viewRef.current);
+  }
+
   return (
     <View ref={viewRef} collapsable={false} style={size}>
       <Image
         testID="thumbnail-page-image"
         source={{ uri: imageUri }}
         fadeDuration={0}
-        onLoad={() => viewRef.current && onReady(viewRef.current)}
+        onLoad={() => handleLayerLoad('page')}
         onError={() => onError(new Error(`page image of documentId ${document.id} failed to load`))}
         style={size}
       />
+      <ThumbnailAnnotations request={request} onLoad={() => handleLayerLoad('annotations')} />
     </View>
   );
 }

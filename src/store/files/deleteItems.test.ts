@@ -2,7 +2,6 @@ import { createTestStore } from '../../../test/support/createTestStore';
 import {
   addImageAnnotationRow,
   addPdfDocument,
-  addUploadJobRow,
   createDiagramFile,
   createImportRequest,
   importDocument,
@@ -10,6 +9,7 @@ import {
   listStoredPaths,
   type TestStore,
 } from '../../../test/support/libraryData';
+import { addEndedUpload } from '../../../test/support/uploadData';
 import { getDocument } from '../database/documentRepository';
 import { listAllFolders } from '../database/folderRepository';
 import { deleteItems, summarizeDeletion } from './deleteItems';
@@ -93,7 +93,7 @@ describe('summarizeDeletion', () => {
     ['done', 0],
   ] as const)('counts an upload in state %s as %i unsent', async (state, unsentUploadCount) => {
     const pdf = await addPdfDocument(store);
-    await addUploadJobRow(store, pdf.id, state);
+    await addEndedUpload(store, pdf.id, state);
 
     expect(await summarizeDeletion(store, [pdf.id])).toMatchObject({ unsentUploadCount });
   });

@@ -1,6 +1,7 @@
 import type { UseQueryOptions } from '@tanstack/react-query';
 import { removeOrphanedDirectories } from '../storage/orphanedFiles';
 import type { StoreContext } from '../StoreContext';
+import type { UploadContext } from '../upload/UploadQueue';
 import { changeLibrary } from './changeLibrary';
 import type { LibraryContext } from './LibraryContext';
 import { invalidateLibrary } from './libraryQueries';
@@ -49,8 +50,14 @@ export function getDeletionSummaryQuery(
   return { queryKey: ['deletionSummary', itemIds], queryFn: () => summarizeDeletion(context, itemIds), gcTime: 0 };
 }
 
-/** Deletes the folders and documents in `itemIds`, with everything that they contain. Rows go before files. */
-export async function deleteItems(context: LibraryContext, itemIds: readonly string[]): Promise<void> {
+/** Deletes the folders and documents in `itemIds`, with their contents, annotations and uploads. */
+export async function deleteItems(context: LibraryContext & UploadContext, itemIds: readonly string[]): Promise<void> {
+  await deleteRowsAndFiles(context, itemIds);
+  await context.uploads.handleDeletedDocuments();
+}
+
+/** Rows go before files, so that no listed document lacks its file. */
+export async function deleteRowsAndFiles(context: LibraryContext, itemIds: readonly string[]): Promise<void> {
   const { database, pages } = context;
   const parameters = [JSON.stringify(itemIds)];
   const documents = await database.execute<{ id: string }>(

@@ -4,7 +4,7 @@ import { BYTES_PER_MEGABYTE } from '../../utils/locale/formatFileSize';
 import { throwIfAborted } from '../../utils/tasks/abort';
 import { identifyFile, type FileIdentity } from '../../utils/visio/identifyFile';
 import { getDocument, type Document } from '../database/documentRepository';
-import { deleteItems } from '../files/deleteItems';
+import { deleteRowsAndFiles } from '../files/deleteItems';
 import type { LibraryContext } from '../files/LibraryContext';
 import { addDocument, type NewDocumentFields } from '../storage/addDocument';
 import { checkFreeStorage, isStorageFullError } from '../storage/freeStorage';
@@ -133,7 +133,7 @@ async function prepareOrDelete(context: LibraryContext, document: Document, sign
     throwIfAborted(signal);
     return await getDocument(context.database, document.id);
   } catch (error) {
-    await deleteItems(context, [document.id]);
+    await deleteRowsAndFiles(context, [document.id]);
     throw error;
   }
 }

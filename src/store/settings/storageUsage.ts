@@ -2,6 +2,7 @@ import type { UseQueryOptions } from '@tanstack/react-query';
 import { CACHE_DIRECTORY, type FileSystem, type StoragePath } from '../../api/device/FileSystem';
 import { getDocumentDirectory } from '../storage/paths';
 import type { StoreContext } from '../StoreContext';
+import { UPLOAD_EXPORT_DIRECTORY } from '../upload/uploadExports';
 
 export const STORAGE_CATEGORIES = ['diagrams', 'pdfs', 'cache'] as const;
 
@@ -21,14 +22,17 @@ async function measureDirectory(fileSystem: FileSystem, path: StoragePath): Prom
 }
 
 export async function measureStorageUsage({ database, services }: StoreContext): Promise<StorageUsage> {
-  // Only photos and uploads add files to a document's directory, so the other directories need no listing.
+  // Only photos add files to a document's directory, so the other directories need no listing.
   const documents = await database.execute<{ id: string; kind: string; sizeBytes: number; hasOtherFiles: number }>(
     `SELECT id, kind, size_bytes AS sizeBytes,
-      id IN (SELECT document_id FROM annotations WHERE image_path IS NOT NULL UNION SELECT document_id FROM upload_jobs)
-        AS hasOtherFiles
+      id IN (SELECT document_id FROM annotations WHERE image_path IS NOT NULL) AS hasOtherFiles
     FROM documents`,
   );
-  const usage = { diagrams: 0, pdfs: 0, cache: await measureDirectory(services.fileSystem, CACHE_DIRECTORY) };
+  const usage = {
+    diagrams: 0,
+    pdfs: await measureDirectory(services.fileSystem, UPLOAD_EXPORT_DIRECTORY),
+    cache: await measureDirectory(services.fileSystem, CACHE_DIRECTORY),
+  };
   for (const { id, kind, sizeBytes, hasOtherFiles } of documents) {
     const documentBytes = hasOtherFiles
       ? await measureDirectory(services.fileSystem, getDocumentDirectory(id))
