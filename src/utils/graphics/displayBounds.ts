@@ -18,7 +18,7 @@ export function getControlPointBounds(path: Path): Rect | undefined {
 }
 
 /** Returns how far a stroke can reach from its path. */
-export function getStrokeExtent({ width, join, miterLimit = DEFAULT_MITER_LIMIT }: Stroke): number {
+function getStrokeExtent({ width, join, miterLimit = DEFAULT_MITER_LIMIT }: Stroke): number {
   return width * (join === 'miter' ? Math.max(1, miterLimit / 2) : 1);
 }
 

@@ -7,13 +7,14 @@ import { encodePng } from './encodePng';
 import { ImageFormatError } from './ImageFormatError';
 import type { EncodedImage, ImageProcessor } from './ImageProcessor';
 import { readJpegInfo, removeJpegExif } from './jpegSegments';
+import type { RgbaPixels } from './pixelOperations';
 import { readPngInfo } from './readPngInfo';
 import { validateImageSize } from './validateImageSize';
 
 /** A square of this size is the largest canvas that iOS allows. */
 export const MAX_LONG_SIDE_PX = 4096;
-/** Up to this size, converting a DIB on Hermes is faster than a round trip to the image processor. */
-const MAX_INLINE_DIB_PIXELS = 128 * 128;
+/** Up to this size, compressing pixels on Hermes is faster than a round trip to the image processor. */
+const MAX_INLINE_PIXELS = 64 * 64;
 const GIF_SIZE_OFFSET = 6;
 
 function transcodeImage(bytes: Uint8Array, imageProcessor: ImageProcessor): Promise<EncodedImage> {
@@ -25,10 +26,15 @@ async function limitImageSize(image: EncodedImage, imageProcessor: ImageProcesso
   return Math.max(image.width, image.height) > MAX_LONG_SIDE_PX ? transcodeImage(image.bytes, imageProcessor) : image;
 }
 
+export async function encodePixels(pixels: RgbaPixels, imageProcessor: ImageProcessor): Promise<EncodedImage> {
+  if (pixels.width * pixels.height <= MAX_INLINE_PIXELS) return encodePng(pixels);
+  return transcodeImage(encodePng(pixels, 0).bytes, imageProcessor);
+}
+
 export async function convertDib(dib: Dib, imageProcessor: ImageProcessor): Promise<EncodedImage> {
   if (dib.compression === DIB_COMPRESSIONS.jpeg) return prepareJpeg(dib.pixelBytes, imageProcessor);
   if (dib.compression === DIB_COMPRESSIONS.png) return preparePng(dib.pixelBytes, imageProcessor);
-  if (dib.width * dib.height <= MAX_INLINE_DIB_PIXELS) return encodePng(decodeDib(dib));
+  if (dib.width * dib.height <= MAX_INLINE_PIXELS) return encodePng(decodeDib(dib));
   return transcodeImage(writeBmpFile(dib), imageProcessor);
 }
 
@@ -67,7 +73,7 @@ export async function decodeBitmap(bytes: Uint8Array, imageProcessor: ImageProce
       return preparePng(convertIcoToPng(bytes), imageProcessor);
     case 'tiff': {
       const { decodeTiff } = await import('./decodeTiff');
-      return limitImageSize(encodePng(decodeTiff(bytes)), imageProcessor);
+      return encodePixels(decodeTiff(bytes), imageProcessor);
     }
     default:
       throw new ImageFormatError(`picture of ${bytes.length} bytes has no known signature`);

@@ -1,6 +1,7 @@
 import { DEFAULT_32_BIT_MASKS, DIB_COMPRESSIONS, getRowByteCount, type DibPixels } from './dib';
 import { ImageFormatError } from './ImageFormatError';
 import type { RgbaPixels } from './pixelOperations';
+import { validateCompressedSize } from './validateImageSize';
 
 /** Fills `target` with a row's pixels as 0xAABBGGRR, which a little-endian processor stores as RGBA. */
 type RowDecoder = (source: Uint8Array, target: Int32Array) => void;
@@ -63,6 +64,7 @@ function createRowDecoder(dib: DibPixels): RowDecoder {
 /** Returns an uncompressed DIB with one byte per pixel ([MS-WMF] 3.1.6). */
 function expandRunLengths(dib: DibPixels): DibPixels {
   const { width, height, pixelBytes: source } = dib;
+  validateCompressedSize(dib, source.length);
   const hasNibbles = dib.compression === DIB_COMPRESSIONS.rle4;
   const rowByteCount = getRowByteCount(width, 8);
   const indexes = new Uint8Array(rowByteCount * height);

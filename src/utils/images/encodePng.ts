@@ -18,7 +18,7 @@ function encodeChunk(type: string, data: Uint8Array): Uint8Array[] {
   return [encodeUint32(data.length), body, encodeUint32(crc32.buf(body))];
 }
 
-export function encodePng({ width, height, data }: RgbaPixels): EncodedImage {
+export function encodePng({ width, height, data }: RgbaPixels, compressionLevel: 0 | 1 = 1): EncodedImage {
   // Each row starts with its filter type, which stays 0 for no filter.
   const rowByteCount = 4 * width;
   const rows = new Uint8Array((rowByteCount + 1) * height);
@@ -29,7 +29,7 @@ export function encodePng({ width, height, data }: RgbaPixels): EncodedImage {
   const bytes = concatBytes([
     latin1fromString(SIGNATURE),
     ...encodeChunk('IHDR', concatBytes(header)),
-    ...encodeChunk('IDAT', zlibSync(rows, { level: 1 })),
+    ...encodeChunk('IDAT', zlibSync(rows, { level: compressionLevel })),
     ...encodeChunk('IEND', new Uint8Array()),
   ]);
   return { mimeType: 'image/png', bytes, width, height };

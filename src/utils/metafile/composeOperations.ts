@@ -1,11 +1,10 @@
 import { BLACK, WHITE } from '../graphics/color';
 import type { DisplayItem, GroupItem } from '../graphics/displayList';
 import { applyMask, applyTransparentColor, unpremultiplyAlpha } from '../images/alphaChannel';
-import { convertDib } from '../images/decodeBitmap';
+import { convertDib, encodePixels } from '../images/decodeBitmap';
 import { decodeDib } from '../images/decodeDib';
 import { ALPHA_32_BIT_MASKS } from '../images/dib';
-import { encodePng } from '../images/encodePng';
-import type { EncodedImage, ImageProcessor } from '../images/ImageProcessor';
+import type { RgbaPixels } from '../images/pixelOperations';
 import type { Clip } from './clip';
 import { containDamage, type BitmapOperation, type ItemOperation, type Playback } from './Playback';
 import { resolveMasks } from './resolveMasks';
@@ -13,19 +12,15 @@ import { resolveMasks } from './resolveMasks';
 /** The source color that leaves the destination unchanged. */
 const NEUTRAL_COLORS = { copy: undefined, and: WHITE, or: BLACK, xor: BLACK };
 
-async function createImage(
-  { dib, mixMode, hasPremultipliedAlpha, transparentColor = NEUTRAL_COLORS[mixMode] }: BitmapOperation,
+/** Returns undefined for a bitmap that is drawn opaque. */
+function decodeTransparentPixels(
+  operation: BitmapOperation,
   mask: BitmapOperation | undefined,
-  imageProcessor: ImageProcessor,
-): Promise<EncodedImage> {
-  if (mask) {
-    return encodePng(applyMask(decodeDib(dib), decodeDib(mask.dib), mask.mixMode === 'or' ? 'white' : 'black'));
-  }
-  if (hasPremultipliedAlpha) {
-    return encodePng(unpremultiplyAlpha(decodeDib({ ...dib, channelMasks: ALPHA_32_BIT_MASKS })));
-  }
-  if (transparentColor !== undefined) return encodePng(applyTransparentColor(decodeDib(dib), transparentColor));
-  return convertDib(dib, imageProcessor);
+): RgbaPixels | undefined {
+  const { dib, mixMode, hasPremultipliedAlpha, transparentColor = NEUTRAL_COLORS[mixMode] } = operation;
+  if (mask) return applyMask(decodeDib(dib), decodeDib(mask.dib), mask.mixMode === 'or' ? 'white' : 'black');
+  if (hasPremultipliedAlpha) return unpremultiplyAlpha(decodeDib({ ...dib, channelMasks: ALPHA_32_BIT_MASKS }));
+  return transparentColor === undefined ? undefined : applyTransparentColor(decodeDib(dib), transparentColor);
 }
 
 function createBlendedItem({ item, mixMode, opacity = 1 }: ItemOperation): DisplayItem {
@@ -68,10 +63,9 @@ export async function composeOperations(playback: Playback): Promise<DisplayItem
     }
     try {
       const { transform, opacity = 1, mask, clip } = operation;
-      tree.addItem(
-        { type: 'image', image: await createImage(operation, mask, imageProcessor), transform, opacity },
-        clip,
-      );
+      const pixels = decodeTransparentPixels(operation, mask);
+      const image = await (pixels ? encodePixels(pixels, imageProcessor) : convertDib(operation.dib, imageProcessor));
+      tree.addItem({ type: 'image', image, transform, opacity }, clip);
     } catch (error) {
       containDamage(playback, error);
     }

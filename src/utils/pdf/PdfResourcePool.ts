@@ -2,7 +2,6 @@ import type { PDFContext, PDFObject, PDFRef } from 'pdf-lib';
 import { getColorChannels, type Color } from '../graphics/color';
 import type { DisplayItem, DisplayList } from '../graphics/displayList';
 import { formatMatrix } from '../graphics/formatNumber';
-import type { Rect } from '../graphics/geometry';
 import { getLuma } from '../graphics/luma';
 import type { Matrix } from '../graphics/matrix';
 import type { EncodedImage, ImageProcessor } from '../images/ImageProcessor';
@@ -10,7 +9,7 @@ import type { TimeSlicer } from '../tasks/TimeSlicer';
 import type { FontFace } from '../text/FontFace';
 import { createImageStream } from './createImageStream';
 import { createShading, type GradientPaint } from './createShading';
-import { toPdfMatrix, toPdfNumber, toPdfRect, type PdfDictionary } from './pdfObjects';
+import { toPdfMatrix, toPdfNumber, type PdfDictionary } from './pdfObjects';
 import { StreamEncoder } from './StreamEncoder';
 import { SubsetFont } from './SubsetFont';
 
@@ -87,18 +86,20 @@ export class PdfResourcePool {
     return this.getDictionary(key, () => createShading(paint, stop => this.getColorComponents(stop.color)));
   }
 
-  /** Returns a graphics state whose soft mask has the opacities of the stops. Both are in the gradient's coordinates. */
-  getGradientMask(paint: GradientPaint, bounds: Rect): PDFRef {
-    // Whole numbers let the paths that have the same stops share a mask.
-    const radius = Math.ceil(Math.max(...toPdfRect(bounds).map(Math.abs)));
+  /** Returns a transparency group with the shading, which reaches `radius` from the gradient's origin. */
+  getShadingGroup(paint: GradientPaint, radius: number): PDFRef {
+    const shadingRef = this.getShading(paint);
+    return getOrCreate(this.refsByKey, `group ${shadingRef.objectNumber} ${radius}`, () =>
+      this.addShadingGroup(shadingRef, radius),
+    );
+  }
+
+  /** Returns a graphics state whose soft mask has the opacities of the stops, as far as `radius` reaches. */
+  getGradientMask(paint: GradientPaint, radius: number): PDFRef {
     const key = `mask ${paint.type} ${radius} ${paint.stops.map(stop => `${stop.offset} ${stop.opacity}`).join()}`;
     return this.getDictionary(key, () => {
-      const resources = { Shading: { Opacity: createShading(paint, stop => [stop.opacity]) } };
-      const formRef = this.addForm(
-        { operators: '/Opacity sh', resources },
-        { BBox: [-radius, -radius, radius, radius], Group: { S: 'Transparency', CS: 'DeviceGray' } },
-      );
-      return { SMask: { S: 'Luminosity', G: formRef } };
+      const shading = createShading(paint, stop => [stop.opacity]);
+      return { SMask: { S: 'Luminosity', G: this.addShadingGroup(shading, radius, 'DeviceGray') } };
     });
   }
 
@@ -159,6 +160,13 @@ export class PdfResourcePool {
       this.context.assign(font.ref, await font.createFontDictionary(this.context, this.streamEncoder));
     }
     this.subsetsByFont.clear();
+  }
+
+  private addShadingGroup(shading: PDFRef | PdfDictionary, radius: number, colorSpace?: string): PDFRef {
+    return this.addForm(
+      { operators: '/Gradient sh', resources: { Shading: { Gradient: shading } } },
+      { BBox: [-radius, -radius, radius, radius], Group: { S: 'Transparency', CS: colorSpace } },
+    );
   }
 
   private getColorComponents(color: Color): number[] {

@@ -1,9 +1,10 @@
-import { DEFAULT_MITER_LIMIT, getPaintedBounds } from '../graphics/displayBounds';
+import { DEFAULT_MITER_LIMIT, getPaintedBounds, UNIT_SQUARE } from '../graphics/displayBounds';
 import type { Paint, PathItem, Stroke } from '../graphics/displayList';
 import { formatNumber } from '../graphics/formatNumber';
 import { getDeterminant, invertMatrix, multiplyMatrices, transformRect } from '../graphics/matrix';
 import type { ContentStream, PaintTarget } from './ContentStream';
 import type { GradientPaint } from './createShading';
+import { toPdfRect } from './pdfObjects';
 
 const RGB_OPERATORS = { fill: ' rg', stroke: ' RG' };
 const GRAY_OPERATORS = { fill: ' g', stroke: ' G' };
@@ -55,12 +56,10 @@ export function setStroke(stream: ContentStream, stroke: Stroke): void {
   );
 }
 
-/** The current coordinates must be the gradient's. */
-function setGradientMask(stream: ContentStream, paint: GradientPaint, item: PathItem): void {
-  const bounds = getPaintedBounds([item]);
-  if (!bounds) return;
-  const gradientBounds = transformRect(invertMatrix(paint.transform), bounds);
-  stream.setGraphicsState(stream.resourcePool.getGradientMask(paint, gradientBounds));
+/** Returns how far `item` reaches in the gradient's coordinates, as a whole number, so that paths can share a mask. */
+function getGradientRadius(paint: GradientPaint, item: PathItem): number {
+  const bounds = transformRect(invertMatrix(paint.transform), getPaintedBounds([item]) ?? UNIT_SQUARE);
+  return Math.ceil(Math.max(...toPdfRect(bounds).map(Math.abs)));
 }
 
 /** Paints the shading through a clip, which unlike a pattern needs no object per path. */
@@ -69,8 +68,15 @@ function fillWithGradient(stream: ContentStream, item: PathItem, paint: Gradient
   stream.saveState();
   stream.clipToPath(item.path, item.fillRule);
   stream.concatTransform(paint.transform);
-  if (isTranslucentGradient(paint)) setGradientMask(stream, paint, item);
-  stream.write(`${stream.addResource('Shading', stream.resourcePool.getShading(paint))} sh`);
+  const { resourcePool } = stream;
+  if (isTranslucentGradient(paint)) {
+    // Some readers paint a shading as overlapping bands, so the mask must apply to a group and not to each band.
+    const radius = getGradientRadius(paint, item);
+    stream.setGraphicsState(resourcePool.getGradientMask(paint, radius));
+    stream.drawXObject(resourcePool.getShadingGroup(paint, radius));
+  } else {
+    stream.write(`${stream.addResource('Shading', resourcePool.getShading(paint))} sh`);
+  }
   stream.restoreState();
 }
 
@@ -90,7 +96,7 @@ function strokePath(stream: ContentStream, item: PathItem, stroke: Stroke): void
   if (needsMask) {
     stream.saveState();
     stream.concatTransform(paint.transform);
-    setGradientMask(stream, paint, item);
+    stream.setGraphicsState(stream.resourcePool.getGradientMask(paint, getGradientRadius(paint, item)));
     stream.concatTransform(invertMatrix(paint.transform));
   }
   setStroke(stream, stroke);

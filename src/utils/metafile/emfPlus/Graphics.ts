@@ -8,7 +8,7 @@ import { combineClips, NO_CLIP, type Clip } from '../clip';
 import { getMeanScale, validateMatrix } from '../coordinates';
 import { HAIRLINE_WIDTH_PT, MIN_LINE_WIDTH_PT, type Playback } from '../Playback';
 import { ObjectTable } from './ObjectTable';
-import type { Brush } from './readGradient';
+import type { Brush } from './brushData';
 import type { Pen } from './readPen';
 
 interface GraphicsState {

@@ -8,7 +8,7 @@ import { isDamageError } from '../Playback';
 import { readFloat } from '../readValues';
 import { readBrush } from './readBrush';
 import { readPath, readRegion, VERSION_BYTES } from './readGeometry';
-import type { Brush } from './readGradient';
+import type { Brush } from './brushData';
 import { readImage, type Image } from './readImage';
 import { readPen, type Pen } from './readPen';
 import { UnsupportedFeatureError } from './UnsupportedFeatureError';

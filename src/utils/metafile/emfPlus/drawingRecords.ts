@@ -15,11 +15,10 @@ import { NO_CLIP, transformClip, type Clip } from '../clip';
 import { getMeanScale, validateMatrix } from '../coordinates';
 import { createBezierPath } from '../pointPaths';
 import { readArray, readFloat, readFloatPoint, readMatrix } from '../readValues';
+import { createConstantBrush, readColor, type Brush } from './brushData';
 import { EMF_PLUS_RECORDS } from './emfPlusRecordTypes';
 import type { EmfPlusHandlers, Graphics } from './Graphics';
-import { createConstantBrush } from './readBrush';
 import { readPoints, readRect } from './readGeometry';
-import { readColor, type Brush } from './readGradient';
 import { UnsupportedFeatureError } from './UnsupportedFeatureError';
 
 const INLINE_COLOR_FLAG = 0x8000;

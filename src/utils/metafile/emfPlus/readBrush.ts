@@ -1,18 +1,14 @@
 import type { ByteReader } from '../../binary/ByteReader';
-import type { Paint } from '../../graphics/displayList';
 import { multiplyMatrices } from '../../graphics/matrix';
 import type { ImageProcessor } from '../../images/ImageProcessor';
 import { createHatchPaint, createImagePaint } from '../patterns';
+import { createConstantBrush, readBrushTransform, readColor, type Brush } from './brushData';
 import { VERSION_BYTES } from './readGeometry';
-import { readBrushTransform, readColor, readLinearGradient, readPathGradient, type Brush } from './readGradient';
+import { readLinearGradient, readPathGradient } from './readGradient';
 import { readImage } from './readImage';
 import { UnsupportedFeatureError } from './UnsupportedFeatureError';
 
 const BRUSH_TYPES = { solid: 0, hatch: 1, texture: 2, pathGradient: 3, linearGradient: 4 };
-
-export function createConstantBrush(paint: Paint): Brush {
-  return () => paint;
-}
 
 function readHatchBrush(reader: ByteReader): Brush {
   const hatchStyle = reader.readUint32();

@@ -3,32 +3,19 @@ import { createColor, getColorChannels } from '../../graphics/color';
 import { getControlPointBounds, UNIT_SQUARE } from '../../graphics/displayBounds';
 import { createSolidPaint, type GradientStop, type Paint, type SolidPaint } from '../../graphics/displayList';
 import { clamp, getRectCenter, type Rect } from '../../graphics/geometry';
-import { getDeterminant, IDENTITY_MATRIX, invertMatrix, multiplyMatrices, type Matrix } from '../../graphics/matrix';
+import { getDeterminant, invertMatrix, multiplyMatrices, type Matrix } from '../../graphics/matrix';
 import { createPolygonPath, transformPath, type Path } from '../../graphics/path';
 import { mapRect } from '../coordinates';
-import { readArray, readFloat, readFloatPoint, readMatrix } from '../readValues';
+import { readArray, readFloat, readFloatPoint } from '../readValues';
+import { BRUSH_FLAGS, readBrushTransform, readColor, type Brush } from './brushData';
 import { readNestedPath, readRect } from './readGeometry';
 
-/** Returns the paint for `outputPath`. `transform` maps the brush's coordinates to output coordinates. */
-export type Brush = (outputPath: Path, transform: Matrix) => Paint;
-
-/** The BrushData flags ([MS-EMFPLUS] 2.1.2.1). */
-const BRUSH_FLAGS = { path: 0x1, transform: 0x2, presetColors: 0x4, blendFactors: 0x8 | 0x10 };
 /** The wrap modes with this bit mirror every second repetition. */
 const MIRROR_WRAP_FLAG = 0x1;
 const MAX_REPETITIONS = 16;
 /** Rounding makes a path overhang its gradient a little, which must not start another repetition. */
 const OVERHANG_TOLERANCE = 0.02;
 const RESERVED_COLOR_BYTES = 8;
-
-export function readColor(reader: ByteReader): SolidPaint {
-  const argb = reader.readUint32();
-  return createSolidPaint(argb & 0xffffff, (argb >>> 24) / 255);
-}
-
-export function readBrushTransform(reader: ByteReader, flags: number): Matrix {
-  return flags & BRUSH_FLAGS.transform ? readMatrix(reader) : IDENTITY_MATRIX;
-}
 
 function interpolateColors(start: SolidPaint, end: SolidPaint, endShare: number): SolidPaint {
   const interpolate = (startValue: number, endValue: number): number => startValue + (endValue - startValue) * endShare;

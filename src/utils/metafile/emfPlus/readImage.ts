@@ -1,9 +1,8 @@
 import type { ByteReader } from '../../binary/ByteReader';
 import { unpremultiplyAlpha } from '../../images/alphaChannel';
-import { decodeBitmap } from '../../images/decodeBitmap';
+import { decodeBitmap, encodePixels } from '../../images/decodeBitmap';
 import { decodeDib } from '../../images/decodeDib';
 import { ALPHA_32_BIT_MASKS, DEFAULT_32_BIT_MASKS, DIB_COMPRESSIONS, getRowByteCount } from '../../images/dib';
-import { encodePng } from '../../images/encodePng';
 import type { EncodedImage, ImageProcessor } from '../../images/ImageProcessor';
 import { validateImageSize } from '../../images/validateImageSize';
 import { readArray } from '../readValues';
@@ -43,7 +42,10 @@ async function readBitmap(reader: ByteReader, imageProcessor: ImageProcessor): P
     palette: pixelFormat & PIXEL_FORMAT_FLAGS.indexed ? readPalette(reader) : [],
     pixelBytes: reader.readBytes(reader.remainingBytes),
   });
-  return encodePng(pixelFormat & PIXEL_FORMAT_FLAGS.premultiplied ? unpremultiplyAlpha(pixels) : pixels);
+  return encodePixels(
+    pixelFormat & PIXEL_FORMAT_FLAGS.premultiplied ? unpremultiplyAlpha(pixels) : pixels,
+    imageProcessor,
+  );
 }
 
 export async function readImage(reader: ByteReader, imageProcessor: ImageProcessor): Promise<Image> {

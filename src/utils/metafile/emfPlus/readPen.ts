@@ -6,7 +6,7 @@ import { DASH_PATTERNS } from '../patterns';
 import { readArray, readFloat, readMatrix } from '../readValues';
 import { readBrush } from './readBrush';
 import { VERSION_BYTES } from './readGeometry';
-import type { Brush } from './readGradient';
+import type { Brush } from './brushData';
 import { UnsupportedFeatureError } from './UnsupportedFeatureError';
 
 export interface Pen extends Pick<Stroke, 'width' | 'cap' | 'join' | 'miterLimit'> {

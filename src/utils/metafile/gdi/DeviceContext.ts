@@ -27,6 +27,8 @@ const COLORS_BY_PEN_OPERATION: Record<number, Color | undefined> = {
 export class DeviceContext {
   state: GdiState;
   readonly objectsByIndex = new Map<number, GdiObject>();
+  /** No lower index of `objectsByIndex` is free. */
+  private firstFreeIndex = 0;
   /** While false, records change the state but draw nothing. */
   isOutputEnabled = true;
   private readonly savedStates: GdiState[] = [];
@@ -70,6 +72,18 @@ export class DeviceContext {
   scaleExtent(extentName: 'windowExtent' | 'viewportExtent', scale: Point): void {
     const { x, y } = this.state.mapping[extentName];
     this.setExtent(extentName, { x: x * scale.x, y: y * scale.y });
+  }
+
+  /** Occupies the lowest free index of the object table, and returns it. */
+  allocateObjectIndex(): number {
+    while (this.objectsByIndex.has(this.firstFreeIndex)) this.firstFreeIndex++;
+    this.objectsByIndex.set(this.firstFreeIndex, { type: 'ignored' });
+    return this.firstFreeIndex;
+  }
+
+  deleteObject(index: number): void {
+    this.objectsByIndex.delete(index);
+    this.firstFreeIndex = Math.min(this.firstFreeIndex, index);
   }
 
   selectObject(object: GdiObject | undefined): void {

@@ -47,10 +47,7 @@ function createObjectHandler(
   readObject: (reader: ByteReader, device: DeviceContext) => GdiObject,
 ): RecordHandlers<DeviceContext>[number] {
   return (reader, device) => {
-    let index = 0;
-    while (device.objectsByIndex.has(index)) index++;
-    device.objectsByIndex.set(index, { type: 'ignored' });
-    device.objectsByIndex.set(index, readObject(reader, device));
+    device.objectsByIndex.set(device.allocateObjectIndex(), readObject(reader, device));
   };
 }
 
@@ -70,7 +67,5 @@ export const OBJECT_RECORD_HANDLERS: RecordHandlers<DeviceContext> = {
   [WMF_RECORDS.createRegion]: createObjectHandler(readRegion),
   [WMF_RECORDS.createPalette]: createObjectHandler(() => ({ type: 'ignored' })),
   [WMF_RECORDS.selectObject]: (reader, device) => device.selectObject(device.objectsByIndex.get(reader.readUint16())),
-  [WMF_RECORDS.deleteObject]: (reader, device) => {
-    device.objectsByIndex.delete(reader.readUint16());
-  },
+  [WMF_RECORDS.deleteObject]: (reader, device) => device.deleteObject(reader.readUint16()),
 };

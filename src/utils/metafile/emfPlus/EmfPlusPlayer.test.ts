@@ -1,0 +1,145 @@
+import { createSolidImage, GREEN } from '../../../../test/builders/pictures/bitmaps';
+import { buildEmf, emf } from '../../../../test/builders/pictures/emf';
+import { emfPlus } from '../../../../test/builders/pictures/emfPlus';
+import { drawMetafile } from '../../../../test/builders/pictures/rasterize';
+import { getPathBounds } from '../../../../test/builders/shapeSheetRendering';
+import { listGlyphs } from '../../../../test/builders/textRendering';
+
+const OPAQUE_RED = 0xffff0000;
+const OPAQUE_BLUE = 0xff0000ff;
+const GDI_RECTANGLE = emf.drawRectangle(0, 0, 100, 100);
+const LINE_WITH_ARROWHEAD = emfPlus.drawLine(OPAQUE_RED, 1, { endCap: 0x14 });
+
+function drawRecords(...records) {
+  return drawMetafile(buildEmf(emfPlus.beginFile(), ...records));
+}
+
+describe('GDI records', () => {
+  it('skips the GDI copy of a record', async () => {
+    const { getColor } = await drawRecords(emfPlus.fillRect(0x99ff0000), GDI_RECTANGLE);
+
+    expect(getColor(50, 50)).toBe('#ff000099');
+  });
+
+  it('draws the GDI records that follow GetDC', async () => {
+    const { getColor } = await drawRecords(emfPlus.getDeviceContext(), emf.selectBrush(GREEN), GDI_RECTANGLE);
+
+    expect(getColor(50, 50)).toBe('#00ff00');
+  });
+
+  it('draws only the copy of an unsupported record, with the state of the skipped copies', async () => {
+    const skippedCopy = [...emf.selectBrush(GREEN), GDI_RECTANGLE];
+
+    const { leafItems, warnings } = await drawRecords(
+      skippedCopy,
+      LINE_WITH_ARROWHEAD,
+      GDI_RECTANGLE,
+      emfPlus.saveState(),
+      skippedCopy,
+    );
+
+    expect([leafItems.map(item => item.fill.color), warnings]).toEqual([[GREEN], []]);
+  });
+
+  it('warns of an unsupported record in a file without copies', async () => {
+    const { warnings } = await drawMetafile(buildEmf(emfPlus.beginFile({ isDual: false }), LINE_WITH_ARROWHEAD));
+
+    expect(warnings).toEqual([{ type: 'undrawableImage', detail: 'EMF+ line end marker is not supported' }]);
+  });
+});
+
+describe('state', () => {
+  it('applies the world transform and then the page unit', async () => {
+    const { leafItems } = await drawRecords(
+      emfPlus.setPageUnit(3),
+      emfPlus.setWorldTransform(1, 0, 0, 1, 9, 0),
+      emfPlus.fillRect(OPAQUE_RED, [0, 0, 36, 72]),
+    );
+
+    expect(getPathBounds(leafItems[0].path)).toEqual({ left: 12, top: 0, right: 60, bottom: 96 });
+  });
+
+  it('scales the width of a pen', async () => {
+    const { leafItems } = await drawRecords(
+      emfPlus.setWorldTransform(2, 0, 0, 2, 0, 0),
+      emfPlus.drawLine(OPAQUE_RED, 3),
+    );
+
+    expect(leafItems[0].stroke.width).toBe(6);
+  });
+
+  it.each([
+    { name: 'replace', combineMode: 0, expectedXs: [37, 62] },
+    { name: 'intersect', combineMode: 1, expectedXs: [37] },
+    { name: 'union', combineMode: 2, expectedXs: [12, 37, 62] },
+    { name: 'xor', combineMode: 3, expectedXs: [12, 62] },
+    { name: 'exclude', combineMode: 4, expectedXs: [12] },
+    { name: 'complement', combineMode: 5, expectedXs: [62] },
+  ])('combines two clips by $name', async ({ combineMode, expectedXs }) => {
+    const clips = [emfPlus.setClipRect(0, [0, 0, 50, 100]), emfPlus.setClipRect(combineMode, [25, 0, 50, 100])];
+
+    const { getColor } = await drawRecords(clips, emfPlus.fillRect(OPAQUE_RED));
+
+    expect([12, 37, 62, 87].filter(x => getColor(x, 50) !== 'none')).toEqual(expectedXs);
+  });
+
+  it('restores a saved clip', async () => {
+    const { getColor } = await drawRecords(
+      emfPlus.saveState(),
+      emfPlus.setClipRect(1, [0, 0, 1, 1]),
+      emfPlus.restoreState(),
+      emfPlus.fillRect(OPAQUE_RED),
+    );
+
+    expect(getColor(50, 50)).toBe('#ff0000');
+  });
+});
+
+describe('drawing', () => {
+  it.each([
+    [0, 'none'],
+    [0x2000, '#ff0000'],
+  ])('fills the center of a star by the path flags %d', async (pathFlags, expected) => {
+    const star = [50, 0, 80, 100, 0, 35, 100, 35, 20, 100];
+
+    const { getColor } = await drawRecords(emfPlus.fillPolygonPath(OPAQUE_RED, star, pathFlags));
+
+    expect(getColor(50, 55)).toBe(expected);
+  });
+
+  it.each([
+    { name: 'repeats', wrapMode: 0, expectedColors: [0xff0000, 0x0000ff, 0xff0000, 0x0000ff] },
+    { name: 'mirrors', wrapMode: 1, expectedColors: [0xff0000, 0x0000ff, 0x0000ff, 0xff0000] },
+  ])('$name a gradient that is shorter than the shape', async ({ wrapMode, expectedColors }) => {
+    const { leafItems } = await drawRecords(
+      emfPlus.fillWithGradient(OPAQUE_RED, OPAQUE_BLUE, { length: 50, wrapMode }),
+    );
+
+    expect(leafItems[0].fill).toMatchObject({ transform: { a: 100 }, stops: expectedColors.map(color => ({ color })) });
+  });
+
+  it('places each character of a text', async () => {
+    const { items } = await drawRecords(emfPlus.setWorldTransform(2, 0, 0, 2, 0, 0), emfPlus.drawText('ab', 5, 20));
+
+    expect(listGlyphs(items)).toMatchObject([
+      { text: 'a', x: 10, y: 40, run: { fontSize: 20 } },
+      { text: 'b', x: 26 },
+    ]);
+  });
+
+  it('keeps the transparency of an embedded PNG', async () => {
+    const object = emfPlus.encodeBitmapObject(await createSolidImage('#ff000080', 10, 10).png().toBuffer());
+
+    const { getColor } = await drawRecords(emfPlus.drawImage(object, [0, 0, 10, 10], [50, 0, 50, 100]));
+
+    expect([getColor(25, 50), getColor(75, 50)]).toEqual(['none', '#ff000080']);
+  });
+
+  it('crops and places a nested metafile', async () => {
+    const object = emfPlus.encodeMetafileObject(buildEmf(emf.selectBrush(GREEN), emf.drawRectangle(25, 0, 100, 100)));
+
+    const { getColor } = await drawRecords(emfPlus.drawImage(object, [0, 0, 50, 100], [0, 0, 80, 100]));
+
+    expect([getColor(30, 50), getColor(60, 50), getColor(90, 50)]).toEqual(['none', '#00ff00', 'none']);
+  });
+});

@@ -1,0 +1,24 @@
+import type { ByteReader } from '../../binary/ByteReader';
+import { createSolidPaint, type Paint, type SolidPaint } from '../../graphics/displayList';
+import { IDENTITY_MATRIX, type Matrix } from '../../graphics/matrix';
+import type { Path } from '../../graphics/path';
+import { readMatrix } from '../readValues';
+
+/** Returns the paint for `outputPath`. `transform` maps the brush's coordinates to output coordinates. */
+export type Brush = (outputPath: Path, transform: Matrix) => Paint;
+
+/** The BrushData flags ([MS-EMFPLUS] 2.1.2.1). */
+export const BRUSH_FLAGS = { path: 0x1, transform: 0x2, presetColors: 0x4, blendFactors: 0x8 | 0x10 };
+
+export function createConstantBrush(paint: Paint): Brush {
+  return () => paint;
+}
+
+export function readColor(reader: ByteReader): SolidPaint {
+  const argb = reader.readUint32();
+  return createSolidPaint(argb & 0xffffff, (argb >>> 24) / 255);
+}
+
+export function readBrushTransform(reader: ByteReader, flags: number): Matrix {
+  return flags & BRUSH_FLAGS.transform ? readMatrix(reader) : IDENTITY_MATRIX;
+}
