@@ -36,6 +36,12 @@ it('indexes an object where the overview draws it', async () => {
   expect([rect.x, rect.width]).toEqual([expect.closeTo(732), expect.closeTo(48)]);
 });
 
+it('stores the transform from the printed page in the index', async () => {
+  const { overviewTransform } = await (await openWithShapeCounts(0, 10)).indexPage(0);
+
+  expect(overviewTransform).toMatchObject({ a: expect.closeTo(1 / 3), e: expect.closeTo(12) });
+});
+
 it.each([
   [1, 9],
   [31, 10],

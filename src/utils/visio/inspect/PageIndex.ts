@@ -1,4 +1,5 @@
 import type { Point, Rect } from '../../graphics/geometry';
+import type { Matrix } from '../../graphics/matrix';
 
 /**
  * What find and tap need to know about one page. It is plain JSON, so it can be stored and used without the engine.
@@ -9,6 +10,8 @@ export interface PageIndex {
   layers: PageLayer[];
   /** Back to front, each group before its members. It includes the objects of the background pages. */
   objects: PageObject[];
+  /** Maps the printed page to the overview that the screen shows, when it shows one. */
+  overviewTransform?: Matrix;
 }
 
 export interface PageLayer {

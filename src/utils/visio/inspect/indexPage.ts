@@ -24,7 +24,7 @@ export async function indexPage(
   const pageContext = { pageInfo: getPageInfo(page, document), foregroundPages: getForegroundPages(document) };
   const pageRect = getPageRect(page);
   const overviewTransform = getOverviewTransform(page, (await resolver.resolvePage(page, timeSlicer)).shapes);
-  const index: PageIndex = { layers: [], objects: [] };
+  const index: PageIndex = { layers: [], objects: [], overviewTransform };
 
   async function addStackedPage({ page: stackedPage, placement }: StackedPage): Promise<void> {
     const isForeground = stackedPage === page;

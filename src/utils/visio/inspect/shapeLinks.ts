@@ -1,9 +1,8 @@
+import { isAllowedUrl } from '../../isAllowedUrl';
 import type { ResolvedRow, ResolvedSheet } from '../inheritance/ResolvedShape';
 import type { Page } from '../model/VisioDocument';
 import type { ShapeLink } from './PageIndex';
 import { getListedRows } from './shapeData';
-
-const ALLOWED_URL_PATTERN = /^(?:https?:\/\/|mailto:|tel:)[^\r\n]+$/i;
 
 /** Returns the shape's links to one of `foregroundPages`, or to a web, mail or phone address. Others are dropped. */
 export function readShapeLinks(shape: ResolvedSheet, foregroundPages: readonly Page[]): ShapeLink[] {
@@ -24,7 +23,7 @@ function readUrlLink(address: string, row: ResolvedRow): ShapeLink | undefined {
   const query = row.getString('ExtraInfo');
   const fragment = row.getString('SubAddress');
   const url = address.replace(/^www\./i, 'https://$&') + (query ? `?${query}` : '') + (fragment ? `#${fragment}` : '');
-  return ALLOWED_URL_PATTERN.test(url) ? { label: url, target: { type: 'url', url } } : undefined;
+  return isAllowedUrl(url) ? { label: url, target: { type: 'url', url } } : undefined;
 }
 
 /** `SubAddress` is a page name, optionally followed by a slash and a shape name. */

@@ -15,7 +15,7 @@ export function parseInteger(text: string | undefined): number | undefined {
   return Number.isNaN(value) ? undefined : value;
 }
 
-export function parseBoolean(text: string | undefined): boolean {
+function parseBoolean(text: string | undefined): boolean {
   return text === '1' || text === 'true';
 }
 
