@@ -23,7 +23,7 @@
       </label>
       <h2>Conditions</h2>
       <div id="conditions"></div>
-      <h2>Shared, mailed and printed</h2>
+      <h2>Sent files</h2>
       <ul id="sent-files"></ul>
       <p>Drop a file on the app to open it as another app would. Escape is Android's back button.</p>
     </aside>

@@ -22,7 +22,13 @@ function showConditions(services: DevServices): void {
   document.querySelector('#conditions')!.replaceChildren(...labels);
 }
 
-function showSentFile({ destination, name, mimeType, bytes, draft }: SentFile): void {
+function showSentFile({
+  destination,
+  name,
+  mimeType,
+  bytes,
+  draft,
+}: Omit<SentFile, 'destination'> & { destination: string }): void {
   const href = URL.createObjectURL(new Blob([bytes.slice()], { type: mimeType }));
   const item = document.createElement('li');
   item.append(
@@ -36,6 +42,9 @@ function showSentFile({ destination, name, mimeType, bytes, draft }: SentFile): 
 window.configureDevServices = services => {
   showConditions(services);
   services.systemShare.onFileSent = showSentFile;
+  for (const [destination, provider] of Object.entries(services.cloudProviders)) {
+    provider.onFileUploaded = (name, mimeType, bytes) => showSentFile({ destination, name, mimeType, bytes });
+  }
 };
 deviceSelect.addEventListener('change', loadSelectedDevice);
 loadSelectedDevice();

@@ -64,7 +64,7 @@ const useStyles = createThemedStyles(colors => ({
     borderRadius: RADII.field,
     backgroundColor: colors.surfaceVariant,
   },
-  touchTarget: { flexGrow: 1, minHeight: MIN_TOUCH_TARGET, paddingVertical: SEGMENT_INSET },
+  touchTarget: { flexGrow: 1, minWidth: MIN_TOUCH_TARGET, minHeight: MIN_TOUCH_TARGET, paddingVertical: SEGMENT_INSET },
   segment: {
     flexGrow: 1,
     alignItems: 'center',
