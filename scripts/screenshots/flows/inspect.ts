@@ -8,6 +8,8 @@ import {
 import type { ScreenshotFlow } from '../ScreenshotFlow';
 import { VIEWER_FILES } from '../viewerFiles';
 
+const REDRAW_MS = 1500;
+
 export const flows: ScreenshotFlow[] = [
   {
     name: 'inspect-find',
@@ -39,6 +41,7 @@ export const flows: ScreenshotFlow[] = [
       await app.tapButton('Layers');
       await app.page.getByRole('switch', { name: 'Power' }).tap();
       await app.waitForText('Reset');
+      await app.page.waitForTimeout(REDRAW_MS);
       await captureState('viewer-layers');
     },
   },

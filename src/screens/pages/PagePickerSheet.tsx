@@ -34,7 +34,6 @@ function useGridLayout(): { columnCount: number; thumbnailSize: Size } {
 /** A grid of all pages that opens at the current one, and closes when the user chooses a page. */
 export function PagePickerSheet({ isOpen, onClose, ...list }: PagePickerSheetProps): ReactElement {
   const { t } = useTranslation(['viewer', 'common']);
-  const insets = useSafeAreaInsets();
   const { columnCount, thumbnailSize } = useGridLayout();
   const rowHeight = usePageTileSize(thumbnailSize).height + ROW_GAP;
   const pageIndexes = Array.from({ length: list.pageCount }, (_value, pageIndex) => pageIndex);

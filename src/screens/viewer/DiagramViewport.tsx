@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { getPageSourceQuery, retryPage } from '../../store/pages/contentQueries';
 import { getDrawingSize } from '../../utils/pdf/pageLayout';
 import { useAppStore } from '../hooks/useAppStore';
+import { FailedPage } from '../pages/FailedPage';
 import { Viewport } from '../viewport/Viewport';
 import type { PageOverlayInfo, ViewportPage, ViewportProps } from '../viewport/ViewportProps';
-import { FailedPage } from './FailedPage';
 import { renderObjectOutlines, type MarkedObjects } from './ObjectOutlines';
 import type { ViewedDiagram } from './ViewedDiagram';
 

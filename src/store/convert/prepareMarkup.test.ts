@@ -1,6 +1,14 @@
+import { createRectangle } from '../../../test/builders/vsdx/diagramSpec';
 import { createTestStore } from '../../../test/support/createTestStore';
 import { importDocument } from '../../../test/support/libraryData';
-import { createSiteFile, listPdfPaths, readPdfPages } from '../../../test/support/viewerData';
+import {
+  createSiteFile,
+  listPdfPaths,
+  readPdfPages,
+  RECTANGLE_CENTER,
+  type VsdxSpec,
+} from '../../../test/support/viewerData';
+import { getRectCenter } from '../../utils/graphics/geometry';
 import { DEFAULT_CONVERT_SETTINGS, type ConvertSettings } from '../../utils/pdf/convertSettings';
 import { updateDocument } from '../database/documentRepository';
 import { getPage } from '../database/pageRepository';
@@ -13,9 +21,9 @@ const failedPageText = 'Not drawn';
 const THIRD_PAGE_POSITION = { pageIndex: 2, center: { x: 198, y: 306 }, scale: 2, isFitted: false };
 const LETTER_PORTRAIT: ConvertSettings = { ...DEFAULT_CONVERT_SETTINGS, paper: 'letter', orientation: 'portrait' };
 
-async function setUpDiagram() {
+async function setUpDiagram(spec?: VsdxSpec) {
   const store = await createTestStore();
-  const diagram = await importDocument(store, createSiteFile());
+  const diagram = await importDocument(store, createSiteFile(spec));
   return {
     store,
     diagram,
@@ -69,6 +77,22 @@ it('maps the position to the page, scale and offset of the PDF', async () => {
     center: { x: expect.closeTo(612 / 4), y: expect.closeTo(792 / 2) },
     scale: expect.closeTo((2 * 792) / 612),
     isFitted: false,
+  });
+});
+
+it('maps a position in an overview to the printed page', async () => {
+  const outsideShapes = Array(10).fill(createRectangle({ x: 30 }));
+  const { store, diagram } = await setUpDiagram({
+    pages: [{ shapes: [createRectangle({ text: 'Pump' }), ...outsideShapes] }],
+  });
+  const [{ bounds }] = (await store.pages.loadPageIndex(diagram, 0)).objects;
+  const viewerPosition = { pageIndex: 0, center: getRectCenter(bounds), scale: 144 / bounds.width, isFitted: false };
+
+  const { position } = await prepareMarkup(store, diagram, viewerPosition, { failedPageText });
+
+  expect(position).toMatchObject({
+    center: { x: expect.closeTo(RECTANGLE_CENTER.x, 0), y: expect.closeTo(RECTANGLE_CENTER.y, 0) },
+    scale: expect.closeTo(1),
   });
 });
 

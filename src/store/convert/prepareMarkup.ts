@@ -1,3 +1,4 @@
+import { invertMatrix, transformPoint } from '../../utils/graphics/matrix';
 import type { ViewportPosition } from '../../utils/viewport/viewportPosition';
 import { findLatestConvertedPage, type ConvertedPage } from '../database/convertedPageRepository';
 import type { Document } from '../database/documentRepository';
@@ -17,13 +18,14 @@ export interface MarkupTarget {
   hasOtherLayers: boolean;
 }
 
-/** Finds the diagram's most recent PDF that contains the page at `position`, or else makes one by the default conversion. */
+/** Finds the diagram's most recent PDF that contains the viewed page, or else makes one by the default conversion. */
 export async function prepareMarkup(
   context: LibraryContext,
   diagram: Document,
-  position: ViewportPosition,
+  viewerPosition: ViewportPosition,
   options: Omit<ConversionOptions, 'pageIndexes' | 'settings'>,
 ): Promise<MarkupTarget> {
+  const position = await toPrintedPosition(context, diagram, viewerPosition);
   const { pageIndex } = position;
   const existingPage = await findLatestConvertedPage(context.database, diagram.id, pageIndex);
   if (existingPage) {
@@ -42,6 +44,24 @@ export async function prepareMarkup(
     position: toPdfPosition(position, { ...pageOrigins[pageIndex], pageIndex }),
     failedPageIndexes,
     hasOtherLayers: false,
+  };
+}
+
+/** Undoes the overview that the viewer shows for a page with many shapes outside its printed area. */
+async function toPrintedPosition(
+  context: LibraryContext,
+  diagram: Document,
+  position: ViewportPosition,
+): Promise<ViewportPosition> {
+  if (position.isFitted) return position;
+  // A page that failed has no index, and no overview either.
+  const index = await context.pages.loadPageIndex(diagram, position.pageIndex).catch(() => undefined);
+  const transform = index?.overviewTransform;
+  if (!transform) return position;
+  return {
+    ...position,
+    center: transformPoint(invertMatrix(transform), position.center),
+    scale: position.scale * transform.a,
   };
 }
 

@@ -1,40 +1,41 @@
 import type { RenderWarning } from '../../utils/graphics/RenderWarning';
 import type { DiagramPage } from '../database/pageRepository';
 
-/** The most serious first. */
-const PROBLEM_TYPES = [
-  'failedPage',
-  'damagedContent',
-  'offPageContent',
-  'undrawableShape',
-  'undrawableImage',
-  'missingGlyph',
-  'unknownFont',
-  'omittedEffect',
-] as const;
+type ProblemType = RenderWarning['type'] | 'failedPage';
+
+const SEVERITIES: Record<ProblemType, number> = {
+  failedPage: 8,
+  damagedContent: 7,
+  offPageContent: 6,
+  undrawableShape: 5,
+  undrawableImage: 4,
+  missingGlyph: 3,
+  unknownFont: 2,
+  omittedEffect: 1,
+};
 
 export interface RenderProblem {
-  type: (typeof PROBLEM_TYPES)[number];
+  type: ProblemType;
   /** Identifies each affected page or shape. For fonts and characters, these are their names. */
   subjects: string[];
 }
-
-type RenderedPage = Pick<DiagramPage, 'pageIndex' | 'renderStatus' | 'warnings'>;
 
 function getSubject({ type, detail, shapeId }: RenderWarning, pageIndex: number): string {
   if (type === 'unknownFont' || type === 'missingGlyph') return detail;
   return shapeId === undefined ? `page ${pageIndex}` : `page ${pageIndex} shape ${shapeId}`;
 }
 
-function listSubjects({ pageIndex, renderStatus, warnings }: RenderedPage, type: RenderProblem['type']): string[] {
-  if (type === 'failedPage') return renderStatus === 'failed' ? [`page ${pageIndex}`] : [];
-  return warnings.filter(warning => warning.type === type).map(warning => getSubject(warning, pageIndex));
-}
+/** Returns what makes a diagram `partial`, the most serious first. A subject with several warnings counts once. */
+export function summarizeRenderProblems(pages: readonly DiagramPage[]): RenderProblem[] {
+  const subjectsByType = new Map<ProblemType, Set<string>>();
+  function addSubject(type: ProblemType, subject: string): void {
+    subjectsByType.set(type, (subjectsByType.get(type) ?? new Set<string>()).add(subject));
+  }
 
-/** Returns what makes a diagram `partial`. A shape, font or character with several warnings counts once. */
-export function summarizeRenderProblems(pages: readonly RenderedPage[]): RenderProblem[] {
-  return PROBLEM_TYPES.map(type => ({
-    type,
-    subjects: [...new Set(pages.flatMap(page => listSubjects(page, type)))],
-  })).filter(problem => problem.subjects.length > 0);
+  for (const { pageIndex, renderStatus, warnings } of pages) {
+    if (renderStatus === 'failed') addSubject('failedPage', `page ${pageIndex}`);
+    for (const warning of warnings) addSubject(warning.type, getSubject(warning, pageIndex));
+  }
+  const problems = Array.from(subjectsByType, ([type, subjects]) => ({ type, subjects: [...subjects] }));
+  return problems.sort((a, b) => SEVERITIES[b.type] - SEVERITIES[a.type]);
 }

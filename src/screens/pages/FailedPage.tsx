@@ -8,18 +8,22 @@ import { MessageState } from '../components/MessageState';
 interface FailedPageProps {
   /** Present when the fault is not in the file, so that another attempt can succeed. */
   onRetry?(): void;
-  onReport(): void;
+  /** Offered when there is no `onRetry`. */
+  onReport?(): void;
 }
 
 export function FailedPage({ onRetry, onReport }: FailedPageProps): ReactElement {
   const { t } = useTranslation(['viewer', 'common']);
+  const handlePress = onRetry ?? onReport;
   return (
     <MessageState
       graphic={<IconTile icon={TriangleAlertIcon} tone="warning" size={56} />}
       title={t('failedPage.title')}
       message={t(onRetry ? 'failedPage.retryMessage' : 'failedPage.message')}
     >
-      <Button variant="tonal" label={t(onRetry ? 'common:retry' : 'reportProblem')} onPress={onRetry ?? onReport} />
+      {handlePress && (
+        <Button variant="tonal" label={t(onRetry ? 'common:retry' : 'reportProblem')} onPress={handlePress} />
+      )}
     </MessageState>
   );
 }
