@@ -47,6 +47,15 @@ export interface PageLink {
   target: { type: 'url'; url: string } | { type: 'page'; pageIndex: number };
 }
 
+/** The text of a note or other markup that came with a PDF. */
+export interface PageComment {
+  /** In the displayed page's points. A reply has the bounds of the comment that it answers. */
+  bounds: Rect;
+  /** Can be empty. */
+  authorName: string;
+  text: string;
+}
+
 export class UnreadablePdfError extends Error {
   override readonly name = 'UnreadablePdfError';
 
@@ -73,5 +82,7 @@ export interface PageRasterizer {
   getPageText(document: RasterDocument, pageIndex: number, options?: RequestOptions): Promise<PageTextRun[]>;
   /** Returns a PDF page's links. An SVG has none. */
   getPageLinks(document: RasterDocument, pageIndex: number, options?: RequestOptions): Promise<PageLink[]>;
+  /** Returns a PDF page's comments. An SVG has none. */
+  getPageComments(document: RasterDocument, pageIndex: number, options?: RequestOptions): Promise<PageComment[]>;
   closeDocument(document: RasterDocument): void;
 }

@@ -36,6 +36,9 @@ export function createPageRasterizer(connection: WebViewConnection, registry: Do
       return connection.callMethod('getPageText', { ...getReference(id), pageIndex }, options);
     },
 
+    async getPageComments({ id }, pageIndex, options) {
+      return connection.callMethod('getPageComments', { ...getReference(id), pageIndex }, options);
+    },
     async getPageLinks({ id }, pageIndex, options) {
       return connection.callMethod('getPageLinks', { ...getReference(id), pageIndex }, options);
     },

@@ -1,48 +1,72 @@
 import { useQuery } from '@tanstack/react-query';
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { getViewPositionQuery, saveViewPosition } from '../../store/viewState/viewPosition';
+import { UnreadablePdfError } from '../../api/rasterizer/PageRasterizer';
+import type { Document } from '../../store/database/documentRepository';
+import { getViewPositionQuery } from '../../store/viewState/viewPosition';
+import type { ViewportPosition } from '../../utils/viewport/viewportPosition';
 import { LoadingState } from '../components/LoadingState';
 import { ScreenHeader } from '../components/ScreenHeader';
 import { useAppStore } from '../hooks/useAppStore';
 import { useDocument } from '../hooks/useDocument';
 import type { RootScreenProps } from '../navigation/routes';
-import { FloatingPill } from '../pages/FloatingPill';
 import { createThemedStyles } from '../theme/appTheme';
-import { FailedPage } from '../viewer/FailedPage';
-import { Viewport } from '../viewport/Viewport';
+import { Annotator } from './Annotator';
+import { OpenError } from './OpenError';
+import { ReadOnlyPdf } from './ReadOnlyPdf';
 import { useOpenedPdf } from './useOpenedPdf';
+
+interface PdfLoaderProps {
+  document: Document;
+  /** Takes precedence over the position at which the document was left. */
+  position: ViewportPosition | undefined;
+  onRetry(): void;
+}
+
+/** A header above `errorState`, or above a progress indicator. */
+function Placeholder({ title, errorState }: { title: string; errorState: ReactNode }): ReactElement {
+  const { t } = useTranslation('annotator');
+  return (
+    <>
+      <ScreenHeader title={title} />
+      {errorState || <LoadingState message={t('opening')} />}
+    </>
+  );
+}
+
+function PdfLoader({ document, position, onRetry }: PdfLoaderProps): ReactElement {
+  const { t } = useTranslation('viewer');
+  const { openedPdf, error } = useOpenedPdf(document);
+  const { data: storedPosition, isPending } = useQuery(getViewPositionQuery(useAppStore(), document.id));
+
+  if (error instanceof UnreadablePdfError) return <ReadOnlyPdf document={document} reason={error.reason} />;
+  if (openedPdf && !isPending) {
+    return (
+      <Annotator document={document} openedPdf={openedPdf} initialPosition={position ?? storedPosition ?? undefined} />
+    );
+  }
+  const errorState = error !== undefined && <OpenError message={t('openError.unexpected')} onRetry={onRetry} />;
+  return <Placeholder title={document.name} errorState={errorState} />;
+}
 
 export function AnnotatorScreen({ route }: RootScreenProps<'Annotator'>): ReactElement {
   const { documentId, position } = route.params;
-  const { t } = useTranslation(['annotator', 'common']);
+  const { t } = useTranslation('viewer');
   const styles = useStyles();
-  const store = useAppStore();
   const document = useDocument(documentId);
-  const { rasterDocument } = useOpenedPdf(document?.filePath);
-  const positionQuery = useQuery(getViewPositionQuery(store, documentId));
-  const [pageIndex, setPageIndex] = useState(0);
-  const label = t('common:pagePosition', { pageNumber: pageIndex + 1, pageCount: rasterDocument?.pages.length });
+  const [attemptIndex, setAttemptIndex] = useState(0);
   return (
     <View style={styles.screen}>
-      <ScreenHeader title={document?.name ?? ''} />
-      {document && rasterDocument && !positionQuery.isPending ? (
-        <Viewport
-          mode="continuous"
-          pages={rasterDocument.pages.map(page => ({ ...page, source: { type: 'pdf', path: document.filePath } }))}
-          initialTarget={position ?? positionQuery.data ?? undefined}
-          accessibilityLabel={t('viewportLabel', { pageNumber: pageIndex + 1, pageCount: rasterDocument.pages.length })}
-          renderFailedPage={(_pageIndex, retry) => <FailedPage onRetry={retry} />}
-          onPageChange={setPageIndex}
-          onPositionChange={nextPosition => saveViewPosition(store, documentId, nextPosition)}
-        >
-          <View style={styles.pill}>
-            <FloatingPill label={label} />
-          </View>
-        </Viewport>
+      {document ? (
+        <PdfLoader
+          key={`${document.id}/${attemptIndex}`}
+          document={document}
+          position={position}
+          onRetry={() => setAttemptIndex(attemptIndex + 1)}
+        />
       ) : (
-        <LoadingState message={t('opening')} />
+        <Placeholder title="" errorState={document === null && <OpenError message={t('openError.missing')} />} />
       )}
     </View>
   );
@@ -50,5 +74,4 @@ export function AnnotatorScreen({ route }: RootScreenProps<'Annotator'>): ReactE
 
 const useStyles = createThemedStyles(colors => ({
   screen: { flex: 1, backgroundColor: colors.canvas },
-  pill: { position: 'absolute', top: 6, left: 12 },
 }));

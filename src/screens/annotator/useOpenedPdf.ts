@@ -1,29 +1,39 @@
-import { useEffect, useState } from 'react';
-import type { StoragePath } from '../../api/device/FileSystem';
-import type { RasterDocument } from '../../api/rasterizer/PageRasterizer';
-import { useRasterDocument } from '../viewport/useRasterDocument';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { closePdf, openPdf, type OpenedPdf } from '../../store/annotations/openPdf';
+import type { Document } from '../../store/database/documentRepository';
+import { useShowToast } from '../components/ToastProvider';
+import { useAppStore } from '../hooks/useAppStore';
 
-/** Both fields are undefined while the file opens. */
-interface OpenedPdf {
-  rasterDocument?: RasterDocument;
+/** Both fields are undefined while the PDF opens. */
+interface OpenResult {
+  openedPdf?: OpenedPdf;
   error?: unknown;
 }
 
-/** Keeps the PDF at `path` open in the rasterizer while the component is mounted. */
-export function useOpenedPdf(path: StoragePath | undefined): OpenedPdf {
-  const documentPromise = useRasterDocument(path === undefined ? undefined : { type: 'pdf', path }, 'visible');
-  const [openedPdf, setOpenedPdf] = useState<OpenedPdf>({});
+/** Keeps a PDF open for annotating while the component is mounted, and saves its edits when that unmounts. */
+export function useOpenedPdf({ id, filePath }: Document): OpenResult {
+  const { t } = useTranslation('annotator');
+  const store = useAppStore();
+  const showToast = useShowToast();
+  const [result, setResult] = useState<OpenResult>({});
+  const reportUnsavedEdits = useEffectEvent(() => showToast(t('save.failedOnLeaving')));
 
   useEffect(() => {
-    let isCurrent = true;
-    documentPromise?.then(
-      rasterDocument => isCurrent && setOpenedPdf({ rasterDocument }),
-      (error: unknown) => isCurrent && setOpenedPdf({ error }),
+    const controller = new AbortController();
+    const { signal } = controller;
+    const resultPromise = openPdf(store, { id, filePath }, signal).then(
+      (openedPdf): OpenResult => ({ openedPdf }),
+      (error: unknown): OpenResult => ({ error }),
     );
+    void resultPromise.then(nextResult => signal.aborted || setResult(nextResult));
     return () => {
-      isCurrent = false;
+      controller.abort();
+      void resultPromise.then(async ({ openedPdf }) => {
+        if (openedPdf && !(await closePdf(store, openedPdf))) reportUnsavedEdits();
+      });
     };
-  }, [documentPromise]);
+  }, [store, id, filePath]);
 
-  return openedPdf;
+  return result;
 }

@@ -5,14 +5,25 @@ import type { Size } from '../../utils/graphics/geometry';
 import { MAX_EMBEDDED_LONG_SIDE_PX, type EncodedImage } from '../../utils/images/ImageProcessor';
 import { readJpegInfo } from '../../utils/images/jpegSegments';
 import { readPngInfo } from '../../utils/images/readPngInfo';
+import { throwIfAborted } from '../../utils/tasks/abort';
 import { getDocumentDirectory } from '../storage/paths';
 import { writeFileAtomically } from '../storage/temporaryFiles';
 import type { StoreContext } from '../StoreContext';
 
 const IMAGE_DIRECTORY = 'images';
 
-export function getImageStoragePath(documentId: string, imagePath: string): StoragePath {
+export interface StoredImage {
+  /** Relative to the document's directory. */
+  imagePath: string;
+  sizePx: Size;
+}
+
+function getImageStoragePath(documentId: string, imagePath: string): StoragePath {
   return `${getDocumentDirectory(documentId)}/${imagePath}`;
+}
+
+export function getImageUri({ services }: StoreContext, documentId: string, imagePath: string): string {
+  return services.fileSystem.getFileUri(getImageStoragePath(documentId, imagePath));
 }
 
 /** Stores a picked photo upright, downscaled and without metadata. Rejects with `ImageFormatError` for other bytes. */
@@ -21,11 +32,12 @@ export async function storeImage(
   documentId: string,
   bytes: Uint8Array,
   signal?: AbortSignal,
-): Promise<{ imagePath: string; sizePx: Size }> {
+): Promise<StoredImage> {
   const options = { maxLongSidePx: MAX_EMBEDDED_LONG_SIDE_PX, signal };
   const image = await services.imageProcessor.transcodeImage(bytes, options);
   const imagePath = `${IMAGE_DIRECTORY}/${nanoid()}.${image.mimeType === 'image/png' ? 'png' : 'jpg'}`;
   await writeFileAtomically(services.fileSystem, getImageStoragePath(documentId, imagePath), image.bytes);
+  throwIfAborted(signal);
   return { imagePath, sizePx: { width: image.width, height: image.height } };
 }
 

@@ -42,7 +42,7 @@ export function getAppearanceBounds({ type, rect, points, strokeWidth }: Annotat
 
 /**
  * Returns how `annotation` looks, in the displayed page's coordinates. The screen, appearance streams and flattened
- * pages all draw this. A note, stamp or image shows the `artwork` from `buildArtwork`, and nothing without it.
+ * pages all draw this. A note, stamp or image shows its `artwork`, and nothing without it.
  */
 export function buildAppearance(annotation: AnnotationDraft, artwork?: DisplayList): DisplayItem[] {
   const { type, rect, strokeWidth: width } = annotation;

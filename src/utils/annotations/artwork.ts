@@ -29,11 +29,6 @@ export interface ArtworkSource extends AnnotationContent {
   color: string;
 }
 
-export interface ArtworkResources {
-  fontLibrary: FontLibrary;
-  loadImage(imagePath: string): Promise<EncodedImage>;
-}
-
 function createStroke(paint: SolidPaint, width: number): Stroke {
   return { paint, width, cap: 'round', join: 'round' };
 }
@@ -111,7 +106,7 @@ async function buildStamp(source: ArtworkSource, color: Color, fontLibrary: Font
   return { ...size, items: [...buildPlate(size, color, color === WHITE ? BLACK : WHITE, STAMP), ...textItems] };
 }
 
-function buildImage(image: EncodedImage): DisplayList {
+export function buildImageArtwork(image: EncodedImage): DisplayList {
   const { width, height } = image;
   return { width, height, items: [{ type: 'image', image, transform: createScale(width, height), opacity: 1 }] };
 }
@@ -122,10 +117,9 @@ export function getArtworkKey(source: ArtworkSource): string {
   return imagePath ?? JSON.stringify([type, color, isTextBox(source) && text, stampLabel, stampCaption]);
 }
 
-/** `source` is a note, a stamp or an image. */
-export async function buildArtwork(source: ArtworkSource, resources: ArtworkResources): Promise<DisplayList> {
-  if (source.imagePath !== null) return buildImage(await resources.loadImage(source.imagePath));
+/** `source` is a note or a stamp. */
+export async function buildArtwork(source: ArtworkSource, fontLibrary: FontLibrary): Promise<DisplayList> {
   const color = parseAnnotationColor(source.color);
-  if (source.type === 'stamp') return buildStamp(source, color, resources.fontLibrary);
-  return isTextBox(source) ? buildTextBox(source.text ?? '', color, resources.fontLibrary) : buildNoteIcon(color);
+  if (source.type === 'stamp') return buildStamp(source, color, fontLibrary);
+  return isTextBox(source) ? buildTextBox(source.text ?? '', color, fontLibrary) : buildNoteIcon(color);
 }

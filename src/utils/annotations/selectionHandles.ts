@@ -1,8 +1,10 @@
 // The frame and handles of the selected annotation. These worklets take `scale` in dp per point.
-import { containsPoint, getDistance, type Point, type Rect } from '../graphics/geometry';
+import { clamp, containsPoint, getDistance, type Point, type Rect, type Size } from '../graphics/geometry';
 import type { AnnotationDraft } from './Annotation';
 
 const FRAME_PADDING_DP = 6;
+const MENU_GAP_DP = 16;
+const MENU_MARGIN_DP = 8;
 const TOUCH_RADIUS_DP = 22;
 /** On a small annotation the handles' touch areas overlap the body, which wins unless a handle is this much nearer. */
 const BODY_BIAS = 2;
@@ -68,4 +70,18 @@ export function findDragTarget(shape: SelectionShape, point: Point, scale: numbe
     return distances.indexOf(handleDistance);
   }
   return isOnBody(shape, point, scale) ? 'body' : undefined;
+}
+
+/** Puts the menu below `frame`, or else above it, inside `area`. It leaves the area with the frame. All are in dp. */
+export function getMenuPosition(frame: Rect, menuSize: Size, area: Rect): Point {
+  'worklet';
+  const maxX = area.x + area.width - menuSize.width - MENU_MARGIN_DP;
+  const maxY = area.y + area.height - menuSize.height - MENU_MARGIN_DP;
+  const yBelow = frame.y + frame.height + MENU_GAP_DP;
+  const yAbove = frame.y - MENU_GAP_DP - menuSize.height;
+  const x = clamp(frame.x + (frame.width - menuSize.width) / 2, area.x + MENU_MARGIN_DP, maxX);
+  return {
+    x: clamp(x, frame.x - menuSize.width, frame.x + frame.width),
+    y: yBelow <= maxY ? yBelow : Math.max(yAbove, area.y + MENU_MARGIN_DP),
+  };
 }

@@ -64,6 +64,10 @@ export class TestPageRasterizer implements PageRasterizer {
     return copyAsJson((await this.getOpenDocument(document, options).pdf?.getPageLinks(pageIndex)) ?? []);
   }
 
+  async getPageComments(document: RasterDocument, pageIndex: number, options?: RequestOptions) {
+    return copyAsJson((await this.getOpenDocument(document, options).pdf?.getPageComments(pageIndex)) ?? []);
+  }
+
   closeDocument(document: RasterDocument) {
     this.getOpenDocument(document);
     this.documents.delete(document.id);

@@ -1,7 +1,7 @@
 import type { Size } from '../../../utils/graphics/geometry';
 import type { PageTextRun } from '../../../utils/graphics/PageTextRun';
 import type { EncodedImage, TranscodeOptions } from '../../../utils/images/ImageProcessor';
-import type { PageLink, RasterPage, RasterRegion, RasterSource } from '../PageRasterizer';
+import type { PageComment, PageLink, RasterPage, RasterRegion, RasterSource } from '../PageRasterizer';
 
 /** The WebView's first message. */
 export interface ReadyMessage {
@@ -29,6 +29,7 @@ export interface WebViewMethods {
   rasterizeRegion(params: DocumentReference & RasterRegion): string;
   getPageText(params: PageReference): PageTextRun[];
   getPageLinks(params: PageReference): PageLink[];
+  getPageComments(params: PageReference): PageComment[];
   unloadDocument(params: { documentId: number }): void;
   transcodeImage(params: ImageRequest & { outputMimeType: EncodedImage['mimeType'] }): Size & { base64: string };
   extractSamples(params: ImageRequest): Size & { colorBase64: string; alphaBase64?: string };

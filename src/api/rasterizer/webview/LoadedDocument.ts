@@ -1,6 +1,6 @@
 import type { Matrix } from '../../../utils/graphics/matrix';
 import type { PageTextRun } from '../../../utils/graphics/PageTextRun';
-import type { PageLink, RasterPage } from '../PageRasterizer';
+import type { PageComment, PageLink, RasterPage } from '../PageRasterizer';
 
 export interface DrawRequest {
   context: CanvasRenderingContext2D;
@@ -16,5 +16,6 @@ export interface LoadedDocument {
   drawPage(request: DrawRequest): Promise<void>;
   getPageText(pageIndex: number): Promise<PageTextRun[]>;
   getPageLinks(pageIndex: number): Promise<PageLink[]>;
+  getPageComments(pageIndex: number): Promise<PageComment[]>;
   releaseMemory(): void;
 }

@@ -31,6 +31,7 @@ export async function loadSvg(svg: string): Promise<LoadedDocument> {
     },
     getPageText: async () => [],
     getPageLinks: async () => [],
+    getPageComments: async () => [],
     releaseMemory: () => image.removeAttribute('src'),
   };
 }

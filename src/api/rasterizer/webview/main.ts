@@ -11,6 +11,7 @@ const handlers: RpcHandlers<WebViewMethods> = {
   rasterizeRegion: async (params, signal) => rasterizeRegion(await cache.getDocument(params), params, signal),
   getPageText: async params => (await cache.getDocument(params)).getPageText(params.pageIndex),
   getPageLinks: async params => (await cache.getDocument(params)).getPageLinks(params.pageIndex),
+  getPageComments: async params => (await cache.getDocument(params)).getPageComments(params.pageIndex),
   unloadDocument: async ({ documentId }) => cache.unloadDocument(documentId),
 };
 

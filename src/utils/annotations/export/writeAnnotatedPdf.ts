@@ -1,12 +1,13 @@
 import { PDFDocument } from 'pdf-lib';
 import { getErrorMessage } from '../../errors';
 import type { DisplayItem, DisplayList } from '../../graphics/displayList';
+import type { EncodedImage } from '../../images/ImageProcessor';
 import { PdfWriter } from '../../pdf/PdfWriter';
 import { TimeSlicer } from '../../tasks/TimeSlicer';
 import type { EngineEnvironment } from '../../visio/Diagram';
 import { isDrawingType, type Annotation, type AnnotationDraft, type PageGeometry } from '../Annotation';
 import { buildAppearance } from '../appearance';
-import { buildArtwork, getArtworkKey, type ArtworkResources } from '../artwork';
+import { buildArtwork, buildImageArtwork, getArtworkKey } from '../artwork';
 import { addAnnotationObjects } from './addAnnotationObjects';
 import { addNotesPages, type NotesLabels } from './addNotesPages';
 import type { ExportContext, ExportPage } from './ExportContext';
@@ -31,12 +32,13 @@ export interface ExportOptions {
   onProgress?(fraction: number): void;
 }
 
-export interface ExportRequest extends ExportOptions, Pick<ArtworkResources, 'loadImage'> {
+export interface ExportRequest extends ExportOptions {
   /** The pages as the annotator displays them. */
   pages: readonly PageGeometry[];
   /** From back to front. */
   annotations: readonly Annotation[];
   authorName: string;
+  loadImage(imagePath: string): Promise<EncodedImage>;
 }
 
 export class PdfStructureError extends Error {
@@ -67,6 +69,11 @@ function createExportContext(
   const artworksByKey = new Map<string, DisplayList>();
   let drawnCount = 0;
 
+  async function loadArtwork(annotation: AnnotationDraft): Promise<DisplayList> {
+    const { imagePath } = annotation;
+    return imagePath === null ? buildArtwork(annotation, fontLibrary) : buildImageArtwork(await loadImage(imagePath));
+  }
+
   async function loadAppearance(annotation: AnnotationDraft): Promise<DisplayItem[]> {
     drawnCount++;
     if (timeSlicer.isSliceExpired()) {
@@ -75,7 +82,7 @@ function createExportContext(
     }
     if (isDrawingType(annotation.type)) return buildAppearance(annotation);
     const key = getArtworkKey(annotation);
-    if (!artworksByKey.has(key)) artworksByKey.set(key, await buildArtwork(annotation, { fontLibrary, loadImage }));
+    if (!artworksByKey.has(key)) artworksByKey.set(key, await loadArtwork(annotation));
     return buildAppearance(annotation, artworksByKey.get(key));
   }
 
@@ -83,14 +90,12 @@ function createExportContext(
 }
 
 function listExportPages(document: PDFDocument, request: ExportRequest): ExportPage[] {
-  const pages = document
-    .getPages()
-    .map(({ node }, pageIndex): ExportPage => ({
-      pageIndex,
-      node,
-      geometry: request.pages[pageIndex],
-      annotations: [],
-    }));
+  const pages = document.getPages().map(({ node }, pageIndex): ExportPage => ({
+    pageIndex,
+    node,
+    geometry: request.pages[pageIndex],
+    annotations: [],
+  }));
   for (const annotation of request.annotations) pages[annotation.pageIndex].annotations.push(annotation);
   return pages;
 }

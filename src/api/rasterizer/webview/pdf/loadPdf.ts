@@ -5,6 +5,7 @@ import type { RasterPage, UnreadablePdfError } from '../../PageRasterizer';
 import type { LoadedDocument } from '../LoadedDocument';
 import { drawPdfPage } from './drawPdfPage';
 import { getRasterPage } from './pageGeometry';
+import { readPageComments } from './readPageComments';
 import { readPageLinks } from './readPageLinks';
 import { readPageText } from './readPageText';
 import { startLoadingTask, type PdfInput } from './startLoadingTask';
@@ -55,6 +56,7 @@ async function createDocument(
       }),
     getPageText: pageIndex => withPage(pageIndex, readPageText),
     getPageLinks: pageIndex => withPage(pageIndex, page => readPageLinks(pdf, page)),
+    getPageComments: pageIndex => withPage(pageIndex, readPageComments),
     releaseMemory: () => void pdf.destroy(),
   };
 }

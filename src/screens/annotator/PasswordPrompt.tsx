@@ -1,0 +1,63 @@
+import LockIcon from 'lucide-react-native/icons/lock';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../components/Button';
+import { Dialog } from '../components/Dialog';
+import { IconTile } from '../components/IconTile';
+import { MessageState } from '../components/MessageState';
+import { TextField } from '../components/TextField';
+import { useAnnouncement } from '../hooks/useAnnouncement';
+
+interface PasswordPromptProps {
+  wasPasswordIncorrect: boolean;
+  onSubmit(password: string): void;
+}
+
+/** Stands in for a locked PDF, and asks for its password as soon as it mounts. */
+export function PasswordPrompt({ wasPasswordIncorrect, onSubmit }: PasswordPromptProps): ReactElement {
+  const { t } = useTranslation(['annotator', 'common']);
+  const [isDialogOpen, setIsDialogOpen] = useState(true);
+  const [password, setPassword] = useState('');
+  const errorText = wasPasswordIncorrect && password === '' ? t('password.incorrect') : undefined;
+  useAnnouncement(errorText);
+
+  function closeDialog(): void {
+    setIsDialogOpen(false);
+    setPassword('');
+  }
+
+  return (
+    <>
+      <MessageState
+        graphic={<IconTile icon={LockIcon} size={64} />}
+        title={t('password.lockedTitle')}
+        message={t('password.lockedMessage')}
+      >
+        <Button label={t('password.enter')} onPress={() => setIsDialogOpen(true)} />
+      </MessageState>
+      <Dialog
+        isOpen={isDialogOpen}
+        onClose={closeDialog}
+        title={t('password.enter')}
+        message={t('password.explanation')}
+        actions={[
+          { label: t('common:cancel'), variant: 'tonal', onPress: closeDialog },
+          { label: t('password.open'), disabled: password === '', onPress: () => onSubmit(password) },
+        ]}
+      >
+        <TextField
+          label={t('password.field')}
+          placeholder={t('password.field')}
+          errorText={errorText}
+          secureTextEntry
+          autoFocus
+          autoCapitalize="none"
+          autoCorrect={false}
+          enterKeyHint="go"
+          onChangeText={setPassword}
+          onSubmitEditing={() => onSubmit(password)}
+        />
+      </Dialog>
+    </>
+  );
+}

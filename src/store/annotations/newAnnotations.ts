@@ -1,0 +1,71 @@
+// Drafts of new annotations, in their tool's style and at a size that is legible at the zoom of `placement`.
+import {
+  EMPTY_CONTENT,
+  type AnnotationDraft,
+  type AnnotationGeometry,
+  type AnnotationType,
+  type DrawingType,
+} from '../../utils/annotations/Annotation';
+import { NOTE_ICON_SIZE } from '../../utils/annotations/artwork';
+import {
+  createArtworkGeometry,
+  createDrawnGeometry,
+  getInitialImageSizeDp,
+  type PageZoom,
+} from '../../utils/annotations/initialGeometry';
+import type { Point } from '../../utils/graphics/geometry';
+import type { StoreContext } from '../StoreContext';
+import type { StoredImage } from './annotationImages';
+import { loadArtwork } from './artworkQueries';
+import type { PageTouch } from './PageTouch';
+import { createStampSource, type StampChoice } from './stamps';
+import { getToolStyle, resolveToolStyle } from './toolStyles';
+
+export type Placement = PageTouch & PageZoom;
+
+function createDraft(
+  { preferences }: StoreContext,
+  { pageIndex, scale }: Placement,
+  type: AnnotationType,
+  geometry: AnnotationGeometry,
+): AnnotationDraft {
+  return {
+    ...EMPTY_CONTENT,
+    ...resolveToolStyle(getToolStyle(preferences, type), scale),
+    ...geometry,
+    type,
+    pageIndex,
+  };
+}
+
+export function createDrawing(
+  context: StoreContext,
+  placement: Placement,
+  type: DrawingType,
+  points: Point[],
+): AnnotationDraft {
+  return createDraft(context, placement, type, createDrawnGeometry(type, points, placement));
+}
+
+export function createNote(context: StoreContext, placement: Placement): AnnotationDraft {
+  return createDraft(context, placement, 'note', createArtworkGeometry(placement.pagePoint, NOTE_ICON_SIZE, placement));
+}
+
+export async function createStamp(
+  context: StoreContext,
+  placement: Placement,
+  choice: StampChoice,
+): Promise<AnnotationDraft> {
+  const source = createStampSource(context, choice);
+  const geometry = createArtworkGeometry(placement.pagePoint, await loadArtwork(context, source), placement);
+  return { ...createDraft(context, placement, 'stamp', geometry), ...source };
+}
+
+export function createImage(
+  context: StoreContext,
+  placement: Placement,
+  { imagePath, sizePx }: StoredImage,
+): AnnotationDraft {
+  const geometry = createArtworkGeometry(placement.pagePoint, getInitialImageSizeDp(sizePx), placement);
+  return { ...createDraft(context, placement, 'image', geometry), imagePath };
+}
