@@ -1,3 +1,4 @@
+import type { FakeCloudProvider } from '../../dev/cloud/FakeCloudProvider';
 import type { CloudProviderId } from '../../src/api/cloud/CloudProvider';
 import { getDocument } from '../../src/store/database/documentRepository';
 import { writeOutgoingPdf } from '../../src/store/share/outgoingFiles';
@@ -24,4 +25,15 @@ export async function addEndedUpload(store: TestStore, documentId: string, state
   await queuePdfUpload(store, documentId, (await linkAccount(store)).id);
   await store.uploads.waitUntilIdle();
   dropbox.isFull = false;
+}
+
+/** Makes uploads stop before `stalledChunkIndex`. It resolves when one has got there. */
+export function stallUploads(provider: FakeCloudProvider, stalledChunkIndex: number) {
+  return new Promise<void>(resolve => {
+    provider.beforeChunk = async chunkIndex => {
+      if (chunkIndex < stalledChunkIndex) return;
+      resolve();
+      await new Promise(() => undefined);
+    };
+  });
 }

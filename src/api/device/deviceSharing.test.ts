@@ -48,6 +48,14 @@ it('opens a draft through the share intent on Android', async () => {
   expect(open.mock.lastCall[0]).toMatchObject(MAIL_FIELDS);
 });
 
+it('gives the share sheet on iOS a subject, and no empty message', async () => {
+  setPlatform('ios');
+
+  await deviceSystemShare.shareFile(DRAFT.attachment, DRAFT);
+
+  expect(open.mock.lastCall[0]).toMatchObject({ subject: 'Rack', message: undefined });
+});
+
 it('opens the mail composer on iOS, with a filename that has no extension', async () => {
   expect(await deviceMailer.openDraft(DRAFT)).toBe('opened');
   expect(shareSingle.mock.lastCall[0]).toMatchObject({ ...MAIL_FIELDS, social: 'email', filename: 'Rack #2 v1.5' });

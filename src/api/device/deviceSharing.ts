@@ -26,7 +26,7 @@ async function openShareSheet(file: OutgoingFile, mailFields?: MailFields): Prom
     email: mailFields?.recipient,
     subject: mailFields?.subject,
     // On iOS, even an empty message is shared as a second item.
-    message: mailFields?.body || undefined,
+    message: Platform.OS === 'ios' && mailFields?.body === '' ? undefined : mailFields?.body,
     url: getFileUri(file.path),
     type: file.mimeType,
     failOnCancel: false,
