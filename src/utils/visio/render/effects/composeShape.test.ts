@@ -103,6 +103,14 @@ it.each([
   expect(getPathBounds(path)).toEqual(expectedBounds);
 });
 
+it('rotates a shape in 3-D around the center of its box and its overflowing text together', async () => {
+  const cells = { LinePattern: 0, RotationYAngle: Math.PI, VerticalAlign: 0, TopMargin: 0 };
+
+  const [{ path }] = await renderPaths(buildRectangle({ cells, text: [...'0123456789'].join('\n') }));
+
+  expect(getPathBounds(path)).toMatchObject({ top: 720, bottom: 792 });
+});
+
 it.each([
   ['bevel', { BevelTopType: 1 }],
   ['reflection', { ReflectionSize: 0.5 }],

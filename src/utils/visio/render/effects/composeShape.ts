@@ -25,7 +25,7 @@ export function composeShape(
   warnOmittedEffects(shape, context);
   const shadow = renderShadow(shape, shapeItems, isTopLevel, context);
   const isShadowInner = shadow.length > 0 && hasInnerShadow(shape);
-  const projection = findProjection(shape, shapeToPage, context);
+  const projection = findProjection(shape, shapeToPage, text, context);
   const isTextFlat = projection !== undefined && shape.getBoolean('KeepTextFlat');
 
   const backItems = (isShadowInner ? [] : shadow).concat(renderGlow(shape, shapeItems, context));

@@ -11,6 +11,7 @@ import {
 import { getGlyphTransform } from '../../../graphics/glyphTransform';
 import { createTranslation } from '../../../graphics/matrix';
 import { createRectPath, transformPath } from '../../../graphics/path';
+import { readPngInfo } from '../../../images/readPngInfo';
 
 export interface SilhouetteStyle {
   paint: SolidPaint;
@@ -25,9 +26,9 @@ export interface SilhouetteStyle {
 const MIN_BLUR_DEVIATION_PT = 0.25;
 /** Opaque copies would have a sharp edge. */
 const MAX_BLURRED_OPACITY = 0.9;
+/** Fewer items are shorter to repeat than to store once and refer to. */
+const MIN_SHARED_ITEM_COUNT = 8;
 const HATCH_COVERAGE = 0.25;
-const PNG_COLOR_TYPE_OFFSET = 25;
-const PNG_ALPHA_FLAG = 4;
 
 /** The silhouette of a group leaves out those of its members, or nested groups would multiply the items at each level. */
 const silhouettes = new WeakSet<DisplayItem[]>();
@@ -53,6 +54,7 @@ function createBlurredCopies(items: readonly DisplayItem[], style: SilhouetteSty
     return {
       type: 'group',
       items: copy,
+      hasSharedItems: copy.length >= MIN_SHARED_ITEM_COUNT,
       transform: createTranslation(radius * Math.cos(angle), radius * Math.sin(angle)),
     };
   });
@@ -85,7 +87,7 @@ function recolorPath(item: PathItem, { paint, spread }: SilhouetteStyle): PathIt
 }
 
 function recolorImage({ image, transform, opacity }: ImageItem, style: SilhouetteStyle): DisplayItem[] {
-  if (image.mimeType === 'image/png' && image.bytes[PNG_COLOR_TYPE_OFFSET] & PNG_ALPHA_FLAG) {
+  if (image.mimeType === 'image/png' && readPngInfo(image.bytes).hasTransparency) {
     style.onOmittedImage();
     return [];
   }
