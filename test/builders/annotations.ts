@@ -1,3 +1,4 @@
+import type { PDFPage } from 'pdf-lib';
 import {
   EMPTY_CONTENT,
   type Annotation,
@@ -47,4 +48,11 @@ export function createAnnotation(type: AnnotationType, fields: Partial<Annotatio
     ...FIELDS_BY_TYPE[type],
     ...fields,
   };
+}
+
+/** Adds an annotation dictionary to a PDF page, as another app would have. */
+export function addPdfAnnotation({ node, doc: { context } }: PDFPage, entries: object) {
+  const ref = context.register(context.obj({ Type: 'Annot', Rect: [100, 100, 140, 120], ...entries }));
+  node.addAnnot(ref);
+  return ref;
 }

@@ -2,7 +2,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { SerialQueue } from '../../utils/tasks/SerialQueue';
 
 /** Counted from the first unsaved change, so that continuous typing cannot postpone a save. */
-export const AUTOSAVE_DELAY_MS = 600;
+const AUTOSAVE_DELAY_MS = 600;
 export const RETRY_DELAY_MS = 5000;
 
 export type SaveState = { status: 'saved' | 'saving' } | { status: 'failed'; error: unknown };

@@ -6,11 +6,11 @@ import {
   type AnnotationType,
   type DrawingType,
 } from '../../utils/annotations/Annotation';
-import { NOTE_ICON_SIZE } from '../../utils/annotations/artwork';
 import {
   createArtworkGeometry,
   createDrawnGeometry,
   getInitialImageSizeDp,
+  INITIAL_NOTE_SIZE_DP,
   type PageZoom,
 } from '../../utils/annotations/initialGeometry';
 import type { Point } from '../../utils/graphics/geometry';
@@ -48,9 +48,15 @@ export function createDrawing(
 }
 
 export function createNote(context: StoreContext, placement: Placement): AnnotationDraft {
-  return createDraft(context, placement, 'note', createArtworkGeometry(placement.pagePoint, NOTE_ICON_SIZE, placement));
+  return createDraft(
+    context,
+    placement,
+    'note',
+    createArtworkGeometry(placement.pagePoint, INITIAL_NOTE_SIZE_DP, placement),
+  );
 }
 
+/** Each unit of the stamp's artwork becomes one dp. */
 export async function createStamp(
   context: StoreContext,
   placement: Placement,

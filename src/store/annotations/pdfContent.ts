@@ -2,9 +2,9 @@
 import type { UseQueryOptions } from '@tanstack/react-query';
 import type { PageComment, PageLink, RasterDocument } from '../../api/rasterizer/PageRasterizer';
 import { containsPoint, inflateRect, type Rect } from '../../utils/graphics/geometry';
-import type { PageTextRun } from '../../utils/graphics/PageTextRun';
+import { joinRuns, type PageTextRun } from '../../utils/graphics/PageTextRun';
 import { isAllowedUrl } from '../../utils/isAllowedUrl';
-import { findRunMatches, joinRuns, type RunMatch } from '../../utils/search/findRunMatches';
+import { findRunMatches, type RunMatch } from '../../utils/search/findRunMatches';
 import { TimeSlicer } from '../../utils/tasks/TimeSlicer';
 import type { StoreContext } from '../StoreContext';
 import type { PageTouch } from './PageTouch';

@@ -1,4 +1,4 @@
-// The artwork of notes, stamps and images. A new note or stamp is placed at one dp for each unit of its artwork.
+// The artwork of notes, stamps and images, in units of its own. `buildAppearance` scales it to the annotation.
 import { BLACK, WHITE, type Color } from '../graphics/color';
 import {
   createSolidPaint,
@@ -16,7 +16,7 @@ import { isTextBox, type AnnotationContent, type AnnotationType } from './Annota
 import { getTextColor, parseAnnotationColor } from './annotationColors';
 import { layoutAnnotationText, positionItems } from './annotationText';
 
-export const NOTE_ICON_SIZE: Size = { width: 28, height: 28 };
+const NOTE_ICON_SIZE: Size = { width: 28, height: 28 };
 
 const TEXT_BOX = { fontSize: 12, padding: 6, minTextWidth: 150, maxTextWidth: 340, borderWidth: 1, tintOpacity: 0.2 };
 const STAMP = { labelSize: 15, captionSize: 8, paddingX: 9, paddingY: 5, borderWidth: 1.8, tintOpacity: 0.09 };

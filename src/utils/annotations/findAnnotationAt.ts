@@ -3,6 +3,8 @@ import { getDistanceToPolyline, isPointInPolygon } from '../graphics/polygon';
 import { hasStroke, type Annotation } from './Annotation';
 
 const HIT_TOLERANCE_DP = 16;
+/** An image or highlight never counts as nearer than this, so that a thin line across it can still be hit. */
+const MIN_BACKDROP_DISTANCE_DP = 8;
 const OVAL_SEGMENT_COUNT = 96;
 
 function sampleOval({ x, y, width, height }: Rect): Point[] {
@@ -46,7 +48,8 @@ export function findAnnotationAt(
   let nearestAnnotation: Annotation | undefined;
   let nearestDistance = tolerance;
   for (const candidate of candidates) {
-    const distance = getDistanceToPaint(candidate, point);
+    const isBackdrop = candidate.type === 'image' || candidate.type === 'highlight';
+    const distance = Math.max(getDistanceToPaint(candidate, point), isBackdrop ? MIN_BACKDROP_DISTANCE_DP / scale : 0);
     if (distance > nearestDistance) continue;
     nearestAnnotation = candidate;
     nearestDistance = distance;

@@ -6,7 +6,8 @@ import { MAX_STROKE_WIDTH, MIN_STROKE_WIDTH, STROKE_WIDTH_STEP } from './annotat
 
 /** A drag along a line of text has no height, and still has to cover that line. */
 const MIN_DRAWN_SIDE_DP = 14;
-const MAX_IMAGE_SIZE_DP: Size = { width: 160, height: 160 };
+export const INITIAL_NOTE_SIZE_DP: Size = { width: 24, height: 24 };
+const MAX_IMAGE_SIZE_DP: Size = { width: 140, height: 140 };
 const DUPLICATE_OFFSET_DP = 16;
 /** A stroke width holds while the zoom is within this factor of the zoom at which it was chosen. */
 const STROKE_ZOOM_TOLERANCE = 2;

@@ -1,5 +1,5 @@
 import { getBoundingRect, getRectCorners, type Rect } from '../graphics/geometry';
-import { getTextRangeBounds, type PageTextRun } from '../graphics/PageTextRun';
+import { getTextRangeBounds, joinRuns, type PageTextRun } from '../graphics/PageTextRun';
 import { findTextRanges, type TextRange } from './findTextRanges';
 
 export interface RunMatch {
@@ -7,10 +7,6 @@ export interface RunMatch {
   range: TextRange;
   /** One for each line that the match covers, in the displayed page's points. */
   rects: Rect[];
-}
-
-export function joinRuns(runs: readonly PageTextRun[]): string {
-  return runs.map(({ text, endsLine }) => (endsLine ? `${text}\n` : text)).join('');
 }
 
 function getLineRects(runs: readonly PageTextRun[], { startIndex, endIndex }: TextRange): Rect[] {

@@ -37,7 +37,7 @@ export function AnnotatorViewport(props: AnnotatorViewportProps): ReactElement {
   const { width, height } = useWindowDimensions();
   const [viewportSize, handleLayout] = useMeasuredSize({ width, height });
   const annotations = useStore(editor.history, history => history.annotations);
-  const { tool, selection, isDragging, isStylePanelOpen, isStylusOnly = false } = useToolState(controller);
+  const { tool, selection, textEdit, isDragging, isStylePanelOpen, isStylusOnly = false } = useToolState(controller);
   const { inkTool, inkStroke } = useInkTool(controller, isStylusOnly);
   const dragTool = useDragTool(controller);
   const draggedId = isDragging ? selection?.id : undefined;
@@ -86,7 +86,7 @@ export function AnnotatorViewport(props: AnnotatorViewportProps): ReactElement {
         {selection && !isDragging && (
           <Fragment key={selection.id}>
             <SelectionFrame selection={selection} viewportSize={viewportSize} />
-            {!isStylePanelOpen && (
+            {!isStylePanelOpen && !textEdit && (
               <SelectionMenu controller={controller} selection={selection} viewportSize={viewportSize} />
             )}
           </Fragment>

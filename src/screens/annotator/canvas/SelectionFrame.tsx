@@ -14,7 +14,7 @@ import { LIGHT_COLORS } from '../../theme/colors';
 import { usePageTransform } from '../../viewport/usePageTransform';
 
 const HANDLE_DIAMETER = 16;
-const BORDER_WIDTH = 1.5;
+const BORDER_WIDTH = 2;
 
 interface PartProps {
   shape: SelectionShape;

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import type { RasterDocument } from '../../../api/rasterizer/PageRasterizer';
 import { getPageTextQuery } from '../../../store/annotations/pdfContent';
-import { joinRuns } from '../../../utils/search/findRunMatches';
+import { joinRuns } from '../../../utils/graphics/PageTextRun';
 import { AppText } from '../../components/AppText';
 import { IconTile } from '../../components/IconTile';
 import { LoadingState } from '../../components/LoadingState';
