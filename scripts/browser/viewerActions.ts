@@ -49,6 +49,17 @@ export async function findText(app: PreviewApp, text: string): Promise<void> {
   await app.page.getByLabel('Text to find').fill(text);
 }
 
+/** Switches a layer of the first page, and waits until the page shows another image. */
+export async function toggleLayer(app: PreviewApp, layerName: string): Promise<void> {
+  const imageSelector = '[data-testid="viewport-page-0"] img';
+  const previousUri = await app.page.locator(imageSelector).first().getAttribute('src');
+  await app.page.getByRole('switch', { name: layerName }).tap();
+  await app.page.waitForFunction(({ selector, uri }) => document.querySelector(selector)?.getAttribute('src') !== uri, {
+    selector: imageSelector,
+    uri: previousUri,
+  });
+}
+
 export async function enterPageRange(app: PreviewApp, pageRange: string): Promise<void> {
   await app.tapRadio('Custom');
   await app.page.getByLabel('Page range').fill(pageRange);

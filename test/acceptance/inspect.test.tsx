@@ -213,6 +213,31 @@ describe('shape data', () => {
   });
 });
 
+describe('shapes that cover each other', () => {
+  const room = createRectangle({ width: 3, text: 'Office 458', data: { Occupant: 'Facilities' } });
+  const desk = createRectangle({ text: 'Desk', data: { Length: '8 ft' } });
+
+  it('selects the lower one on a second tap', async () => {
+    await renderViewer({ pages: [{ shapes: [room, desk] }] });
+    await tapOnPage(RECTANGLE_CENTER);
+    await findHeading('Desk');
+
+    await tapOnPage(RECTANGLE_CENTER);
+
+    expect(await findHeading('Office 458')).toBeOnTheScreen();
+  });
+
+  it('selects the current match first', async () => {
+    await renderViewer({ pages: [{ shapes: [room, desk] }] });
+    await findText('facilities');
+    await screen.findByText('1 of 1');
+
+    await tapOnPage(RECTANGLE_CENTER);
+
+    expect(await findHeading('Office 458')).toBeOnTheScreen();
+  });
+});
+
 describe('layers', () => {
   async function hideLayer(name: string) {
     await pressButton('Layers');

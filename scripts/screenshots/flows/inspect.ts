@@ -4,11 +4,10 @@ import {
   openSampleDiagram,
   SAMPLE_POINTS,
   tapSamplePoint,
+  toggleLayer,
 } from '../../browser/viewerActions';
 import type { ScreenshotFlow } from '../ScreenshotFlow';
 import { VIEWER_FILES } from '../viewerFiles';
-
-const REDRAW_MS = 1500;
 
 export const flows: ScreenshotFlow[] = [
   {
@@ -39,9 +38,7 @@ export const flows: ScreenshotFlow[] = [
     async run(app, captureState): Promise<void> {
       await openSampleDiagram(app);
       await app.tapButton('Layers');
-      await app.page.getByRole('switch', { name: 'Power' }).tap();
-      await app.waitForText('Reset');
-      await app.page.waitForTimeout(REDRAW_MS);
+      await toggleLayer(app, 'Power');
       await captureState('viewer-layers');
     },
   },

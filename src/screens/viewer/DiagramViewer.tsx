@@ -58,7 +58,7 @@ export function DiagramViewer({ diagram, initialTarget, searchText }: DiagramVie
 
   function handleTap(touch: ViewportTouch): void {
     Keyboard.dismiss();
-    if (navigation.selectTappedObject(touch)) setAreControlsHidden(false);
+    if (navigation.selectTappedObject(touch, find.currentMatch)) setAreControlsHidden(false);
     else if (selection) navigation.clearSelection();
     else if (areLayersOpen) setAreLayersOpen(false);
     else if (!find.isOpen) setAreControlsHidden(!areControlsHidden);
@@ -128,7 +128,7 @@ export function DiagramViewer({ diagram, initialTarget, searchText }: DiagramVie
     <>
       <ViewerFrame
         layout={layout}
-        areControlsVisible={!areControlsHidden || isInspectorOpen}
+        areControlsVisible={!areControlsHidden || isInspectorOpen || find.isOpen}
         isFindOpen={find.isOpen}
         pageList={pageList}
         actions={actions}

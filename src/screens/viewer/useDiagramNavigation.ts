@@ -4,11 +4,11 @@ import { getPageIndexQuery } from '../../store/pages/contentQueries';
 import { getVisibleLayerIds } from '../../store/viewState/layerVisibility';
 import { saveViewPosition } from '../../store/viewState/viewPosition';
 import { getBoundingRect, inflateRect } from '../../utils/graphics/geometry';
-import { hitTest } from '../../utils/search/hitTest';
 import type { ViewportPosition } from '../../utils/viewport/viewportPosition';
 import type { DiagramComment, PageIndex } from '../../utils/visio/inspect/PageIndex';
 import { useAppStore } from '../hooks/useAppStore';
 import type { ViewportHandle, ViewportTouch } from '../viewport/ViewportProps';
+import { findTappedObject } from './findTappedObject';
 import { getObjectTarget } from './getObjectTarget';
 import type { LocatedObject, ViewedDiagram } from './ViewedDiagram';
 
@@ -26,7 +26,7 @@ export interface DiagramNavigation {
   viewportRef: RefObject<ViewportHandle | null>;
   currentPageIndex: number;
   /** The objects of the current page. Undefined while they load, and for a failed page. */
-  currentIndex: PageIndex | undefined;
+  objectIndex: PageIndex | undefined;
   selection: LocatedObject | undefined;
   /** The page whose link led to the current one. */
   linkOriginPageIndex: number | undefined;
@@ -37,7 +37,7 @@ export interface DiagramNavigation {
   /** Brings an object into view at a readable zoom, and selects it. */
   selectObject(located: LocatedObject): void;
   /** Returns false, and changes nothing, when no object with details is under the tap. */
-  selectTappedObject(touch: ViewportTouch): boolean;
+  selectTappedObject(touch: ViewportTouch, currentMatch: LocatedObject | undefined): boolean;
   clearSelection(): void;
   showComment(comment: DiagramComment): Promise<void>;
   followPageLink(pageIndex: number): void;
@@ -54,7 +54,7 @@ export function useDiagramNavigation(diagram: ViewedDiagram, initialPageIndex: n
   const [currentPageIndex, setCurrentPageIndex] = useState(initialPageIndex);
   const [selection, setSelection] = useState<LocatedObject>();
   const [followedLinks, setFollowedLinks] = useState<FollowedLink[]>([]);
-  const { data: currentIndex } = useQuery({
+  const { data: objectIndex } = useQuery({
     ...getPageIndexQuery(store, document, currentPageIndex),
     enabled: pages[currentPageIndex].renderStatus === 'ok',
   });
@@ -78,7 +78,7 @@ export function useDiagramNavigation(diagram: ViewedDiagram, initialPageIndex: n
   return {
     viewportRef,
     currentPageIndex,
-    currentIndex,
+    objectIndex,
     selection: selection?.pageIndex === currentPageIndex ? selection : undefined,
     linkOriginPageIndex: lastLink?.targetPageIndex === currentPageIndex ? lastLink.origin.pageIndex : undefined,
     getPosition: () => getViewport().getPosition(),
@@ -89,10 +89,14 @@ export function useDiagramNavigation(diagram: ViewedDiagram, initialPageIndex: n
       setSelection(undefined);
       getViewport().revealRect(getObjectTarget(located));
     },
-    selectTappedObject({ pageIndex, pagePoint, scale }): boolean {
-      if (!currentIndex || pageIndex !== currentPageIndex) return false;
-      const visibleLayerIds = getVisibleLayerIds(pages[pageIndex], layerOverrides);
-      const object = hitTest(currentIndex, pagePoint, { tolerancePt: TAP_TOLERANCE_DP / scale, visibleLayerIds });
+    selectTappedObject({ pageIndex, pagePoint, scale }, currentMatch): boolean {
+      if (!objectIndex || pageIndex !== currentPageIndex) return false;
+      const object = findTappedObject(objectIndex, pagePoint, {
+        tolerancePt: TAP_TOLERANCE_DP / scale,
+        visibleLayerIds: getVisibleLayerIds(pages[pageIndex], layerOverrides),
+        selectedObject: selection?.object,
+        matchedObject: currentMatch?.pageIndex === pageIndex ? currentMatch.object : undefined,
+      });
       if (!object) return false;
       setSelection({ pageIndex, object });
       const rect = inflateRect(getBoundingRect([pagePoint]), TAP_CLEARANCE_DP / scale);

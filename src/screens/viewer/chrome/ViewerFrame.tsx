@@ -1,8 +1,8 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useMeasuredSize } from '../../hooks/useMeasuredSize';
+import { useScreenLayout } from '../../hooks/useScreenLayout';
 import { PageList } from '../../pages/PageList';
 import type { PageListProps } from '../../pages/PageTile';
 import { createThemedStyles } from '../../theme/appTheme';
@@ -38,7 +38,7 @@ export function ViewerFrame(props: ViewerFrameProps): ReactElement {
   const { layout, areControlsVisible, isFindOpen, pageList, inspector } = props;
   const { hasSidePanels, railWidth, panelWidth } = layout;
   const styles = useStyles();
-  const safeArea = useSafeAreaInsets();
+  const { isShort, insets: safeArea } = useScreenLayout();
   const keyboardHeight = useKeyboardState(keyboard => (keyboard.isVisible ? keyboard.height : 0));
   // Any other keyboard belongs to a screen or dialog above this one.
   const findKeyboardHeight = isFindOpen ? keyboardHeight : 0;
@@ -66,7 +66,11 @@ export function ViewerFrame(props: ViewerFrameProps): ReactElement {
       })}
       <FadingView
         isVisible={areControlsVisible && !isSheetOpen}
-        style={[styles.pills, { left, right, bottom: Math.max(barHeight, findKeyboardHeight) + PILL_MARGIN }]}
+        style={[
+          styles.pills,
+          isShort && styles.cornerPills,
+          { left, right, bottom: Math.max(barHeight, findKeyboardHeight) + PILL_MARGIN },
+        ]}
       >
         {props.pills}
       </FadingView>
@@ -107,6 +111,7 @@ const useStyles = createThemedStyles(colors => ({
   header: { zIndex: 1, top: 0, left: 0, right: 0 },
   bottomBar: { bottom: 0, left: 0, right: 0 },
   pills: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', columnGap: 8, paddingHorizontal: 12 },
+  cornerPills: { justifyContent: 'flex-end' },
   rail: {
     bottom: 0,
     left: 0,

@@ -18,13 +18,7 @@ export function Inspector({ diagram, navigation, areLayersOpen, onCloseLayers }:
   return (
     <View style={styles.sections}>
       {selection && <ShapeDetails diagram={diagram} selection={selection} navigation={navigation} />}
-      {areLayersOpen && (
-        <LayerList
-          page={diagram.pages[currentPageIndex]}
-          layerOverrides={diagram.layerOverrides}
-          onClose={onCloseLayers}
-        />
-      )}
+      {areLayersOpen && <LayerList diagram={diagram} pageIndex={currentPageIndex} onClose={onCloseLayers} />}
     </View>
   );
 }

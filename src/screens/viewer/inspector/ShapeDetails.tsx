@@ -53,7 +53,7 @@ export function ShapeDetails({
     .map(layer => layer.name || t('layers.unnamed'));
   const visibleLayerIds = getVisibleLayerIds(page, diagram.layerOverrides);
   const neighbors = object.neighbors.flatMap(({ objectId, connectorText }) => {
-    const neighbor = navigation.currentIndex?.objects[objectId];
+    const neighbor = navigation.objectIndex?.objects[objectId];
     return neighbor && isObjectVisible(neighbor, visibleLayerIds) ? [{ neighbor, connectorText }] : [];
   });
 

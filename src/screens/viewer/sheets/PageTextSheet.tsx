@@ -19,15 +19,15 @@ interface PageTextSheetProps {
 /** The texts of the current page in reading order. The page is an image, so screen readers reach its shapes here. */
 export function PageTextSheet({ isOpen, onClose, diagram, navigation }: PageTextSheetProps): ReactElement {
   const { t } = useTranslation('inspect');
-  const { currentPageIndex: pageIndex, currentIndex } = navigation;
+  const { currentPageIndex: pageIndex, objectIndex } = navigation;
   const page = diagram.pages[pageIndex];
   const objects = useMemo(() => {
-    if (!isOpen || !currentIndex) return [];
+    if (!isOpen || !objectIndex) return [];
     const visibleLayerIds = getVisibleLayerIds(page, diagram.layerOverrides);
-    return currentIndex.objects
+    return objectIndex.objects
       .filter(object => object.text !== '' && isObjectVisible(object, visibleLayerIds))
       .sort(compareReadingOrder);
-  }, [isOpen, currentIndex, page, diagram.layerOverrides]);
+  }, [isOpen, objectIndex, page, diagram.layerOverrides]);
 
   return (
     <ListSheet

@@ -42,7 +42,7 @@ export function ViewerSheets(props: ViewerSheetsProps): ReactElement {
     const label = comments ? t('inspect:comments.menuItem', { count: comments.length }) : t('inspect:comments.title');
     actions.push({ label, icon: MessageSquareTextIcon, onPress: () => onChangeSheet('comments') });
   }
-  if (navigation.currentIndex) {
+  if (navigation.objectIndex) {
     actions.push({ label: t('inspect:pageText.title'), icon: TypeIcon, onPress: () => onChangeSheet('pageText') });
   }
   actions.push({ label: t('reportProblem'), icon: FlagIcon, onPress: onReport });
