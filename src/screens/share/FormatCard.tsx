@@ -2,7 +2,7 @@ import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { getFileName, type Document } from '../../store/database/documentRepository';
+import { getFileName } from '../../store/database/documentRepository';
 import {
   canAddNotesPage,
   SHARE_FORMATS,
@@ -16,20 +16,13 @@ import { RadioRow } from '../components/RadioRow';
 import { SwitchRow } from '../components/SwitchRow';
 
 interface FormatCardProps {
-  document: Document;
   sources: ShareSources;
   choice: ShareChoice;
   onChangeFormat(format: ShareFormat): void;
   onChangeNotesPage(includesNotesPage: boolean): void;
 }
 
-export function FormatCard({
-  document,
-  sources,
-  choice,
-  onChangeFormat,
-  onChangeNotesPage,
-}: FormatCardProps): ReactElement {
+export function FormatCard({ sources, choice, onChangeFormat, onChangeNotesPage }: FormatCardProps): ReactElement {
   const { t } = useTranslation('share');
   const formats = SHARE_FORMATS.filter(format => sources.pdfSource !== undefined || format === 'original');
   return (
@@ -39,7 +32,7 @@ export function FormatCard({
           <RadioRow
             key={format}
             title={t(`formats.${format}`)}
-            subtitle={describeFormat(t, format, document, sources)}
+            subtitle={describeFormat(t, format, sources)}
             isSelected={format === choice.format}
             onPress={() => onChangeFormat(format)}
           />
@@ -57,15 +50,15 @@ export function FormatCard({
       )}
       {sources.pdfSource === undefined && (
         <AppText variant="caption" color="onSurfaceVariant" style={styles.explanation}>
-          {t(document.kind === 'pdf' ? 'onlyOriginal.pdf' : 'onlyOriginal.diagram')}
+          {t(sources.document.kind === 'pdf' ? 'onlyOriginal.pdf' : 'onlyOriginal.diagram')}
         </AppText>
       )}
     </>
   );
 }
 
-function describeFormat(t: TFunction<'share'>, format: ShareFormat, document: Document, sources: ShareSources): string {
-  const { original, pdfSource, annotationCount } = sources;
+function describeFormat(t: TFunction<'share'>, format: ShareFormat, sources: ShareSources): string {
+  const { document, original, pdfSource, annotationCount } = sources;
   if (format === 'original' || !pdfSource) {
     if (original.kind !== 'pdf') return t('subtitles.diagram');
     return t(annotationCount > 0 ? 'subtitles.pdfWithoutAnnotations' : 'subtitles.plainPdf');

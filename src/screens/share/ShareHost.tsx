@@ -18,7 +18,7 @@ export function ShareHost(): ReactElement | null {
 function ShareSheetLoader({ request: { id, document } }: { request: ShareRequest }): ReactElement {
   const { data: sources, isError, refetch } = useQuery(getShareSourcesQuery(useAppStore(), document.id, id));
   const [isDismissed, setIsDismissed] = useState(false);
-  if (sources) return <ShareSheet document={document} sources={sources} />;
+  if (sources) return <ShareSheet sources={sources} />;
   return (
     <ShareProblemDialog
       problem={isError && !isDismissed ? { type: 'unexpected', proceed: refetch } : undefined}

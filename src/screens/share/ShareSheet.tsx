@@ -1,7 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import type { Document } from '../../store/database/documentRepository';
 import {
   getAvailableFormat,
   planExport,
@@ -22,7 +21,8 @@ import { ShareProblemDialog } from './ShareProblemDialog';
 import { useShareFlow, type Destination } from './useShareFlow';
 
 /** It is open when it mounts. */
-export function ShareSheet({ document, sources }: { document: Document; sources: ShareSources }): ReactElement {
+export function ShareSheet({ sources }: { sources: ShareSources }): ReactElement {
+  const { document } = sources;
   const { t } = useTranslation('share');
   const [isOpen, setIsOpen] = useState(true);
   const [preferredFormat, setPreferredFormat] = usePreference(SHARE_FORMAT_PREFERENCE);
@@ -62,7 +62,6 @@ export function ShareSheet({ document, sources }: { document: Document; sources:
         />
         <SectionLabel>{t('format')}</SectionLabel>
         <FormatCard
-          document={document}
           sources={sources}
           choice={choice}
           onChangeFormat={setPreferredFormat}

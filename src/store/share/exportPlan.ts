@@ -8,8 +8,9 @@ export type ShareFormat = (typeof SHARE_FORMATS)[number];
 
 export const SHARE_FORMAT_PREFERENCE: Preference<ShareFormat> = { key: 'shareFormat', defaultValue: 'pdf' };
 
-/** The documents that the formats of one shared document are made from. */
+/** The documents that the formats of `document` are made from. */
 export interface ShareSources {
+  document: Document;
   original: Document;
   /** A PDF, or a diagram to convert. Undefined when only the original can be sent. */
   pdfSource: Document | undefined;

@@ -26,7 +26,7 @@ export function getShareSourcesQuery(
 
 async function loadPdfSources(context: AnnotationContext, pdf: Document): Promise<ShareSources> {
   const { annotationCount, hasText, isReadOnly } = await loadAnnotationSummary(context, pdf);
-  const sources = { original: pdf, pdfSource: pdf, annotationCount, hasNoteText: hasText };
+  const sources = { document: pdf, original: pdf, pdfSource: pdf, annotationCount, hasNoteText: hasText };
   if (isReadOnly) return { ...sources, pdfSource: undefined };
   if (pdf.sourceDocumentId === null) return sources;
   return { ...sources, original: await getDocument(context.database, pdf.sourceDocumentId) };
@@ -35,8 +35,8 @@ async function loadPdfSources(context: AnnotationContext, pdf: Document): Promis
 async function loadDiagramSources(context: AnnotationContext, diagram: Document): Promise<ShareSources> {
   for (const pdf of await selectDocuments(context.database, 'source_document_id = ?', [diagram.id])) {
     const sources = await loadPdfSources(context, pdf);
-    if (sources.annotationCount > 0) return sources;
+    if (sources.annotationCount > 0) return { ...sources, document: diagram };
   }
   const pdfSource = canOpenDocument(diagram) ? diagram : undefined;
-  return { original: diagram, pdfSource, annotationCount: 0, hasNoteText: false };
+  return { document: diagram, original: diagram, pdfSource, annotationCount: 0, hasNoteText: false };
 }

@@ -1,0 +1,71 @@
+import { buildEncryptedPdf } from '../../../test/builders/encryptedPdf';
+import { markUpSample, placeAllAnnotations } from '../../browser/annotatorActions';
+import { failWrites, setFreeBytes } from '../../browser/fileSystemFaults';
+import { importFiles, waitForThumbnails } from '../../browser/libraryActions';
+import { openShareSheet } from '../../browser/shareActions';
+import { LIBRARY_FILES } from '../libraryFiles';
+import type { ScreenshotFlow } from '../ScreenshotFlow';
+
+const { sample, floorPlan, longName, visio2013 } = LIBRARY_FILES;
+
+export const flows: ScreenshotFlow[] = [
+  {
+    name: 'share',
+    isMainScreen: true,
+    async run(app, captureState): Promise<void> {
+      await markUpSample(app);
+      await placeAllAnnotations(app);
+      await app.tapButton('Share');
+      await app.waitForText('Send to');
+      await captureState('share-pdf');
+      await app.tapRadio(/^Flattened/);
+      await captureState('share-flattened');
+      await app.tapButton('Preview');
+      await app.waitForText(/^4 pages/);
+      await captureState('share-preview');
+    },
+  },
+  {
+    name: 'share-states',
+    async run(app, captureState): Promise<void> {
+      const encryptedPdf = { name: 'Service contract.pdf', bytes: await buildEncryptedPdf('site-a') };
+      await importFiles(app, [encryptedPdf, visio2013, longName, sample]);
+      await waitForThumbnails(app, 2);
+      const filesByState = { encrypted: encryptedPdf, unsupported: visio2013, 'long-name': longName };
+      for (const [stateName, { name }] of Object.entries(filesByState)) {
+        await openShareSheet(app, name);
+        await captureState(`share-${stateName}`);
+        await app.page.keyboard.press('Escape');
+      }
+
+      await openShareSheet(app, sample.name);
+      await captureState('share-diagram');
+      await setFreeBytes(app, 0);
+      await app.tapButton('Email');
+      await app.waitForText('Not enough storage.');
+      await captureState('share-not-enough-storage');
+      await failWrites(app);
+      await app.tapButton('Retry');
+      await app.waitForText("Couldn't share this file");
+      await captureState('share-failure');
+      await app.page.evaluate(() => {
+        window.devServices.fileSystem.writeFile = () => new Promise(() => undefined);
+      });
+      await app.tapButton('Retry');
+      await app.waitForText('Preparing your file');
+      await captureState('share-preparing');
+    },
+  },
+  {
+    name: 'share-report',
+    async run(app, captureState): Promise<void> {
+      await importFiles(app, [visio2013, floorPlan, sample]);
+      await waitForThumbnails(app, 2);
+      await app.page.getByRole('tab', { name: 'Settings' }).tap();
+      await app.tapButton('Report rendering problem');
+      await captureState('settings-report-picker');
+      await app.tapButton(/^Site A network\.vsdx/);
+      await captureState('report-problem');
+    },
+  },
+];
