@@ -28,13 +28,15 @@ export function PasswordPrompt({ wasPasswordIncorrect, onSubmit }: PasswordPromp
 
   return (
     <>
-      <MessageState
-        graphic={<IconTile icon={LockIcon} size={64} />}
-        title={t('password.lockedTitle')}
-        message={t('password.lockedMessage')}
-      >
-        <Button label={t('password.enter')} onPress={() => setIsDialogOpen(true)} />
-      </MessageState>
+      {!isDialogOpen && (
+        <MessageState
+          graphic={<IconTile icon={LockIcon} size={64} />}
+          title={t('password.lockedTitle')}
+          message={t('password.lockedMessage')}
+        >
+          <Button label={t('password.enter')} onPress={() => setIsDialogOpen(true)} />
+        </MessageState>
+      )}
       <Dialog
         isOpen={isDialogOpen}
         onClose={closeDialog}

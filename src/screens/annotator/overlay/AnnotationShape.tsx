@@ -1,5 +1,5 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
-import { memo, type ReactElement } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { G, Image } from 'react-native-svg';
 import { getImageUri } from '../../../store/annotations/annotationImages';
 import { getArtworkQuery } from '../../../store/annotations/artworkQueries';
@@ -11,7 +11,7 @@ import { SvgItems } from './SvgItems';
 interface AnnotationShapeProps {
   documentId: string;
   annotation: AnnotationDraft;
-  /** A hidden annotation stays mounted, so that its image does not have to load again. */
+  /** A hidden image stays mounted, so that it does not have to load again. */
   isHidden?: boolean;
 }
 
@@ -29,17 +29,14 @@ export const AnnotationShape = memo(function AnnotationShape(props: AnnotationSh
   const { type, rect, opacity, imagePath } = annotation;
   const store = useAppStore();
 
-  function renderAppearance(): ReactElement {
+  function renderAppearance(): ReactNode {
+    if (isHidden && imagePath === null) return null;
     if (isDrawingType(type)) return <SvgItems items={buildAppearance(annotation)} />;
     if (imagePath === null) return <ArtworkShape annotation={annotation} />;
     // An image only fills its rectangle, and a URI keeps its bytes out of JavaScript.
     const uri = getImageUri(store, documentId, imagePath);
-    return <Image {...rect} href={{ uri }} opacity={opacity} preserveAspectRatio="none" />;
+    return <Image {...rect} href={{ uri }} opacity={isHidden ? 0 : opacity} preserveAspectRatio="none" />;
   }
 
-  return (
-    <G testID={`annotation-${type}`} display={isHidden ? 'none' : 'inline'}>
-      {renderAppearance()}
-    </G>
-  );
+  return <G testID={`annotation-${type}`}>{renderAppearance()}</G>;
 });
