@@ -2,27 +2,13 @@
 import { execFileSync } from 'node:child_process';
 import { mkdirSync, readFileSync, rmSync, statSync } from 'node:fs';
 import { findForbiddenSources } from './bundle/findForbiddenSources';
+import { runMetro } from './bundle/runMetro';
 
 const HERMESC_BY_HOST: Partial<Record<NodeJS.Platform, string>> = {
   darwin: 'osx-bin/hermesc',
   linux: 'linux64-bin/hermesc',
   win32: 'win64-bin/hermesc.exe',
 };
-
-function runMetro(platform: string, outputDirectory: string): void {
-  const options = {
-    '--platform': platform,
-    '--entry-file': 'index.js',
-    '--dev': 'false',
-    '--minify': 'false',
-    '--max-workers': '2',
-    '--bundle-output': `${outputDirectory}/index.bundle`,
-    '--sourcemap-output': `${outputDirectory}/index.map`,
-    '--assets-dest': outputDirectory,
-  };
-  const cliArguments = ['node_modules/react-native/cli.js', 'bundle', ...Object.entries(options).flat()];
-  execFileSync(process.execPath, cliArguments, { stdio: 'inherit' });
-}
 
 function rejectForbiddenSources(outputDirectory: string): void {
   const { sources } = JSON.parse(readFileSync(`${outputDirectory}/index.map`, 'utf8')) as { sources: string[] };
@@ -45,7 +31,7 @@ for (const platform of ['ios', 'android']) {
   const outputDirectory = `out/bundle/${platform}`;
   rmSync(outputDirectory, { recursive: true, force: true });
   mkdirSync(outputDirectory, { recursive: true });
-  runMetro(platform, outputDirectory);
+  runMetro('index.js', platform, outputDirectory);
   rejectForbiddenSources(outputDirectory);
   compileBytecode(outputDirectory);
 }

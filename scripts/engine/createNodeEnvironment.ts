@@ -7,9 +7,13 @@ import { nodeImageProcessor } from './nodeImageProcessor';
 
 const FONT_DIRECTORY = path.resolve(__dirname, '../../assets/fonts');
 
+export function readFontFile(fileName: string): Promise<Uint8Array> {
+  return readFile(path.join(FONT_DIRECTORY, fileName));
+}
+
 export function createNodeEnvironment(): EngineEnvironment {
   return {
-    fontLibrary: new FontLibrary(fileName => readFile(path.join(FONT_DIRECTORY, fileName))),
+    fontLibrary: new FontLibrary(readFontFile),
     imageProcessor: nodeImageProcessor,
     yieldToEventLoop: () => setImmediate(),
   };
