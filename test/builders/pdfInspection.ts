@@ -12,7 +12,7 @@ import {
 } from 'pdf-lib';
 
 /** These entries lead back to an object that contains them, so they are left as references such as `4 0 R`. */
-const BACK_REFERENCE_KEYS = ['Parent', 'Prev', 'Last', 'Dest'];
+const BACK_REFERENCE_KEYS = ['P', 'Parent', 'Prev', 'Last', 'Dest'];
 
 /** Converts a PDF object to plain values. A stream becomes its dictionary, with its decoded bytes as `content`. */
 function toPlainValue(context: PDFContext, reference: PDFObject) {

@@ -133,6 +133,14 @@ describe('bad input', () => {
     await expect(decodeImage(bytes.subarray(0, 60))).rejects.toThrow(ImageFormatError);
   });
 
+  it('rejects a TIFF whose strip starts beyond its end', async () => {
+    const bytes = await createSolidImage('red').tiff({ compression: 'lzw' }).toBuffer();
+    const stripOffsetsEntryOffset = bytes.indexOf(Uint8Array.of(0x11, 0x01, 0x04, 0x00));
+    bytes.writeUInt32LE(0x10000000, stripOffsetsEntryOffset + 8);
+
+    await expect(decodeImage(bytes)).rejects.toThrow('a strip or tile exceeds');
+  });
+
   it('refuses a DIB that declares more pixels than the limit', async () => {
     const dib = buildDib({ width: 20_000, height: 20_000, bitsPerPixel: 8, compression: 1, rows: [[0, 1]] });
 

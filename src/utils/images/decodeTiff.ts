@@ -14,16 +14,20 @@ const TAGS = {
   bitsPerSample: 258,
   compression: 259,
   colorModel: 262,
+  stripOffsets: 273,
   samplesPerPixel: 277,
   stripByteCounts: 279,
   planeLayout: 284,
   tileWidth: 322,
   tileHeight: 323,
+  tileOffsets: 324,
   tileByteCounts: 325,
   subdirectories: 330,
   jpegByteCount: 514,
   lastImageTag: 532,
 };
+
+const EXTENT_TAG_NAMES = ['stripOffsets', 'stripByteCounts', 'tileOffsets', 'tileByteCounts', 'jpegByteCount'] as const;
 
 /** utif2 returns a blank image for other values, and reports no error. */
 const SUPPORTED_VALUES: [keyof typeof TAGS, number[]][] = [
@@ -62,8 +66,7 @@ function isolateFirstPage(bytes: Uint8Array): ArrayBuffer {
 function validateDirectory(directory: UTIF.IFD, byteCount: number): void {
   const getValues = (name: keyof typeof TAGS): number[] => Object.values(directory[`t${TAGS[name]}`] ?? []).map(Number);
   const getValue = (name: keyof typeof TAGS): number => getValues(name)[0] ?? 1;
-  const partByteCounts = [...getValues('stripByteCounts'), ...getValues('tileByteCounts'), getValue('jpegByteCount')];
-  if (!partByteCounts.every(partByteCount => partByteCount <= byteCount)) {
+  if (!EXTENT_TAG_NAMES.flatMap(getValues).every(value => value >= 0 && value <= byteCount)) {
     throw new ImageFormatError(`a strip or tile exceeds byteCount ${byteCount}`);
   }
   const size = { width: getValue('width'), height: getValue('height') };
