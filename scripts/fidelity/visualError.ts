@@ -66,14 +66,20 @@ function compareTile(
 }
 
 function isEdge({ pixels, width }: Raster, offset: number): boolean {
-  const rightDifference = Math.abs(pixels[offset] - pixels[offset + CHANNEL_COUNT]);
-  const downDifference = Math.abs(pixels[offset] - pixels[offset + width * CHANNEL_COUNT]);
-  return Math.max(rightDifference, downDifference) > CHANNEL_TOLERANCE;
+  const value = pixels[offset];
+  return (
+    !areSimilar(value, pixels[offset + CHANNEL_COUNT]) || !areSimilar(value, pixels[offset + width * CHANNEL_COUNT])
+  );
+}
+
+/** Avoids `Math.abs`, because looking up a global for every pixel takes minutes in Jest's sandbox. */
+function areSimilar(a: number, b: number): boolean {
+  return a - b <= CHANNEL_TOLERANCE && b - a <= CHANNEL_TOLERANCE;
 }
 
 /** True if `value` is within the range of the same channel in the pixels around `offset`. */
 function occursNearby(value: number, { pixels, width }: Raster, offset: number): boolean {
-  if (Math.abs(pixels[offset] - value) <= CHANNEL_TOLERANCE) return true;
+  if (areSimilar(pixels[offset], value)) return true;
   let hasLowerBound = false;
   let hasUpperBound = false;
   for (let offsetY = -POSITION_TOLERANCE_PX; offsetY <= POSITION_TOLERANCE_PX; offsetY++) {
