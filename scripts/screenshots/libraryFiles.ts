@@ -60,7 +60,7 @@ export const LIBRARY_FILES = {
     bytes: buildVsdx(floorPlan),
   },
   japaneseName: { name: '東京データセンター ラック配置図.vsdx', bytes: racksBytes },
-  arabicName: { name: 'مخطط الشبكة.vsdx', bytes: sampleBytes },
+  arabicName: { name: 'مخطط الشبكة.vsdx', bytes: buildVsdx(describeDiagram(createNetworkPage())) },
   partial: { name: 'Server room.vsdx', bytes: buildVsdx(describeDiagram(addDamagedPicture(createRacksPage()))) },
   damaged: { name: 'Pump house.vsdx', bytes: sampleBytes.subarray(0, 2000) },
   visio2013: { name: 'Fire alarm zones.vsd', bytes: buildVsd({ applicationVersion: 15 }) },
