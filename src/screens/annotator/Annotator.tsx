@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
 import type { OpenedPdf } from '../../store/annotations/openPdf';
 import { findTapTarget } from '../../store/annotations/pdfContent';
 import { ToolController } from '../../store/annotations/ToolController';
@@ -13,13 +12,12 @@ import { useShowToast } from '../components/ToastProvider';
 import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useAppStore } from '../hooks/useAppStore';
 import { useBackButton } from '../hooks/useBackButton';
-import { useMeasuredSize } from '../hooks/useMeasuredSize';
 import { useScreenLayout } from '../hooks/useScreenLayout';
 import type { RootNavigation } from '../navigation/routes';
 import type { ViewportTouch } from '../viewport/ViewportProps';
 import { AnnotatorViewport } from './canvas/AnnotatorViewport';
 import { AnnotatorHeader } from './chrome/AnnotatorHeader';
-import { FLOATING_CONTROLS_HEIGHT, FloatingControls } from './chrome/FloatingControls';
+import { FloatingControls } from './chrome/FloatingControls';
 import { PdfFindBar } from './chrome/PdfFindBar';
 import { SaveFailureBanner } from './chrome/SaveStatus';
 import { StylePanel } from './chrome/StylePanel';
@@ -29,6 +27,7 @@ import { AnnotatorSheets, type OpenSheet } from './sheets/AnnotatorSheets';
 import { usePdfFind } from './usePdfFind';
 import { usePdfNavigation } from './usePdfNavigation';
 import { useToolState } from './useToolState';
+import { useViewportInsets } from './useViewportInsets';
 
 const TOOLBAR_PADDING = 6;
 
@@ -54,17 +53,12 @@ export function Annotator({ document, openedPdf, initialPosition }: AnnotatorPro
   const store = useAppStore();
   const showToast = useShowToast();
   const { isWide, insets } = useScreenLayout();
-  const keyboardHeight = useKeyboardState(keyboard => (keyboard.isVisible ? keyboard.height : 0));
   const [controller] = useState(() => new ToolController(store, editor));
   const { tool, selection, isStylePanelOpen } = useToolState(controller);
   const navigation = usePdfNavigation(document.id, initialPosition?.pageIndex ?? 0);
   const find = usePdfFind(pdf);
   const [sheet, setSheet] = useState<OpenSheet>();
-  const [panelSize, handlePanelLayout] = useMeasuredSize();
-  // Undo can remove the annotation that the panel is styling.
-  const isPanelVisible = isStylePanelOpen && (tool !== 'select' || selection !== undefined);
-  // A tool's panel obscures nothing: it closes when a stroke starts, and the page must not move then.
-  const panelHeight = isStylePanelOpen && selection ? panelSize.height : 0;
+  const { insetProps, handlePanelLayout } = useViewportInsets(controller, navigation, find.isOpen);
   useToolBackNavigation(controller);
   useAnnouncement(selection && t('selection.announcement', { name: getAnnotationName(selection) }));
 
@@ -73,18 +67,6 @@ export function Annotator({ document, openedPdf, initialPosition }: AnnotatorPro
   useEffect(() => {
     if (tool !== 'select') closeFind();
   }, [tool]);
-
-  const revealSelection = useEffectEvent(() => {
-    if (selection)
-      navigation.viewportRef.current?.revealRect({
-        pageIndex: selection.pageIndex,
-        rect: selection.rect,
-        keepsZoom: true,
-      });
-  });
-  useEffect(() => {
-    if (panelHeight > 0) revealSelection();
-  }, [panelHeight]);
 
   function openFind(): void {
     controller.selectTool('select');
@@ -102,12 +84,6 @@ export function Annotator({ document, openedPdf, initialPosition }: AnnotatorPro
 
   const toolbar = (
     <Toolbar controller={controller} scale={navigation.scale} onOpenPicker={type => setSheet({ type })} />
-  );
-  const safeBottom = isWide ? insets.bottom : 0;
-  const obscuredBottom = Math.max(
-    safeBottom + FLOATING_CONTROLS_HEIGHT,
-    isWide ? 0 : panelHeight,
-    find.isOpen ? keyboardHeight : 0,
   );
   return (
     <>
@@ -130,8 +106,7 @@ export function Annotator({ document, openedPdf, initialPosition }: AnnotatorPro
           matches={find.matches}
           currentMatchKey={find.currentMatchKey}
           initialTarget={initialPosition}
-          contentInsets={{ left: insets.left, right: insets.right, bottom: safeBottom }}
-          obscuredInsets={{ top: isWide ? panelHeight : 0, bottom: obscuredBottom }}
+          {...insetProps}
           accessibilityLabel={t('viewportLabel', {
             pageNumber: navigation.currentPageIndex + 1,
             pageCount: pdf.pages.length,
@@ -151,7 +126,9 @@ export function Annotator({ document, openedPdf, initialPosition }: AnnotatorPro
           onOpenPagePicker={() => setSheet({ type: 'pages' })}
           onOpenFind={isWide || find.isOpen ? undefined : openFind}
         />
-        {isPanelVisible && <StylePanel controller={controller} scale={navigation.scale} onLayout={handlePanelLayout} />}
+        {isStylePanelOpen && (
+          <StylePanel controller={controller} scale={navigation.scale} onLayout={handlePanelLayout} />
+        )}
       </View>
       {!isWide && (
         <BottomBar

@@ -63,7 +63,12 @@ export class ToolController {
   constructor(
     private readonly context: StoreContext,
     readonly editor: AnnotationEditor,
-  ) {}
+  ) {
+    editor.history.subscribe(() => {
+      const isSelectionRemoved = this.state.getState().selectedId !== undefined && !this.getSelection();
+      if (isSelectionRemoved) this.selectAnnotation(undefined);
+    });
+  }
 
   selectTool(tool: Tool, stampChoice?: StampChoice): void {
     this.state.setState(({ lastShapeType, lastDrawingType }) => ({
@@ -157,11 +162,6 @@ export class ToolController {
   duplicateAnnotation(original: Annotation, scale: number): void {
     const geometry = createDuplicateGeometry(original, { pageSize: this.editor.pages[original.pageIndex], scale });
     this.selectAnnotation(this.addAnnotation({ ...original, ...geometry }).id);
-  }
-
-  deleteAnnotation({ id }: Annotation): void {
-    this.selectAnnotation(undefined);
-    this.editor.removeAnnotation(id);
   }
 
   startTextEdit(annotation: Annotation, gestureId?: symbol): void {

@@ -77,7 +77,7 @@ export function SelectionMenu({ controller, selection, viewportSize }: Selection
           icon={TrashIcon}
           color="error"
           label={t('common:delete')}
-          onPress={() => controller.deleteAnnotation(selection)}
+          onPress={() => controller.editor.removeAnnotation(selection.id)}
         />
       </View>
     </Animated.View>

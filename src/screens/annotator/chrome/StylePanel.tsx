@@ -34,7 +34,7 @@ export function StylePanel({ controller, scale, onLayout }: StylePanelProps): Re
   const styles = useStyles();
   const showToast = useShowToast();
   const { localeTag } = useServices().deviceInfo;
-  const { isWide, insets } = useScreenLayout();
+  const { isWide, isShort, insets } = useScreenLayout();
   const { tool, selection, isStylusOnly } = useToolState(controller);
   const { color, strokeWidth, opacity } = useCurrentStyle(controller, scale);
   const type = selection?.type ?? tool;
@@ -48,7 +48,14 @@ export function StylePanel({ controller, scale, onLayout }: StylePanelProps): Re
   }
 
   return (
-    <View style={[styles.area, isWide && styles.areaBelowHeader, { left: insets.left, right: insets.right }]}>
+    <View
+      style={[
+        styles.area,
+        isWide && styles.areaBelowHeader,
+        isShort && styles.areaBesidePage,
+        { left: insets.left, right: insets.right },
+      ]}
+    >
       <View onLayout={onLayout} style={styles.panel}>
         <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
           {isShapeType(tool) && (
@@ -105,10 +112,11 @@ const useStyles = createThemedStyles(colors => ({
     pointerEvents: 'box-none',
   },
   areaBelowHeader: { justifyContent: 'flex-start' },
+  areaBesidePage: { alignItems: 'flex-end' },
   panel: {
     flexShrink: 1,
     width: '100%',
-    maxWidth: 400,
+    maxWidth: 380,
     borderWidth: 1,
     borderColor: colors.outlineVariant,
     borderRadius: 20,

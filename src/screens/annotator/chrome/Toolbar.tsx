@@ -7,6 +7,7 @@ import { isShapeType } from '../../../utils/annotations/Annotation';
 import { ColorSwatch } from '../../components/ColorSwatches';
 import { IconButton } from '../../components/IconButton';
 import { Touchable } from '../../components/Touchable';
+import { useScreenLayout } from '../../hooks/useScreenLayout';
 import { createThemedStyles } from '../../theme/appTheme';
 import { MIN_TOUCH_TARGET } from '../../theme/tokens';
 import { ANNOTATION_ICONS } from '../annotationIcons';
@@ -27,14 +28,20 @@ interface ToolbarProps extends ControllerProps {
 export function Toolbar({ controller, scale, onOpenPicker }: ToolbarProps): ReactElement {
   const { t } = useTranslation('annotator');
   const styles = useStyles();
+  const { isNarrow } = useScreenLayout();
   const { tool, lastShapeType, isStylePanelOpen } = useToolState(controller);
   const { color } = useCurrentStyle(controller, scale);
   const activeName = isShapeType(tool) ? 'shape' : tool;
 
   function handlePress(name: ButtonName): void {
-    if (name === 'stamp' || name === 'image') onOpenPicker(name);
-    else if (name === activeName && name !== 'select') controller.toggleStylePanel();
-    else controller.selectTool(name === 'shape' ? lastShapeType : name);
+    if (name === 'stamp' || name === 'image') {
+      controller.selectTool('select');
+      onOpenPicker(name);
+    } else if (name === activeName && name !== 'select') {
+      controller.toggleStylePanel();
+    } else {
+      controller.selectTool(name === 'shape' ? lastShapeType : name);
+    }
   }
 
   return (
@@ -44,7 +51,7 @@ export function Toolbar({ controller, scale, onOpenPicker }: ToolbarProps): Reac
         alwaysBounceHorizontal={false}
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.tools}
+        contentContainerStyle={[styles.tools, isNarrow && styles.scrollingTools]}
       >
         {BUTTON_NAMES.map(name => (
           <IconButton
@@ -75,6 +82,8 @@ export function Toolbar({ controller, scale, onOpenPicker }: ToolbarProps): Reac
 const useStyles = createThemedStyles(colors => ({
   toolbar: { flexDirection: 'row', alignItems: 'center' },
   tools: { flexGrow: 1, justifyContent: 'space-around' },
+  // With this gap, the edge of a 320 pt screen cuts through an icon, which shows that the row scrolls.
+  scrollingTools: { gap: 3 },
   divider: { width: 1, height: 24, marginHorizontal: 2, backgroundColor: colors.outlineVariant },
   styleButton: { alignItems: 'center', justifyContent: 'center', width: MIN_TOUCH_TARGET, height: MIN_TOUCH_TARGET },
   ring: { padding: 2, borderWidth: 2, borderColor: colors.outlineVariant, borderRadius: 15 },

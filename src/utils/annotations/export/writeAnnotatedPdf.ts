@@ -16,7 +16,7 @@ import type { Note } from './noteMarkers';
 import { serializePdf } from './serializePdf';
 
 /** pdf-lib's parser yields through a timer after this many objects, which is about one time slice on Hermes. */
-const PARSED_OBJECTS_PER_TICK = 200;
+const PARSED_OBJECTS_PER_TICK = 100;
 /** The fractions of the progress at which the file has been parsed, and the annotations have been drawn. */
 const PARSED_PROGRESS = 0.2;
 const DRAWN_PROGRESS = 0.8;
