@@ -141,7 +141,7 @@ describe('a job', () => {
 
     await pressButton('Cancel upload of Plan.pdf');
 
-    await waitFor(() => expect(screen.queryByText('Uploads')).toBeNull());
+    await waitFor(() => expect(screen.queryByText('Uploads to Dropbox')).toBeNull());
     expect(listRemotePaths(dropbox)).toEqual([]);
   });
 

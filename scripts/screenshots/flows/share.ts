@@ -22,6 +22,8 @@ export const flows: ScreenshotFlow[] = [
       await captureState('share-flattened');
       await app.tapButton('Preview');
       await app.waitForText(/^4 pages/);
+      // The image of a page that is still blank is far smaller.
+      await app.page.waitForFunction(() => document.querySelector('canvas')!.toDataURL().length > 80_000);
       await captureState('share-preview');
     },
   },

@@ -77,6 +77,7 @@ export const flows: ScreenshotFlow[] = [
       await setOnline(app, true);
       await app.waitForText('Failed · Reconnect needed');
       await captureState('upload-reconnect-needed');
+      await app.tapRadio(/^Google Drive/);
       await app.tapButton('Upload to Google Drive');
       await app.tapButton('Done');
 

@@ -13,6 +13,7 @@ import { IconTile } from '../components/IconTile';
 import { MessageState } from '../components/MessageState';
 import { ModalLayer } from '../components/ModalLayer';
 import { useLocaleFormatter } from '../hooks/useLocaleFormatter';
+import { useScreenLayout } from '../hooks/useScreenLayout';
 import { useServices } from '../hooks/useServices';
 import { createThemedStyles } from '../theme/appTheme';
 
@@ -40,6 +41,7 @@ function PreviewContent({ file, destinationButtons, onClose }: PreviewProps & { 
   const styles = useStyles();
   const { fileSystem, PdfView } = useServices();
   const { formatSize } = useLocaleFormatter();
+  const { insets } = useScreenLayout();
   const [pageCount, setPageCount] = useState<number>();
   const [hasFailed, setHasFailed] = useState(false);
   const size = formatSize(file.sizeBytes);
@@ -67,7 +69,7 @@ function PreviewContent({ file, destinationButtons, onClose }: PreviewProps & { 
           uri={fileSystem.getFileUri(file.path)}
           onLoad={setPageCount}
           onError={() => setHasFailed(true)}
-          style={styles.fill}
+          style={[styles.fill, { marginLeft: insets.left, marginRight: insets.right }]}
         />
       )}
       <BottomBar>{destinationButtons}</BottomBar>

@@ -13,6 +13,7 @@ import { ProgressDialog } from '../components/ProgressDialog';
 import { SectionLabel } from '../components/SectionLabel';
 import { Sheet } from '../components/Sheet';
 import { usePreference } from '../hooks/usePreference';
+import { useScreenLayout } from '../hooks/useScreenLayout';
 import { DestinationButtons } from './DestinationButtons';
 import { FormatCard } from './FormatCard';
 import { ShareHeader } from './ShareHeader';
@@ -24,6 +25,8 @@ import { useShareFlow, type Destination } from './useShareFlow';
 export function ShareSheet({ sources }: { sources: ShareSources }): ReactElement {
   const { document } = sources;
   const { t } = useTranslation('share');
+  // In landscape, the three formats fit only without the section labels.
+  const hasLabels = !useScreenLayout().isShort;
   const [isOpen, setIsOpen] = useState(true);
   const [preferredFormat, setPreferredFormat] = usePreference(SHARE_FORMAT_PREFERENCE);
   const [includesNotesPage, setIncludesNotesPage] = useState(true);
@@ -45,7 +48,7 @@ export function ShareSheet({ sources }: { sources: ShareSources }): ReactElement
   }
 
   const destinationButtons = <DestinationButtons canPrint={printPlan !== undefined} onSelect={sendFile} />;
-  const footer = (
+  const labeledButtons = (
     <View style={styles.footer}>
       <SectionLabel>{t('sendTo')}</SectionLabel>
       {destinationButtons}
@@ -54,13 +57,17 @@ export function ShareSheet({ sources }: { sources: ShareSources }): ReactElement
 
   return (
     <>
-      <Sheet isOpen={isOpen && flow.previewFile === undefined} onClose={closeSheet} footer={footer}>
+      <Sheet
+        isOpen={isOpen && flow.previewFile === undefined}
+        onClose={closeSheet}
+        footer={hasLabels ? labeledButtons : destinationButtons}
+      >
         <ShareHeader
           document={document}
           annotationCount={document.kind === 'pdf' ? sources.annotationCount : 0}
           onPreview={previewPlan && (() => flow.startAction({ target: 'preview', format, plan: previewPlan }))}
         />
-        <SectionLabel>{t('format')}</SectionLabel>
+        {hasLabels ? <SectionLabel>{t('format')}</SectionLabel> : <View style={styles.gap} />}
         <FormatCard
           sources={sources}
           choice={choice}
@@ -78,4 +85,5 @@ export function ShareSheet({ sources }: { sources: ShareSources }): ReactElement
 const styles = StyleSheet.create({
   // The label brings its own space above.
   footer: { marginTop: -14 },
+  gap: { height: 8 },
 });

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import CloudUploadIcon from 'lucide-react-native/icons/cloud-upload';
 import UnplugIcon from 'lucide-react-native/icons/unplug';
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CLOUD_PROVIDER_IDS, type CloudProviderId } from '../../api/cloud/CloudProvider';
 import type { CloudAccount } from '../../store/database/cloudAccountRepository';
@@ -26,39 +26,35 @@ export function CloudSection(): ReactElement | null {
   const [accountToDisconnect, setAccountToDisconnect] = useState<CloudAccount>();
   if (accounts === undefined) return null;
 
-  function renderAccountRow(provider: CloudProviderId): ReactElement {
+  function renderProviderRows(provider: CloudProviderId): ReactNode[] {
     const account = accounts?.find(candidate => candidate.provider === provider);
-    return (
+    return [
       <AccountRow
-        key={provider}
+        key="account"
         provider={provider}
         account={account}
         isConnecting={signIn.runningProvider === provider}
         onAction={() =>
           account?.status === 'connected' ? setAccountToDisconnect(account) : signIn.startSignIn(provider)
         }
-      />
-    );
-  }
-
-  // An account that can no longer be signed in to must still be removable.
-  function renderDisconnectRow(account: CloudAccount): ReactElement {
-    return (
-      <ListRow
-        key={account.id}
-        title={t('accountAction', { action: t('disconnect'), provider: t(`providers.${account.provider}`) })}
-        leading={<Icon icon={UnplugIcon} color="onSurfaceVariant" />}
-        onPress={() => setAccountToDisconnect(account)}
-      />
-    );
+      />,
+      // An account that can no longer be signed in to must still be removable.
+      account?.status === 'reconnectNeeded' && (
+        <ListRow
+          key="disconnect"
+          title={t('accountAction', { action: t('disconnect'), provider: t(`providers.${provider}`) })}
+          leading={<Icon icon={UnplugIcon} color="onSurfaceVariant" />}
+          onPress={() => setAccountToDisconnect(account)}
+        />
+      ),
+    ];
   }
 
   return (
     <>
       <SectionLabel>{t('cloudAccounts')}</SectionLabel>
       <Card>
-        {CLOUD_PROVIDER_IDS.map(renderAccountRow)}
-        {accounts.filter(account => account.status === 'reconnectNeeded').map(renderDisconnectRow)}
+        {CLOUD_PROVIDER_IDS.map(renderProviderRows)}
         {accounts.length > 0 && <UploadsRow />}
       </Card>
       <SignInDialogs signIn={signIn} />

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useEffect, useRef, type ComponentRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
@@ -18,14 +18,32 @@ interface UploadFrameProps {
   buttonLabel: string;
   /** Undefined disables the button. */
   onPressButton: (() => void) | undefined;
+  jobList: ReactNode;
+  /** Scrolls to `jobList` on becoming true, because on a small screen the form hides a new job. */
+  revealsJobList: boolean;
+  /** The form. */
   children: ReactNode;
 }
 
 /** Lays out the Upload screen. Its button stays above the keyboard, or in landscape is in the header. */
-export function UploadFrame({ subtitle, buttonLabel, onPressButton, children }: UploadFrameProps): ReactElement {
+export function UploadFrame({
+  subtitle,
+  buttonLabel,
+  onPressButton,
+  jobList,
+  revealsJobList,
+  children,
+}: UploadFrameProps): ReactElement {
   const { t } = useTranslation('upload');
   const { isShort, insets, screenPadding } = useScreenLayout();
   const [bottomBarSize, handleBottomBarLayout] = useMeasuredSize();
+  const [formSize, handleFormLayout] = useMeasuredSize();
+  const scrollViewRef = useRef<ComponentRef<typeof KeyboardAwareScrollView>>(null);
+
+  useEffect(() => {
+    if (revealsJobList) scrollViewRef.current?.scrollTo({ y: formSize.height });
+  }, [revealsJobList, formSize.height]);
+
   // The keyboard covers the home indicator, so the bar gives up that padding.
   const coveredPadding = Math.max(insets.bottom - BAR_PADDING, 0);
   const button = (
@@ -43,11 +61,15 @@ export function UploadFrame({ subtitle, buttonLabel, onPressButton, children }: 
         {isShort && button}
       </ScreenHeader>
       <KeyboardAwareScrollView
+        ref={scrollViewRef}
         bottomOffset={FIELD_CLEARANCE + (isShort ? 0 : bottomBarSize.height - coveredPadding)}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[screenPadding, isShort && { paddingBottom: insets.bottom }]}
       >
-        <View style={[styles.column, styles.form]}>{children}</View>
+        <View onLayout={handleFormLayout} style={styles.column}>
+          {children}
+        </View>
+        <View style={[styles.column, styles.jobList]}>{jobList}</View>
       </KeyboardAwareScrollView>
       {!isShort && (
         <KeyboardStickyView offset={{ opened: coveredPadding }}>
@@ -60,6 +82,6 @@ export function UploadFrame({ subtitle, buttonLabel, onPressButton, children }: 
 
 const styles = StyleSheet.create({
   column: { alignSelf: 'center', width: '100%', maxWidth: MAX_CONTENT_WIDTH },
-  form: { paddingBottom: 16 },
+  jobList: { paddingBottom: 16 },
   headerButton: { minWidth: 120, minHeight: MIN_TOUCH_TARGET, marginRight: 10 },
 });

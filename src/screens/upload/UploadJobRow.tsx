@@ -13,17 +13,15 @@ import { ProgressBar } from '../components/ProgressBar';
 import { TextButton } from '../components/TextButton';
 import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useAppStore } from '../hooks/useAppStore';
-import { ProviderTile } from './ProviderTile';
 import { useJobStatus } from './useJobStatus';
 import { useShowChangeFailure } from './useShowChangeFailure';
 
 interface UploadJobRowProps {
   job: UploadJob;
-  showsProvider: boolean;
   onReconnect(): void;
 }
 
-export function UploadJobRow({ job, showsProvider, onReconnect }: UploadJobRowProps): ReactElement {
+export function UploadJobRow({ job, onReconnect }: UploadJobRowProps): ReactElement {
   const { t } = useTranslation(['upload', 'common']);
   const store = useAppStore();
   const showChangeFailure = useShowChangeFailure();
@@ -45,7 +43,7 @@ export function UploadJobRow({ job, showsProvider, onReconnect }: UploadJobRowPr
     );
   const buttons = (
     <View style={styles.buttons}>
-      {job.state === 'failed' && recoveryButton}
+      {job.state === 'failed' && job.error !== 'fileMissing' && recoveryButton}
       <IconButton
         icon={XIcon}
         iconSize={20}
@@ -61,7 +59,6 @@ export function UploadJobRow({ job, showsProvider, onReconnect }: UploadJobRowPr
       title={fileName}
       subtitle={status.text}
       subtitleColor={job.state === 'failed' ? 'error' : undefined}
-      leading={showsProvider && <ProviderTile provider={job.provider} />}
       trailing={job.state === 'done' ? <Icon icon={CircleCheckIcon} color="success" /> : buttons}
     >
       {status.progress !== undefined && (

@@ -32,6 +32,8 @@ export function UploadScreen({ navigation, route }: RootScreenProps<'Upload'>): 
       subtitle={`${source.file.fileName} · ${formatSize(source.file.sizeBytes)}`}
       buttonLabel={form.isSubmitted ? t('common:done') : submitLabel}
       onPressButton={form.isSubmitted ? navigation.goBack : form.submitForm}
+      jobList={<UploadJobList jobs={jobs} signIn={signIn} />}
+      revealsJobList={form.isSubmitted}
     >
       <SectionLabel>{t('account')}</SectionLabel>
       <AccountPicker accounts={accounts} selectedProvider={provider} onSelect={form.selectProvider} signIn={signIn} />
@@ -49,13 +51,6 @@ export function UploadScreen({ navigation, route }: RootScreenProps<'Upload'>): 
         enterKeyHint="done"
       />
       {provider && !form.folderProblem && <Hint>{t(`folder.hint.${provider}`)}</Hint>}
-
-      {jobs.length > 0 && (
-        <>
-          <SectionLabel>{t('uploads')}</SectionLabel>
-          <UploadJobList jobs={jobs} signIn={signIn} />
-        </>
-      )}
       <SignInDialogs signIn={signIn} />
     </UploadFrame>
   );

@@ -54,5 +54,5 @@ export function UploadsScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   clearButton: { paddingHorizontal: 10 },
-  list: { alignSelf: 'center', width: '100%', maxWidth: MAX_CONTENT_WIDTH, paddingVertical: 16 },
+  list: { alignSelf: 'center', width: '100%', maxWidth: MAX_CONTENT_WIDTH, paddingBottom: 16 },
 });

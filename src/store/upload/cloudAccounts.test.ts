@@ -1,6 +1,6 @@
 import { createUploadFixture, type UploadFixture } from '../../../test/support/createUploadFixture';
 import { linkAccount, queuePdfUpload } from '../../../test/support/uploadData';
-import { connectAccount, disconnectAccount } from './cloudAccounts';
+import { chooseUploadAccount, connectAccount, disconnectAccount } from './cloudAccounts';
 
 const FAILED_FOR_RECONNECTION = { state: 'failed', error: 'reconnectNeeded', accountStatus: 'reconnectNeeded' };
 
@@ -29,6 +29,18 @@ it("fails the pending jobs of a revoked account after one request, and no other 
 
   expect(await fixture.readJobs()).toMatchObject([FAILED_FOR_RECONNECTION, FAILED_FOR_RECONNECTION, { state: 'done' }]);
   expect(fixture.dropbox.uploadCallCount).toBe(1);
+});
+
+it('chooses the only account when the preferred provider has none', () => {
+  expect(chooseUploadAccount([fixture.account], 'gdrive')).toBe(fixture.account);
+});
+
+it('chooses no other account in place of one that needs reconnecting', async () => {
+  await linkAccount(fixture.store, 'gdrive');
+
+  await revokeTokenMidUpload();
+
+  expect(chooseUploadAccount(await fixture.readAccounts(), 'dropbox')).toBeUndefined();
 });
 
 it('marks an account that was restored without its secret at startup', async () => {

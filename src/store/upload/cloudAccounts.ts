@@ -22,13 +22,13 @@ export interface Connection {
   failedJobIds: string[];
 }
 
-/** Returns the connected account of `preferredProvider`, or else any connected account. */
+/** An account that needs reconnecting is not replaced by another, which could send a file to the wrong cloud. */
 export function chooseUploadAccount(
   accounts: readonly CloudAccount[],
   preferredProvider: CloudProviderId,
 ): CloudAccount | undefined {
-  const connectedAccounts = accounts.filter(account => account.status === 'connected');
-  return connectedAccounts.find(account => account.provider === preferredProvider) ?? connectedAccounts[0];
+  const account = accounts.find(({ provider }) => provider === preferredProvider) ?? accounts[0];
+  return account?.status === 'connected' ? account : undefined;
 }
 
 /** Signs in, and links the provider's account or reconnects it. */
