@@ -20,6 +20,8 @@
 }
 
 html {
+  --inset-top: 0px;
+  --inset-bottom: 0px;
   color-scheme: light dark;
   color: light-dark(#121d22, #eaf0f2);
 }
