@@ -1,10 +1,15 @@
-/** Upper bounds on what one file can make the engine allocate or compute. */
+/** Upper bounds on what one file can make the engine allocate or compute. docs/limits.md says what each one counts. */
 export const LIMITS = {
   inflatedPartBytes: 200 * 1024 * 1024,
+  inflatedFileBytes: 500 * 1024 * 1024,
+  pageCount: 2_000,
   nestingDepth: 100,
   shapesPerPage: 200_000,
   instancedShapesPerPage: 500_000,
+  segmentsPerPage: 1_000_000,
+  charactersPerPage: 1_000_000,
   imagePixels: 100_000_000,
+  metafileRecords: 500_000,
 } as const;
 
 export type LimitName = keyof typeof LIMITS;

@@ -4,24 +4,26 @@ import type { DiagramPage } from '../database/pageRepository';
 type ProblemType = RenderWarning['type'] | 'failedPage';
 
 const SEVERITIES: Record<ProblemType, number> = {
-  failedPage: 8,
-  damagedContent: 7,
-  offPageContent: 6,
-  undrawableShape: 5,
-  undrawableImage: 4,
-  missingGlyph: 3,
+  failedPage: 10,
+  damagedContent: 9,
+  oversizedImage: 8,
+  offPageContent: 7,
+  undrawableShape: 6,
+  undrawableImage: 5,
+  missingGlyph: 4,
+  approximatedShape: 3,
   unknownFont: 2,
   omittedEffect: 1,
 };
 
 export interface RenderProblem {
   type: ProblemType;
-  /** Identifies each affected page or shape. For fonts and characters, these are their names. */
+  /** Identifies each affected page or shape. For fonts, characters and limits, these are their names. */
   subjects: string[];
 }
 
 function getSubject({ type, detail, shapeId }: RenderWarning, pageIndex: number): string {
-  if (type === 'unknownFont' || type === 'missingGlyph') return detail;
+  if (type === 'unknownFont' || type === 'missingGlyph' || type === 'oversizedImage') return detail;
   return shapeId === undefined ? `page ${pageIndex}` : `page ${pageIndex} shape ${shapeId}`;
 }
 

@@ -3,12 +3,14 @@ export interface RenderWarning {
   type:
     | 'undrawableShape'
     | 'undrawableImage'
+    | 'oversizedImage'
+    | 'approximatedShape'
     | 'omittedEffect'
     | 'missingGlyph'
     | 'unknownFont'
     | 'damagedContent'
     | 'offPageContent';
-  /** The font family for `unknownFont`, the character for `missingGlyph`, otherwise the technical cause. */
+  /** The technical cause. It is a font family, a character or a `LimitName` for the types that concern those. */
   detail: string;
   shapeId?: number;
 }

@@ -7,6 +7,7 @@ import type { RenderWarning } from '../graphics/RenderWarning';
 import type { Dib } from '../images/dib';
 import { ImageFormatError } from '../images/ImageFormatError';
 import type { ImageProcessor } from '../images/ImageProcessor';
+import { enforceLimit } from '../limits';
 import type { TimeSlicer } from '../tasks/TimeSlicer';
 import type { FontLibrary } from '../text/FontLibrary';
 import type { Clip } from './clip';
@@ -50,6 +51,8 @@ export interface Playback {
   /** The size that the metafile's frame is scaled to, in points. */
   outputSize: Size;
   operations: DrawOperation[];
+  /** Shared with the nested metafiles, which count each time that they are drawn. */
+  playedTotals: { recordCount: number; byteCount: number };
   playNestedMetafile(bytes: Uint8Array, outputSize: Size): Promise<MetafileDrawing>;
 }
 
@@ -105,5 +108,6 @@ export async function playRecords<Entry>(
       containDamage(playback, error);
     }
     if (record === undefined) return;
+    enforceLimit('metafileRecords', ++playback.playedTotals.recordCount);
   }
 }

@@ -2,6 +2,7 @@ import { inflateRect, type Rect, type Size } from '../graphics/geometry';
 import { createRectPath } from '../graphics/path';
 import { detectPictureFormat } from '../images/detectPictureFormat';
 import { ImageFormatError } from '../images/ImageFormatError';
+import { enforceLimit } from '../limits';
 import { composeOperations } from './composeOperations';
 import { playEmf } from './emf/playEmf';
 import { HAIRLINE_WIDTH_PT, type MetafileContext, type MetafileDrawing, type Playback } from './Playback';
@@ -27,13 +28,18 @@ export async function playMetafile(
   outputSize: Size,
   context: MetafileContext,
   nestingDepth: number = 0,
+  playedTotals: Playback['playedTotals'] = { recordCount: 0, byteCount: 0 },
 ): Promise<MetafileDrawing> {
   if (nestingDepth > MAX_NESTING_DEPTH) throw new ImageFormatError(`metafile has nestingDepth ${nestingDepth}`);
+  playedTotals.byteCount += bytes.length;
+  enforceLimit('inflatedPartBytes', playedTotals.byteCount);
   const playback: Playback = {
     context,
     outputSize,
     operations: [],
-    playNestedMetafile: (nestedBytes, nestedSize) => playMetafile(nestedBytes, nestedSize, context, nestingDepth + 1),
+    playedTotals,
+    playNestedMetafile: (nestedBytes, nestedSize) =>
+      playMetafile(nestedBytes, nestedSize, context, nestingDepth + 1, playedTotals),
   };
   const pixelFrame = await collectOperations(bytes, playback);
   const items = await composeOperations(playback);

@@ -55,8 +55,8 @@ async function resolveShapes(
   try {
     return (await resolver.resolvePage(page, timeSlicer)).shapes;
   } catch (error) {
-    // A damaged page fails when it is drawn, and the other pages still open.
-    if (getFileProblem(error) === 'damaged') return [];
+    // A page that is damaged or past a limit fails when it is drawn, and the other pages still open.
+    if (getFileProblem(error) !== 'unexpectedError') return [];
     throw error;
   }
 }

@@ -15,6 +15,7 @@ import { createOverview, getOverviewTransform } from './overview';
 import { readDocument } from './readDocument';
 import { buildDisplayList } from './render/buildDisplayList';
 import { getPageSize } from './render/pageSize';
+import { routeConnectors } from './routeConnectors';
 
 /** Reads the page list of a Visio file. The shapes of a page are read when it is drawn or indexed. */
 export async function openDiagram(
@@ -27,7 +28,7 @@ export async function openDiagram(
   const document = await readDocument(bytes, format, timeSlicer);
   const pages = getForegroundPages(document);
   if (pages.length === 0) throw new NoPagesError(`pageCount ${document.pages.length} includes no foreground page`);
-  const documentResolver = createDocumentResolver(document);
+  const documentResolver = routeConnectors(createDocumentResolver(document));
   for (const page of pages) await fitPageToShapes(documentResolver, page, timeSlicer);
   const resolver = cacheRecentPages(documentResolver);
   let commentsPromise: Promise<DiagramComment[]> | undefined;

@@ -15,6 +15,8 @@ function buildObject(objectType: number, ...parts: Uint8Array[]) {
   return buildEmfPlusRecord(0x4008, (objectType << 8) | objectType, VERSION, ...parts);
 }
 
+const FILL_FRAME_WITH_BRUSH = buildEmfPlusRecord(0x400a, 0, encodeInt32s(1, 1), encodeFloat32s(0, 0, 100, 100));
+
 /** Colors are 0xAARRGGBB, and a `rect` is x, y, width and height. */
 export const emfPlus = {
   beginFile: ({ isDual = true } = {}) => buildEmfPlusRecord(0x4001, Number(isDual), VERSION, encodeInt32s(1, 96, 96)),
@@ -43,7 +45,18 @@ export const emfPlus = {
       encodeFloat32s(0, 0, length, 100),
       encodeInt32s(startColor, endColor, 0, 0),
     ),
-    buildEmfPlusRecord(0x400a, 0, encodeInt32s(1, 1), encodeFloat32s(0, 0, 100, 100)),
+    FILL_FRAME_WITH_BRUSH,
+  ],
+  /** Fills the frame with a gradient from the polygon through `coordinates` to the center of the frame. */
+  fillWithPathGradient: (centerColor: number, edgeColor: number, coordinates: number[]) => [
+    buildObject(
+      1,
+      encodeInt32s(3, 0, 4, centerColor),
+      encodeFloat32s(50, 50),
+      encodeInt32s(1, edgeColor, coordinates.length / 2),
+      encodeFloat32s(...coordinates),
+    ),
+    FILL_FRAME_WITH_BRUSH,
   ],
   drawLine: (color: number, width: number, { endCap = 0 } = {}) => [
     buildObject(

@@ -1,14 +1,16 @@
 import type { ByteReader } from '../../binary/ByteReader';
 import type { DeviceContext } from '../gdi/DeviceContext';
+import { checkColorUsage } from '../gdi/drawBitmap';
 import { createBrush, createPen, NULL_BRUSH_STYLE, STOCK_OBJECTS, type GdiObject, type Pen } from '../gdi/gdiObjects';
 import { readFont } from '../gdi/readFont';
 import type { RecordHandlers } from '../Playback';
 import { readArray, readColorRef, readPoint32 } from '../readValues';
-import { BITMAP_REFERENCE_BYTES, COLOR_USAGE_BYTES, readReferencedBitmap } from './bitmapRecords';
+import { BITMAP_REFERENCE_BYTES, readReferencedBitmap } from './bitmapRecords';
 import { EMF_RECORDS } from './emfRecordTypes';
 
 const FIRST_STOCK_OBJECT_INDEX = 0x80000000;
 const GEOMETRIC_PEN_FLAG = 0x10000;
+const COLOR_USAGE_BYTES = 4;
 
 export function getObject(device: DeviceContext, index: number): GdiObject | undefined {
   return device.objectsByIndex.get(index) ?? STOCK_OBJECTS[index - FIRST_STOCK_OBJECT_INDEX];
@@ -27,9 +29,11 @@ function readExtendedPen(reader: ByteReader): Pen {
 }
 
 /** Returns the handler of a record that holds an index in the object table and then the object. */
-function createObjectHandler(readObject: (reader: ByteReader) => GdiObject): RecordHandlers<DeviceContext>[number] {
+function createObjectHandler(
+  readObject: (reader: ByteReader, device: DeviceContext) => GdiObject,
+): RecordHandlers<DeviceContext>[number] {
   return (reader, device) => {
-    device.objectsByIndex.set(reader.readUint32(), readObject(reader));
+    device.objectsByIndex.set(reader.readUint32(), readObject(reader, device));
   };
 }
 
@@ -46,10 +50,10 @@ export const OBJECT_RECORD_HANDLERS: RecordHandlers<DeviceContext> = {
     bitmap: readReferencedBitmap(reader.skip(COLOR_USAGE_BYTES)),
     isMonochrome: true,
   })),
-  [EMF_RECORDS.createDibPatternBrush]: createObjectHandler(reader => ({
-    type: 'brush',
-    bitmap: readReferencedBitmap(reader.skip(COLOR_USAGE_BYTES)),
-  })),
+  [EMF_RECORDS.createDibPatternBrush]: createObjectHandler((reader, device) => {
+    checkColorUsage(device, reader.readUint32());
+    return { type: 'brush', bitmap: readReferencedBitmap(reader) };
+  }),
   [EMF_RECORDS.extCreateFontIndirect]: createObjectHandler(reader => readFont(reader, 'emf')),
   [EMF_RECORDS.selectObject]: (reader, device) => device.selectObject(getObject(device, reader.readUint32())),
 };

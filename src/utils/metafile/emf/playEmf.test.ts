@@ -292,3 +292,11 @@ describe('bad input', () => {
     expect([getColor(50, 50), warnings.length]).toEqual(['#ff0000', 1]);
   });
 });
+
+it('warns of a bitmap whose colors are indexes into a logical palette', async () => {
+  const colorUsageOffset = 64;
+  const record = emf.drawBitmap(buildColorDib([[RED]]));
+  record.writeUInt32LE(1, colorUsageOffset);
+
+  expect((await drawRecords(record)).warnings).toMatchObject([{ detail: 'logical palette is not supported' }]);
+});

@@ -143,3 +143,17 @@ describe('drawing', () => {
     expect([getColor(30, 50), getColor(60, 50), getColor(90, 50)]).toEqual(['none', '#00ff00', 'none']);
   });
 });
+
+it('warns of a path gradient whose outline is no ellipse', async () => {
+  const { warnings } = await drawRecords(emfPlus.fillWithPathGradient(OPAQUE_RED, OPAQUE_BLUE, [0, 0, 99, 0, 50, 99]));
+
+  expect(warnings).toMatchObject([{ detail: 'EMF+ path gradient is not supported' }]);
+});
+
+it('warns of an image that its attributes would tile', async () => {
+  const bitmap = emfPlus.encodeBitmapObject(await createSolidImage('red').png().toBuffer());
+
+  const { warnings } = await drawRecords(emfPlus.drawImage(bitmap, [0, 0, 40, 20], [0, 0, 100, 100]));
+
+  expect(warnings).toMatchObject([{ detail: 'EMF+ image tiling is not supported' }]);
+});

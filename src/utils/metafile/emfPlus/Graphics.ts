@@ -46,7 +46,7 @@ export class Graphics {
     readonly playback: Playback,
     private readonly deviceToOutput: Matrix,
   ) {
-    this.objects = new ObjectTable(playback.context.imageProcessor);
+    this.objects = new ObjectTable(playback);
     this.state = {
       worldTransform: IDENTITY_MATRIX,
       pageTransform: IDENTITY_MATRIX,

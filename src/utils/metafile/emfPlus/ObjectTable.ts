@@ -1,10 +1,9 @@
 import { ByteReader } from '../../binary/ByteReader';
 import { decodeUtf16Text } from '../../binary/windowsText';
 import { concatBytes } from '../../images/concatBytes';
-import type { ImageProcessor } from '../../images/ImageProcessor';
 import type { TextStyle } from '../../text/richText';
 import type { Clip, ClipArea } from '../clip';
-import { isDamageError } from '../Playback';
+import { isDamageError, type Playback } from '../Playback';
 import { readFloat } from '../readValues';
 import { readBrush } from './readBrush';
 import { readPath, readRegion, VERSION_BYTES } from './readGeometry';
@@ -59,7 +58,7 @@ export class ObjectTable {
   /** The parts so far of an object that spans several records. */
   private readonly parts: Uint8Array[] = [];
 
-  constructor(private readonly imageProcessor: ImageProcessor) {}
+  constructor(private readonly playback: Playback) {}
 
   getObject<Type extends keyof ObjectsByType>(type: Type, index: number): ObjectsByType[Type] {
     const entry: Partial<ObjectsByType> | undefined = this.entries[index & INDEX_MASK];
@@ -85,15 +84,15 @@ export class ObjectTable {
   private async readEntry(reader: ByteReader, objectType: number): Promise<TableEntry> {
     switch (objectType) {
       case OBJECT_TYPES.brush:
-        return { brush: await readBrush(reader, this.imageProcessor) };
+        return { brush: await readBrush(reader, this.playback) };
       case OBJECT_TYPES.pen:
-        return { pen: await readPen(reader, this.imageProcessor) };
+        return { pen: await readPen(reader, this.playback) };
       case OBJECT_TYPES.path:
         return { path: readPath(reader) };
       case OBJECT_TYPES.region:
         return { region: readRegion(reader) };
       case OBJECT_TYPES.image:
-        return { image: await readImage(reader, this.imageProcessor) };
+        return { image: await readImage(reader, this.playback.context.imageProcessor) };
       case OBJECT_TYPES.font:
         return { font: readFont(reader) };
       default:

@@ -1,22 +1,26 @@
 import type { ByteReader } from '../../binary/ByteReader';
 import { UNIT_SQUARE } from '../../graphics/displayBounds';
-import type { Rect } from '../../graphics/geometry';
+import { containsPoint, getRectCorners, inflateRect, type Rect } from '../../graphics/geometry';
 import { createScale, multiplyMatrices, type Matrix } from '../../graphics/matrix';
 import { createRectPath, transformPath } from '../../graphics/path';
 import type { EncodedImage } from '../../images/ImageProcessor';
 import { createClip, NO_CLIP, type Clip } from '../clip';
 import { getPlaybackSize, mapRect } from '../coordinates';
+import { warnOfOmission } from '../Playback';
 import { EMF_PLUS_RECORDS } from './emfPlusRecordTypes';
 import type { EmfPlusHandlers, Graphics } from './Graphics';
 import { readPoints, readRect } from './readGeometry';
 
-/** The index of the image's attributes and the unit of the source rectangle, which is always the pixel. */
-const SOURCE_RECT_OFFSET = 8;
+const NO_ATTRIBUTES_INDEX = -1;
+/** The unit of the source rectangle is always the pixel. */
+const SOURCE_UNIT_BYTES = 4;
 
 /** `source` is the part of an image to draw, in pixels, and `target` maps the unit square to where it goes. */
 interface Placement {
   source: Rect;
   target: Matrix;
+  /** Image attributes hold only how to fill the part of `source` outside the image ([MS-EMFPLUS] 2.2.1.5). */
+  hasAttributes: boolean;
 }
 
 /** Returns where an image whose pixels cover `frame` goes as a whole, and the clip that crops it. */
@@ -31,7 +35,10 @@ function placeFrame(frame: Rect, { source, target }: Placement): { transform: Ma
 }
 
 function drawBitmap(graphics: Graphics, image: EncodedImage, placement: Placement): void {
-  const { transform, clip } = placeFrame({ x: 0, y: 0, width: image.width, height: image.height }, placement);
+  const frame = { x: 0, y: 0, width: image.width, height: image.height };
+  const exceedsFrame = getRectCorners(placement.source).some(corner => !containsPoint(inflateRect(frame, 1), corner));
+  if (placement.hasAttributes && exceedsFrame) warnOfOmission(graphics.playback, 'EMF+ image tiling');
+  const { transform, clip } = placeFrame(frame, placement);
   graphics.addItem({ type: 'image', image, transform, opacity: 1 }, clip);
 }
 
@@ -48,8 +55,10 @@ async function drawMetafile(graphics: Graphics, bytes: Uint8Array, placement: Pl
 function createImageHandler(readTarget: (reader: ByteReader, flags: number) => Matrix): EmfPlusHandlers[number] {
   return (reader, graphics, flags) => {
     const image = graphics.objects.getObject('image', flags);
-    const source = readRect(reader.skip(SOURCE_RECT_OFFSET));
-    const placement = { source, target: multiplyMatrices(graphics.getTransform(), readTarget(reader, flags)) };
+    const hasAttributes = reader.readInt32() !== NO_ATTRIBUTES_INDEX;
+    const source = readRect(reader.skip(SOURCE_UNIT_BYTES));
+    const target = multiplyMatrices(graphics.getTransform(), readTarget(reader, flags));
+    const placement = { source, target, hasAttributes };
     return image.type === 'bitmap'
       ? drawBitmap(graphics, image.bitmap, placement)
       : drawMetafile(graphics, image.bytes, placement);

@@ -1,7 +1,7 @@
 import type { ByteReader } from '../../binary/ByteReader';
 import { multiplyMatrices } from '../../graphics/matrix';
-import type { ImageProcessor } from '../../images/ImageProcessor';
 import { createHatchPaint, createImagePaint } from '../patterns';
+import type { Playback } from '../Playback';
 import { createConstantBrush, readBrushTransform, readColor, type Brush } from './brushData';
 import { VERSION_BYTES } from './readGeometry';
 import { readLinearGradient, readPathGradient } from './readGradient';
@@ -17,17 +17,17 @@ function readHatchBrush(reader: ByteReader): Brush {
   return createConstantBrush(paint);
 }
 
-async function readTextureBrush(reader: ByteReader, imageProcessor: ImageProcessor): Promise<Brush> {
+async function readTextureBrush(reader: ByteReader, playback: Playback): Promise<Brush> {
   const flags = reader.readUint32();
   // The wrap mode comes first.
   const brushTransform = readBrushTransform(reader.skip(4), flags);
-  const image = await readImage(reader, imageProcessor);
+  const image = await readImage(reader, playback.context.imageProcessor);
   if (image.type !== 'bitmap') throw new UnsupportedFeatureError('metafile texture');
   const paint = createImagePaint(image.bitmap);
   return (_path, transform) => ({ ...paint, transform: multiplyMatrices(transform, brushTransform) });
 }
 
-export async function readBrush(reader: ByteReader, imageProcessor: ImageProcessor): Promise<Brush> {
+export async function readBrush(reader: ByteReader, playback: Playback): Promise<Brush> {
   const brushType = reader.skip(VERSION_BYTES).readUint32();
   switch (brushType) {
     case BRUSH_TYPES.solid:
@@ -35,9 +35,9 @@ export async function readBrush(reader: ByteReader, imageProcessor: ImageProcess
     case BRUSH_TYPES.hatch:
       return readHatchBrush(reader);
     case BRUSH_TYPES.texture:
-      return readTextureBrush(reader, imageProcessor);
+      return readTextureBrush(reader, playback);
     case BRUSH_TYPES.pathGradient:
-      return readPathGradient(reader);
+      return readPathGradient(reader, playback);
     case BRUSH_TYPES.linearGradient:
       return readLinearGradient(reader);
     default:

@@ -2,10 +2,11 @@ import type { ByteReader } from '../../binary/ByteReader';
 import { createColor, getColorChannels } from '../../graphics/color';
 import { getControlPointBounds, UNIT_SQUARE } from '../../graphics/displayBounds';
 import { createSolidPaint, type GradientStop, type Paint, type SolidPaint } from '../../graphics/displayList';
-import { clamp, getRectCenter, type Rect } from '../../graphics/geometry';
+import { clamp, getRectCenter } from '../../graphics/geometry';
 import { getDeterminant, invertMatrix, multiplyMatrices, type Matrix } from '../../graphics/matrix';
 import { createPolygonPath, transformPath, type Path } from '../../graphics/path';
 import { mapRect } from '../coordinates';
+import { warnOfOmission, type Playback } from '../Playback';
 import { readArray, readFloat, readFloatPoint } from '../readValues';
 import { BRUSH_FLAGS, readBrushTransform, readColor, type Brush } from './brushData';
 import { readNestedPath, readRect } from './readGeometry';
@@ -16,6 +17,8 @@ const MAX_REPETITIONS = 16;
 /** Rounding makes a path overhang its gradient a little, which must not start another repetition. */
 const OVERHANG_TOLERANCE = 0.02;
 const RESERVED_COLOR_BYTES = 8;
+/** As a share of the radius. */
+const ELLIPSE_TOLERANCE = 0.05;
 
 function interpolateColors(start: SolidPaint, end: SolidPaint, endShare: number): SolidPaint {
   const interpolate = (startValue: number, endValue: number): number => startValue + (endValue - startValue) * endShare;
@@ -68,25 +71,37 @@ export function readLinearGradient(reader: ByteReader): Brush {
     createRepeatedGradient(stops, multiplyMatrices(transform, brushTransform), path, isMirrored);
 }
 
-function readBoundaryBounds(reader: ByteReader, flags: number): Rect {
-  const boundary =
-    flags & BRUSH_FLAGS.path
-      ? readNestedPath(reader).path
-      : createPolygonPath(readArray(reader, reader.readUint32(), readFloatPoint));
-  return getControlPointBounds(boundary) ?? UNIT_SQUARE;
+function readBoundary(reader: ByteReader, flags: number): Path {
+  return flags & BRUSH_FLAGS.path
+    ? readNestedPath(reader).path
+    : createPolygonPath(readArray(reader, reader.readUint32(), readFloatPoint));
+}
+
+/** True if `boundary` consists of curves between points of the ellipse that `ellipseTransform` maps the unit circle to. */
+function isOnEllipse(boundary: Path, ellipseTransform: Matrix): boolean {
+  if (getDeterminant(ellipseTransform) === 0) return false;
+  return transformPath(invertMatrix(ellipseTransform), boundary).every(
+    segment =>
+      segment.type === 'close' ||
+      (segment.type !== 'line' && Math.abs(Math.hypot(segment.x, segment.y) - 1) < ELLIPSE_TOLERANCE),
+  );
 }
 
 /** A path gradient follows any outline. It is approximated by the ellipse around its center that reaches as far. */
-export function readPathGradient(reader: ByteReader): Brush {
+export function readPathGradient(reader: ByteReader, playback: Playback): Brush {
   const flags = reader.readUint32();
   // The wrap mode comes first.
   const centerColor = readColor(reader.skip(4));
   const center = readFloatPoint(reader);
-  const [edgeColor = centerColor] = readArray(reader, reader.readUint32(), readColor);
-  const bounds = readBoundaryBounds(reader, flags);
+  const [edgeColor = centerColor, ...otherEdgeColors] = readArray(reader, reader.readUint32(), readColor);
+  const boundary = readBoundary(reader, flags);
+  const bounds = getControlPointBounds(boundary) ?? UNIT_SQUARE;
   const radiusX = bounds.width / 2 + Math.abs(center.x - getRectCenter(bounds).x);
   const radiusY = bounds.height / 2 + Math.abs(center.y - getRectCenter(bounds).y);
   const ellipseTransform = { a: radiusX, b: 0, c: 0, d: radiusY, e: center.x, f: center.y };
+  if (!isOnEllipse(boundary, ellipseTransform) || otherEdgeColors.some(({ color }) => color !== edgeColor.color)) {
+    warnOfOmission(playback, 'EMF+ path gradient');
+  }
   const brushTransform = multiplyMatrices(readBrushTransform(reader, flags), ellipseTransform);
   const stops = reverseStops(readStops(reader, flags, edgeColor, centerColor));
   return (_path, transform) => ({

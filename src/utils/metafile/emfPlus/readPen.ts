@@ -1,8 +1,8 @@
 import type { ByteReader } from '../../binary/ByteReader';
 import type { Stroke } from '../../graphics/displayList';
-import type { ImageProcessor } from '../../images/ImageProcessor';
 import { getMeanScale } from '../coordinates';
 import { DASH_PATTERNS } from '../patterns';
+import type { Playback } from '../Playback';
 import { readArray, readFloat, readMatrix } from '../readValues';
 import { readBrush } from './readBrush';
 import { VERSION_BYTES } from './readGeometry';
@@ -36,7 +36,7 @@ const PEN_FLAGS = {
 const LINE_CAPS: (Stroke['cap'] | undefined)[] = ['butt', 'square', 'round', 'round'];
 const LINE_JOINS: (Stroke['join'] | undefined)[] = ['miter', 'bevel', 'round'];
 
-export async function readPen(reader: ByteReader, imageProcessor: ImageProcessor): Promise<Pen> {
+export async function readPen(reader: ByteReader, playback: Playback): Promise<Pen> {
   // A type field, which is always 0, follows the version.
   const flags = reader.skip(VERSION_BYTES + 4).readUint32();
   const readOptionalField = (flag: number): number => (flags & flag ? reader.readUint32() : 0);
@@ -57,5 +57,5 @@ export async function readPen(reader: ByteReader, imageProcessor: ImageProcessor
   const dashPattern =
     flags & PEN_FLAGS.dashLengths ? readArray(reader, reader.readUint32(), readLength) : DASH_PATTERNS[lineStyle];
   readOptionalField(PEN_FLAGS.alignment);
-  return { unit, width, cap, join, miterLimit, dashPattern, brush: await readBrush(reader, imageProcessor) };
+  return { unit, width, cap, join, miterLimit, dashPattern, brush: await readBrush(reader, playback) };
 }

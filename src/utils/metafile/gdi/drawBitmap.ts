@@ -32,6 +32,9 @@ const RASTER_OPERATIONS = {
 /** The upper byte of an operation code holds flags that do not affect the result. */
 const RASTER_OPERATION_MASK = 0xffffff;
 
+/** With this ColorUsage, a bitmap's color table holds indexes into the logical palette ([MS-WMF] 2.1.1.6). */
+const PALETTE_COLOR_USAGE = 1;
+
 type MixModesByOperation = Record<number, MixMode | undefined>;
 
 const PATTERN_MIX_MODES: MixModesByOperation = {
@@ -59,6 +62,10 @@ export interface BitmapSource {
 }
 
 type BitmapStyle = Pick<BitmapOperation, 'mixMode' | 'opacity' | 'hasPremultipliedAlpha' | 'transparentColor'>;
+
+export function checkColorUsage(device: DeviceContext, colorUsage: number): void {
+  if (colorUsage === PALETTE_COLOR_USAGE) device.warnOfOmission('logical palette');
+}
 
 /** The DIB records measure `rect` from the first stored row, which is usually the bottom one. */
 export function createDibSource(dib: Dib, rect: Rect): BitmapSource {

@@ -1,12 +1,11 @@
 import type { ByteReader } from '../../binary/ByteReader';
 import { readDib, type Dib } from '../../images/dib';
 import type { DeviceContext } from '../gdi/DeviceContext';
-import { createDibSource, drawScanLines, transferBits } from '../gdi/drawBitmap';
+import { checkColorUsage, createDibSource, drawScanLines, transferBits } from '../gdi/drawBitmap';
 import type { RecordHandlers } from '../Playback';
 import { readReversedPoint, readReversedSizedRect, RECORD_HEADER_BYTES } from './readWmf';
 import { WMF_RECORDS } from './wmfRecordTypes';
 
-const COLOR_USAGE_BYTES = 2;
 const RESERVED_BYTES = 2;
 
 function readTrailingDib(reader: ByteReader): Dib {
@@ -43,12 +42,14 @@ export const BITMAP_RECORD_HANDLERS: RecordHandlers<DeviceContext> = {
   [WMF_RECORDS.dibStretchBlt]: (reader, device) => transferBlock(reader, device, true),
   [WMF_RECORDS.stretchDib]: (reader, device) => {
     const operationCode = reader.readUint32();
-    const sourceRect = readReversedSizedRect(reader.skip(COLOR_USAGE_BYTES));
+    checkColorUsage(device, reader.readUint16());
+    const sourceRect = readReversedSizedRect(reader);
     const target = readReversedSizedRect(reader);
     transferBits(device, target, operationCode, createDibSource(readTrailingDib(reader), sourceRect));
   },
   [WMF_RECORDS.setDibToDev]: (reader, device) => {
-    const rowCount = reader.skip(COLOR_USAGE_BYTES).readUint16();
+    checkColorUsage(device, reader.readUint16());
+    const rowCount = reader.readUint16();
     const startRowIndex = reader.readUint16();
     const sourceOrigin = readReversedPoint(reader);
     const { x, y, width, height } = readReversedSizedRect(reader);

@@ -4,6 +4,7 @@ import { readDib } from '../../images/dib';
 import { createRectBetween } from '../coordinates';
 import { createRegionPath } from '../createRegionPath';
 import type { DeviceContext } from '../gdi/DeviceContext';
+import { checkColorUsage } from '../gdi/drawBitmap';
 import { createBrush, createPen, type Brush, type GdiObject, type Region } from '../gdi/gdiObjects';
 import { readFont } from '../gdi/readFont';
 import type { RecordHandlers } from '../Playback';
@@ -32,9 +33,11 @@ function readRegion(reader: ByteReader, device: DeviceContext): Region {
   return { type: 'region', path: createRegionPath(rects, device.state.transform) };
 }
 
-function readBitmapBrush(reader: ByteReader): Brush {
+function readBitmapBrush(reader: ByteReader, device: DeviceContext): Brush {
   const brushStyle = reader.readUint16();
-  const bitmap = readDib(reader.skip(2).readBytes(reader.remainingBytes));
+  const colorUsage = reader.readUint16();
+  if (brushStyle !== DEVICE_PATTERN_BRUSH_STYLE) checkColorUsage(device, colorUsage);
+  const bitmap = readDib(reader.readBytes(reader.remainingBytes));
   return {
     type: 'brush',
     bitmap,

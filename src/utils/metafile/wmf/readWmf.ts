@@ -1,5 +1,6 @@
 import { ByteReader } from '../../binary/ByteReader';
 import type { Point, Rect } from '../../graphics/geometry';
+import { enforceLimit } from '../../limits';
 import { createRectBetween } from '../coordinates';
 import type { MetafileRecord } from '../Playback';
 import { readCornerRect, readPoint16 } from '../readValues';
@@ -35,6 +36,7 @@ export function readWmf(bytes: Uint8Array): WmfFile {
     if (type === WMF_RECORDS.endOfFile) break;
     if (byteCount < RECORD_HEADER_BYTES || byteCount > remainingBytes) return { bounds, records, isTruncated: true };
     records.push({ type, reader: new ByteReader(reader.seek(offset).readBytes(byteCount)).seek(RECORD_HEADER_BYTES) });
+    enforceLimit('metafileRecords', records.length);
   }
   return { bounds, records, isTruncated: false };
 }

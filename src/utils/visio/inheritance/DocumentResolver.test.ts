@@ -172,6 +172,23 @@ describe('masters', () => {
     expect(shape.children.map(child => [child.id, child.getNumber('Width', 0)])).toEqual([[3, 7]]);
   });
 
+  it.each([6, 7])(
+    'inherits the other subshape, in the master’s order, when only subshape %d is listed',
+    async masterShapeId => {
+      const shape = await resolveInstance(masterGroup, { children: [buildShape({ id: 2, masterShapeId })] });
+
+      expect(shape.children.map(child => child.getNumber('Width', 0))).toEqual([6, 7]);
+    },
+  );
+
+  it('does not inherit a subshape that is listed in another group of the instance', async () => {
+    const innerGroup = buildShape({ id: 2, children: [6, 7].map(id => buildShape({ id, masterShapeId: id })) });
+
+    const shape = await resolveInstance(masterGroup, { children: [innerGroup] });
+
+    expect(shape.children.map(child => child.id)).toEqual([2]);
+  });
+
   it('gives subshapes that exist only in the master the id of the instance', async () => {
     const shape = await resolveInstance(masterGroup, { id: 40 });
 

@@ -1,15 +1,15 @@
-import { enforceLimit } from '../../limits';
 import type { TimeSlicer } from '../../tasks/TimeSlicer';
 import type { Sheet } from '../model/shapeSheet';
 import type { Connection, Master, Page, VisioDocument } from '../model/VisioDocument';
 import { ThemeResolver } from '../theme/ThemeResolver';
 import { ColorTable } from './ColorTable';
+import { enforceContentLimits, sumContentSizes } from './ContentSize';
 import { InheritedShape } from './InheritedShape';
 import { InheritedSheet } from './InheritedSheet';
 import { MasterLibrary } from './MasterLibrary';
 import { getRecoverableErrorMessage } from './recoverableErrors';
 import type { ResolvedShape, ResolvedSheet } from './ResolvedShape';
-import { countShapes, type ShapeChain } from './ShapeChain';
+import type { ShapeChain } from './ShapeChain';
 import { SheetChain } from './SheetChain';
 import { StyleResolver } from './StyleResolver';
 
@@ -23,6 +23,8 @@ export interface ResolvedDrawing {
 
 export interface ResolvedPage extends ResolvedDrawing {
   connections: readonly Connection[];
+  /** The glued connectors for which the file stores no route. */
+  unroutedConnectorIds?: readonly number[];
 }
 
 /** Applies inheritance to the pages of one document. Masters, styles and themes are cached; pages are not. */
@@ -59,7 +61,7 @@ export function createDocumentResolver(document: VisioDocument): DocumentResolve
     timeSlicer: TimeSlicer,
   ): Promise<ResolvedDrawing> {
     const { themeResolver, damageReason } = await (themesPromise ??= loadThemes());
-    enforceLimit('instancedShapesPerPage', countShapes(shapeChains));
+    enforceContentLimits(sumContentSizes(shapeChains));
     const inheritedPageSheet = new InheritedSheet(new SheetChain(pageSheet, undefined, styleResolver), themeResolver);
     const shapes: ResolvedShape[] = [];
     for (const shapeChain of shapeChains) {

@@ -27,8 +27,9 @@ export class InheritedShape extends InheritedSheet implements ResolvedShape {
     this.text = shapeChain.text;
     this.hasStaleFieldText = shapeChain.hasStaleFieldText;
     this.foreignData = shapeChain.foreignData;
-    const childInstanceId = shapeChain.hasMasterChildren ? this.id : instanceId;
-    this.children = shapeChain.children.map(child => new InheritedShape(child, themeResolver, this, childInstanceId));
+    this.children = shapeChain.children.map(
+      child => new InheritedShape(child, themeResolver, this, child.isInherited ? this.id : instanceId),
+    );
   }
 
   getGeometrySections(): readonly ResolvedSection[] {

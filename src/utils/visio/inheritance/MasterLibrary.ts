@@ -40,7 +40,7 @@ export class MasterLibrary {
       damageReason ??= master.damageReason;
     }
 
-    const context = { styleResolver: this.styleResolver, mastersById: this.loadedMastersById };
+    const context = { styleResolver: this.styleResolver, mastersById: this.loadedMastersById, subshapeCount: 0 };
     const linkedShapes: ShapeChain[] = [];
     for (const shape of shapes) {
       if (timeSlicer.isSliceExpired()) await timeSlicer.startNextSlice();
@@ -100,8 +100,9 @@ function collectMasterIds(shapes: readonly Shape[], masterIds: Set<number>, dept
 
 function indexShapes(shapes: readonly ShapeChain[], shapesById: Map<number, ShapeChain>): Map<number, ShapeChain> {
   for (const shape of shapes) {
+    if (shape.isInherited) continue;
     shapesById.set(shape.id, shape);
-    if (!shape.hasMasterChildren) indexShapes(shape.children, shapesById);
+    indexShapes(shape.children, shapesById);
   }
   return shapesById;
 }

@@ -1,5 +1,6 @@
 import { enforceLimit } from '../../limits';
 import type { ForeignData, Shape, ShapeType, TextToken } from '../model/shapeSheet';
+import { sumContentSizes, type ContentSize } from './ContentSize';
 import { SheetChain } from './SheetChain';
 import type { StyleResolver } from './StyleResolver';
 
@@ -14,12 +15,11 @@ export interface ShapeChain {
   foreignData?: ForeignData;
   sheetChain: SheetChain;
   children: readonly ShapeChain[];
-  /** True when `children` are the master's own subshapes, whose ids are not ids of the page. */
-  hasMasterChildren: boolean;
-  /** Counts this shape and all its descendants. */
-  shapeCount: number;
-  /** 1 for a shape without subshapes. */
-  nestingDepth: number;
+  /** True for a subshape that exists only in the master, and so has no id on the page. */
+  isInherited: boolean;
+  /** Without the subshapes. */
+  geometryRowCount: number;
+  contentSize: ContentSize;
 }
 
 export interface LinkedMaster {
@@ -31,40 +31,107 @@ export interface LinkedMaster {
 export interface LinkContext {
   styleResolver: StyleResolver;
   mastersById: ReadonlyMap<number, LinkedMaster>;
+  /** The subshapes that have been linked so far. */
+  subshapeCount: number;
+}
+
+interface Instance {
+  master: LinkedMaster;
+  /** A subshape that was moved to another group, or deleted there, is listed under that group. */
+  listedMasterShapeIds: ReadonlySet<number>;
 }
 
 /** Links `shape` and its subshapes to their master shapes ([MS-VSDX] 2.2.5.4.1). */
-export function linkShape(shape: Shape, context: LinkContext, ancestorMaster?: LinkedMaster): ShapeChain {
+export function linkShape(shape: Shape, context: LinkContext, ancestorInstance?: Instance): ShapeChain {
   const ownMaster = shape.masterId === undefined ? undefined : context.mastersById.get(shape.masterId);
-  const master = shape.masterId === undefined ? ancestorMaster : ownMaster;
-  const masterShape = findMasterShape(shape, master);
+  const ownInstance = ownMaster && { master: ownMaster, listedMasterShapeIds: collectMasterShapeIds(shape, new Set()) };
+  const instance = shape.masterId === undefined ? ancestorInstance : ownInstance;
+  const masterShape = findMasterShape(shape, instance?.master);
   const masterChildren = masterShape?.children ?? ownMaster?.topLevelShapes ?? [];
-  const hasMasterChildren = shape.children.length === 0;
-  const children = hasMasterChildren
-    ? masterChildren
-    : shape.children.filter(child => !child.isDeleted).map(child => linkShape(child, context, master));
-  const nestingDepth = 1 + children.reduce((depth, child) => Math.max(depth, child.nestingDepth), 0);
-  enforceLimit('nestingDepth', nestingDepth);
+  const listedChildren = shape.children
+    .filter(child => !child.isDeleted)
+    .map(child => linkShape(child, context, instance));
+  const inheritsChildren = instance && masterChildren.length > 0 && !shape.listsAllChildren;
+  const children = inheritsChildren
+    ? addInheritedChildren(shape, listedChildren, masterChildren, instance)
+    : listedChildren;
+  context.subshapeCount += children.length;
+  enforceLimit('instancedShapesPerPage', context.subshapeCount);
+
+  const text = shape.text ?? masterShape?.text ?? [];
+  // Local rows mostly override inherited ones.
+  const geometryRowCount = Math.max(countGeometryRows(shape), masterShape?.geometryRowCount ?? 0);
+
+  const contentSize = sumContentSizes(children);
+  contentSize.shapeCount++;
+  contentSize.geometryRowCount += geometryRowCount;
+  contentSize.characterCount += countCharacters(text);
+  enforceLimit('nestingDepth', ++contentSize.nestingDepth);
+
   return {
     id: shape.id,
     name: shape.name,
     masterName: ownMaster?.name,
     type: shape.type ?? masterShape?.type ?? (children.length > 0 ? 'Group' : 'Shape'),
-    text: shape.text ?? masterShape?.text ?? [],
+    text,
     hasStaleFieldText: shape.text === undefined && shape.sections.some(section => section.name === 'Field'),
     foreignData: shape.foreignData ?? masterShape?.foreignData,
     sheetChain: new SheetChain(shape, masterShape?.sheetChain, context.styleResolver),
     children,
-    hasMasterChildren,
-    shapeCount: 1 + countShapes(children),
-    nestingDepth,
+    isInherited: false,
+    geometryRowCount,
+    contentSize,
   };
 }
 
-export function countShapes(shapes: readonly ShapeChain[]): number {
-  let shapeCount = 0;
-  for (const shape of shapes) shapeCount += shape.shapeCount;
-  return shapeCount;
+/** Each subshape of the master that the instance neither lists nor deletes follows its predecessor in the z-order. */
+function addInheritedChildren(
+  shape: Shape,
+  listedChildren: readonly ShapeChain[],
+  masterChildren: readonly ShapeChain[],
+  { listedMasterShapeIds }: Instance,
+): readonly ShapeChain[] {
+  if (masterChildren.every(({ id }) => listedMasterShapeIds.has(id))) return listedChildren;
+
+  const successorsByMasterShapeId = new Map(shape.children.map(child => [child.masterShapeId, [] as ShapeChain[]]));
+  const children: ShapeChain[] = [];
+  let successors = children;
+  for (const masterChild of masterChildren) {
+    const listedChildSuccessors = successorsByMasterShapeId.get(masterChild.id);
+    if (listedChildSuccessors) successors = listedChildSuccessors;
+    else if (!listedMasterShapeIds.has(masterChild.id)) successors.push({ ...masterChild, isInherited: true });
+  }
+  let listedIndex = 0;
+  for (const { isDeleted, masterShapeId } of shape.children) {
+    if (!isDeleted) children.push(listedChildren[listedIndex++]);
+    for (const successor of successorsByMasterShapeId.get(masterShapeId)?.splice(0) ?? []) children.push(successor);
+  }
+  return children;
+}
+
+function collectMasterShapeIds(shape: Shape, masterShapeIds: Set<number>): Set<number> {
+  for (const child of shape.children) {
+    const isOtherInstance = child.masterId !== undefined && child.masterShapeId === undefined;
+    if (isOtherInstance) continue;
+    if (child.masterShapeId !== undefined) masterShapeIds.add(child.masterShapeId);
+    collectMasterShapeIds(child, masterShapeIds);
+  }
+  return masterShapeIds;
+}
+
+function countGeometryRows({ sections }: Shape): number {
+  let rowCount = 0;
+  for (const { name, rows } of sections) if (name === 'Geometry') rowCount += rows.length;
+  return rowCount;
+}
+
+function countCharacters(text: readonly TextToken[]): number {
+  let characterCount = 0;
+  for (const token of text) {
+    if (token.type === 'text') characterCount += token.text.length;
+    if (token.type === 'field') characterCount += token.cachedText?.length ?? 1;
+  }
+  return characterCount;
 }
 
 function findMasterShape(shape: Shape, master: LinkedMaster | undefined): ShapeChain | undefined {

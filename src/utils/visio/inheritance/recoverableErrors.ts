@@ -5,5 +5,6 @@ import { AbortError } from '../../tasks/abort';
 /** Returns the message of a fault that affects one shape, master or theme. Rethrows what must end the whole page. */
 export function getRecoverableErrorMessage(error: unknown): string {
   if (error instanceof AbortError || error instanceof LimitExceededError) throw error;
-  return getErrorMessage(error);
+  // These come from a defect in the engine rather than in the file, so a problem report has to name them.
+  return error instanceof TypeError || error instanceof RangeError ? String(error) : getErrorMessage(error);
 }

@@ -1,5 +1,7 @@
 // The ShapeSheet as a file stores it, before inheritance. Every reader uses the cell, row and section names of [MS-VSDX].
 
+import type { TimeSlicer } from '../../tasks/TimeSlicer';
+
 export interface Cell {
   /**
    * The `V` attribute of [MS-VSDX]: lengths in inches, angles in radians, booleans as 0 and 1, colors as `#RRGGBB` or
@@ -59,7 +61,7 @@ export type TextToken =
 export interface ForeignData {
   type: 'Bitmap' | 'EnhMetaFile' | 'MetaFile' | 'Object' | 'Ink';
   /** Returns the picture file. For an `Object`, returns its preview picture or else its OLE compound file. */
-  loadBytes(): Promise<Uint8Array>;
+  loadBytes(timeSlicer?: TimeSlicer): Promise<Uint8Array>;
 }
 
 export type ShapeType = 'Shape' | 'Group' | 'Foreign' | 'Guide';
@@ -78,4 +80,6 @@ export interface Shape extends Sheet {
   foreignData?: ForeignData;
   /** Back to front. */
   children: Shape[];
+  /** True when a subshape of the master that `children` lacks is deleted. Otherwise it is inherited. */
+  listsAllChildren?: boolean;
 }

@@ -11,6 +11,8 @@ export interface DrawingContext extends RenderContext {
   layers: readonly Layer[];
   visibility: VisibilityOptions;
   hatchCache: HatchCache;
+  /** Covers the foreground page and its backgrounds. One row or one line pattern can draw thousands of segments. */
+  drawnTotals: { segmentCount: number };
   /** Undefined while a pattern master is drawn, because patterns do not nest. */
   patternLibrary?: PatternLibrary;
   /** Set on a background page under the `white` option: a fill that covers this rectangle is omitted. */

@@ -4,6 +4,7 @@ import type { ResolvedShape } from '../inheritance/ResolvedShape';
 import type { GroupBoxProvider } from './fills/groupBox';
 import type { ShapeOutline } from './geometry/shapeOutline';
 import type { CustomPatterns } from './patterns/CustomPattern';
+import type { RenderContext } from './RenderContext';
 
 /** What the fill and the line of one shape are drawn from. */
 export interface PaintedShape {
@@ -15,4 +16,9 @@ export interface PaintedShape {
   layerPaint?: SolidPaint;
   /** Undefined for a top-level shape. */
   getGroupBox?: GroupBoxProvider;
+  context: RenderContext;
+}
+
+export function warnOfApproximation({ shape, context }: PaintedShape, featureName: string): void {
+  context.addWarning({ type: 'approximatedShape', detail: featureName, shapeId: shape.id });
 }

@@ -35,6 +35,7 @@ export async function buildDisplayList(
     addWarning: warning => warningList.addWarning(warning),
     visibility: { target: options.target },
     hatchCache: new HatchCache(),
+    drawnTotals: { segmentCount: 0 },
   };
   const patternLibrary = new PatternLibrary(resolver, context, (drawing, drawingToPattern) =>
     renderDrawing(drawing, createRootPlacement(drawingToPattern), context),
@@ -50,6 +51,9 @@ export async function buildDisplayList(
   const items: DisplayItem[] = [];
   for (const { page: stackedPage, placement } of getPageStack(page, resolver.document.pages)) {
     const drawing = await resolver.resolvePage(stackedPage, context.timeSlicer);
+    for (const shapeId of drawing.unroutedConnectorIds ?? []) {
+      context.addWarning({ type: 'approximatedShape', detail: 'connector route', shapeId });
+    }
     const pageContext = stackedPage === page ? foregroundContext : backgroundContext;
     const shapeGroups = await renderDrawing(drawing, placement, pageContext);
     if (stackedPage === page && hasOffPageContent(shapeGroups, pageRect)) {

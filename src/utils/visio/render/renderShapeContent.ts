@@ -28,7 +28,7 @@ export async function renderShapeContent(
     const outline = getShapeOutline(shape, shapeToPage);
     const needsPatterns = patternLibrary && outline.sections.length > 0 && hasCustomPattern(shape);
     const customPatterns = needsPatterns ? await patternLibrary.loadPatterns(shape, shapeToPage) : {};
-    const paintedShape = { shape, shapeToPage, outline, customPatterns, layerPaint, getGroupBox };
+    const paintedShape = { shape, shapeToPage, outline, customPatterns, layerPaint, getGroupBox, context };
     const picture = shape.foreignData ? await renderPicture(shape, shapeToPage, context) : [];
     const fill = renderFill(paintedShape, context.hatchCache);
     const isFillOmitted = whitePageRect !== undefined && coversPage(fill, whitePageRect);

@@ -1,5 +1,6 @@
 // The attributes of sheets, shapes, rows, pages and masters, which VSDX and VDX write alike.
 
+import { enforceLimit } from '../../limits';
 import type { XmlAttributes } from '../../xml/ElementReader';
 import type { Row, Section, Shape, ShapeType, Sheet, StyleSheet } from '../model/shapeSheet';
 import type { Master, Page } from '../model/VisioDocument';
@@ -71,6 +72,7 @@ export function createRow(attributes: XmlAttributes, name: string | undefined, t
 }
 
 export function createPageHeader(attributes: XmlAttributes, pageIndex: number): PageHeader {
+  enforceLimit('pageCount', pageIndex + 1);
   return {
     id: parseInteger(attributes.ID) ?? pageIndex,
     name: attributes.Name || attributes.NameU || `Page-${pageIndex + 1}`,

@@ -1,4 +1,4 @@
-import { enforceLimit } from '../../limits';
+import { enforceLimit, LIMITS } from '../../limits';
 import type { TimeSlicer } from '../../tasks/TimeSlicer';
 import { createListReader, type ElementReader, type XmlAttributes } from '../../xml/ElementReader';
 import { parseXml } from '../../xml/parseXml';
@@ -17,13 +17,22 @@ const CELL_NAMES_BY_PART = new Map<string | undefined, string>([
   ['12', 'EndX'],
 ]);
 
+/** The types of geometry rows end with `To`. They are attribute values in a .vsdx, and element names in a .vdx. */
+const LIMITED_TAG_MARKERS = [
+  { limitName: 'shapesPerPage', marker: '<Shape ' },
+  { limitName: 'shapesPerPage', marker: ':Shape ' },
+  { limitName: 'segmentsPerPage', marker: "To'" },
+  { limitName: 'segmentsPerPage', marker: 'To"' },
+  { limitName: 'segmentsPerPage', marker: 'To IX' },
+] as const;
+
 /** Reads the `Shapes` and `Connects` children of the root element. Damaged XML yields the shapes before the damage. */
 export async function readPageContents(
   xml: string,
   syntax: SheetSyntax,
   timeSlicer: TimeSlicer,
 ): Promise<PageContents> {
-  enforceLimit('shapesPerPage', countShapeTags(xml));
+  enforceTagLimits(xml);
   const contents: PageContents = { shapes: [], connections: [] };
   try {
     await parseXml(xml, { readChild: () => new PageContentsReader(contents, syntax) }, timeSlicer);
@@ -35,12 +44,14 @@ export async function readPageContents(
 }
 
 /** Much faster than parsing, so that a page over the limit is refused at once. */
-function countShapeTags(xml: string): number {
-  let tagCount = 0;
-  for (const tagStart of ['<Shape ', ':Shape ']) {
-    for (let index = xml.indexOf(tagStart); index !== -1; index = xml.indexOf(tagStart, index + 1)) tagCount++;
+function enforceTagLimits(xml: string): void {
+  for (const { limitName, marker } of LIMITED_TAG_MARKERS) {
+    if (xml.length <= LIMITS[limitName] * marker.length) continue;
+    let tagCount = 0;
+    for (let index = xml.indexOf(marker); index !== -1; index = xml.indexOf(marker, index + 1)) {
+      enforceLimit(limitName, ++tagCount);
+    }
   }
-  return tagCount;
 }
 
 export function createConnectsReader(connections: Connection[]): ElementReader {

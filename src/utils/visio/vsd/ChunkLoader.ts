@@ -84,7 +84,11 @@ export class ChunkLoader {
     return { root, damageReason };
   }
 
-  private decompress(pointer: StreamPointer, storedBytes: Uint8Array): Promise<Uint8Array> | Uint8Array {
-    return pointer.flags & StreamFlag.compressed ? decompressInSlices(storedBytes, this.timeSlicer) : storedBytes;
+  private async decompress(pointer: StreamPointer, storedBytes: Uint8Array): Promise<Uint8Array> {
+    if (!(pointer.flags & StreamFlag.compressed)) return storedBytes;
+    const bytes = await decompressInSlices(storedBytes, this.timeSlicer);
+    const isWholeStream = storedBytes.length === pointer.length;
+    if (isWholeStream) this.store.countInflatedStream(pointer, bytes);
+    return bytes;
   }
 }

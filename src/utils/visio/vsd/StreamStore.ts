@@ -1,4 +1,5 @@
 import { ByteReader } from '../../binary/ByteReader';
+import { enforceLimit } from '../../limits';
 import { applyOrder, readData, seekData, type Chunk } from './Chunk';
 import { decompress } from './decompress';
 import type { FileVersion } from './parseChunks';
@@ -24,6 +25,8 @@ export class StreamStore {
   readonly rootPointer: StreamPointer;
   readonly byteLength: number;
   private readonly reader: ByteReader;
+  private readonly inflatedStreamOffsets = new Set<number>();
+  private inflatedByteCount = 0;
 
   constructor(
     documentStream: Uint8Array,
@@ -41,7 +44,16 @@ export class StreamStore {
   /** Reads a small stream that is not chunked, without the streams that it points to. */
   readStream(pointer: StreamPointer): Chunk {
     const storedBytes = this.readStoredBytes(pointer);
-    return createStreamChunk(pointer, pointer.flags & StreamFlag.compressed ? decompress(storedBytes) : storedBytes);
+    const bytes = pointer.flags & StreamFlag.compressed ? decompress(storedBytes) : storedBytes;
+    this.countInflatedStream(pointer, bytes);
+    return createStreamChunk(pointer, bytes);
+  }
+
+  /** A stream does not declare its inflated size, so each one counts when it is first read. */
+  countInflatedStream({ offset }: StreamPointer, bytes: Uint8Array): void {
+    if (!this.inflatedStreamOffsets.has(offset)) this.inflatedByteCount += bytes.length;
+    this.inflatedStreamOffsets.add(offset);
+    enforceLimit('inflatedFileBytes', this.inflatedByteCount);
   }
 
   /** An absent list has no pointers. */

@@ -58,6 +58,14 @@ describe('instances', () => {
     expect([shape.masterName, shape.children[0].masterName]).toEqual(['Valve', undefined]);
   });
 
+  it('leaves out a subshape that it does not list', async () => {
+    const children = [{ id: 2, masterId: 2, masterShapeId: 6 }];
+
+    const shape = await resolveVsdShape({ ...instance, children }, defineMaster({ children: [{ id: 6 }, { id: 7 }] }));
+
+    expect(shape.children.map(child => child.id)).toEqual([2]);
+  });
+
   it('stays empty when all of its subshapes were deleted', async () => {
     const shape = await resolveVsdShape({ ...instance, children: [] }, defineMaster({ children: [{ id: 6 }] }));
 

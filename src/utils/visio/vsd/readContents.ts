@@ -8,7 +8,7 @@ import { ChunkType } from './chunkTypes';
 import { getDamageReason } from './damage';
 import type { ChunkTree } from './parseChunks';
 import { readConnections } from './readConnections';
-import { findMasterShape, INSTANCE_ROOT_OFFSET, readShape, SHAPE_TYPES, type ShapeContext } from './readShape';
+import { INSTANCE_ROOT_OFFSET, readShape, SHAPE_TYPES, type ShapeContext } from './readShape';
 
 interface PendingShape {
   shapeId: number;
@@ -21,10 +21,16 @@ interface PendingShape {
 /** A page or master stores its shapes side by side, whatever group they belong to. */
 export function indexShapeChunks(drawing: Chunk): Map<number, Chunk> {
   const shapesById = new Map<number, Chunk>();
+  let geometryRowCount = 0;
   for (const child of drawing.children) {
-    if (SHAPE_TYPES[child.type]) shapesById.set(child.id, child);
+    if (!SHAPE_TYPES[child.type]) continue;
+    shapesById.set(child.id, child);
+    for (const list of child.children) {
+      if (list.type === ChunkType.geometryList) geometryRowCount += list.children.length;
+    }
   }
   enforceLimit('shapesPerPage', shapesById.size);
+  enforceLimit('segmentsPerPage', geometryRowCount);
   return shapesById;
 }
 
@@ -62,9 +68,6 @@ export async function readContents(
     for (const subshapeId of subshapeIds) {
       queue.push({ shapeId: subshapeId, siblings: shape.children, ancestorMasterId: masterId, depth: depth + 1 });
     }
-    if (shape.type === 'Group' && subshapeIds.length === 0) {
-      shape.children = readSubshapeIds(findMasterShape(chunk, context)).map(createDeletedSubshape);
-    }
   }
 
   let { damageReason } = drawing;
@@ -83,9 +86,4 @@ export async function readContents(
 /** Returns the ids from back to front. */
 function readSubshapeIds(sheet: Chunk | undefined): number[] {
   return findChild(sheet, ChunkType.subshapeList)?.children.map(row => seekData(row, 0, 4).readInt32()) ?? [];
-}
-
-/** In the model, an instance that lists no subshape has those of its master. */
-function createDeletedSubshape(masterShapeId: number): Shape {
-  return { id: masterShapeId, masterShapeId, isDeleted: true, cells: new Map(), sections: [], children: [] };
 }

@@ -46,10 +46,11 @@ export function readShape(chunk: Chunk, name: string | undefined, context: Shape
     text: readText(chunk, tables, tables.fileVersion === 6 ? findFirstCharacterRow(chunk, context) : undefined),
     foreignData: chunk.type === ChunkType.foreign ? readForeignData(chunk) : undefined,
     children: [],
+    listsAllChildren: chunk.type === ChunkType.group,
   };
 }
 
-export function findMasterShape(shape: Chunk, context: ShapeContext): Chunk | undefined {
+function findMasterShape(shape: Chunk, context: ShapeContext): Chunk | undefined {
   const masterId = readOptionalId(shape, MASTER_OFFSET);
   const masterShapeId = readOptionalId(shape, MASTER_SHAPE_OFFSET);
   if (masterId === undefined || masterShapeId === undefined) return undefined;

@@ -1,4 +1,5 @@
 import { readCompoundFileStreams } from '../../binary/compoundFile';
+import { enforceLimit } from '../../limits';
 import type { TimeSlicer } from '../../tasks/TimeSlicer';
 import { VisioFormatError } from '../errors';
 import type { Sheet, StyleSheet } from '../model/shapeSheet';
@@ -78,10 +79,10 @@ async function readDocument(streamsByPath: Map<string, Uint8Array>, timeSlicer: 
   const context = { store, tables, chunkLoader, contentsLoader };
   const mastersById = new Map<number, Master>();
   for (const entry of masterEntries) mastersById.set(entry.pointer.id, await readMaster(entry, context));
+  const pageEntries = listDrawings(ChunkType.pageList, ChunkType.page);
+  enforceLimit('pageCount', pageEntries.length);
   const pages: Page[] = [];
-  for (const entry of listDrawings(ChunkType.pageList, ChunkType.page)) {
-    pages.push(await readPage(entry, pages.length, context));
-  }
+  for (const entry of pageEntries) pages.push(await readPage(entry, pages.length, context));
 
   return {
     visioVersion,

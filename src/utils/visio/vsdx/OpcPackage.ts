@@ -7,7 +7,10 @@ import { createListReader, type ElementReader } from '../../xml/ElementReader';
 import { parseXml } from '../../xml/parseXml';
 import { VisioFormatError } from '../errors';
 import { inflateEntry } from './inflateEntry';
+import { RecentPartCache } from './RecentPartCache';
 import { listZipEntries, normalizePartName } from './zipDirectory';
+
+const SHARED_PARTS_CAPACITY_BYTES = 32 * 1024 * 1024;
 
 interface Relationship {
   /** The last segment of the type URI, such as `page` or `image`. */
@@ -18,7 +21,7 @@ interface Relationship {
 /** A ZIP archive that follows the Open Packaging Conventions (ECMA-376 part 2). Parts are inflated on demand. */
 export class OpcPackage {
   private readonly relationshipsByPartName = new Map<string, Promise<Map<string, Relationship>>>();
-  private readonly sharedBytesByPartName = new Map<string, Promise<Uint8Array>>();
+  private readonly sharedParts = new RecentPartCache(SHARED_PARTS_CAPACITY_BYTES);
 
   private constructor(
     private readonly entriesByPartName: Map<string, JSZipObject>,
@@ -27,7 +30,12 @@ export class OpcPackage {
 
   static async open(bytes: Uint8Array): Promise<OpcPackage> {
     const sizesByPartName = listZipEntries(bytes);
-    sizesByPartName.forEach(size => enforceLimit('inflatedPartBytes', size));
+    let totalSize = 0;
+    for (const size of sizesByPartName.values()) {
+      enforceLimit('inflatedPartBytes', size);
+      totalSize += size;
+    }
+    enforceLimit('inflatedFileBytes', totalSize);
     const zip = await JSZip.loadAsync(bytes).catch(error => {
       throw new VisioFormatError(`ZIP archive cannot be read: ${getErrorMessage(error)}`);
     });
@@ -39,11 +47,9 @@ export class OpcPackage {
     return this.entriesByPartName.has(partName);
   }
 
-  /** Returns the same array on every call, so that a picture that many shapes show is inflated and embedded once. */
-  readSharedBytes(partName: string): Promise<Uint8Array> {
-    const bytes = this.sharedBytesByPartName.get(partName) ?? this.readBytes(partName);
-    this.sharedBytesByPartName.set(partName, bytes);
-    return bytes;
+  /** Returns the same array for a recent part, so that a picture that many shapes show is inflated and embedded once. */
+  readSharedBytes(partName: string, timeSlicer?: TimeSlicer): Promise<Uint8Array> {
+    return this.sharedParts.getOrLoad(partName, () => this.readBytes(partName, timeSlicer));
   }
 
   async readXml(partName: string, timeSlicer?: TimeSlicer): Promise<string> {

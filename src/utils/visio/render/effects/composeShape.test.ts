@@ -117,6 +117,7 @@ it.each([
   ['soft edges', { SoftEdgesSize: 0.1 }],
   ['sketch', { SketchEnabled: 1 }],
   ['3-D perspective', { RotationXAngle: 1, Perspective: 1 }],
+  ['3-D lighting', { RotationXAngle: 1, BevelLightingType: 1 }],
 ])('warns that %s is omitted', async (detail, cells) => {
   const { warnings } = await renderDocument({
     pages: [buildPage({ shapes: [buildSquare(cells)] })],

@@ -30,6 +30,7 @@ export function findProjection(
   if (turnAngle !== 0 || tiltAngle !== 0) {
     if (shape.getBoolean('Perspective')) warnOmittedEffect('3-D perspective', shape, context);
     if (shape.getBoolean('BevelDepthSize')) warnOmittedEffect('3-D depth', shape, context);
+    if (shape.getBoolean('BevelLightingType')) warnOmittedEffect('3-D lighting', shape, context);
   } else if (rollAngle === 0) {
     return undefined;
   }

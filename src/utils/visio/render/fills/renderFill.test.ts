@@ -141,3 +141,12 @@ describe('gradients with stops', () => {
     expect(fill.stops.map(stop => stop.offset)).toEqual([0, 0.6]);
   });
 });
+
+it.each([
+  [{ FillGradientDir: 13 }, []],
+  [{ FillGradientDir: 13, Rounding: 0.5 }, ['gradient along the outline']],
+])('warns of an approximated gradient with %j: %j', async (cells, expectedDetails) => {
+  const { warnings } = await renderDocument({ pages: [buildPage({ shapes: [buildGradientSquare(cells)] })] });
+
+  expect(warnings.map(({ detail }) => detail)).toEqual(expectedDetails);
+});

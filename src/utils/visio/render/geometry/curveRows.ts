@@ -1,6 +1,7 @@
 // The geometry rows that describe many points: PolylineTo, NURBSTo and the spline rows.
 import type { Point, Size } from '../../../graphics/geometry';
 import type { Path } from '../../../graphics/path';
+import { VisioFormatError } from '../../errors';
 import type { ResolvedCells } from '../../inheritance/ResolvedShape';
 import { createNurbsPath, type ControlPoint } from './nurbs';
 
@@ -63,6 +64,6 @@ function readFunctionArguments(row: ResolvedCells, cellName: string): number[] {
     .split(',')
     .map(parseFloat);
   if (!values.every(Number.isFinite))
-    throw new RangeError(`cell ${cellName} has a non-numeric argument: ${call.slice(0, 80)}`);
+    throw new VisioFormatError(`cell ${cellName} has a non-numeric argument: ${call.slice(0, 80)}`);
   return values;
 }

@@ -1,5 +1,6 @@
 import type { Point, Size } from '../../../graphics/geometry';
 import type { Path } from '../../../graphics/path';
+import { VisioFormatError } from '../../errors';
 import type { ResolvedRow } from '../../inheritance/ResolvedShape';
 import { createBowedArc, createEllipse, createEllipticalArc } from './arcs';
 import { readNurbsRow, readPolylineRow, readSplineRows } from './curveRows';
@@ -59,7 +60,7 @@ function readCurveRow(row: ResolvedRow, start: Point, end: Point, shapeSize: Siz
     case 'NURBSTo':
       return readNurbsRow(row, start, end, shapeSize);
     default:
-      throw new RangeError(`geometry row type ${row.type} is unknown`);
+      throw new VisioFormatError(`geometry row type ${row.type} is unknown`);
   }
 }
 

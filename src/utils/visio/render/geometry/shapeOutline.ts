@@ -1,6 +1,7 @@
 import type { Point } from '../../../graphics/geometry';
 import type { Matrix } from '../../../graphics/matrix';
 import { createPolylinePath, transformPath, type Path } from '../../../graphics/path';
+import { VisioFormatError } from '../../errors';
 import type { ResolvedShape } from '../../inheritance/ResolvedShape';
 import { getPointsPerUnit, getShapeBox } from '../shapeTransform';
 import { readGeometryPath } from './readGeometry';
@@ -27,7 +28,7 @@ const INFINITE_LINE_LENGTH_PT = 20_400;
 const MAX_COORDINATE_PT = 1e8;
 const MIN_AREA_SQUARE_PT = 0.01;
 
-/** Throws a `RangeError` if the geometry is malformed. */
+/** Throws a `VisioFormatError` if the geometry is malformed. */
 export function getShapeOutline(shape: ResolvedShape, shapeToPage: Matrix): ShapeOutline {
   const outline: ShapeOutline = { sections: [], filledSubpaths: [], strokedSubpaths: [] };
   const sections = shape.getGeometrySections();
@@ -39,7 +40,8 @@ export function getShapeOutline(shape: ResolvedShape, shapeToPage: Matrix): Shap
     if (section.getBoolean('NoShow')) continue;
     const localPath = readGeometryPath(section.rows, shapeSize, INFINITE_LINE_LENGTH_PT / pointsPerUnit);
     const path = transformPath(shapeToPage, localPath);
-    if (!isDrawablePath(path)) throw new RangeError(`a geometry coordinate is not within ${MAX_COORDINATE_PT} pt`);
+    if (!isDrawablePath(path))
+      throw new VisioFormatError(`a geometry coordinate is not within ${MAX_COORDINATE_PT} pt`);
     let subpaths = splitSubpaths(path);
     if (subpaths.length === 0) continue;
     if (cornerRadius > 0) subpaths = roundCorners(subpaths, cornerRadius);

@@ -6,7 +6,7 @@ import { readCellPaint } from '../cellPaint';
 import { findStopGradient } from '../fills/Gradient';
 import { createGradientPaint } from '../fills/paintGradient';
 import { getOrientedBox } from '../geometry/orientedBox';
-import type { PaintedShape } from '../PaintedShape';
+import { warnOfApproximation, type PaintedShape } from '../PaintedShape';
 import { strokeWithCustomPattern } from '../patterns/customLine';
 import { getOrientation } from '../shapeTransform';
 import { attachLineEnds } from './attachLineEnds';
@@ -27,9 +27,10 @@ export function renderLine(paintedShape: PaintedShape): DisplayItem[] {
   const stroke = outline.strokedSubpaths.length > 0 ? findStroke(paintedShape) : undefined;
   if (!stroke) return [];
   const { subpaths, lineEndItems } = attachLineEnds(paintedShape, stroke);
-  const lineItems: DisplayItem[] = customPatterns.LinePattern
-    ? strokeWithCustomPattern(subpaths, customPatterns.LinePattern, stroke, paintedShape.shapeToPage)
-    : strokeSubpaths(subpaths, stroke, shape.getNumber('CompoundType', 0));
+  const pattern = customPatterns.LinePattern;
+  const patternItems = pattern && strokeWithCustomPattern(subpaths, pattern, stroke, paintedShape.shapeToPage);
+  if (pattern && !patternItems) warnOfApproximation(paintedShape, 'dense line pattern');
+  const lineItems: DisplayItem[] = patternItems ?? strokeSubpaths(subpaths, stroke, shape.getNumber('CompoundType', 0));
   return lineItems.concat(lineEndItems);
 }
 
@@ -48,9 +49,11 @@ function findStroke(paintedShape: PaintedShape): Stroke | undefined {
   return { paint, width, cap, join: 'miter', miterLimit: MITER_LIMIT, dashLengths };
 }
 
-function getLinePaint({ shape, shapeToPage, outline }: PaintedShape, lineWidth: number): Paint {
+function getLinePaint(paintedShape: PaintedShape, lineWidth: number): Paint {
+  const { shape, shapeToPage, outline } = paintedShape;
   const gradient = findStopGradient(shape, 'LineGradient');
   if (!gradient) return readCellPaint(shape, 'LineColor', BLACK);
+  if (gradient.type === 'rectangular') warnOfApproximation(paintedShape, 'rectangular line gradient');
   return createGradientPaint(
     gradient,
     getOrientedBox(outline.strokedSubpaths, getOrientation(shapeToPage), lineWidth / 2),

@@ -75,6 +75,14 @@ describe('line patterns', () => {
 
     expect(paths).toHaveLength(1);
   });
+
+  it('warns of a pattern that it draws as a solid line', async () => {
+    const shapes = [buildLine({ LinePattern: USE_PATTERN, LineWeight: 0 }, [100, 0])];
+
+    const { warnings } = await renderDocument({ ...buildPatternMasters(0x1), pages: [buildPage({ shapes })] });
+
+    expect(warnings).toEqual([{ type: 'approximatedShape', detail: 'dense line pattern', shapeId: 1 }]);
+  });
 });
 
 describe('fill patterns', () => {

@@ -1,4 +1,5 @@
 import { BLACK } from '../../../graphics/color';
+import { countSegments } from '../../../graphics/countSegments';
 import type { DisplayItem, Stroke } from '../../../graphics/displayList';
 import {
   createRotation,
@@ -19,30 +20,30 @@ const MODE_MASK = 0x30;
 const MODES = { bent: 0x00, tiled: 0x10, stretched: 0x20, annotated: 0x30 };
 const SCALED_FLAG = 0x40;
 
-/** A pattern that needs more items along one line is too fine to see, and is drawn as a solid line. */
-const MAX_ITEM_COUNT = 10_000;
+const MAX_SEGMENTS_PER_LINE = 100_000;
 const LINES_PER_CURVE = 6;
 
+/** Returns undefined for a pattern that repeats too often to draw. */
 export function strokeWithCustomPattern(
   subpaths: readonly Subpath[],
   pattern: CustomPattern,
   stroke: Stroke,
   shapeToPage: Matrix,
-): DisplayItem[] {
+): DisplayItem[] | undefined {
   const mode = pattern.flags & MODE_MASK;
   const isRigid = mode === MODES.tiled || mode === MODES.annotated;
   const scale = pattern.flags & SCALED_FLAG ? pattern.drawingScale : stroke.width / pattern.height;
-  const solidLine: DisplayItem = { type: 'path', path: joinSubpaths(subpaths), stroke };
   const lines = subpaths.flatMap(subpath => measureLines(subpath, mode === MODES.bent));
   const totalLength = lines.reduce((sum, line) => sum + line.length, 0);
-  const itemCount = (Math.max(pattern.items.length, 1) * totalLength) / (pattern.width * scale);
-  if (mode !== MODES.stretched && itemCount > MAX_ITEM_COUNT) return [solidLine];
+  const totalRepeatCount = lines.length + (mode === MODES.stretched ? 0 : totalLength / (pattern.width * scale));
+  if (totalRepeatCount * Math.max(countSegments(pattern.items), 1) > MAX_SEGMENTS_PER_LINE) return undefined;
 
   const items = adaptPattern(pattern.items, new Map([[BLACK, stroke.paint]]), isRigid ? scale : 1);
   // The transform of an unflipped shape mirrors, because the y axis of the display list points down.
   const scaleY = getDeterminant(shapeToPage) < 0 ? scale : -scale;
   const centerPattern = createTranslation(-pattern.width / 2, -pattern.height / 2);
-  const lineItems: DisplayItem[] = mode === MODES.annotated ? [solidLine] : [];
+  const lineItems: DisplayItem[] =
+    mode === MODES.annotated ? [{ type: 'path', path: joinSubpaths(subpaths), stroke }] : [];
   for (const line of lines) {
     const repeatCount = mode === MODES.stretched ? 1 : Math.max(Math.round(line.length / (pattern.width * scale)), 1);
     const repeatLength = line.length / repeatCount;

@@ -1,8 +1,8 @@
-import { getErrorMessage } from '../../../errors';
 import type { DisplayItem } from '../../../graphics/displayList';
 import type { Rect } from '../../../graphics/geometry';
 import { createScale, getDeterminant, multiplyMatrices, type Matrix } from '../../../graphics/matrix';
-import { AbortError } from '../../../tasks/abort';
+import { LimitExceededError } from '../../../limits';
+import { getRecoverableErrorMessage } from '../../inheritance/recoverableErrors';
 import type { ResolvedShape } from '../../inheritance/ResolvedShape';
 import type { ForeignData } from '../../model/shapeSheet';
 import { renderBoundingBox } from '../renderBoundingBox';
@@ -71,8 +71,11 @@ export async function renderPicture(
   try {
     return await renderForeignData(shape.foreignData, shape, shapeToPage, context);
   } catch (error) {
-    if (error instanceof AbortError) throw error;
-    context.addWarning({ type: 'undrawableImage', detail: getErrorMessage(error), shapeId: shape.id });
+    if (error instanceof LimitExceededError) {
+      context.addWarning({ type: 'oversizedImage', detail: error.limitName, shapeId: shape.id });
+    } else {
+      context.addWarning({ type: 'undrawableImage', detail: getRecoverableErrorMessage(error), shapeId: shape.id });
+    }
     return renderBoundingBox(shape, shapeToPage);
   }
 }
