@@ -101,6 +101,16 @@ describe('a partial diagram', () => {
     expect(await screen.findByText("This page couldn't be drawn")).toBeOnTheScreen();
   });
 
+  it('names the limit that a page exceeds', async () => {
+    let group = {};
+    for (let depth = 0; depth <= 100; depth++) group = { children: [group] };
+    await renderViewer({ pages: [{ name: 'Plan' }, { name: 'Nested', shapes: [group] }] });
+
+    await pressButton('Page 2, Nested');
+
+    expect(await screen.findByText(/nested more than 100 levels/)).toBeOnTheScreen();
+  });
+
   it('says in a banner what is affected', async () => {
     const picture = createRectangle({ picture: { type: 'Bitmap', bytes: new Uint8Array(16) } });
 

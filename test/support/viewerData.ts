@@ -13,7 +13,7 @@ export const EMPTY_PAGE_POINT: Point = { x: 400, y: 100 };
 export const DAMAGED_SECOND_PAGE = { 'visio/pages/page2.xml': 'damaged' };
 
 /** Each page has one rectangle, with the text "<name> label", on the layer "Labels". */
-export const THREE_PAGES: PageSpec[] = ['Plan', 'Racks', 'Power'].map(name => ({
+const THREE_PAGES: PageSpec[] = ['Plan', 'Racks', 'Power'].map(name => ({
   name,
   layers: [{ name: 'Labels' }],
   shapes: [createRectangle({ text: `${name} label`, layerIds: [0] })],

@@ -46,9 +46,10 @@ export function DiagramViewport(props: DiagramViewportProps): ReactElement {
   );
 
   function renderFailedPage(pageIndex: number, retryDrawing?: () => void): ReactElement {
+    const { problem, renderStatus } = pages[pageIndex];
     const handleRetry = (): Promise<void> => retryPage(store, document.id, pageIndex).then(retryDrawing);
     return (
-      <FailedPage onReport={onReport} onRetry={pages[pageIndex].renderStatus === 'failed' ? undefined : handleRetry} />
+      <FailedPage problem={problem} onReport={onReport} onRetry={renderStatus === 'failed' ? undefined : handleRetry} />
     );
   }
 
