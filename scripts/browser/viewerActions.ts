@@ -1,8 +1,11 @@
+import type { Locator } from 'playwright-core';
 import type { Point, Rect } from '../../src/utils/graphics/geometry';
 import type { NamedFile, PreviewApp } from './PreviewApp';
 
 const SAMPLE_PAGE_WIDTH_PT = 792;
 const REST_POLL_INTERVAL_MS = 150;
+const COLOR_POLL_INTERVAL_MS = 500;
+const COLOR_TOLERANCE = 6;
 
 /** Points on the first page of the sample. */
 export const SAMPLE_POINTS = {
@@ -44,20 +47,37 @@ export async function tapSamplePoint(app: PreviewApp, { x, y }: Point): Promise<
   await app.touchScreen.tapPoint({ x: bounds.x + x * scale, y: bounds.y + y * scale });
 }
 
+/** Taps a control of a sheet that is still opening. Playwright would scroll it into view and so displace the sheet. */
+export async function tapInOpeningSheet({ page }: PreviewApp, locator: Locator): Promise<void> {
+  const element = (await locator.elementHandle())!;
+  await page.waitForFunction(node => node.getBoundingClientRect().bottom <= window.innerHeight, element);
+  await locator.tap();
+}
+
 export async function findText(app: PreviewApp, text: string): Promise<void> {
   await app.tapButton('Find');
   await app.page.getByLabel('Text to find').fill(text);
 }
 
-/** Switches a layer of the first page, and waits until the page shows another image. */
-export async function toggleLayer(app: PreviewApp, layerName: string): Promise<void> {
-  const imageSelector = '[data-testid="viewport-page-0"] img';
-  const previousUri = await app.page.locator(imageSelector).first().getAttribute('src');
-  await app.page.getByRole('switch', { name: layerName }).tap();
-  await app.page.waitForFunction(({ selector, uri }) => document.querySelector(selector)?.getAttribute('src') !== uri, {
-    selector: imageSelector,
-    uri: previousUri,
-  });
+/** Waits until the image of the first page has a pixel near `hexColor`, which tolerates lossy encoding. */
+export async function waitForPageColor({ page }: PreviewApp, hexColor: string): Promise<void> {
+  const channels = Array.from(Buffer.from(hexColor.slice(1), 'hex'));
+  await page.waitForFunction(
+    ({ expectedChannels, tolerance }) => {
+      const image = document.querySelector<HTMLImageElement>('[data-testid="viewport-page-0"] img');
+      if (!image?.naturalWidth) return false;
+      const context = new OffscreenCanvas(image.naturalWidth, image.naturalHeight).getContext('2d')!;
+      context.drawImage(image, 0, 0);
+      const { data } = context.getImageData(0, 0, image.naturalWidth, image.naturalHeight);
+      for (let offset = 0; offset < data.length; offset += 4) {
+        if (expectedChannels.every((value, channel) => Math.abs(data[offset + channel] - value) <= tolerance))
+          return true;
+      }
+      return false;
+    },
+    { expectedChannels: channels, tolerance: COLOR_TOLERANCE },
+    { polling: COLOR_POLL_INTERVAL_MS },
+  );
 }
 
 export async function enterPageRange(app: PreviewApp, pageRange: string): Promise<void> {

@@ -3,9 +3,11 @@ import {
   importAndOpenDiagram,
   openSampleDiagram,
   SAMPLE_POINTS,
+  tapInOpeningSheet,
   tapSamplePoint,
-  toggleLayer,
+  waitForPageColor,
 } from '../../browser/viewerActions';
+import { COLORS } from '../../sample/style';
 import type { ScreenshotFlow } from '../ScreenshotFlow';
 import { VIEWER_FILES } from '../viewerFiles';
 
@@ -38,7 +40,8 @@ export const flows: ScreenshotFlow[] = [
     async run(app, captureState): Promise<void> {
       await openSampleDiagram(app);
       await app.tapButton('Layers');
-      await toggleLayer(app, 'Power');
+      await tapInOpeningSheet(app, app.page.getByRole('switch', { name: 'Power' }));
+      await waitForPageColor(app, COLORS.power);
       await captureState('viewer-layers');
     },
   },
@@ -47,7 +50,7 @@ export const flows: ScreenshotFlow[] = [
     async run(app, captureState): Promise<void> {
       await openSampleDiagram(app);
       await tapSamplePoint(app, SAMPLE_POINTS.internet);
-      await app.tapButton('About these addresses');
+      await tapInOpeningSheet(app, app.getButton('About these addresses'));
       await captureState('viewer-link-confirmation');
       await app.tapButton('Cancel');
       await tapSamplePoint(app, SAMPLE_POINTS.switch2B);
