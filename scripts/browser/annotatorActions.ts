@@ -37,7 +37,7 @@ async function toScreenPoints(app: PreviewApp, pagePoints: Point[]): Promise<Poi
   return pagePoints.map(({ x, y }) => ({ x: bounds.x + x * scale, y: bounds.y + y * scale }));
 }
 
-export async function dragOnSample(app: PreviewApp, ...pagePoints: Point[]): Promise<void> {
+async function dragOnSample(app: PreviewApp, ...pagePoints: Point[]): Promise<void> {
   await app.touchScreen.dragFinger(...(await toScreenPoints(app, pagePoints)));
 }
 
@@ -54,7 +54,7 @@ export async function drawShape(app: PreviewApp, shapeName: string, from: Point,
   await dragOnSample(app, from, to);
 }
 
-export async function createPhotoFile(): Promise<NamedFile> {
+async function createPhotoFile(): Promise<NamedFile> {
   return { name: 'outlet.jpg', bytes: await sharp(Buffer.from(PHOTO_SVG)).jpeg().toBuffer() };
 }
 

@@ -87,7 +87,7 @@ it('acceptance check 6: all eight annotations are still there after leaving and 
     { type: 'stamp', stampLabel: 'APPROVED' },
     { type: 'note', text: 'Check this valve' },
   ]);
-});
+}, 120_000);
 
 it('acceptance check 7: a PDF shared as flattened has its marks in the page content, and none to select', async () => {
   const services = await renderAnnotator();

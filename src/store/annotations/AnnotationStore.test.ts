@@ -1,5 +1,5 @@
-import { degrees } from 'pdf-lib';
-import { createAnnotation } from '../../../test/builders/annotations';
+import { degrees, PDFString } from 'pdf-lib';
+import { addPdfAnnotation, createAnnotation } from '../../../test/builders/annotations';
 import { inspectPdf } from '../../../test/builders/pdfInspection';
 import { createPhoto, failTransactions, openTestPdf, type PreparePages } from '../../../test/support/annotatorData';
 import { createTestStore } from '../../../test/support/createTestStore';
@@ -175,6 +175,16 @@ describe('an edit that cannot be saved', () => {
       isReadOnly: false,
     });
   });
+});
+
+it.each([
+  ['Text', true],
+  ['Link', false],
+])('summarizes a PDF that came with the contents of a %s annotation with hasText %s', async (subtype, hasText) => {
+  const entries = { Subtype: subtype, Contents: PDFString.of('Revision B') };
+  const { store, document } = await openEditor(pages => addPdfAnnotation(pages[1], entries));
+
+  expect(await loadAnnotationSummary(store, document)).toMatchObject({ hasText });
 });
 
 it('leaves the stored PDF unchanged by an export', async () => {

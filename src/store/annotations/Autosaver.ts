@@ -5,7 +5,7 @@ import { SerialQueue } from '../../utils/tasks/SerialQueue';
 const AUTOSAVE_DELAY_MS = 600;
 export const RETRY_DELAY_MS = 5000;
 
-export type SaveState = { status: 'saved' | 'saving' } | { status: 'failed'; error: unknown };
+type SaveState = { status: 'saved' | 'saving' } | { status: 'failed'; error: unknown };
 
 /** Writes the latest value shortly after it changes, and retries a failed write until it succeeds. */
 export class Autosaver<Value> {

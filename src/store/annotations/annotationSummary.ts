@@ -1,10 +1,10 @@
-import type { UseQueryOptions } from '@tanstack/react-query';
 import type { Document } from '../database/documentRepository';
 import type { AnnotationContext } from './AnnotationStore';
+import { canHaveEarlierMarkup, hasComments } from './pdfContent';
 
-export interface AnnotationSummary {
+interface AnnotationSummary {
   annotationCount: number;
-  /** One of the app's annotations has a text. Markup that came with the file is not examined. */
+  /** Flattening would give a notes page, because an annotation or markup that came with the file has a text. */
   hasText: boolean;
   /** The PDF is encrypted or damaged, so it can be neither annotated nor exported. */
   isReadOnly: boolean;
@@ -15,18 +15,9 @@ export async function loadAnnotationSummary(context: AnnotationContext, pdf: Doc
   const { annotationCount, textCount } = await context.annotations.countAnnotations(pdf.id);
   // Import counts the pages of every PDF that the rasterizer can open.
   const isReadOnly = pdf.parseStatus !== 'pending' && pdf.pageCount === null;
-  return { annotationCount, hasText: textCount > 0, isReadOnly };
-}
-
-/** Edits do not invalidate it, so it is read again whenever it mounts or becomes enabled. */
-export function getAnnotationSummaryQuery(
-  context: AnnotationContext,
-  pdf: Document,
-): UseQueryOptions<AnnotationSummary> {
-  return {
-    queryKey: ['annotationSummary', pdf.id],
-    queryFn: () => loadAnnotationSummary(context, pdf),
-    staleTime: 0,
-    gcTime: 0,
-  };
+  if (textCount > 0 || isReadOnly || !canHaveEarlierMarkup(pdf)) {
+    return { annotationCount, hasText: textCount > 0, isReadOnly };
+  }
+  // A file that cannot be read now can still be shared as it is, and an export reports its own failure.
+  return { annotationCount, hasText: await hasComments(context, pdf).catch(() => false), isReadOnly };
 }

@@ -11,7 +11,7 @@ import type { AnnotationContext } from './AnnotationStore';
 /** Each keystroke in a note makes another artwork, so an unused one is dropped soon. */
 const UNUSED_ARTWORK_LIFETIME_MS = 1000;
 
-export interface PageAppearance {
+interface PageAppearance {
   /** They lie behind `items`. Views load them by URI, which keeps their bytes out of JavaScript. */
   images: { uri: string; rect: Rect; opacity: number }[];
   items: DisplayItem[];

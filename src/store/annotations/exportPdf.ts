@@ -4,6 +4,7 @@ import type { Document } from '../database/documentRepository';
 import { AUTHOR_NAME_PREFERENCE } from '../settings/annotationDefaults';
 import { loadImage } from './annotationImages';
 import type { AnnotationContext } from './AnnotationStore';
+import { canHaveEarlierMarkup } from './pdfContent';
 
 /** The annotator's own source of page geometry, so that an export cannot disagree with the screen. */
 async function loadPages({ services }: AnnotationContext, pdf: Document, signal?: AbortSignal): Promise<RasterPage[]> {
@@ -23,8 +24,7 @@ export async function exportPdf(
 ): Promise<Uint8Array> {
   const pdfBytes = await context.services.fileSystem.readFile(pdf.filePath);
   const { annotationCount } = await context.annotations.countAnnotations(pdf.id);
-  const canHaveEarlierMarkup = pdf.sourceDocumentId === null;
-  if (annotationCount === 0 && (options.mode === 'annotations' || !canHaveEarlierMarkup)) return pdfBytes;
+  if (annotationCount === 0 && (options.mode === 'annotations' || !canHaveEarlierMarkup(pdf))) return pdfBytes;
 
   const pages = await loadPages(context, pdf, options.signal);
   const request = {

@@ -6,6 +6,7 @@ import { joinRuns, type PageTextRun } from '../../utils/graphics/PageTextRun';
 import { isAllowedUrl } from '../../utils/isAllowedUrl';
 import { findRunMatches, type RunMatch } from '../../utils/search/findRunMatches';
 import { TimeSlicer } from '../../utils/tasks/TimeSlicer';
+import type { Document } from '../database/documentRepository';
 import type { StoreContext } from '../StoreContext';
 import type { PageTouch } from './PageTouch';
 
@@ -68,4 +69,24 @@ export async function findTapTarget(
   if (links.length > 0) return (links.find(({ bounds }) => containsPoint(bounds, pagePoint)) ?? links[0]).target;
   const comments = (await pageRasterizer.getPageComments(pdf, pageIndex)).filter(isNearTouch);
   return comments.length > 0 ? { type: 'comments', comments } : undefined;
+}
+
+/** A PDF that the app converted from a diagram has none. */
+export function canHaveEarlierMarkup({ sourceDocumentId }: Document): boolean {
+  return sourceDocumentId === null;
+}
+
+export async function hasComments(
+  { services: { pageRasterizer } }: StoreContext,
+  { filePath }: Document,
+): Promise<boolean> {
+  const pdf = await pageRasterizer.openDocument({ type: 'pdf', path: filePath });
+  try {
+    for (let pageIndex = 0; pageIndex < pdf.pages.length; pageIndex++) {
+      if ((await pageRasterizer.getPageComments(pdf, pageIndex)).length > 0) return true;
+    }
+    return false;
+  } finally {
+    pageRasterizer.closeDocument(pdf);
+  }
 }

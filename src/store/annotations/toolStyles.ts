@@ -4,7 +4,7 @@ import { getLegibleStrokeWidth, type StrokeWidthChoice } from '../../utils/annot
 import type { Preference, PreferenceStore } from '../preferences/PreferenceStore';
 import { ANNOTATION_COLOR_PREFERENCE } from '../settings/annotationDefaults';
 
-export type ToolStyle = AnnotationStyle & StrokeWidthChoice;
+type ToolStyle = AnnotationStyle & StrokeWidthChoice;
 
 type ToolStyles = Partial<Record<AnnotationType, Partial<ToolStyle>>>;
 

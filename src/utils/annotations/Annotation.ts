@@ -7,7 +7,7 @@ export type ShapeType = (typeof SHAPE_TYPES)[number];
 /** The types that a drag draws. */
 export type DrawingType = ShapeType | 'highlight' | 'ink';
 /** The types that show an artwork of fixed proportions inside their rectangle. */
-export type ArtworkType = 'note' | 'stamp' | 'image';
+type ArtworkType = 'note' | 'stamp' | 'image';
 export type AnnotationType = DrawingType | ArtworkType;
 
 /** A page as it is displayed: cropped, rotated, in points, with the origin at the top left and y pointing down. */

@@ -16,7 +16,7 @@ const FLATTENED_SUBTYPES = new Set(
 const HIDDEN_FLAG = 2;
 const NO_VIEW_FLAG = 32;
 
-export interface EarlierMarkup {
+interface EarlierMarkup {
   /** The appearance streams. */
   forms: PlacedForm[];
   /** Replacements for the markup that has no appearance stream. */
