@@ -1,4 +1,3 @@
-import { toBase64 } from '@exodus/bytes/base64.js';
 import { formatHexColor } from '../graphics/color';
 import type {
   DisplayItem,
@@ -24,7 +23,8 @@ export class SvgDefinitions {
   readonly elements: string[] = [];
   /** The writer adds a group to `elements` for each entry. */
   readonly idsBySharedItems = new Map<DisplayItem[], string>();
-  private readonly idsByImage = new Map<EncodedImage, string>();
+  /** The writer adds an image to `elements` for each entry. */
+  readonly idsByImage = new Map<EncodedImage, string>();
   private readonly glyphIdsByFont = new Map<FontFace, Map<number, string | null>>();
   private idCount = 0;
 
@@ -46,13 +46,8 @@ export class SvgDefinitions {
 
   /** The image measures one unit per pixel. */
   defineImage(image: EncodedImage): string {
-    let id = this.idsByImage.get(image);
-    if (id === undefined) {
-      const dataUrl = `data:${image.mimeType};base64,${toBase64(image.bytes)}`;
-      const size = `width="${image.width}" height="${image.height}"`;
-      id = this.addElement('image', `${size} preserveAspectRatio="none" href="${dataUrl}"`);
-      this.idsByImage.set(image, id);
-    }
+    const id = this.idsByImage.get(image) ?? this.createId();
+    this.idsByImage.set(image, id);
     return id;
   }
 

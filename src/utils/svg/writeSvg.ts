@@ -17,6 +17,7 @@ import { visitDisplayItems, type DisplayItemVisitor } from '../graphics/visitDis
 import type { TimeSlicer } from '../tasks/TimeSlicer';
 import { formatPathData } from './formatPathData';
 import { SvgDefinitions } from './SvgDefinitions';
+import { writeImageElement } from './writeImageElement';
 
 function formatTransformAttribute(transform: Matrix): string {
   return ` transform="matrix(${formatMatrix(transform)})"`;
@@ -120,6 +121,9 @@ export async function writeSvg(displayList: DisplayList, timeSlicer: TimeSlicer)
   for (const [items, id] of definitions.idsBySharedItems) {
     const elements = await writeElements(items);
     definitions.elements.push(`<g id="${id}">${elements}</g>`);
+  }
+  for (const [image, id] of definitions.idsByImage) {
+    definitions.elements.push(await writeImageElement(image, id, timeSlicer));
   }
 
   const width = formatNumber(displayList.width);

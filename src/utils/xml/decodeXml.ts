@@ -9,14 +9,28 @@ const ENCODING_DECLARATION_PATTERN = /<\?xml[^>]*\sencoding\s*=\s*["']([^"']+)/;
 
 /** Decodes `bytes` in the encoding that their byte order mark or XML declaration names. */
 export async function decodeXml(bytes: Uint8Array, timeSlicer?: TimeSlicer): Promise<string> {
+  return (await decodeXmlChunks(bytes, timeSlicer)).join('');
+}
+
+/** Returns the text of `decodeXml` in chunks, each of which ends before a `<` or at the end of the document. */
+export async function decodeXmlChunks(bytes: Uint8Array, timeSlicer?: TimeSlicer): Promise<string[]> {
   const decoder = new TextDecoder(getBOMEncoding(bytes) ?? getDeclaredEncoding(bytes));
-  const texts: string[] = [];
+  const chunks: string[] = [];
+  let pendingText = '';
   for (let offset = 0; offset < bytes.length; offset += CHUNK_BYTES) {
     if (timeSlicer?.isSliceExpired()) await timeSlicer.startNextSlice();
     const endOffset = offset + CHUNK_BYTES;
-    texts.push(decoder.decode(bytes.subarray(offset, endOffset), { stream: endOffset < bytes.length }));
+    const isLastChunk = endOffset >= bytes.length;
+    const text = decoder.decode(bytes.subarray(offset, endOffset), { stream: !isLastChunk });
+    const splitIndex = isLastChunk ? text.length : text.lastIndexOf('<');
+    if (splitIndex === -1) {
+      pendingText += text;
+    } else {
+      chunks.push(pendingText + text.slice(0, splitIndex));
+      pendingText = text.slice(splitIndex);
+    }
   }
-  return texts.join('');
+  return chunks;
 }
 
 function getDeclaredEncoding(bytes: Uint8Array): string {

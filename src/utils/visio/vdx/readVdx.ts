@@ -1,5 +1,5 @@
 import type { TimeSlicer } from '../../tasks/TimeSlicer';
-import { decodeXml } from '../../xml/decodeXml';
+import { decodeXmlChunks } from '../../xml/decodeXml';
 import { createListReader, createTextReader, type ElementReader, type XmlAttributes } from '../../xml/ElementReader';
 import { parseXml } from '../../xml/parseXml';
 import { XmlSyntaxError } from '../../xml/XmlSyntaxError';
@@ -26,9 +26,11 @@ const MAJOR_VERSION_SHIFT = 26;
 
 /** Reads a .vdx file. The shapes of a page or master are parsed when they are first needed. */
 export async function readVdx(bytes: Uint8Array, timeSlicer: TimeSlicer): Promise<VisioDocument> {
-  const xml = restoreControlCharacters(await decodeXml(bytes, timeSlicer));
-  const { outlineXml, shapeListXmls } = extractShapeLists(xml);
-  const outlineReader = new OutlineReader(shapeListXmls, xml.includes(DIA_SIGNATURE));
+  const xmlChunks = await decodeXmlChunks(bytes, timeSlicer);
+  await restoreControlCharacters(xmlChunks, timeSlicer);
+  const { outlineXml, shapeLists } = await extractShapeLists(xmlChunks, timeSlicer);
+  const [head = ''] = xmlChunks;
+  const outlineReader = new OutlineReader(shapeLists, head.includes(DIA_SIGNATURE));
   const documentReader = createListReader('VisioDocument', () => outlineReader);
   try {
     await parseXml(outlineXml, documentReader, timeSlicer);
@@ -53,7 +55,7 @@ class OutlineReader implements ElementReader {
   private readonly tablesReader = createDocumentTablesReader(this.tables, this.syntax.readSheetChild);
 
   constructor(
-    private readonly shapeListXmls: readonly string[],
+    private readonly shapeLists: readonly string[][],
     private readonly isDiaExport: boolean,
   ) {}
 
@@ -117,27 +119,27 @@ class OutlineReader implements ElementReader {
     header: Header,
   ): { item: Header & Pick<Page, 'loadContents'>; reader: ElementReader } {
     const connections: Connection[] = [];
-    let shapeListXml = '';
+    let xmlChunks: string[] = [];
 
     const item = {
       ...header,
-      loadContents: (timeSlicer: TimeSlicer) => this.readContents(shapeListXml, connections, timeSlicer),
+      loadContents: (timeSlicer: TimeSlicer) => this.readContents(xmlChunks, connections, timeSlicer),
     };
     const readChild: ElementReader['readChild'] = (name, getAttributes) => {
       if (name === 'PageSheet') return createPageSheetReader(item, getAttributes(), this.syntax.readSheetChild);
       if (name === 'Connects') return createConnectsReader(connections);
-      if (name === 'Shapes') shapeListXml += this.shapeListXmls[Number(getAttributes().ListIndex)] ?? '';
+      if (name === 'Shapes') xmlChunks = xmlChunks.concat(this.shapeLists[Number(getAttributes().ListIndex)] ?? []);
       return undefined;
     };
     return { item, reader: { readChild } };
   }
 
   private async readContents(
-    shapeListXml: string,
+    xmlChunks: readonly string[],
     connections: Connection[],
     timeSlicer: TimeSlicer,
   ): Promise<PageContents> {
-    const contentsXml = `<PageContents>${shapeListXml}</PageContents>`;
+    const contentsXml = ['<PageContents>', ...xmlChunks, '</PageContents>'].join('');
     const { shapes, damageReason = this.damageReason } = await readPageContents(contentsXml, this.syntax, timeSlicer);
     if (this.isDiaExport) restoreZeroLocalPins(shapes);
     return { shapes, connections: connections.concat(findUnlistedConnections(shapes, connections)), damageReason };

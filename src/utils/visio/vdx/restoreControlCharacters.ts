@@ -1,3 +1,5 @@
+import type { TimeSlicer } from '../../tasks/TimeSlicer';
+
 const VISIO_2002_NAMESPACE = 'urn:schemas-microsoft-com:office:visio';
 
 /** Visio 2002 writes a control character at its offset from U+E000. NUL stands for an empty string. */
@@ -7,8 +9,17 @@ const CONTROL_CHARACTERS = [
   { text: '\n', spellings: ['&#xe00a;', '&#xE00A;', '&#57354;', '\ue00a'] },
 ];
 
-export function restoreControlCharacters(xml: string): string {
-  if (!xml.includes(`${VISIO_2002_NAMESPACE}'`) && !xml.includes(`${VISIO_2002_NAMESPACE}"`)) return xml;
+/** Replaces the items of `xmlChunks`, so that the document is never in memory twice. */
+export async function restoreControlCharacters(xmlChunks: string[], timeSlicer: TimeSlicer): Promise<void> {
+  const [head = ''] = xmlChunks;
+  if (!head.includes(`${VISIO_2002_NAMESPACE}'`) && !head.includes(`${VISIO_2002_NAMESPACE}"`)) return;
+  for (const index of xmlChunks.keys()) {
+    if (timeSlicer.isSliceExpired()) await timeSlicer.startNextSlice();
+    xmlChunks[index] = restoreChunk(xmlChunks[index]);
+  }
+}
+
+function restoreChunk(xml: string): string {
   let restoredXml = xml;
   // On Hermes, substring searches are much faster than a pattern over the whole file.
   for (const { text, spellings } of CONTROL_CHARACTERS) {

@@ -16,7 +16,9 @@ export async function readContentsPart(
     readSheetChild,
     createForeignDataReader: setLoader =>
       createListReader('Rel', attributes =>
-        setLoader(() => loadPicture(opcPackage, partName, getRelationshipId(attributes))),
+        setLoader(pictureTimeSlicer =>
+          loadPicture(opcPackage, partName, getRelationshipId(attributes), pictureTimeSlicer),
+        ),
       ),
   };
   return readPageContents(await opcPackage.readXml(partName, timeSlicer), syntax, timeSlicer);
@@ -31,9 +33,10 @@ async function loadPicture(
   opcPackage: OpcPackage,
   sourcePartName: string,
   relationshipId: string | undefined,
+  timeSlicer: TimeSlicer | undefined,
 ): Promise<Uint8Array> {
   const { partName } = await opcPackage.getRelationship(sourcePartName, relationshipId);
   // An embedded object refers to its preview picture.
   const [previewPartName] = await opcPackage.findRelatedParts(partName, 'image');
-  return opcPackage.readSharedBytes(previewPartName ?? partName);
+  return opcPackage.readSharedBytes(previewPartName ?? partName, timeSlicer);
 }

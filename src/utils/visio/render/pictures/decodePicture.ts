@@ -68,7 +68,7 @@ export async function decodePicture(
   context: RenderContext,
 ): Promise<Picture> {
   validateMatrix(placement);
-  const storedBytes = await foreignData.loadBytes();
+  const storedBytes = await foreignData.loadBytes(context.timeSlicer);
   const bytes = detectPictureFormat(storedBytes) === 'ole' ? await loadOlePreview(storedBytes) : storedBytes;
   const format = detectPictureFormat(bytes);
   if (format === 'emf' || format === 'wmf') return loadMetafile(bytes, getPlaybackSize(placement), context);
