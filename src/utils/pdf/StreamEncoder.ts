@@ -3,7 +3,6 @@ import { Zlib } from 'fflate';
 import type { PDFContext, PDFStream } from 'pdf-lib';
 import { concatBytes } from '../images/concatBytes';
 import type { TimeSlicer } from '../tasks/TimeSlicer';
-import { EncodedStream } from './EncodedStream';
 import type { PdfDictionary } from './pdfObjects';
 
 /**
@@ -41,7 +40,7 @@ export class StreamEncoder {
       if (compressor) compressor.push(bytes, offset + CHUNK_BYTES >= content.length);
       else outputChunks.push(bytes);
     }
-    return new EncodedStream(this.context, concatBytes(outputChunks), {
+    return this.context.stream(concatBytes(outputChunks), {
       ...dictionary,
       Filter: compressor && 'FlateDecode',
     });

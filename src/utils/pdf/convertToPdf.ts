@@ -11,6 +11,7 @@ import type { ConvertSettings } from './convertSettings';
 import { addBookmarks, addLinks, type ConvertedPage } from './navigation';
 import { computePageLayout, getDrawingSize } from './pageLayout';
 import { PdfWriter } from './PdfWriter';
+import { serializePdf } from './serializePdf';
 
 export interface ConvertRequest {
   /** At least one page, in output order. */
@@ -94,6 +95,5 @@ export async function convertToPdf(
   await writer.finish();
   addLinks(document, pages);
   if (settings.bookmarks) addBookmarks(document, pages);
-  // pdf-lib yields through timers, which Android stops while the app is in the background.
-  return document.save({ useObjectStreams: false, updateFieldAppearances: false, objectsPerTick: Infinity });
+  return serializePdf(document.context, timeSlicer);
 }

@@ -10,7 +10,6 @@ import {
 } from '../images/ImageProcessor';
 import { readJpegInfo } from '../images/jpegSegments';
 import { PNG_COLOR_TYPES, readPngInfo, type PngInfo } from '../images/readPngInfo';
-import { EncodedStream } from './EncodedStream';
 import type { PdfDictionary } from './pdfObjects';
 
 interface ImageStreamOptions {
@@ -33,7 +32,7 @@ function getImageEntries({ width, height }: Size, filterName?: string): PdfDicti
 
 function createJpegStream(context: PDFContext, bytes: Uint8Array): PDFStream {
   const info = readJpegInfo(bytes);
-  return new EncodedStream(context, bytes, {
+  return context.stream(bytes, {
     ...getImageEntries(info, 'DCTDecode'),
     ...JPEG_COLOR_ENTRIES_BY_COMPONENT_COUNT[info.componentCount],
   });
@@ -44,17 +43,12 @@ function createOpaquePngStream(context: PDFContext, info: PngInfo): PDFStream {
   const { width, bitDepth, colorType, palette } = info;
   const isRgb = colorType === PNG_COLOR_TYPES.rgb;
   const directColorSpace = isRgb ? 'DeviceRGB' : 'DeviceGray';
-  return new EncodedStream(context, concatBytes(info.dataChunks), {
+  return context.stream(concatBytes(info.dataChunks), {
     ...getImageEntries(info, 'FlateDecode'),
     BitsPerComponent: bitDepth,
     ColorSpace:
       colorType === PNG_COLOR_TYPES.indexed && palette
-        ? [
-            'Indexed',
-            'DeviceRGB',
-            Math.floor(palette.length / 3) - 1,
-            context.register(new EncodedStream(context, palette)),
-          ]
+        ? ['Indexed', 'DeviceRGB', Math.floor(palette.length / 3) - 1, context.register(context.stream(palette))]
         : directColorSpace,
     DecodeParms: { Predictor: 15, Colors: isRgb ? 3 : 1, BitsPerComponent: bitDepth, Columns: width },
   });
@@ -63,11 +57,10 @@ function createOpaquePngStream(context: PDFContext, info: PngInfo): PDFStream {
 function createSampleStream(context: PDFContext, samples: ImageSamples, isGrayscale: boolean): PDFStream {
   const entries = getImageEntries(samples, 'FlateDecode');
   const { colorBytes, alphaBytes } = samples;
-  return new EncodedStream(context, colorBytes, {
+  return context.stream(colorBytes, {
     ...entries,
     ColorSpace: isGrayscale ? 'DeviceGray' : 'DeviceRGB',
-    SMask:
-      alphaBytes && context.register(new EncodedStream(context, alphaBytes, { ...entries, ColorSpace: 'DeviceGray' })),
+    SMask: alphaBytes && context.register(context.stream(alphaBytes, { ...entries, ColorSpace: 'DeviceGray' })),
   });
 }
 
@@ -99,6 +92,6 @@ export async function createImageStream(
   } catch (error) {
     if (!(error instanceof ImageFormatError)) throw error;
     const entries = { ...getImageEntries({ width: 1, height: 1 }), ColorSpace: 'DeviceGray' };
-    return new EncodedStream(context, Uint8Array.of(PLACEHOLDER_GRAY_LEVEL), entries);
+    return context.stream(Uint8Array.of(PLACEHOLDER_GRAY_LEVEL), entries);
   }
 }

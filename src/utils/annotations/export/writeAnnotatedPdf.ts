@@ -3,6 +3,7 @@ import { getErrorMessage } from '../../errors';
 import type { DisplayItem, DisplayList } from '../../graphics/displayList';
 import type { EncodedImage } from '../../images/ImageProcessor';
 import { PdfWriter } from '../../pdf/PdfWriter';
+import { serializePdf } from '../../pdf/serializePdf';
 import { TimeSlicer } from '../../tasks/TimeSlicer';
 import type { EngineEnvironment } from '../../visio/Diagram';
 import { isDrawingType, type Annotation, type AnnotationDraft, type PageGeometry } from '../Annotation';
@@ -13,7 +14,6 @@ import { addNotesPages, type NotesLabels } from './addNotesPages';
 import type { ExportContext, ExportPage } from './ExportContext';
 import { flattenPage } from './flattenPage';
 import type { Note } from './noteMarkers';
-import { serializePdf } from './serializePdf';
 
 /** pdf-lib's parser yields through a timer after this many objects, which is about one time slice on Hermes. */
 const PARSED_OBJECTS_PER_TICK = 100;

@@ -1,3 +1,4 @@
+import type { TimeSlicer } from '../../tasks/TimeSlicer';
 import type { ResolvedShape } from '../inheritance/ResolvedShape';
 import type { Page } from '../model/VisioDocument';
 import type { Layer } from '../render/layers';
@@ -28,18 +29,20 @@ export interface InspectionContext {
   foregroundPages: readonly Page[];
   layers: readonly Layer[];
   referencedShapeIds: ReadonlySet<number | undefined>;
+  timeSlicer: TimeSlicer;
 }
 
 /** A group with this `DisplayMode` shows its members only. */
 const HIDDEN_DISPLAY_MODE = 0;
 
-export function inspectShapes(
+export async function inspectShapes(
   shapes: readonly ResolvedShape[],
   parent: Pick<InspectedShape, 'placement' | 'isDataGraphic'>,
   context: InspectionContext,
-): InspectedShape[] {
+): Promise<InspectedShape[]> {
   const inspectedShapes: InspectedShape[] = [];
   for (const shape of shapes) {
+    if (context.timeSlicer.isSliceExpired()) await context.timeSlicer.startNextSlice();
     if (isShapeOmitted(shape, 'screen')) continue;
     const isDataGraphic = parent.isDataGraphic || isDataGraphicCallout(shape);
     const inspectedShape: InspectedShape = {
@@ -52,7 +55,8 @@ export function inspectShapes(
       isDataGraphic,
       children: [],
     };
-    inspectedShape.children = inspectShapes(shape.children, inspectedShape, context);
+    if (shape.children.length > 0)
+      inspectedShape.children = await inspectShapes(shape.children, inspectedShape, context);
     inspectedShapes.push(inspectedShape);
   }
   return inspectedShapes;

@@ -31,13 +31,13 @@ export async function indexPage(
     const { pageSheet, shapes, connections } = await resolver.resolvePage(stackedPage, timeSlicer);
     const gluedShapeIds = connections.flatMap(({ fromShapeId, toShapeId }) => [fromShapeId, toShapeId]);
     const referencedShapeIds = new Set(isForeground ? gluedShapeIds.concat(commentedShapeIds) : []);
-    const context = { ...pageContext, layers: getLayers(pageSheet), referencedShapeIds };
+    const context = { ...pageContext, layers: getLayers(pageSheet), referencedShapeIds, timeSlicer };
     const usedLayers = new Set<Layer>();
-    for (const shape of shapes) {
-      if (timeSlicer.isSliceExpired()) await timeSlicer.startNextSlice();
-      for (const root of inspectShapes([shape], { placement, isDataGraphic: false }, context)) {
-        for (const member of flattenShape(root)) for (const layer of member.placement.layers) usedLayers.add(layer);
-        addObjects(root, isForeground);
+    for (const root of await inspectShapes(shapes, { placement, isDataGraphic: false }, context)) {
+      for (const member of flattenShape(root)) for (const layer of member.placement.layers) usedLayers.add(layer);
+      for (const objectShapes of splitIntoObjects(root)) {
+        if (timeSlicer.isSliceExpired()) await timeSlicer.startNextSlice();
+        addObject(objectShapes, isForeground);
       }
     }
     if (!isForeground) return;
@@ -45,17 +45,15 @@ export async function indexPage(
     connectObjects(index.objects, connections);
   }
 
-  function addObjects(root: InspectedShape, isForeground: boolean): void {
-    for (const objectShapes of splitIntoObjects(root)) {
-      let object = createPageObject(index.objects.length, objectShapes);
-      if (overviewTransform) object = transformObject(object, overviewTransform);
-      if (!isOnPage(object.bounds, pageRect)) continue;
-      if (isForeground) {
-        index.objects.push(object);
-      } else if (areLayersShown(objectShapes[0].placement.layers, { target: 'screen' })) {
-        // A background page has shape ids and layers of its own, and the user cannot switch those layers.
-        index.objects.push({ ...object, shapeIds: [], layerIds: [] });
-      }
+  function addObject(objectShapes: InspectedShape[], isForeground: boolean): void {
+    let object = createPageObject(index.objects.length, objectShapes);
+    if (overviewTransform) object = transformObject(object, overviewTransform);
+    if (!isOnPage(object.bounds, pageRect)) return;
+    if (isForeground) {
+      index.objects.push(object);
+    } else if (areLayersShown(objectShapes[0].placement.layers, { target: 'screen' })) {
+      // A background page has shape ids and layers of its own, and the user cannot switch those layers.
+      index.objects.push({ ...object, shapeIds: [], layerIds: [] });
     }
   }
 

@@ -1,7 +1,7 @@
 import { utf8fromString } from '@exodus/bytes/utf8.js';
 import { PDFDict, PDFHeader, PDFName, PDFStream, type PDFContext, type PDFObject, type PDFRef } from 'pdf-lib';
-import { concatBytes } from '../../images/concatBytes';
-import type { TimeSlicer } from '../../tasks/TimeSlicer';
+import { concatBytes } from '../images/concatBytes';
+import type { TimeSlicer } from '../tasks/TimeSlicer';
 
 const LINEARIZED_KEY = PDFName.of('Linearized');
 const FREE_ENTRY = '0000000000 65535 f \n';
@@ -39,8 +39,8 @@ function formatEntry({ generationNumber }: PDFRef, offset: number): string {
 }
 
 /**
- * Writes the file structure (ISO 32000-1, 7.5). pdf-lib's `save` cannot be canceled, and copies the streams of a loaded
- * file byte by byte, which takes Hermes 70 ms per MB.
+ * Writes the file structure (ISO 32000-1, 7.5). pdf-lib's `save` cannot be canceled, and copies streams byte by byte,
+ * which takes Hermes 70 ms per MB.
  */
 export async function serializePdf(context: PDFContext, timeSlicer: TimeSlicer): Promise<Uint8Array> {
   const sink = new ByteSink();
