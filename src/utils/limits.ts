@@ -4,12 +4,12 @@ export const LIMITS = {
   inflatedFileBytes: 500 * 1024 * 1024,
   pageCount: 2_000,
   nestingDepth: 100,
-  shapesPerPage: 200_000,
-  instancedShapesPerPage: 500_000,
+  shapesPerPage: 50_000,
+  instancedShapesPerPage: 100_000,
   segmentsPerPage: 1_000_000,
   charactersPerPage: 1_000_000,
   imagePixels: 100_000_000,
-  metafileRecords: 500_000,
+  metafileRecords: 250_000,
 } as const;
 
 export type LimitName = keyof typeof LIMITS;

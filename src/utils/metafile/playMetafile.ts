@@ -12,6 +12,8 @@ import { readWmf } from './wmf/readWmf';
 
 /** Each copy and paste between programs can wrap a metafile in another. */
 const MAX_NESTING_DEPTH = 8;
+/** Each playback counts as this many records, because setting it up costs far more than a record. */
+const RECORDS_PER_PLAYBACK = 100;
 
 /** Returns the `pixelFrame` of `MetafileDrawing`. */
 async function collectOperations(bytes: Uint8Array, playback: Playback): Promise<Rect | undefined> {
@@ -31,6 +33,7 @@ export async function playMetafile(
   playedTotals: Playback['playedTotals'] = { recordCount: 0, byteCount: 0 },
 ): Promise<MetafileDrawing> {
   if (nestingDepth > MAX_NESTING_DEPTH) throw new ImageFormatError(`metafile has nestingDepth ${nestingDepth}`);
+  playedTotals.recordCount += RECORDS_PER_PLAYBACK;
   playedTotals.byteCount += bytes.length;
   enforceLimit('inflatedPartBytes', playedTotals.byteCount);
   const playback: Playback = {

@@ -2,6 +2,7 @@ import { ByteReader } from '../../binary/ByteReader';
 import type { Point, Rect } from '../../graphics/geometry';
 import { MILLIMETERS_PER_INCH } from '../../graphics/units';
 import { ImageFormatError } from '../../images/ImageFormatError';
+import { enforceLimit } from '../../limits';
 import { mapRect } from '../coordinates';
 import { EmfPlusPlayer } from '../emfPlus/EmfPlusPlayer';
 import { DeviceContext } from '../gdi/DeviceContext';
@@ -79,6 +80,17 @@ function getEmfPlusRecords({ type, reader }: MetafileRecord): Uint8Array | undef
   return reader.skip(4).readUint32() === EMF_PLUS_IDENTIFIER ? reader.readBytes(reader.remainingBytes) : undefined;
 }
 
+/** Much faster than playing, so that a file over the limit is refused at once. */
+function enforceRecordLimit(bytes: Uint8Array): void {
+  const reader = new ByteReader(bytes);
+  for (let offset = 0, recordCount = 1; offset + RECORD_HEADER_BYTES <= bytes.length; recordCount++) {
+    const byteCount = reader.seek(offset + 4).readUint32();
+    if (byteCount < RECORD_HEADER_BYTES) return;
+    enforceLimit('metafileRecords', recordCount);
+    offset += byteCount;
+  }
+}
+
 function startsWithEmfPlus(bytes: Uint8Array): boolean {
   const reader = new ByteReader(bytes);
   const secondRecord = readRecord(reader) && readRecord(reader);
@@ -92,6 +104,7 @@ function startsWithEmfPlus(bytes: Uint8Array): boolean {
  * where the EMF+ player asks for them. The GDI records skipped until then still set up the state for those.
  */
 export async function playEmf(bytes: Uint8Array, playback: Playback): Promise<Rect> {
+  enforceRecordLimit(bytes);
   const { pixelFrame, pixelsPerMillimeter } = readHeader(bytes);
   const deviceToOutput = mapRect(pixelFrame, { x: 0, y: 0, ...playback.outputSize });
   const device = new DeviceContext(playback, deviceToOutput, pixelsPerMillimeter);

@@ -1,4 +1,4 @@
-import { enforceLimit } from '../../limits';
+import { enforceLimit, LIMITS } from '../../limits';
 import type { TimeSlicer } from '../../tasks/TimeSlicer';
 
 const WINDOW_LENGTH = 4096;
@@ -10,6 +10,8 @@ const MAX_GROUP_OUTPUT_LENGTH = 8 * MAX_MATCH_LENGTH;
 const MIN_NATIVE_COPY_LENGTH = 6;
 // Sizes the first output buffer, so that a small stream rarely needs a second one.
 const TYPICAL_EXPANSION = 5;
+// A match takes two bytes.
+const MAX_EXPANSION = MAX_MATCH_LENGTH / 2;
 const BLOCK_INPUT_LENGTH = 16 * 1024;
 
 export function decompress(input: Uint8Array): Uint8Array {
@@ -27,6 +29,18 @@ export async function decompressInSlices(input: Uint8Array, timeSlicer: TimeSlic
   return decompressor.getOutput();
 }
 
+/** Much faster than decompressing, and allocates nothing. */
+function measureOutputLength(input: Uint8Array): number {
+  let outputLength = 0;
+  for (let offset = 0; offset < input.length;) {
+    for (let flags = input[offset++] | 0x100; flags > 1 && offset < input.length; flags >>= 1) {
+      outputLength += flags & 1 ? 1 : (input[offset + 1] & 0x0f) + MIN_MATCH_LENGTH;
+      offset += flags & 1 ? 1 : 2;
+    }
+  }
+  return outputLength;
+}
+
 /** LZSS: each flag byte announces a group of eight items, which are literal bytes or matches in the last 4096 bytes. */
 class Decompressor {
   private inputOffset = 0;
@@ -34,6 +48,9 @@ class Decompressor {
   private outputLength = 0;
 
   constructor(private readonly input: Uint8Array) {
+    if (input.length * MAX_EXPANSION > LIMITS.inflatedPartBytes) {
+      enforceLimit('inflatedPartBytes', measureOutputLength(input));
+    }
     const expectedLength = Math.min(input.length, BLOCK_INPUT_LENGTH) * TYPICAL_EXPANSION;
     this.output = new Uint8Array(Math.max(expectedLength, input.length) + MAX_GROUP_OUTPUT_LENGTH);
   }
@@ -86,7 +103,6 @@ class Decompressor {
     }
     this.inputOffset = inputOffset;
     this.outputLength = outputLength;
-    enforceLimit('inflatedPartBytes', outputLength);
   }
 
   private growOutput(): Uint8Array {
