@@ -43,7 +43,7 @@ export function planExport(sources: ShareSources, choice: ShareChoice): ExportPl
   if (choice.format === 'original' || !pdfSource) return { source: original, mode: 'stored' };
   if (pdfSource.kind !== 'pdf') return { source: pdfSource, mode: 'converted' };
   if (choice.format === 'pdf') return { source: pdfSource, mode: 'annotations' };
-  // Without text there is no page. Notes that came with an imported PDF are listed too, though they show no switch.
+  // Without text, the export appends no page.
   return { source: pdfSource, mode: choice.includesNotesPage ? 'flattenedWithNotes' : 'flattened' };
 }
 
