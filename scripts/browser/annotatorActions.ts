@@ -1,9 +1,7 @@
 import sharp from 'sharp';
 import type { Point } from '../../src/utils/graphics/geometry';
 import type { NamedFile, PreviewApp } from './PreviewApp';
-import { openSampleDiagram, waitForPageBounds } from './viewerActions';
-
-const SAMPLE_PAGE_WIDTH_PT = 792;
+import { openSampleDiagram, tapSamplePoint, toScreenPoints, waitForPageBounds } from './viewerActions';
 
 /** A wall with a cable duct and a socket outlet. */
 const PHOTO_SVG = `<svg xmlns="http://www.w3.org/2000/svg" width="1200" height="900" viewBox="0 0 120 90">
@@ -31,19 +29,8 @@ export async function markUpSample(app: PreviewApp): Promise<void> {
   await waitForAnnotator(app);
 }
 
-async function toScreenPoints(app: PreviewApp, pagePoints: Point[]): Promise<Point[]> {
-  const bounds = await waitForPageBounds(app);
-  const scale = bounds.width / SAMPLE_PAGE_WIDTH_PT;
-  return pagePoints.map(({ x, y }) => ({ x: bounds.x + x * scale, y: bounds.y + y * scale }));
-}
-
 async function dragOnSample(app: PreviewApp, ...pagePoints: Point[]): Promise<void> {
   await app.touchScreen.dragFinger(...(await toScreenPoints(app, pagePoints)));
-}
-
-export async function tapOnSample(app: PreviewApp, pagePoint: Point): Promise<void> {
-  const [screenPoint] = await toScreenPoints(app, [pagePoint]);
-  await app.touchScreen.tapPoint(screenPoint);
 }
 
 /** Chooses a shape and closes its options, which cover most of a small screen. */
@@ -84,11 +71,11 @@ export async function placeAllAnnotations(app: PreviewApp): Promise<void> {
 
   await app.tapButton('Stamp');
   await app.tapButton('Approved');
-  await tapOnSample(app, ANNOTATION_POINTS.stamp);
+  await tapSamplePoint(app, ANNOTATION_POINTS.stamp);
   await app.getButton('Duplicate').waitFor();
 
   await app.tapButton('Text note');
-  await tapOnSample(app, ANNOTATION_POINTS.note);
+  await tapSamplePoint(app, ANNOTATION_POINTS.note);
   await app.page.getByLabel('Note text').fill('Switch 2C has no free port. Order a 48-port model before Friday.');
   await app.tapButton('Done');
 }

@@ -41,10 +41,16 @@ export async function importAndOpenDiagram(app: PreviewApp, file: NamedFile): Pr
   await waitForViewer(app);
 }
 
-export async function tapSamplePoint(app: PreviewApp, { x, y }: Point): Promise<void> {
+/** `pagePoints` are on the first page of the sample. */
+export async function toScreenPoints(app: PreviewApp, pagePoints: Point[]): Promise<Point[]> {
   const bounds = await waitForPageBounds(app);
   const scale = bounds.width / SAMPLE_PAGE_WIDTH_PT;
-  await app.touchScreen.tapPoint({ x: bounds.x + x * scale, y: bounds.y + y * scale });
+  return pagePoints.map(({ x, y }) => ({ x: bounds.x + x * scale, y: bounds.y + y * scale }));
+}
+
+export async function tapSamplePoint(app: PreviewApp, pagePoint: Point): Promise<void> {
+  const [screenPoint] = await toScreenPoints(app, [pagePoint]);
+  await app.touchScreen.tapPoint(screenPoint);
 }
 
 /** Taps a control of a sheet that is still opening. Playwright would scroll it into view and so displace the sheet. */

@@ -1,13 +1,7 @@
 import { buildEncryptedPdf } from '../../../test/builders/encryptedPdf';
-import {
-  ANNOTATION_POINTS,
-  drawShape,
-  markUpSample,
-  placeAllAnnotations,
-  tapOnSample,
-} from '../../browser/annotatorActions';
+import { ANNOTATION_POINTS, drawShape, markUpSample, placeAllAnnotations } from '../../browser/annotatorActions';
 import type { PreviewApp } from '../../browser/PreviewApp';
-import { findText, openSampleDiagram } from '../../browser/viewerActions';
+import { findText, openSampleDiagram, tapSamplePoint } from '../../browser/viewerActions';
 import type { ScreenshotFlow } from '../ScreenshotFlow';
 
 const PAGE_CENTER = { x: 396, y: 306 };
@@ -29,12 +23,12 @@ export const flows: ScreenshotFlow[] = [
       await app.getButton('Question').locator('svg').waitFor();
       await captureState('annotator-stamp-picker');
       await app.tapButton('Approved');
-      await tapOnSample(app, { x: 630, y: 240 });
+      await tapSamplePoint(app, { x: 630, y: 240 });
       await app.getButton('Duplicate').waitFor();
       await app.waitForText('Saved');
       await captureState('annotator-selection');
       await app.tapButton('Text note');
-      await tapOnSample(app, { x: 200, y: 240 });
+      await tapSamplePoint(app, { x: 200, y: 240 });
       await app.page.getByLabel('Note text').fill('Label both uplinks before handover.');
       await app.page.getByRole('switch', { name: 'Show text on the page' }).tap();
       await captureState('annotator-note-editor');
@@ -59,7 +53,7 @@ export const flows: ScreenshotFlow[] = [
       await app.page.getByTestId('detail-tile').first().waitFor();
       await captureState('annotator-find');
       await app.tapButton('Close Find');
-      await tapOnSample(app, ANNOTATION_POINTS.oval);
+      await tapSamplePoint(app, ANNOTATION_POINTS.oval);
       await app.getButton('Change style').waitFor();
       await captureState('annotator-zoomed-selection');
       await app.tapButton('Change style');
@@ -89,7 +83,7 @@ export const flows: ScreenshotFlow[] = [
       await app.page.getByLabel('Stamp text').fill('AS BUILT 竣工図');
       await captureState('annotator-custom-stamp');
       await app.tapButton('Use stamp');
-      await tapOnSample(app, PAGE_CENTER);
+      await tapSamplePoint(app, PAGE_CENTER);
       await app.tapButton('Add comment');
       await captureState('annotator-comment-editor');
     },

@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
@@ -38,11 +38,13 @@ interface AnnotatorProps {
 }
 
 /** Makes going back first close the style panel, and then leave the tool or the selection. */
-function useToolBackNavigation(controller: ToolController): void {
+function useToolBackNavigation(controller: ToolController, isEditing: boolean): void {
   const { setOptions } = useNavigation<RootNavigation>();
-  const { tool, selection, isStylePanelOpen } = useToolState(controller);
-  const isEditing = tool !== 'select' || selection !== undefined;
-  useBackButton(isEditing, () => (isStylePanelOpen ? controller.toggleStylePanel() : controller.selectTool('select')));
+  const { isStylePanelOpen } = useToolState(controller);
+  const isFocused = useIsFocused();
+  useBackButton(isFocused && isEditing, () =>
+    isStylePanelOpen ? controller.toggleStylePanel() : controller.selectTool('select'),
+  );
   // On iOS, a drag from the left edge would otherwise leave the screen.
   useEffect(() => setOptions({ gestureEnabled: !isEditing }), [setOptions, isEditing]);
 }
@@ -59,7 +61,8 @@ export function Annotator({ document, openedPdf, initialPosition }: AnnotatorPro
   const find = usePdfFind(pdf);
   const [sheet, setSheet] = useState<OpenSheet>();
   const { insetProps, handlePanelLayout } = useViewportInsets(controller, navigation, find.isOpen);
-  useToolBackNavigation(controller);
+  const isEditing = tool !== 'select' || selection !== undefined;
+  useToolBackNavigation(controller, isEditing);
   useAnnouncement(selection && t('selection.announcement', { name: getAnnotationName(selection) }));
 
   // Find covers Undo and Redo, so it closes when the user starts to mark up a match.
@@ -107,6 +110,7 @@ export function Annotator({ document, openedPdf, initialPosition }: AnnotatorPro
           currentMatchKey={find.currentMatchKey}
           initialTarget={initialPosition}
           {...insetProps}
+          isBackSwipeDisabled={isEditing}
           accessibilityLabel={t('viewportLabel', {
             pageNumber: navigation.currentPageIndex + 1,
             pageCount: pdf.pages.length,

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import type { PdfMatch } from '../../../store/annotations/pdfContent';
 import { createSnippet } from '../../../utils/search/snippet';
@@ -7,7 +8,7 @@ import type { PdfFind } from '../usePdfFind';
 import type { PdfNavigation } from '../usePdfNavigation';
 
 export function PdfFindBar({ find, navigation }: { find: PdfFind; navigation: PdfNavigation }): ReactElement {
-  useBackButton(true, find.closeFind);
+  useBackButton(useIsFocused(), find.closeFind);
 
   function selectMatch({ key, pageIndex, rects }: PdfMatch): void {
     find.setCurrentMatchKey(key);
