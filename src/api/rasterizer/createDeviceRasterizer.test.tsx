@@ -74,7 +74,7 @@ function renderRasterizer() {
     await advanceTime();
     return onSettled;
   }
-  return { fileSystem, foregroundStatus, pageRasterizer, startOpening };
+  return { fileSystem, foregroundStatus, pageRasterizer, RasterizerHost, startOpening };
 }
 
 async function renderReadyRasterizer() {
@@ -210,6 +210,18 @@ describe('recovery', () => {
       expect(onSettled).toHaveBeenCalledWith({ id: 1, pages: [] });
     },
   );
+
+  it('waits for the handshake of the new WebView after the host is mounted again', async () => {
+    const { RasterizerHost, startOpening } = await renderReadyRasterizer();
+    screen.unmount();
+    render(<RasterizerHost />);
+
+    await startOpening('a.svg');
+    expect(mockPostMessage).not.toHaveBeenCalled();
+
+    await sendHandshake();
+    expect(getLastMessage()).toMatchObject({ method: 'getPages' });
+  });
 
   it('rejects a request that ends the web process twice', async () => {
     const onSettled = await (await renderReadyRasterizer()).startOpening('a.svg');

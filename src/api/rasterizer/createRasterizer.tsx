@@ -1,4 +1,4 @@
-import type { ComponentType, ReactNode, Ref } from 'react';
+import { useEffect, type ComponentType, type ReactNode, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import type { AppServices } from '../AppServices';
@@ -30,6 +30,8 @@ export function createRasterizer(
 
   function RasterizerHost(): ReactNode {
     const session = useStore(connection.sessionStore, state => state.session);
+    // Android recreates the activity, and with it the WebView, while the JavaScript runtime keeps running.
+    useEffect(() => () => session && connection.reportProcessGone(session), [session]);
     return (
       <View style={styles.host} aria-hidden>
         {session && (
