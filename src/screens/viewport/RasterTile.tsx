@@ -66,7 +66,8 @@ export function RasterTile(props: RasterTileProps): ReactNode {
         resizeMode="stretch"
         resizeMethod="none"
         fadeDuration={0}
-        onLoad={image.isLoaded ? undefined : () => revealImage(image)}
+        // Android loads the image again when this prop is added or removed.
+        onLoad={() => revealImage(image)}
       />
       {renderOverlay?.(image.plan)}
     </TileFrame>

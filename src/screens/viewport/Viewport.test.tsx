@@ -1,7 +1,7 @@
 import { act, fireEventAsync, renderAsync, screen, waitFor } from '@testing-library/react-native';
 import { createRef } from 'react';
 import { Button, Text } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import { createTestServices } from '../../../test/support/createTestServices';
 import {
   doubleTapOnPage,
@@ -250,5 +250,21 @@ describe('pages', () => {
     await screen.unmountAsync();
 
     expect(pageRasterizer.openDocumentCount).toBe(0);
+  });
+});
+
+describe('the left edge on iOS', () => {
+  const getHitSlop = () => screen.UNSAFE_getByType(GestureDetector).props.gesture.config.hitSlop;
+
+  it('is left to the back swipe', async () => {
+    await renderViewport();
+
+    expect(getHitSlop().left).toBeLessThan(0);
+  });
+
+  it('takes touches while the back swipe is disabled', async () => {
+    await renderViewport({ isBackSwipeDisabled: true });
+
+    expect(getHitSlop().left).toBe(0);
   });
 });

@@ -92,7 +92,12 @@ export function Viewport(props: ViewportProps): ReactElement {
   return (
     <View testID="viewport" style={styles.viewport} onLayout={handleLayout}>
       <SharedCameraContext value={sharedCamera}>
-        <ViewportGestureDetector sharedCamera={sharedCamera} tool={props.tool} onTap={handleTap}>
+        <ViewportGestureDetector
+          sharedCamera={sharedCamera}
+          tool={props.tool}
+          isBackSwipeDisabled={props.isBackSwipeDisabled}
+          onTap={handleTap}
+        >
           <View
             accessible
             accessibilityRole="adjustable"

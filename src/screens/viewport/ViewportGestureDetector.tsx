@@ -1,5 +1,5 @@
 import { useMemo, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector, PointerType, type GestureTouchEvent } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
 import {
@@ -15,10 +15,13 @@ import { useTouchListener } from './useTouchListener';
 import type { ViewportTool, ViewportTouch } from './ViewportProps';
 
 const MS_PER_SECOND = 1000;
+/** react-native-screens gives the back swipe precedence only over scroll views, so any other pan competes with it. */
+const BACK_SWIPE_EDGE_DP = 20;
 
 interface ViewportGestureDetectorProps {
   sharedCamera: SharedCamera;
   tool?: ViewportTool;
+  isBackSwipeDisabled?: boolean;
   onTap(touch: ViewportTouch): void;
   children: ReactNode;
 }
@@ -32,16 +35,19 @@ function toTouchInput({ changedTouches, pointerType }: GestureTouchEvent): Touch
 export function ViewportGestureDetector({
   sharedCamera,
   tool,
+  isBackSwipeDisabled,
   onTap,
   children,
 }: ViewportGestureDetectorProps): ReactElement {
   const listener = useTouchListener(sharedCamera, tool, onTap);
   const touchState = useSharedValue(IDLE_TOUCH_STATE);
   const isTrackpadScroll = useSharedValue(false);
+  const hitSlopLeft = Platform.OS === 'ios' && !isBackSwipeDisabled ? -BACK_SWIPE_EDGE_DP : 0;
 
   const gesture = useMemo(
     () =>
       Gesture.Pan()
+        .hitSlop({ left: hitSlopLeft })
         .enableTrackpadTwoFingerGesture(true)
         .onTouchesDown(event => touchState.set(handleTouchesDown(touchState.get(), toTouchInput(event), listener)))
         .onTouchesMove(event => touchState.set(handleTouchesMove(touchState.get(), toTouchInput(event), listener)))
@@ -62,7 +68,7 @@ export function ViewportGestureDetector({
           const velocity = { x: velocityX / MS_PER_SECOND, y: velocityY / MS_PER_SECOND };
           listener.onRelease({ focalPoint: { x, y }, velocity });
         }),
-    [listener, touchState, isTrackpadScroll],
+    [listener, touchState, isTrackpadScroll, hitSlopLeft],
   );
 
   return (

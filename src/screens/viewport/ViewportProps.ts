@@ -80,6 +80,8 @@ export interface ViewportProps {
   obscuredInsets?: ViewportInsets;
   /** Memoize it, because each new object is copied to the UI thread. */
   tool?: ViewportTool;
+  /** Also takes the touches at the left edge, which iOS otherwise gets for its back swipe. */
+  isBackSwipeDisabled?: boolean;
   /** What a screen reader says for the current page. Swiping up or down there changes the page. */
   accessibilityLabel: string;
   /**
