@@ -9,7 +9,10 @@ import type { StoreContext } from './StoreContext';
 async function createEngineEnvironment(services: AppServices): Promise<EngineEnvironment> {
   const { FontLibrary } = await import('../utils/text/FontLibrary');
   return {
-    fontLibrary: new FontLibrary(fileName => services.bundledAssets.readAsset(`fonts/${fileName}`)),
+    fontLibrary: new FontLibrary(
+      fileName => services.bundledAssets.readAsset(`fonts/${fileName}`),
+      services.yieldToEventLoop,
+    ),
     imageProcessor: services.imageProcessor,
     yieldToEventLoop: services.yieldToEventLoop,
   };

@@ -8,7 +8,10 @@ export class FontLibrary {
   private readonly facesByName: Map<string, Promise<FontkitFace>> = new Map();
   private readonly fontsByKey: Map<string, Promise<SubstituteFont>> = new Map();
 
-  constructor(private readonly fontLoader: FontLoader) {}
+  constructor(
+    private readonly fontLoader: FontLoader,
+    private readonly yieldToEventLoop?: () => Promise<void>,
+  ) {}
 
   private loadFace(postScriptName: string): Promise<FontkitFace> {
     return loadOnce(this.facesByName, postScriptName, async () => {
@@ -16,7 +19,10 @@ export class FontLibrary {
         this.fontLoader(`${postScriptName}.ttf`),
         import('./FontkitFace'),
       ]);
-      return new FontkitFace(postScriptName, bytes);
+      const face = new FontkitFace(postScriptName, bytes);
+      // fontkit's initialization and a face's first glyph each take longer than a time slice.
+      await this.yieldToEventLoop?.();
+      return face;
     });
   }
 

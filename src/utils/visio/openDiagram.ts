@@ -62,7 +62,8 @@ export async function openDiagram(
       const pageTimeSlicer = createTimeSlicer(environment, options.signal);
       const renderedPage = { ...drawing, links: await findLinkAreas(resolver, page, options, pageTimeSlicer) };
       if (options.target === 'print') return renderedPage;
-      const overviewTransform = getOverviewTransform(page, (await resolver.resolvePage(page, pageTimeSlicer)).shapes);
+      const { shapes } = await resolver.resolvePage(page, pageTimeSlicer);
+      const overviewTransform = await getOverviewTransform(page, shapes, pageTimeSlicer);
       return overviewTransform ? createOverview(renderedPage, overviewTransform) : renderedPage;
     },
     async indexPage(pageIndex, indexSignal) {

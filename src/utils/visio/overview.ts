@@ -13,6 +13,7 @@ import {
 } from '../graphics/geometry';
 import { transformRect, type Matrix } from '../graphics/matrix';
 import { createRectPath } from '../graphics/path';
+import type { TimeSlicer } from '../tasks/TimeSlicer';
 import type { RenderedPage } from './Diagram';
 import type { ResolvedShape } from './inheritance/ResolvedShape';
 import type { Page } from './model/VisioDocument';
@@ -35,12 +36,19 @@ const PRINTED_AREA_STROKE: Stroke = {
 };
 
 /** Returns the transform from the page's points to the overview's, or undefined when the page needs no overview. */
-export function getOverviewTransform(page: Page, shapes: readonly ResolvedShape[]): Matrix | undefined {
+export async function getOverviewTransform(
+  page: Page,
+  shapes: readonly ResolvedShape[],
+  timeSlicer: TimeSlicer,
+): Promise<Matrix | undefined> {
   const pageRect = getPageRect(page);
   const drawingToPage = getPageTransform(page);
-  const boxes = shapes
-    .filter(shape => !isShapeOmitted(shape, 'screen'))
-    .map(shape => transformRect(getShapeToPage(shape, drawingToPage), getShapeBox(shape)));
+  const boxes: Rect[] = [];
+  for (const shape of shapes) {
+    if (timeSlicer.isSliceExpired()) await timeSlicer.startNextSlice();
+    if (isShapeOmitted(shape, 'screen')) continue;
+    boxes.push(transformRect(getShapeToPage(shape, drawingToPage), getShapeBox(shape)));
+  }
   const outsideCount = boxes.filter(box => !isOnPage(box, pageRect)).length;
   if (outsideCount < Math.max(MIN_OUTSIDE_SHAPE_COUNT, MIN_OUTSIDE_SHAPE_SHARE * boxes.length)) return undefined;
 

@@ -23,7 +23,8 @@ export async function indexPage(
   const { document } = resolver;
   const pageContext = { pageInfo: getPageInfo(page, document), foregroundPages: getForegroundPages(document) };
   const pageRect = getPageRect(page);
-  const overviewTransform = getOverviewTransform(page, (await resolver.resolvePage(page, timeSlicer)).shapes);
+  const { shapes: foregroundShapes } = await resolver.resolvePage(page, timeSlicer);
+  const overviewTransform = await getOverviewTransform(page, foregroundShapes, timeSlicer);
   const index: PageIndex = { layers: [], objects: [], overviewTransform };
 
   async function addStackedPage({ page: stackedPage, placement }: StackedPage): Promise<void> {

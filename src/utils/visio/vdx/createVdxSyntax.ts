@@ -1,11 +1,9 @@
-import { fromBase64 } from '@exodus/bytes/base64.js';
-import { getErrorMessage } from '../../errors';
 import { createListReader, createTextReader, type ElementReader, type XmlAttributes } from '../../xml/ElementReader';
-import { VisioFormatError } from '../errors';
 import type { ForeignData, Row, Section, Sheet } from '../model/shapeSheet';
 import { createRow, createSection, parseInteger } from '../sheetXml/attributes';
 import type { SheetSyntax } from '../sheetXml/SheetSyntax';
 import { CellListReader, type FontNamesById } from './CellListReader';
+import { decodeForeignData } from './decodeForeignData';
 
 /** Elements whose children are cells of the sheet itself. Those that only matter while editing are left out. */
 const CELL_GROUP_NAMES = new Set([
@@ -109,11 +107,5 @@ function createTabsReader(row: Row, fontNamesById: FontNamesById): ElementReader
 
 function createPictureLoader(base64: string): ForeignData['loadBytes'] {
   let bytes: Uint8Array | undefined;
-  return async () => {
-    try {
-      return (bytes ??= fromBase64(base64.replace(/\s+/g, '')));
-    } catch (error) {
-      throw new VisioFormatError(`ForeignData is not base64: ${getErrorMessage(error)}`);
-    }
-  };
+  return async timeSlicer => (bytes ??= await decodeForeignData(base64, timeSlicer));
 }
