@@ -62,6 +62,7 @@ describe('layoutTextLine', () => {
 
   it.each([
     ['Symbol', 'W', 'Ω'],
+    ['Wingdings', '\u201a', '➁'],
     ['Wingdings', '\u00fc', '✓'],
     ['Wingdings', '\uf0fc', '✓'],
   ])('maps %s code %j to %s', async (family, code, expectedText) => {

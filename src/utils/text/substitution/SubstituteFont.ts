@@ -1,3 +1,4 @@
+import { windows1252toString } from '@exodus/bytes/single-byte.js';
 import { codePoint as findDingbat } from 'dingbat-to-unicode';
 import type { RenderWarning } from '../../graphics/RenderWarning';
 import type { FontkitFace } from '../FontkitFace';
@@ -21,6 +22,8 @@ const SPACE: DecodedCharacter = { code: 0x20, character: ' ' };
 
 /** Windows maps the 256 character codes of a symbol font to U+F000 and up. */
 const SYMBOL_CODE_OFFSET = 0xf000;
+/** It also takes the Windows-1252 character with the same code, such as U+0178 for 0x9F. */
+const ANSI_CHARACTERS = windows1252toString(Uint8Array.from({ length: 256 }, (_, code) => code));
 
 interface DecodedCharacter {
   /** The original font's code, which differs from the code point of `character` in a symbol font. */
@@ -106,7 +109,7 @@ export class SubstituteFont {
     if (cluster === NO_BREAK_SPACE || isInvisible(cluster)) return SPACE;
     const codePoint = getCodePoint(cluster);
     const { symbolEncoding } = this.substitution;
-    const symbolCode = codePoint >= SYMBOL_CODE_OFFSET ? codePoint - SYMBOL_CODE_OFFSET : codePoint;
+    const symbolCode = getSymbolCode(codePoint);
     const symbol = symbolEncoding ? findDingbat(symbolEncoding, symbolCode) : undefined;
     return symbol
       ? { code: symbolCode, character: symbol.string }
@@ -152,6 +155,13 @@ export class SubstituteFont {
 
 function getCodePoint(text: string): number {
   return text.codePointAt(0) ?? SPACE.code;
+}
+
+/** Returns -1 for a character that no symbol font has. */
+function getSymbolCode(codePoint: number): number {
+  return codePoint >= SYMBOL_CODE_OFFSET
+    ? codePoint - SYMBOL_CODE_OFFSET
+    : ANSI_CHARACTERS.indexOf(String.fromCharCode(codePoint));
 }
 
 /** An italic style that `variants` lacks falls back to the upright style of the same weight. */

@@ -49,7 +49,7 @@ export async function inspectShapes(
       shape,
       placement: placeShape(shape, parent.placement, context.layers),
       text: isTextShown(shape) ? getShapeText(shape, context.pageInfo).trim() : '',
-      data: isDataGraphic ? [] : readShapeData(shape),
+      data: isDataGraphic ? [] : readShapeData(shape, context.pageInfo.drawingUnit),
       links: readShapeLinks(shape, context.foregroundPages),
       isReferenced: context.referencedShapeIds.has(shape.id),
       isDataGraphic,

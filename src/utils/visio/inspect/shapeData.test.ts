@@ -15,6 +15,14 @@ it.each([
   expect((await indexData({ Field: cells })).data).toEqual([{ label: 'Field', value: expectedValue }]);
 });
 
+it('shows a length without a unit of its own in the drawing unit of the page', async () => {
+  const wall = createRectangle({ data: { Length: { Value: { value: 100, unit: 'DL' }, Type: 2, Format: '0 uu' } } });
+
+  const { objects } = await indexShapes([wall], { cells: { DrawingScale: { value: 1, unit: 'MM' } } });
+
+  expect(objects[0].data).toEqual([{ label: 'Length', value: '2540 millimeters' }]);
+});
+
 it('omits values that were never entered', async () => {
   expect((await indexData({ Cost: { Value: { value: 0, formula: 'No Formula' } }, Owner: '' })).data).toEqual([]);
 });

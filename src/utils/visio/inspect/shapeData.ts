@@ -7,9 +7,9 @@ import type { ShapeDataRow } from './PageIndex';
 const DATA_TYPE = { fixedList: 1, boolean: 3, variableList: 4 };
 
 /** Returns the rows that Visio's Shape Data window shows with a value, in its order. */
-export function readShapeData(shape: ResolvedSheet): ShapeDataRow[] {
+export function readShapeData(shape: ResolvedSheet, drawingUnit: string | undefined): ShapeDataRow[] {
   return getListedRows(shape, 'Property')
-    .map(row => ({ label: row.getString('Label') || row.name || '', value: formatRowValue(row).trim() }))
+    .map(row => ({ label: row.getString('Label') || row.name || '', value: formatRowValue(row, drawingUnit).trim() }))
     .filter(({ value }) => value !== '');
 }
 
@@ -20,14 +20,14 @@ export function getListedRows(shape: ResolvedSheet, sectionName: 'Property' | 'H
   return (
     rows
       .filter(row => !row.getBoolean('Invisible'))
-      .map((row, position) => ({ row, position, sortKey: row.getString('SortKey') ?? '' }))
-      // `position` breaks ties, because the sort of Hermes is not stable.
-      .sort((a, b) => compareText(a.sortKey, b.sortKey) || a.position - b.position)
+      .map((row, index) => ({ row, index, sortKey: row.getString('SortKey') ?? '' }))
+      // `index` breaks ties, because the sort of Hermes is not stable.
+      .sort((a, b) => compareText(a.sortKey, b.sortKey) || a.index - b.index)
       .map(({ row }) => row)
   );
 }
 
-function formatRowValue(row: ResolvedRow): string {
+function formatRowValue(row: ResolvedRow, drawingUnit: string | undefined): string {
   const cell = row.getCell('Value');
   // A value that was never entered is stored as 0 without a formula.
   if (!cell || (cell.formula === 'No Formula' && Number(cell.value) === 0)) return '';
@@ -35,5 +35,6 @@ function formatRowValue(row: ResolvedRow): string {
   if (type === DATA_TYPE.boolean) return formatValue({ ...cell, unit: cell.unit ?? 'BOOL' }, undefined);
   // The `Format` cell of a list holds its choices.
   const isList = type === DATA_TYPE.fixedList || type === DATA_TYPE.variableList;
-  return formatValue(cell, isList ? undefined : row.getString('Format'), { type, languageId: row.getString('LangID') });
+  const picture = isList ? undefined : row.getString('Format');
+  return formatValue(cell, picture, { type, languageId: row.getString('LangID'), drawingUnit });
 }
