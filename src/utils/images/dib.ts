@@ -1,5 +1,6 @@
 // Device-independent bitmaps ([MS-WMF] 2.2.2.9), which are the content of BMP files, icons and metafile records.
 import { ByteReader } from '../binary/ByteReader';
+import { createColor, getColorChannels, type Color } from '../graphics/color';
 import type { Size } from '../graphics/geometry';
 import { concatBytes } from './concatBytes';
 import { validateImageSize } from './validateImageSize';
@@ -12,8 +13,7 @@ export interface DibPixels extends Size {
   compression: number;
   /** The bits of a pixel that hold red, green, blue and alpha. Only 16- and 32-bit pixels use them. */
   channelMasks: number[];
-  /** Colors as 0xRRGGBB. */
-  palette: number[];
+  palette: Color[];
   pixelBytes: Uint8Array;
 }
 
@@ -38,6 +38,10 @@ const DEFAULT_16_BIT_MASKS = [0x7c00, 0x03e0, 0x001f, 0];
 export const DEFAULT_32_BIT_MASKS = [0xff0000, 0x00ff00, 0x0000ff, 0];
 export const ALPHA_32_BIT_MASKS = [0xff0000, 0x00ff00, 0x0000ff, 0xff000000];
 
+function getColorEntryBytes(headerBytes: number): number {
+  return headerBytes === CORE_HEADER_BYTES ? 3 : 4;
+}
+
 /** Without `pixelBytes`, the pixels follow the color table in `bytes`. */
 export function readDib(bytes: Uint8Array, pixelBytes?: Uint8Array): Dib {
   const reader = new ByteReader(bytes);
@@ -59,13 +63,13 @@ export function readDib(bytes: Uint8Array, pixelBytes?: Uint8Array): Dib {
   }
   reader.seek(Math.max(reader.offset, headerBytes));
 
-  const entryBytes = isCoreHeader ? 3 : 4;
+  const entryBytes = getColorEntryBytes(headerBytes);
   const declaredColorCount = storedColorCount || (bitsPerPixel > 0 && bitsPerPixel <= 8 ? 1 << bitsPerPixel : 0);
   const colorCount = Math.min(declaredColorCount, Math.floor(reader.remainingBytes / entryBytes));
   const colorTable = reader.readBytes(colorCount * entryBytes);
   const palette: number[] = [];
   for (let offset = 0; offset < colorTable.length; offset += entryBytes) {
-    palette.push((colorTable[offset + 2] << 16) | (colorTable[offset + 1] << 8) | colorTable[offset]);
+    palette.push(createColor(colorTable[offset + 2], colorTable[offset + 1], colorTable[offset]));
   }
 
   return {
@@ -131,4 +135,17 @@ export function limitRowCount(dib: Dib, rowCount: number): Dib {
   const infoBytes = new Uint8Array(dib.infoBytes);
   new DataView(infoBytes.buffer).setInt32(HEIGHT_OFFSET, dib.isTopDown ? -rowCount : rowCount, true);
   return readDib(infoBytes, dib.pixelBytes);
+}
+
+/** Also rewrites the color table in `infoBytes`, which is what `writeBmpFile` stores. */
+export function mapPalette(dib: Dib, mapColor: (color: Color) => Color): Dib {
+  const palette = dib.palette.map(mapColor);
+  const infoBytes = new Uint8Array(dib.infoBytes);
+  const entryBytes = getColorEntryBytes(new ByteReader(infoBytes).readUint32());
+  const tableOffset = infoBytes.length - palette.length * entryBytes;
+  palette.forEach((color, index) => {
+    const { red, green, blue } = getColorChannels(color);
+    infoBytes.set([blue, green, red], tableOffset + index * entryBytes);
+  });
+  return { ...dib, palette, infoBytes };
 }

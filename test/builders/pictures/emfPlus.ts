@@ -15,6 +15,16 @@ function buildObject(objectType: number, ...parts: Uint8Array[]) {
   return buildEmfPlusRecord(0x4008, (objectType << 8) | objectType, VERSION, ...parts);
 }
 
+function buildPen(color: number, width: number, endCap = 0) {
+  const fields = [encodeInt32s(0, 0x4, 0), encodeFloat32s(width), encodeInt32s(endCap)];
+  return buildObject(2, ...fields, VERSION, encodeInt32s(0, color));
+}
+
+function buildPath(coordinates: number[], pathFlags = 0) {
+  const types = Array.from({ length: coordinates.length / 2 }, (_, index) => (index === 0 ? 0 : 1));
+  return buildObject(3, encodeInt32s(types.length, pathFlags), encodeFloat32s(...coordinates), Buffer.from(types));
+}
+
 const FILL_FRAME_WITH_BRUSH = buildEmfPlusRecord(0x400a, 0, encodeInt32s(1, 1), encodeFloat32s(0, 0, 100, 100));
 
 /** Colors are 0xAARRGGBB, and a `rect` is x, y, width and height. */
@@ -30,13 +40,15 @@ export const emfPlus = {
 
   fillRect: (color: number, rect = [0, 0, 100, 100]) =>
     buildEmfPlusRecord(0x400a, 0x8000, encodeInt32s(color, 1), encodeFloat32s(...rect)),
-  fillPolygonPath: (color: number, coordinates: number[], pathFlags = 0) => {
-    const types = Array.from({ length: coordinates.length / 2 }, (_, index) => (index === 0 ? 0 : 1));
-    return [
-      buildObject(3, encodeInt32s(types.length, pathFlags), encodeFloat32s(...coordinates), Buffer.from(types)),
-      buildEmfPlusRecord(0x4014, 0x8003, encodeInt32s(color)),
-    ];
-  },
+  fillPolygonPath: (color: number, coordinates: number[], pathFlags = 0) => [
+    buildPath(coordinates, pathFlags),
+    buildEmfPlusRecord(0x4014, 0x8003, encodeInt32s(color)),
+  ],
+  drawPath: (color: number, width: number, coordinates: number[]) => [
+    buildPen(color, width),
+    buildPath(coordinates),
+    buildEmfPlusRecord(0x4015, 3, encodeInt32s(2)),
+  ],
   /** Fills the frame with a gradient that runs from x = 0 to `length`. */
   fillWithGradient: (startColor: number, endColor: number, { length = 100, wrapMode = 0 } = {}) => [
     buildObject(
@@ -59,14 +71,7 @@ export const emfPlus = {
     FILL_FRAME_WITH_BRUSH,
   ],
   drawLine: (color: number, width: number, { endCap = 0 } = {}) => [
-    buildObject(
-      2,
-      encodeInt32s(0, 0x4, 0),
-      encodeFloat32s(width),
-      encodeInt32s(endCap),
-      VERSION,
-      encodeInt32s(0, color),
-    ),
+    buildPen(color, width, endCap),
     buildEmfPlusRecord(0x400d, 2, encodeInt32s(2), encodeFloat32s(0, 25, 50, 25)),
   ],
   drawText: (text: string, x: number, y: number) => [

@@ -25,6 +25,16 @@ describe('shapes', () => {
     expect(getPathBounds(leafItems[0].path)).toEqual({ left: 50, top: 0, right: 100, bottom: 30 });
   });
 
+  it('draws a PolyDraw record whose last point closes the figure', async () => {
+    const pointTypes = Buffer.of(6, 2, 3);
+
+    const { leafItems } = await drawRecords(
+      buildEmfRecord(92, NO_BOUNDS, encodeInt32s(3), encodeInt16s(10, 10, 90, 10, 50, 80), pointTypes),
+    );
+
+    expect(getPathBounds(leafItems[0].path)).toEqual({ left: 10, top: 10, right: 90, bottom: 80 });
+  });
+
   it('joins the records of a path into one figure', async () => {
     const figure = [emf.moveTo(0, 0), emf.lineTo(50, 0), emf.drawBezierTo(60, 0, 60, 40, 50, 40)];
 
@@ -222,7 +232,7 @@ describe('text', () => {
 });
 
 describe('bitmaps', () => {
-  const [COPY, AND, OR, XOR] = [0xcc0020, 0x8800c6, 0xee0086, 0x660046];
+  const [COPY, INVERTED_COPY, AND, OR, XOR] = [0xcc0020, 0x330008, 0x8800c6, 0xee0086, 0x660046];
 
   it('counts the source rectangle from the bottom row', async () => {
     const dib = buildBlockDib([
@@ -249,6 +259,14 @@ describe('bitmaps', () => {
     const { getColor, leafItems } = await drawRecords(records);
 
     expect([getColor(25, 50), getColor(75, 50), leafItems.length]).toEqual(['#ff0000', 'none', 1]);
+  });
+
+  it('inverts the palette of a bitmap that is large enough for the image processor', async () => {
+    const dib = buildColorDib(Array(100).fill(Array(100).fill(RED)));
+
+    const { getColor } = await drawRecords(emf.drawBitmap(dib, INVERTED_COPY));
+
+    expect(getColor(50, 50)).toBe('#00ffff');
   });
 
   it('turns a dithered outline between two XOR fills into a translucent shape', async () => {

@@ -96,6 +96,14 @@ describe('state', () => {
 });
 
 describe('drawing', () => {
+  it('strokes a path object with the pen that the record names', async () => {
+    const { leafItems } = await drawRecords(emfPlus.drawPath(OPAQUE_BLUE, 3, [0, 25, 50, 25]));
+
+    expect(leafItems).toMatchObject([
+      { path: [{ x: 0 }, { x: 50 }], stroke: { paint: { color: 0x0000ff }, width: 3 } },
+    ]);
+  });
+
   it.each([
     [0, 'none'],
     [0x2000, '#ff0000'],

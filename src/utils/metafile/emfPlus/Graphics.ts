@@ -104,9 +104,9 @@ export class Graphics {
     if (path.length > 1) this.addItem({ type: 'path', path, fill: brush(path, transform), fillRule });
   }
 
-  /** The low byte of `flags` is the pen's index. */
-  strokePath(flags: number, worldPath: Path): void {
-    const pen = this.objects.getObject('pen', flags);
+  /** Only the low byte of `penIndex` counts, so it can be the flags of a record. */
+  strokePath(penIndex: number, worldPath: Path): void {
+    const pen = this.objects.getObject('pen', penIndex);
     const transform = this.getTransform();
     const path = transformPath(transform, worldPath);
     const width = this.getLineWidth(pen, transform);

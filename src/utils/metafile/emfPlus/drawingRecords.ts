@@ -115,7 +115,7 @@ export const DRAWING_RECORD_HANDLERS: EmfPlusHandlers = {
     graphics.strokePath(flags, readArcPath(reader, flags, 'pie')),
   [EMF_PLUS_RECORDS.drawArc]: (reader, graphics, flags) =>
     graphics.strokePath(flags, readArcPath(reader, flags, 'open')),
-  [EMF_PLUS_RECORDS.drawPath]: (_reader, graphics, flags) =>
-    graphics.strokePath(flags, graphics.objects.getObject('path', flags).path),
+  [EMF_PLUS_RECORDS.drawPath]: (reader, graphics, flags) =>
+    graphics.strokePath(reader.readUint32(), graphics.objects.getObject('path', flags).path),
   [EMF_PLUS_RECORDS.drawDriverString]: drawDriverString,
 };

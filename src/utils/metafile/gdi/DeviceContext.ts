@@ -130,8 +130,8 @@ export class DeviceContext {
   /** Draws `segments` from the current position, which then moves to their end. */
   continueFigure(segments: Path): void {
     const { recordedPath, state } = this;
-    const lastSegment = segments[segments.length - 1];
-    if (!lastSegment || lastSegment.type === 'close') return;
+    const lastSegment = segments.filter(segment => segment.type !== 'close').pop();
+    if (!lastSegment) return;
     const isFigureOpen =
       this.isRecordingPath && recordedPath.length > 0 && recordedPath[recordedPath.length - 1].type !== 'close';
     this.drawPath(isFigureOpen ? segments : [{ type: 'move', ...state.position }, ...segments], 'stroke');

@@ -1,8 +1,8 @@
-import { WHITE } from '../../graphics/color';
+import { WHITE, type Color } from '../../graphics/color';
 import type { Point, Rect } from '../../graphics/geometry';
 import { createScale, multiplyMatrices } from '../../graphics/matrix';
 import { createRectPath } from '../../graphics/path';
-import { limitRowCount, type Dib } from '../../images/dib';
+import { limitRowCount, mapPalette, type Dib } from '../../images/dib';
 import { combineClips, NO_CLIP } from '../clip';
 import { mapRect } from '../coordinates';
 import type { BitmapOperation, MixMode } from '../Playback';
@@ -83,26 +83,21 @@ export function drawBitmap(device: DeviceContext, target: Rect, { dib, rect }: B
 
 /** Returns whether the operation is one that changing the colors of an indexed bitmap can express. */
 function drawRecoloredBitmap(device: DeviceContext, target: Rect, source: BitmapSource, operation: number): boolean {
-  const drawWithPalette = (palette: number[], style: BitmapStyle): true => {
-    drawBitmap(device, target, { ...source, dib: { ...source.dib, palette } }, style);
+  const drawMapped = (mapColor: (color: Color) => Color, style: BitmapStyle): true => {
+    drawBitmap(device, target, { ...source, dib: mapPalette(source.dib, mapColor) }, style);
     return true;
   };
-  const { palette, bitsPerPixel } = source.dib;
-  if (bitsPerPixel > 8) return false;
+  if (source.dib.bitsPerPixel > 8) return false;
   const mixMode = INVERTED_SOURCE_MIX_MODES[operation];
-  if (mixMode)
-    return drawWithPalette(
-      palette.map(color => color ^ WHITE),
-      { mixMode },
-    );
+  if (mixMode) return drawMapped(color => color ^ WHITE, { mixMode });
 
   const brushColor = device.state.brush.color;
   const paintsWhite = operation === RASTER_OPERATIONS.patternWhereSourceIsWhite;
-  if (brushColor === undefined || !(paintsWhite || operation === RASTER_OPERATIONS.patternWhereSourceIsBlack))
-    return false;
+  const isStencil = paintsWhite || operation === RASTER_OPERATIONS.patternWhereSourceIsBlack;
+  if (brushColor === undefined || !isStencil) return false;
   const transparentColor = brushColor ^ 1;
-  const stencilPalette = palette.map(color => ((color === WHITE) === paintsWhite ? brushColor : transparentColor));
-  return drawWithPalette(stencilPalette, { mixMode: 'copy', transparentColor });
+  const getStencilColor = (color: Color): Color => ((color === WHITE) === paintsWhite ? brushColor : transparentColor);
+  return drawMapped(getStencilColor, { mixMode: 'copy', transparentColor });
 }
 
 /** Combines the brush or `source` with the `target` rectangle, as GDI's BitBlt does. */
