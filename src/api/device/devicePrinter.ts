@@ -1,4 +1,5 @@
-import * as RNPrint from 'react-native-print';
+// The library's types declare named exports, but it has only a default export.
+import RNPrint from 'react-native-print';
 import { resolveAbsolutePath } from './devicePaths';
 import type { Printer } from './OutgoingFile';
 
