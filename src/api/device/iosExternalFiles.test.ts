@@ -56,6 +56,17 @@ it('receives the file that launched the app', async () => {
   await waitFor(() => expect(onFiles).toHaveBeenCalledWith([INBOX_FILE]));
 });
 
+it('receives each of several files that launched the app once', async () => {
+  await mkdir('/documents/Inbox');
+  entriesByPath.set('/documents/Inbox/Racks.vsd', Buffer.from('01'));
+
+  const { onFiles } = startWatching(INBOX_URI);
+
+  await waitFor(() =>
+    expect(onFiles.mock.calls).toEqual([[[INBOX_FILE, expect.objectContaining({ name: 'Racks.vsd' })]]]),
+  );
+});
+
 it('receives a file while the app runs', async () => {
   const { onFiles, emitUrlEvent } = startWatching();
 

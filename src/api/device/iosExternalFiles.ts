@@ -6,8 +6,11 @@ import { decodeFileUri, getFileName } from './devicePaths';
 import { FileTooLargeError, type ExternalFile } from './ExternalFile';
 
 /** `fileUri` must be a copy that the system made for the app, because `release` deletes it. */
-export async function createIosExternalFile(fileUri: string): Promise<ExternalFile> {
-  const absolutePath = decodeFileUri(fileUri);
+export function createIosExternalFile(fileUri: string): Promise<ExternalFile> {
+  return createFileFromPath(decodeFileUri(fileUri));
+}
+
+async function createFileFromPath(absolutePath: string): Promise<ExternalFile> {
   const readSize = async (): Promise<number> => (await RNFS.stat(absolutePath)).size;
   return {
     name: getFileName(absolutePath),
@@ -27,16 +30,31 @@ export async function createIosExternalFile(fileUri: string): Promise<ExternalFi
 
 /** With `LSSupportsOpeningDocumentsInPlace` off, each file arrives as the URL of a copy in `Documents/Inbox`. */
 export function watchIosIncomingFiles(onFiles: FilesListener): void {
-  async function receiveUrl(url: string): Promise<void> {
+  Linking.addEventListener('url', async ({ url }) => {
     if (url.startsWith('file://')) onFiles([await createIosExternalFile(url)]);
-  }
-  Linking.addEventListener('url', ({ url }) => receiveUrl(url));
-  void Linking.getInitialURL().then(url => (url ? receiveUrl(url) : removeOrphanedCopies()));
+  });
+  void Linking.getInitialURL().then(async url => {
+    if (url?.startsWith('file://')) onFiles(await readLaunchFiles(url));
+    else await removeOrphanedCopies();
+  });
+}
+
+/** `Linking` reports only one of the files that launched the app. The others are beside it in the inbox. */
+async function readLaunchFiles(initialUrl: string): Promise<ExternalFile[]> {
+  const initialPath = decodeFileUri(initialUrl);
+  // A file URL has its name in decomposed form, and may start with the /private that other paths omit.
+  const initialName = getFileName(initialPath).normalize();
+  const otherPaths = (await listInboxPaths()).filter(path => getFileName(path).normalize() !== initialName);
+  return Promise.all([initialPath, ...otherPaths].map(createFileFromPath));
 }
 
 /** A copy is never released if the app is ended during its import. */
 async function removeOrphanedCopies(): Promise<void> {
+  for (const path of await listInboxPaths()) await RNFS.unlink(path);
+}
+
+async function listInboxPaths(): Promise<string[]> {
   const inboxPath = `${RNFS.DocumentDirectoryPath}/Inbox`;
-  if (!(await RNFS.exists(inboxPath))) return;
-  for (const { name } of await RNFS.readDir(inboxPath)) await RNFS.unlink(`${inboxPath}/${name}`);
+  if (!(await RNFS.exists(inboxPath))) return [];
+  return (await RNFS.readDir(inboxPath)).map(({ name }) => `${inboxPath}/${name}`);
 }
