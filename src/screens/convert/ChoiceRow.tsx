@@ -1,7 +1,10 @@
 import type { ComponentProps, ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '../components/AppText';
 import { SegmentedControl } from '../components/SegmentedControl';
+
+/** Fits three choices at the default text size. */
+const MIN_CONTROL_WIDTH = 204;
 
 type ChoiceRowProps<Value extends string> = Omit<ComponentProps<typeof SegmentedControl<Value>>, 'style'> & {
   /** For choices that explain themselves and need the full width. */
@@ -10,6 +13,8 @@ type ChoiceRowProps<Value extends string> = Omit<ComponentProps<typeof Segmented
 
 /** A labeled segmented control, which moves below its label where both do not fit. */
 export function ChoiceRow<Value extends string>({ hidesLabel, ...controlProps }: ChoiceRowProps<Value>): ReactElement {
+  // Without a basis, Yoga measures a row of growing segments at the full width, so the control would always wrap.
+  const flexBasis = MIN_CONTROL_WIDTH * useWindowDimensions().fontScale;
   return (
     <View style={styles.row}>
       {!hidesLabel && (
@@ -17,7 +22,7 @@ export function ChoiceRow<Value extends string>({ hidesLabel, ...controlProps }:
           {controlProps.label}
         </AppText>
       )}
-      <SegmentedControl {...controlProps} style={styles.control} />
+      <SegmentedControl {...controlProps} style={[styles.control, { flexBasis }]} />
     </View>
   );
 }
