@@ -1,3 +1,4 @@
+import type { HostInstance } from 'react-native';
 import type { SystemActions } from '../../src/api/device/systemServices';
 
 /** Records what the app asked the system to do. */
@@ -7,6 +8,7 @@ export class FakeSystemActions implements SystemActions {
   appSettingsOpenCount: number = 0;
   clipboardText?: string;
   appearance?: string;
+  screenReaderFocus?: HostInstance;
   readonly openedUrls: string[] = [];
 
   async hideLaunchScreen(): Promise<void> {
@@ -15,6 +17,10 @@ export class FakeSystemActions implements SystemActions {
 
   triggerLightHaptic(): void {
     this.hapticCount++;
+  }
+
+  setScreenReaderFocus(view: HostInstance): void {
+    this.screenReaderFocus = view;
   }
 
   copyText(text: string): void {

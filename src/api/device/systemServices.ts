@@ -1,4 +1,4 @@
-import type { View } from 'react-native';
+import type { HostInstance, View } from 'react-native';
 import type { Size } from '../../utils/graphics/geometry';
 import type { StoragePath } from './FileSystem';
 
@@ -32,6 +32,7 @@ export interface SecureStore {
 export interface SystemActions {
   hideLaunchScreen(): Promise<void>;
   triggerLightHaptic(): void;
+  setScreenReaderFocus(view: HostInstance): void;
   copyText(text: string): void;
   openUrl(url: string): Promise<void>;
   openAppSettings(): Promise<void>;

@@ -6,7 +6,6 @@ import { Dialog } from '../components/Dialog';
 import { IconTile } from '../components/IconTile';
 import { MessageState } from '../components/MessageState';
 import { TextField } from '../components/TextField';
-import { useAnnouncement } from '../hooks/useAnnouncement';
 
 interface PasswordPromptProps {
   wasPasswordIncorrect: boolean;
@@ -19,7 +18,6 @@ export function PasswordPrompt({ wasPasswordIncorrect, onSubmit }: PasswordPromp
   const [isDialogOpen, setIsDialogOpen] = useState(true);
   const [password, setPassword] = useState('');
   const errorText = wasPasswordIncorrect && password === '' ? t('password.incorrect') : undefined;
-  useAnnouncement(errorText);
 
   function closeDialog(): void {
     setIsDialogOpen(false);

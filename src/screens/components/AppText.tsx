@@ -1,10 +1,11 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, Ref } from 'react';
 import { Text, type TextProps } from 'react-native';
 import { useAppTheme } from '../theme/appTheme';
 import type { ColorName } from '../theme/colors';
 import { MAX_FONT_SCALE, TYPOGRAPHY, type TextVariant } from '../theme/tokens';
 
 interface AppTextProps extends TextProps {
+  ref?: Ref<Text>;
   variant?: TextVariant;
   color?: ColorName;
 }

@@ -8,6 +8,7 @@ import { AppText } from './AppText';
 import { Backdrop } from './Backdrop';
 import { Button, type ButtonVariant } from './Button';
 import { ModalLayer } from './ModalLayer';
+import { ModalTitle } from './ModalTitle';
 
 export interface DialogAction {
   label: string;
@@ -39,14 +40,14 @@ export function Dialog(props: DialogProps): ReactElement {
 function DialogSurface({ isOpen, title, message, actions, children }: DialogProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  // KeyboardAvoidingView sets the bottom padding itself.
+  const safeAreaStyle = { paddingTop: insets.top, marginBottom: insets.bottom };
   return (
     <Backdrop isVisible={isOpen}>
-      <KeyboardAvoidingView behavior="padding" style={[styles.container, { paddingTop: insets.top }]}>
+      <KeyboardAvoidingView behavior="padding" style={[styles.container, safeAreaStyle]}>
         <View role="dialog" style={styles.dialog}>
           <ScrollView bounces={false} keyboardShouldPersistTaps="always" contentContainerStyle={styles.content}>
-            <AppText role="heading" variant="title">
-              {title}
-            </AppText>
+            <ModalTitle>{title}</ModalTitle>
             {message !== undefined && <AppText color="onSurfaceVariant">{message}</AppText>}
             {children}
             <View style={styles.actions}>

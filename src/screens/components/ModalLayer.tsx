@@ -2,6 +2,7 @@ import {
   createContext,
   useContext,
   useEffect,
+  useId,
   useState,
   type PropsWithChildren,
   type ReactElement,
@@ -12,19 +13,22 @@ import { Portal } from 'react-native-paper';
 import { useBackButton } from '../hooks/useBackButton';
 import { MOTION_DURATION_MS } from '../theme/tokens';
 
-const SetOpenLayerCountContext = createContext<(update: (count: number) => number) => void>(() => undefined);
+const SetOpenLayerIdsContext = createContext<(update: (layerIds: string[]) => string[]) => void>(() => undefined);
+const TopLayerIdContext = createContext<string | undefined>(undefined);
 
 /** Hosts the modal layers, and hides `children` from screen readers while one is open. */
 export function ModalLayerHost({ children }: PropsWithChildren): ReactElement {
-  const [openLayerCount, setOpenLayerCount] = useState(0);
+  const [openLayerIds, setOpenLayerIds] = useState<string[]>([]);
   return (
-    <SetOpenLayerCountContext value={setOpenLayerCount}>
-      <Portal.Host>
-        <View aria-hidden={openLayerCount > 0} collapsable={false} style={styles.content}>
-          {children}
-        </View>
-      </Portal.Host>
-    </SetOpenLayerCountContext>
+    <SetOpenLayerIdsContext value={setOpenLayerIds}>
+      <TopLayerIdContext value={openLayerIds.at(-1)}>
+        <Portal.Host>
+          <View aria-hidden={openLayerIds.length > 0} collapsable={false} style={styles.content}>
+            {children}
+          </View>
+        </Portal.Host>
+      </TopLayerIdContext>
+    </SetOpenLayerIdsContext>
   );
 }
 
@@ -43,7 +47,9 @@ export function ModalLayer<Content>({
   content,
   children,
 }: ModalLayerProps<Content>): ReactElement | null {
-  const setOpenLayerCount = useContext(SetOpenLayerCountContext);
+  const layerId = useId();
+  const setOpenLayerIds = useContext(SetOpenLayerIdsContext);
+  const isTopLayer = useContext(TopLayerIdContext) === layerId;
   const [mounted, setMounted] = useState<{ content: Content }>();
   if (isOpen && (mounted === undefined || mounted.content !== content)) setMounted({ content });
   const isClosing = !isOpen && mounted !== undefined;
@@ -52,9 +58,9 @@ export function ModalLayer<Content>({
 
   useEffect(() => {
     if (!isOpen) return undefined;
-    setOpenLayerCount(count => count + 1);
-    return () => setOpenLayerCount(count => count - 1);
-  }, [isOpen, setOpenLayerCount]);
+    setOpenLayerIds(layerIds => [...layerIds, layerId]);
+    return () => setOpenLayerIds(layerIds => layerIds.filter(id => id !== layerId));
+  }, [isOpen, layerId, setOpenLayerIds]);
 
   useEffect(() => {
     if (!isClosing) return undefined;
@@ -66,8 +72,8 @@ export function ModalLayer<Content>({
   return (
     <Portal>
       <View
-        aria-hidden={isClosing}
-        accessibilityViewIsModal={isOpen}
+        aria-hidden={!isTopLayer}
+        accessibilityViewIsModal={isTopLayer}
         onAccessibilityEscape={onRequestClose}
         collapsable={false}
         style={[StyleSheet.absoluteFill, isClosing && styles.closing]}

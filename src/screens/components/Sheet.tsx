@@ -11,6 +11,8 @@ import { MAX_CONTENT_WIDTH, MOTION_DURATION_MS, RADII } from '../theme/tokens';
 import { AppText } from './AppText';
 import { Backdrop } from './Backdrop';
 import { ModalLayer } from './ModalLayer';
+import { ModalTitle } from './ModalTitle';
+import { SHEET_ACCESSIBILITY_PROPS } from './sheetAccessibility';
 
 const ANIMATION_CONFIG = { duration: MOTION_DURATION_MS };
 const LIST_SNAP_POINTS = ['85%'];
@@ -76,9 +78,7 @@ function SheetSurface({
 
   const header = title !== undefined && (
     <View style={styles.header}>
-      <AppText role="heading" variant="title" numberOfLines={2}>
-        {title}
-      </AppText>
+      <ModalTitle numberOfLines={2}>{title}</ModalTitle>
       {subtitle !== undefined && (
         <AppText variant="caption" color="onSurfaceVariant" numberOfLines={2}>
           {subtitle}
@@ -102,10 +102,7 @@ function SheetSurface({
         <Backdrop isVisible={isOpen} onPress={isDismissable ? onClose : undefined} />
         <BottomSheet
           ref={sheetRef}
-          // An accessible container would hide its children from VoiceOver.
-          accessible={false}
-          accessibilityRole={null}
-          accessibilityLabel={null}
+          {...SHEET_ACCESSIBILITY_PROPS}
           animationConfigs={ANIMATION_CONFIG}
           snapPoints={layout === 'list' ? LIST_SNAP_POINTS : undefined}
           enableDynamicSizing={layout === 'content'}

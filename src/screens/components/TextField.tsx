@@ -1,6 +1,7 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import { useContext, useState, type ReactElement, type ReactNode } from 'react';
 import { TextInput, View, type StyleProp, type TextInputProps, type ViewStyle } from 'react-native';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { createThemedStyles, useAppTheme } from '../theme/appTheme';
 import { MAX_FONT_SCALE, MIN_TOUCH_TARGET, RADII, TYPOGRAPHY } from '../theme/tokens';
 import { AppText } from './AppText';
@@ -29,6 +30,7 @@ export function TextField({
   const styles = useStyles();
   const { colors } = useAppTheme();
   const [isFocused, setIsFocused] = useState(false);
+  useAnnouncement(errorText);
   // A sheet moves above the keyboard only for its own input component.
   const Input = useContext(InsideSheetContext) ? BottomSheetTextInput : TextInput;
   return (
@@ -54,7 +56,7 @@ export function TextField({
         {trailing}
       </View>
       {errorText !== undefined && (
-        <AppText role="alert" aria-live="polite" variant="caption" color="error" style={styles.error}>
+        <AppText role="alert" variant="caption" color="error" style={styles.error}>
           {errorText}
         </AppText>
       )}

@@ -1,7 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAnnouncement } from '../hooks/useAnnouncement';
 import { Dialog } from './Dialog';
 import { TextField, type TextFieldProps } from './TextField';
 
@@ -34,7 +33,6 @@ export function TextPromptDialog({
   const [editedText, setEditedText] = useState<string>();
   const submission = useMutation({ mutationFn: (text: string) => onSubmit(text), onSuccess: closeDialog });
   const errorText = submission.isError ? describeError(submission.error) : undefined;
-  useAnnouncement(errorText);
 
   function changeText(text: string | undefined): void {
     setEditedText(text);

@@ -1,5 +1,5 @@
 import { createContext, useCallback, useContext, useState, type PropsWithChildren, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { AccessibilityInfo, Platform, StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 import { MAX_CONTENT_WIDTH, RADII } from '../theme/tokens';
 
@@ -32,6 +32,8 @@ export function ToastProvider({ children }: PropsWithChildren): ReactElement {
   const showToast = useCallback<ShowToast>((message, action) => {
     setToast(previousToast => ({ id: (previousToast?.id ?? 0) + 1, message, action }));
     setIsVisible(true);
+    // Snackbar is a live region, which only Android reads.
+    if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(message);
   }, []);
 
   return (

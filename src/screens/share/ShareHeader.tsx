@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Document } from '../../store/database/documentRepository';
 import { AppText } from '../components/AppText';
+import { ModalTitle } from '../components/ModalTitle';
 import { TextButton } from '../components/TextButton';
 import { useLocaleFormatter } from '../hooks/useLocaleFormatter';
 import { useScreenLayout } from '../hooks/useScreenLayout';
@@ -29,9 +30,7 @@ export function ShareHeader({ document, annotationCount, onPreview }: ShareHeade
     <View style={styles.header}>
       {!isNarrow && <DocumentThumbnail document={document} width={64} height={46} />}
       <View style={styles.titles}>
-        <AppText role="heading" variant="title" numberOfLines={2}>
-          {document.name}
-        </AppText>
+        <ModalTitle numberOfLines={2}>{document.name}</ModalTitle>
         <AppText variant="caption" color="onSurfaceVariant">
           {details.join(' · ')}
         </AppText>

@@ -3,6 +3,7 @@ import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SHEET_PADDING } from '../../components/Sheet';
+import { SHEET_ACCESSIBILITY_PROPS } from '../../components/sheetAccessibility';
 import { useDelayedFlag } from '../../hooks/useDelayedFlag';
 import { createThemedStyles } from '../../theme/appTheme';
 import { MOTION_DURATION_MS, RADII, SHADOWS } from '../../theme/tokens';
@@ -58,10 +59,7 @@ function SheetSurface({ isOpen, onChangeHeight, onClose, children }: SheetSurfac
   return (
     <BottomSheet
       ref={sheetRef}
-      // An accessible container would hide its children from VoiceOver.
-      accessible={false}
-      accessibilityRole={null}
-      accessibilityLabel={null}
+      {...SHEET_ACCESSIBILITY_PROPS}
       animationConfigs={ANIMATION_CONFIG}
       maxDynamicContentSize={maxHeight}
       enablePanDownToClose
