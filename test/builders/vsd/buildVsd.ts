@@ -20,6 +20,8 @@ export interface VsdMaster extends VsdSheet {
   id: number;
   name?: string;
   patternFlags?: number;
+  /** The `StreamFlag` bits of the master's stream. */
+  flags?: number;
   shapes: VsdShape[];
   damage?: StreamDefinition['damage'];
 }
@@ -150,7 +152,7 @@ function definePage(page: VsdPage, encoder: SheetEncoder): StreamDefinition {
 }
 
 function defineMaster(master: VsdMaster, encoder: SheetEncoder): StreamDefinition {
-  const { id, patternFlags = 0, shapes, damage } = master;
+  const { id, flags, patternFlags = 0, shapes, damage } = master;
   // Visio gives each shape of a master its own stream, and divides a foreign shape into one stream per chunk.
   const streams = encoder
     .encodeDrawing(master, shapes)
@@ -160,6 +162,7 @@ function defineMaster(master: VsdMaster, encoder: SheetEncoder): StreamDefinitio
   return {
     type: ChunkType.master,
     id,
+    flags,
     data: Buffer.concat([Buffer.alloc(40), encodeInt32s(patternFlags)]),
     streams,
     damage,

@@ -74,7 +74,7 @@ export function encodeDocumentStream(root: StreamDefinition, fileVersion: number
   return Buffer.concat(parts);
 }
 
-function encodeChunk(chunk: ChunkDefinition, index: number, level: number, fileVersion: number): Buffer {
+export function encodeChunk(chunk: ChunkDefinition, index: number, level: number, fileVersion: number): Buffer {
   const { type, id = index, data = Buffer.alloc(0), children = [], order = [] } = chunk;
   const orderBytes = encodeInt32s(...order);
   const hasSeparator = fileVersion === 11 && (isListType(type) || isRowType(type));

@@ -69,6 +69,7 @@ export interface PageSpec extends SheetSpec {
 export interface MasterSpec extends Pick<PageSpec, 'widthIn' | 'heightIn'> {
   id: number;
   name?: string;
+  patternFlags?: number;
   shapes: ShapeSpec[];
 }
 

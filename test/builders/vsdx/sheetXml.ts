@@ -66,7 +66,7 @@ export function writePage(page: PageSpec, pageIndex: number, contentsXml: string
 }
 
 export function writeMaster(master: MasterSpec, contentsXml: string, writer: SheetWriter): string {
-  const attributes = { ID: master.id, NameU: master.name, Name: master.name };
+  const attributes = { ID: master.id, NameU: master.name, Name: master.name, PatternFlags: master.patternFlags };
   return writeElement('Master', attributes, [writePageSheet(master, writer), contentsXml]);
 }
 
