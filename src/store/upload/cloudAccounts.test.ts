@@ -1,3 +1,4 @@
+import { failTransactions } from '../../../test/support/annotatorData';
 import { createUploadFixture, type UploadFixture } from '../../../test/support/createUploadFixture';
 import { linkAccount, queuePdfUpload } from '../../../test/support/uploadData';
 import { chooseUploadAccount, connectAccount, disconnectAccount } from './cloudAccounts';
@@ -80,4 +81,12 @@ it.each([
 
   expect(await disconnectAccount(fixture.store, fixture.account)).toBe(expectedResult);
   expect(await fixture.readAccounts()).toEqual([]);
+});
+
+it('keeps no token when the account cannot be stored', async () => {
+  failTransactions(fixture.store.database);
+
+  await expect(connectAccount(fixture.store, 'gdrive')).rejects.toThrow('disk is full');
+
+  expect(await fixture.services.cloudProviders.gdrive.hasCredentials()).toBe(false);
 });

@@ -1,5 +1,6 @@
 import { nanoid } from 'nanoid';
 import type { CloudProviderId } from '../../api/cloud/CloudProvider';
+import type { SqlDatabase } from '../../api/device/SqlDatabase';
 import {
   buildAccountDelete,
   buildAccountInsert,
@@ -36,22 +37,34 @@ export async function connectAccount(context: UploadContext, provider: CloudProv
   const { database, services, uploads } = context;
   // With one key for each provider, a sign-in replaces any secret that an interrupted one left behind.
   const tokenRef = `cloud.${provider}`;
+  const previousAccount = (await listAccounts(database)).find(account => account.provider === provider);
   const displayName = await services.cloudProviders[provider].connect(tokenRef);
 
-  return uploads.applyChange(async () => {
-    const previousAccount = (await listAccounts(database)).find(account => account.provider === provider);
-    const id = previousAccount?.id ?? nanoid();
-    const linkedAt = new Date().toISOString();
-    const account: CloudAccount = { id, provider, displayName, tokenRef, linkedAt, status: 'connected' };
-    const failedJobs = (await listJobs(database)).filter(job => job.accountId === id && job.state === 'failed');
-    // An upload session belongs to the user who started it.
-    const restartedJobs = previousAccount?.displayName === displayName ? [] : failedJobs;
-    await database.runTransaction([
-      previousAccount ? buildAccountUpdate(id, account) : buildAccountInsert(account),
-      ...restartedJobs.map(job => buildJobUpdate(job.id, { checkpointJson: null, confirmedBytes: 0 })),
-    ]);
-    return { account, failedJobIds: failedJobs.map(job => job.id) };
-  });
+  try {
+    return await uploads.applyChange(() => saveAccount(database, previousAccount, { provider, displayName, tokenRef }));
+  } catch (error) {
+    // The tokens belong to no stored account, so the user could not disconnect them.
+    await services.cloudProviders[provider].disconnect(tokenRef).catch(() => undefined);
+    throw error;
+  }
+}
+
+async function saveAccount(
+  database: SqlDatabase,
+  previousAccount: CloudAccount | undefined,
+  signIn: Pick<CloudAccount, 'provider' | 'displayName' | 'tokenRef'>,
+): Promise<Connection> {
+  const id = previousAccount?.id ?? nanoid();
+  const linkedAt = new Date().toISOString();
+  const account: CloudAccount = { ...signIn, id, linkedAt, status: 'connected' };
+  const failedJobs = (await listJobs(database)).filter(job => job.accountId === id && job.state === 'failed');
+  // An upload session belongs to the user who started it.
+  const restartedJobs = previousAccount?.displayName === displayName ? [] : failedJobs;
+  await database.runTransaction([
+    previousAccount ? buildAccountUpdate(id, account) : buildAccountInsert(account),
+    ...restartedJobs.map(job => buildJobUpdate(job.id, { checkpointJson: null, confirmedBytes: 0 })),
+  ]);
+  return { account, failedJobIds: failedJobs.map(job => job.id) };
 }
 
 /** Removes the account with its jobs and its secret, also when the provider cannot be asked to revoke the token. */

@@ -14,6 +14,7 @@ it.each([
   [' ', 'empty'],
   ['C:\\Diagrams', 'invalidCharacter'],
   ['/Site\nA', 'invalidCharacter'],
+  ['/Site\ud800', 'invalidCharacter'],
   ['/Diagrams/../Private', 'endsWithPeriod'],
   [`/${'a'.repeat(256)}`, 'tooLong'],
 ])('rejects %j as %s', (text, problem) => {
