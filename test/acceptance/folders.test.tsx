@@ -185,7 +185,7 @@ describe('deleting', () => {
 
     await screen.findByText('No files yet.');
     // An outgoing copy expires by age instead, because a mail draft may still need it.
-    expect(listStoredPaths(services).filter(path => !path.startsWith('cache/outgoing/'))).toEqual([]);
+    expect(listStoredPaths(services)).toEqual([]);
   });
 
   it('shows the parent after the open folder is deleted', async () => {

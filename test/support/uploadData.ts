@@ -14,7 +14,7 @@ export async function linkAccount(store: TestStore, provider: CloudProviderId = 
 export async function queuePdfUpload(store: TestStore, documentId: string, accountId: string) {
   const { fileSystem } = store.services;
   const pdf = await getDocument(store.database, documentId);
-  const file = await writeOutgoingPdf(fileSystem, pdf.name, await fileSystem.readFile(pdf.filePath));
+  const file = await writeOutgoingPdf(fileSystem, pdf, await fileSystem.readFile(pdf.filePath));
   return addUploadJob(store, { documentId, format: 'pdf', file }, { accountId, folderPath: '/Diagrams' });
 }
 

@@ -27,5 +27,5 @@ export async function exportFile(
       ? await convertDiagramToBytes(context, source, options)
       : { bytes: await exportPdf(context, source, { ...options, mode }), failedPageIndexes: [] };
   throwIfAborted(options.signal);
-  return { file: await writeOutgoingPdf(fileSystem, source.name, bytes), failedPageIndexes };
+  return { file: await writeOutgoingPdf(fileSystem, source, bytes), failedPageIndexes };
 }

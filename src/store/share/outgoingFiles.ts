@@ -1,11 +1,10 @@
 import { nanoid } from 'nanoid';
-import { CACHE_DIRECTORY, type FileSystem, type StoragePath } from '../../api/device/FileSystem';
+import type { FileSystem, StoragePath } from '../../api/device/FileSystem';
 import type { OutgoingFile } from '../../api/device/OutgoingFile';
 import type { Document } from '../database/documentRepository';
+import { getOutgoingDirectory, OUTGOING_DIRECTORY } from '../storage/paths';
 import { getOutgoingName, type OutgoingName } from './outgoingName';
 
-/** Holds one directory for each outgoing file. The directory's name starts with its creation time in milliseconds. */
-const OUTGOING_DIRECTORY: StoragePath = `${CACHE_DIRECTORY}/outgoing`;
 /** Neither system reports when the receiving app has read a file, and a mail app may read it only when it sends. */
 const RETENTION_MS = 24 * 60 * 60 * 1000;
 
@@ -20,7 +19,7 @@ export function describeStoredFile({ name, extension, filePath, sizeBytes }: Doc
 
 export async function copyOutgoingFile(fileSystem: FileSystem, document: Document): Promise<ExportedFile> {
   const storedFile = describeStoredFile(document);
-  const path = await createOutgoingFile(fileSystem, storedFile.fileName, newPath =>
+  const path = await createOutgoingFile(fileSystem, document.id, storedFile.fileName, newPath =>
     fileSystem.copyFile(storedFile.path, newPath),
   );
   return { ...storedFile, path };
@@ -28,28 +27,39 @@ export async function copyOutgoingFile(fileSystem: FileSystem, document: Documen
 
 export async function writeOutgoingPdf(
   fileSystem: FileSystem,
-  documentName: string,
+  document: Pick<Document, 'id' | 'name'>,
   bytes: Uint8Array,
 ): Promise<ExportedFile> {
-  const name = getOutgoingName(documentName, 'pdf');
-  const path = await createOutgoingFile(fileSystem, name.fileName, newPath => fileSystem.writeFile(newPath, bytes));
+  const name = getOutgoingName(document.name, 'pdf');
+  const path = await createOutgoingFile(fileSystem, document.id, name.fileName, newPath =>
+    fileSystem.writeFile(newPath, bytes),
+  );
   return { ...name, path, sizeBytes: bytes.length };
 }
 
 /** Never rejects, because the next call repeats a removal that failed. */
 export async function removeExpiredOutgoingFiles(fileSystem: FileSystem): Promise<void> {
   const entries = await fileSystem.listDirectory(OUTGOING_DIRECTORY).catch(() => []);
+  await Promise.allSettled(entries.map(({ name: documentId }) => removeExpiredCopies(fileSystem, documentId)));
+}
+
+/** Each copy has its own directory, whose name starts with its creation time in milliseconds. */
+async function removeExpiredCopies(fileSystem: FileSystem, documentId: string): Promise<void> {
+  const directory = getOutgoingDirectory(documentId);
+  const entries = await fileSystem.listDirectory(directory);
   const expiredEntries = entries.filter(({ name }) => Date.now() - parseInt(name, 10) > RETENTION_MS);
-  await Promise.allSettled(expiredEntries.map(({ name }) => fileSystem.removePath(`${OUTGOING_DIRECTORY}/${name}`)));
+  if (expiredEntries.length === entries.length) return fileSystem.removePath(directory);
+  for (const { name } of expiredEntries) await fileSystem.removePath(`${directory}/${name}`);
 }
 
 async function createOutgoingFile(
   fileSystem: FileSystem,
+  documentId: string,
   fileName: string,
   writeContents: (path: StoragePath) => Promise<void>,
 ): Promise<StoragePath> {
   await removeExpiredOutgoingFiles(fileSystem);
-  const directory = `${OUTGOING_DIRECTORY}/${Date.now()}-${nanoid()}`;
+  const directory = `${getOutgoingDirectory(documentId)}/${Date.now()}-${nanoid()}`;
   const path = `${directory}/${fileName}`;
   try {
     await writeContents(path);

@@ -1,5 +1,5 @@
 import type { StoreContext } from '../StoreContext';
-import { getDocumentCacheDirectory, getDocumentDirectory, TEMPORARY_DIRECTORY } from './paths';
+import { getDocumentCacheDirectory, getDocumentDirectory, getOutgoingDirectory, TEMPORARY_DIRECTORY } from './paths';
 
 /** Marks the directories of `documentId` for removal, until a document with that id is inserted. */
 export async function markAsOrphaned({ database }: StoreContext, documentId: string): Promise<void> {
@@ -16,6 +16,7 @@ export async function removeOrphanedDirectories({ database, services }: StoreCon
     orphans.map(async ({ id }) => {
       await services.fileSystem.removePath(getDocumentDirectory(id));
       await services.fileSystem.removePath(getDocumentCacheDirectory(id));
+      await services.fileSystem.removePath(getOutgoingDirectory(id));
       await database.execute('DELETE FROM orphaned_documents WHERE id = ?', [id]);
     }),
   );
