@@ -9,7 +9,7 @@ import type { PdfDictionary } from './pdfObjects';
  * On Hermes, compressing a page takes longer than drawing it, and the size of a small file does not matter. So a
  * document's streams stay uncompressed as long as they fit in this many bytes.
  */
-const UNCOMPRESSED_BUDGET_BYTES = 1024 * 1024;
+const UNCOMPRESSED_BUDGET_BYTES = 256 * 1024;
 /** Compressing a shorter stream saves too little to pay for setting up the compressor. */
 const MIN_COMPRESSED_BYTES = 1024;
 const COMPRESSION_LEVEL = 1;
