@@ -59,7 +59,7 @@ async function saveAccount(
   const account: CloudAccount = { ...signIn, id, linkedAt, status: 'connected' };
   const failedJobs = (await listJobs(database)).filter(job => job.accountId === id && job.state === 'failed');
   // An upload session belongs to the user who started it.
-  const restartedJobs = previousAccount?.displayName === displayName ? [] : failedJobs;
+  const restartedJobs = previousAccount?.displayName === signIn.displayName ? [] : failedJobs;
   await database.runTransaction([
     previousAccount ? buildAccountUpdate(id, account) : buildAccountInsert(account),
     ...restartedJobs.map(job => buildJobUpdate(job.id, { checkpointJson: null, confirmedBytes: 0 })),
