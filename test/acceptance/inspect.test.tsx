@@ -400,3 +400,24 @@ describe("Android's back button", () => {
     expect(await screen.findByRole('button', { name: 'Mark up' })).toBeOnTheScreen();
   });
 });
+
+describe('Mark up here', () => {
+  it('opens the annotator at the current match', async () => {
+    await renderViewer(NETWORK);
+    await findText('spare');
+    await screen.findByText('Page 2 of 2');
+
+    await pressButton('Mark up here');
+
+    expect(await screen.findByLabelText(/^PDF page 2 of 2/)).toBeOnTheScreen();
+  });
+
+  it('opens the annotator from the data of a shape', async () => {
+    await renderViewer(NETWORK);
+    await tapOnPage(RECTANGLE_CENTER);
+
+    await pressButton('Mark up here');
+
+    expect(await screen.findByLabelText(/^PDF page 1 of 2/)).toBeOnTheScreen();
+  });
+});

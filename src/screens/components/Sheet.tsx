@@ -4,7 +4,7 @@ import BottomSheet, {
   type BottomSheetFooterProps,
 } from '@gorhom/bottom-sheet';
 import { createContext, useContext, useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { Keyboard, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles } from '../theme/appTheme';
 import { MAX_CONTENT_WIDTH, MOTION_DURATION_MS, RADII } from '../theme/tokens';
@@ -46,6 +46,11 @@ interface SheetProps {
 
 /** A modal bottom sheet. Its children render outside the screen, so they cannot read the screen's own contexts. */
 export function Sheet(props: SheetProps): ReactElement {
+  // A sheet does not move for the keyboard of a field outside it, which would cover it.
+  useEffect(() => {
+    if (props.isOpen) Keyboard.dismiss();
+  }, [props.isOpen]);
+
   return (
     <ModalLayer isOpen={props.isOpen} onRequestClose={props.onClose} content={props}>
       {lastOpenProps => <SheetSurface {...lastOpenProps} isOpen={props.isOpen} />}

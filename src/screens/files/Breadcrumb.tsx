@@ -32,6 +32,7 @@ export function Breadcrumb({ path, onOpenFolder, onShowMenu }: BreadcrumbProps):
     <ScrollView
       ref={scrollViewRef}
       horizontal
+      keyboardShouldPersistTaps="handled"
       alwaysBounceHorizontal={false}
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"

@@ -56,11 +56,6 @@ export function FindBar<Match extends FindMatch>(props: FindBarProps<Match>): Re
     );
   }
 
-  function openList(): void {
-    Keyboard.dismiss();
-    setIsListOpen(true);
-  }
-
   const hasNoMatches = matches.length === 0;
   return (
     <HeaderBar>
@@ -81,7 +76,7 @@ export function FindBar<Match extends FindMatch>(props: FindBarProps<Match>): Re
               currentIndex={currentIndex}
               matchCount={matches.length}
               isSearching={isSearching}
-              onPress={openList}
+              onPress={() => setIsListOpen(true)}
             />
           )
         }

@@ -44,6 +44,7 @@ export function PageList({ isHorizontal, thumbnailSize, ...list }: ScrollingPage
       initialNumToRender={6}
       windowSize={3}
       showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
       onLayout={handleLayout}
       contentContainerStyle={isHorizontal ? { paddingHorizontal: END_PADDING } : { paddingVertical: END_PADDING }}
     />
