@@ -1,3 +1,4 @@
+import { loadPdfPages } from '../../src/api/rasterizer/withRasterDocument';
 import { convertDiagramToDocument } from '../../src/store/convert/convertDiagram';
 import type { Document } from '../../src/store/database/documentRepository';
 import type { AnnotationType } from '../../src/utils/annotations/Annotation';
@@ -6,10 +7,8 @@ import type { TestStore } from './libraryData';
 
 /** Leaves the editor open, so the annotations are unsaved when this resolves. */
 export async function annotatePdf(store: TestStore, pdf: Document, types: AnnotationType[]) {
-  const { pageRasterizer } = store.services;
-  const rasterDocument = await pageRasterizer.openDocument({ type: 'pdf', path: pdf.filePath });
-  pageRasterizer.closeDocument(rasterDocument);
-  const editor = await store.annotations.openEditor(pdf.id, rasterDocument.pages);
+  const pages = await loadPdfPages(store.services.pageRasterizer, pdf.filePath);
+  const editor = await store.annotations.openEditor(pdf.id, pages);
   types.forEach(type => editor.addAnnotation(createAnnotation(type)));
 }
 

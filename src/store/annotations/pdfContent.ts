@@ -1,6 +1,7 @@
 // What a PDF itself contains: text, links and other people's comments.
 import type { UseQueryOptions } from '@tanstack/react-query';
 import type { PageComment, PageLink, RasterDocument } from '../../api/rasterizer/PageRasterizer';
+import { withRasterDocument } from '../../api/rasterizer/withRasterDocument';
 import { containsPoint, inflateRect, type Rect } from '../../utils/graphics/geometry';
 import { joinRuns, type PageTextRun } from '../../utils/graphics/PageTextRun';
 import { isAllowedUrl } from '../../utils/isAllowedUrl';
@@ -76,17 +77,11 @@ export function canHaveEarlierMarkup({ sourceDocumentId }: Document): boolean {
   return sourceDocumentId === null;
 }
 
-export async function hasComments(
-  { services: { pageRasterizer } }: StoreContext,
-  { filePath }: Document,
-): Promise<boolean> {
-  const pdf = await pageRasterizer.openDocument({ type: 'pdf', path: filePath });
-  try {
+export function hasComments({ services: { pageRasterizer } }: StoreContext, { filePath }: Document): Promise<boolean> {
+  return withRasterDocument(pageRasterizer, { source: { type: 'pdf', path: filePath } }, async pdf => {
     for (let pageIndex = 0; pageIndex < pdf.pages.length; pageIndex++) {
       if ((await pageRasterizer.getPageComments(pdf, pageIndex)).length > 0) return true;
     }
     return false;
-  } finally {
-    pageRasterizer.closeDocument(pdf);
-  }
+  });
 }

@@ -1,4 +1,5 @@
 import { UnreadablePdfError } from '../../api/rasterizer/PageRasterizer';
+import { loadPdfPages } from '../../api/rasterizer/withRasterDocument';
 import { getParseStatus, type PageResult } from '../../utils/visio/parseStatus';
 import {
   buildDocumentUpdate,
@@ -27,9 +28,7 @@ export async function recordPdfPageCount(
   const { pageRasterizer } = context.services;
   let pageCount: number | null = null;
   try {
-    const rasterDocument = await pageRasterizer.openDocument({ type: 'pdf', path: document.filePath }, { signal });
-    pageCount = rasterDocument.pages.length;
-    pageRasterizer.closeDocument(rasterDocument);
+    pageCount = (await loadPdfPages(pageRasterizer, document.filePath, signal)).length;
   } catch (error) {
     if (!(error instanceof UnreadablePdfError)) throw error;
   }

@@ -1,5 +1,6 @@
 import type { AppServices } from '../../api/AppServices';
 import type { MailDraft } from '../../api/device/OutgoingFile';
+import { loadPdfPages } from '../../api/rasterizer/withRasterDocument';
 import type { ExportedFile } from './outgoingFiles';
 
 /** Opens the mail composer, or the system's share sheet on a device without a mail account. */
@@ -8,8 +9,6 @@ export async function emailFile({ mailer, systemShare }: AppServices, draft: Mai
 }
 
 export async function printFile({ pageRasterizer, printer }: AppServices, pdfFile: ExportedFile): Promise<void> {
-  const pdf = await pageRasterizer.openDocument({ type: 'pdf', path: pdfFile.path });
-  const [{ width, height }] = pdf.pages;
-  pageRasterizer.closeDocument(pdf);
+  const [{ width, height }] = await loadPdfPages(pageRasterizer, pdfFile.path);
   await printer.printPdf(pdfFile.path, { jobName: pdfFile.fileName, isLandscape: width > height });
 }

@@ -4,6 +4,7 @@ import type { View } from 'react-native';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { StoragePath } from '../../api/device/FileSystem';
 import type { RasterPage } from '../../api/rasterizer/PageRasterizer';
+import { withRasterDocument } from '../../api/rasterizer/withRasterDocument';
 import { getFitScale, type Size } from '../../utils/graphics/geometry';
 import { AbortError, throwIfAborted } from '../../utils/tasks/abort';
 import { SerialQueue } from '../../utils/tasks/SerialQueue';
@@ -97,8 +98,7 @@ export class ThumbnailStore {
     const { pageRasterizer } = this.context.services;
     const options = { priority: 'background', signal } as const;
     const source = await this.context.pages.getRasterSource(document, 0, { signal });
-    const rasterDocument = await pageRasterizer.openDocument(source, options);
-    try {
+    return withRasterDocument(pageRasterizer, { ...options, source }, async rasterDocument => {
       const [page] = rasterDocument.pages;
       const scale = getFitScale(page, MAX_SIZE);
       const size = {
@@ -113,9 +113,7 @@ export class ThumbnailStore {
         sizePx: getSizePx(size),
       });
       return { page, imageUri, size };
-    } finally {
-      pageRasterizer.closeDocument(rasterDocument);
-    }
+    });
   }
 
   private waitForHostView(document: Document, pageImage: PageImage, signal: AbortSignal): Promise<View> {
