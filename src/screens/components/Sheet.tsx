@@ -20,8 +20,6 @@ const TOP_GAP = 12;
 const FOOTER_GAP = 4;
 export const SHEET_PADDING = 16;
 
-export const InsideSheetContext = createContext(false);
-
 // BottomSheet takes its footer as a component type, and a new type on each render would remount the buttons mid-press.
 const FooterContext = createContext<ReactNode>(null);
 
@@ -46,7 +44,7 @@ interface SheetProps {
 
 /** A modal bottom sheet. Its children render outside the screen, so they cannot read the screen's own contexts. */
 export function Sheet(props: SheetProps): ReactElement {
-  // A sheet does not move for the keyboard of a field outside it, which would cover it.
+  // A sheet does not move for the keyboard, which would cover it. Text fields go in a Dialog.
   useEffect(() => {
     if (props.isOpen) Keyboard.dismiss();
   }, [props.isOpen]);
@@ -102,40 +100,37 @@ function SheetSurface({
   );
 
   return (
-    <InsideSheetContext value>
-      <FooterContext value={footerView}>
-        <Backdrop isVisible={isOpen} onPress={isDismissable ? onClose : undefined} />
-        <BottomSheet
-          ref={sheetRef}
-          {...SHEET_ACCESSIBILITY_PROPS}
-          animationConfigs={ANIMATION_CONFIG}
-          snapPoints={layout === 'list' ? LIST_SNAP_POINTS : undefined}
-          enableDynamicSizing={layout === 'content'}
-          enablePanDownToClose={isDismissable}
-          footerComponent={footer && SheetFooter}
-          keyboardBlurBehavior="restore"
-          topInset={insets.top + TOP_GAP}
-          onClose={isOpen ? onClose : undefined}
-          style={{ marginHorizontal }}
-          backgroundStyle={styles.background}
-          handleIndicatorStyle={styles.handleIndicator}
-        >
-          {layout === 'list' ? (
-            <>
-              <View style={styles.content}>{header}</View>
+    <FooterContext value={footerView}>
+      <Backdrop isVisible={isOpen} onPress={isDismissable ? onClose : undefined} />
+      <BottomSheet
+        ref={sheetRef}
+        {...SHEET_ACCESSIBILITY_PROPS}
+        animationConfigs={ANIMATION_CONFIG}
+        snapPoints={layout === 'list' ? LIST_SNAP_POINTS : undefined}
+        enableDynamicSizing={layout === 'content'}
+        enablePanDownToClose={isDismissable}
+        footerComponent={footer && SheetFooter}
+        topInset={insets.top + TOP_GAP}
+        onClose={isOpen ? onClose : undefined}
+        style={{ marginHorizontal }}
+        backgroundStyle={styles.background}
+        handleIndicatorStyle={styles.handleIndicator}
+      >
+        {layout === 'list' ? (
+          <>
+            <View style={styles.content}>{header}</View>
+            {children}
+          </>
+        ) : (
+          <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+            <View style={[styles.content, { paddingBottom: footer ? footerHeight + FOOTER_GAP : bottomPadding }]}>
+              {header}
               {children}
-            </>
-          ) : (
-            <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-              <View style={[styles.content, { paddingBottom: footer ? footerHeight + FOOTER_GAP : bottomPadding }]}>
-                {header}
-                {children}
-              </View>
-            </BottomSheetScrollView>
-          )}
-        </BottomSheet>
-      </FooterContext>
-    </InsideSheetContext>
+            </View>
+          </BottomSheetScrollView>
+        )}
+      </BottomSheet>
+    </FooterContext>
   );
 }
 

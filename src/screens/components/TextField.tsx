@@ -1,12 +1,10 @@
-import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
-import { useContext, useState, type ReactElement, type ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { TextInput, View, type StyleProp, type TextInputProps, type ViewStyle } from 'react-native';
 import { useAnnouncement } from '../hooks/useAnnouncement';
 import { createThemedStyles, useAppTheme } from '../theme/appTheme';
 import { MAX_FONT_SCALE, MIN_TOUCH_TARGET, RADII, TYPOGRAPHY } from '../theme/tokens';
 import { AppText } from './AppText';
 import { Icon, type IconComponent } from './Icon';
-import { InsideSheetContext } from './Sheet';
 
 export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   /** Read by screen readers. */
@@ -31,13 +29,11 @@ export function TextField({
   const { colors } = useAppTheme();
   const [isFocused, setIsFocused] = useState(false);
   useAnnouncement(errorText);
-  // A sheet moves above the keyboard only for its own input component.
-  const Input = useContext(InsideSheetContext) ? BottomSheetTextInput : TextInput;
   return (
     <View style={style}>
       <View style={[styles.field, isFocused && styles.focusedField, errorText !== undefined && styles.invalidField]}>
         {icon && <Icon icon={icon} color="onSurfaceVariant" size={20} />}
-        <Input
+        <TextInput
           aria-label={label}
           maxFontSizeMultiplier={MAX_FONT_SCALE}
           placeholderTextColor={colors.onSurfaceVariant}

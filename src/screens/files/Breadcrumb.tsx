@@ -32,7 +32,6 @@ export function Breadcrumb({ path, onOpenFolder, onShowMenu }: BreadcrumbProps):
     <ScrollView
       ref={scrollViewRef}
       horizontal
-      keyboardShouldPersistTaps="handled"
       alwaysBounceHorizontal={false}
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
