@@ -20,7 +20,6 @@ function validatePath(path: StoragePath): void {
 
 export interface StoredFile {
   bytes: Uint8Array;
-  modifiedAtMs: number;
 }
 
 /** A file system in memory. A directory exists while it contains a file. */
@@ -45,7 +44,7 @@ export class MemoryFileSystem implements FileSystem {
   async writeFile(path: StoragePath, contents: Uint8Array | string): Promise<void> {
     const bytes = typeof contents === 'string' ? utf8fromStringLoose(contents) : new Uint8Array(contents);
     if (bytes.length > this.freeBytes) throw new Error(`ENOSPC: no space left on device, write '${path}'`);
-    await this.storeFile(path, { bytes, modifiedAtMs: Date.now() });
+    await this.storeFile(path, { bytes });
   }
 
   async copyFile(sourcePath: StoragePath, destinationPath: StoragePath): Promise<void> {
@@ -71,11 +70,11 @@ export class MemoryFileSystem implements FileSystem {
   async listDirectory(path: StoragePath): Promise<DirectoryEntry[]> {
     const prefix = path === '' ? '' : `${path}/`;
     const entriesByName = new Map<string, DirectoryEntry>();
-    for (const [filePath, { bytes, modifiedAtMs }] of this.filesByPath) {
+    for (const [filePath, { bytes }] of this.filesByPath) {
       if (!filePath.startsWith(prefix)) continue;
       const [name, ...innerSegments] = filePath.slice(prefix.length).split('/');
       const isDirectory = innerSegments.length > 0;
-      entriesByName.set(name, { name, isDirectory, sizeBytes: isDirectory ? 0 : bytes.length, modifiedAtMs });
+      entriesByName.set(name, { name, isDirectory, sizeBytes: isDirectory ? 0 : bytes.length });
     }
     // On a device, the cache is not inside the storage root.
     if (path === '') entriesByName.delete(CACHE_DIRECTORY);

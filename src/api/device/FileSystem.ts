@@ -10,7 +10,6 @@ export interface DirectoryEntry {
   name: string;
   isDirectory: boolean;
   sizeBytes: number;
-  modifiedAtMs: number;
 }
 
 /** Every write creates missing parent directories and replaces an existing file. */

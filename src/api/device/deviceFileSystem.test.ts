@@ -71,8 +71,8 @@ it('lists files with their sizes and directories with size 0', async () => {
   await fileSystem.writeFile('pages/images/b.png', 'b');
 
   expect(await fileSystem.listDirectory('pages')).toEqual([
-    { name: 'a.svg', isDirectory: false, sizeBytes: 3, modifiedAtMs: 1000 },
-    { name: 'images', isDirectory: true, sizeBytes: 0, modifiedAtMs: 1000 },
+    { name: 'a.svg', isDirectory: false, sizeBytes: 3 },
+    { name: 'images', isDirectory: true, sizeBytes: 0 },
   ]);
 });
 

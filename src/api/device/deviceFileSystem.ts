@@ -38,7 +38,6 @@ export const deviceFileSystem: FileSystem = {
       name: item.name,
       isDirectory: item.isDirectory(),
       sizeBytes: item.isDirectory() ? 0 : item.size,
-      modifiedAtMs: item.mtime?.getTime() ?? 0,
     }));
   },
 

@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent } from 'react';
 import type { LayoutChangeEvent } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
 import type { ToolController } from '../../store/annotations/ToolController';
+import { useKeyboardHeight } from '../hooks/useKeyboardHeight';
 import { useMeasuredSize } from '../hooks/useMeasuredSize';
 import { useScreenLayout } from '../hooks/useScreenLayout';
 import type { ViewportProps } from '../viewport/ViewportProps';
@@ -22,7 +22,7 @@ export function useViewportInsets(
 ): ViewportInsetsResult {
   const { isWide, insets } = useScreenLayout();
   const { selection, isStylePanelOpen } = useToolState(controller);
-  const keyboardHeight = useKeyboardState(keyboard => (keyboard.isVisible ? keyboard.height : 0));
+  const keyboardHeight = useKeyboardHeight();
   const [panelSize, handlePanelLayout] = useMeasuredSize();
   // A tool's panel does not count: it closes when a stroke starts, and the page must not move then.
   const panelHeight = isStylePanelOpen && selection ? panelSize.height : 0;

@@ -1,11 +1,10 @@
 import FolderOpenIcon from 'lucide-react-native/icons/folder-open';
 import SearchXIcon from 'lucide-react-native/icons/search-x';
-import TriangleAlertIcon from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-import { Button } from '../components/Button';
+import { ErrorState } from '../components/ErrorState';
 import { IconTile } from '../components/IconTile';
 import { LoadingState } from '../components/LoadingState';
 import { MessageState } from '../components/MessageState';
@@ -23,7 +22,7 @@ const FLOATING_BUTTON_HEIGHT = 54;
 
 /** The list of a folder or a search, or the state that says why there is none. */
 export function FilesContent({ browser }: { browser: FileBrowser }): ReactElement {
-  const { t } = useTranslation(['files', 'common']);
+  const { t } = useTranslation('files');
   const { screenPadding } = useScreenLayout();
   const { hasSingleRowHeader, listLayout } = useFilesLayout();
   const { selection } = useItemControls();
@@ -31,13 +30,7 @@ export function FilesContent({ browser }: { browser: FileBrowser }): ReactElemen
 
   if (browser.hasFailed) {
     return (
-      <MessageState
-        graphic={<IconTile icon={TriangleAlertIcon} tone="error" size={64} />}
-        title={t('loadFailed.title')}
-        message={t('loadFailed.message')}
-      >
-        <Button label={t('common:retry')} onPress={browser.reloadListing} />
-      </MessageState>
+      <ErrorState title={t('loadFailed.title')} message={t('loadFailed.message')} onRetry={browser.reloadListing} />
     );
   }
   if (listing === undefined) return <LoadingState message={t('loading')} />;

@@ -8,7 +8,7 @@ export function useMeasuredSize(estimatedSize: Partial<Size> = {}): [Size, (even
   const handleLayout = useCallback((event: LayoutChangeEvent) => {
     const { width, height } = event.nativeEvent.layout;
     // A screen that another screen covers can be laid out without a size.
-    if (width > 0) setSize({ width, height });
+    if (width > 0 && height > 0) setSize({ width, height });
   }, []);
   return [size, handleLayout];
 }

@@ -1,5 +1,4 @@
 import { useQuery } from '@tanstack/react-query';
-import TriangleAlertIcon from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -8,9 +7,8 @@ import { getPagesQuery } from '../../store/pages/pageQueries';
 import { isStorageFullError } from '../../store/storage/freeStorage';
 import { getLayerOverridesQuery } from '../../store/viewState/layerVisibility';
 import { Button } from '../components/Button';
-import { IconTile } from '../components/IconTile';
+import { ErrorState } from '../components/ErrorState';
 import { LoadingState } from '../components/LoadingState';
-import { MessageState } from '../components/MessageState';
 import { ScreenHeader } from '../components/ScreenHeader';
 import { useAppStore } from '../hooks/useAppStore';
 import { useDocument } from '../hooks/useDocument';
@@ -41,21 +39,19 @@ export function DiagramLoader({ documentId, children }: DiagramLoaderProps): Rea
   }
 
   function renderStatus(): ReactElement {
-    if (document === null) return <OpenError message={t('openError.missing')} />;
+    const title = t('openError.title');
+    if (document === null) return <ErrorState title={title} message={t('openError.missing')} />;
     if (document?.parseError) {
       return (
-        <OpenError message={t(`fileProblems:${document.parseError}`)}>
+        <ErrorState title={title} message={t(`fileProblems:${document.parseError}`)}>
           <Button variant="tonal" label={t('reportProblem')} onPress={() => reportProblem(document)} />
-        </OpenError>
+        </ErrorState>
       );
     }
     const failedQuery = [preparationQuery, pagesQuery, layerOverridesQuery].find(query => query.isError);
     if (!failedQuery) return <LoadingState message={t('opening')} />;
-    return (
-      <OpenError message={t(isStorageFullError(failedQuery.error) ? 'openError.storageFull' : 'openError.unexpected')}>
-        <Button label={t('common:retry')} onPress={() => failedQuery.refetch()} />
-      </OpenError>
-    );
+    const message = t(isStorageFullError(failedQuery.error) ? 'openError.storageFull' : 'openError.unexpected');
+    return <ErrorState title={title} message={message} onRetry={failedQuery.refetch} />;
   }
 
   return (
@@ -63,16 +59,6 @@ export function DiagramLoader({ documentId, children }: DiagramLoaderProps): Rea
       <ScreenHeader title={document?.name ?? ''} />
       {renderStatus()}
     </View>
-  );
-}
-
-function OpenError({ message, children }: { message: string; children?: ReactNode }): ReactElement {
-  const { t } = useTranslation('viewer');
-  const graphic = <IconTile icon={TriangleAlertIcon} tone="error" size={64} />;
-  return (
-    <MessageState graphic={graphic} title={t('openError.title')} message={message}>
-      {children}
-    </MessageState>
   );
 }
 

@@ -4,11 +4,11 @@ import { getPageIndexQuery } from '../../store/pages/contentQueries';
 import { getVisibleLayerIds } from '../../store/viewState/layerVisibility';
 import { saveViewPosition } from '../../store/viewState/viewPosition';
 import { getBoundingRect, inflateRect } from '../../utils/graphics/geometry';
+import { findTappedObject } from '../../utils/search/findTappedObject';
 import type { ViewportPosition } from '../../utils/viewport/viewportPosition';
 import type { DiagramComment, PageIndex } from '../../utils/visio/inspect/PageIndex';
 import { useAppStore } from '../hooks/useAppStore';
 import type { ViewportHandle, ViewportTouch } from '../viewport/ViewportProps';
-import { findTappedObject } from './findTappedObject';
 import { getObjectTarget } from './getObjectTarget';
 import type { LocatedObject, ViewedDiagram } from './ViewedDiagram';
 

@@ -1,20 +1,13 @@
 import { render, screen, waitFor } from '@testing-library/react-native';
 import type { ReactNode } from 'react';
-import { Image, Text } from 'react-native';
+import { Image } from 'react-native';
 import { createTestServices } from '../../../test/support/createTestServices';
 import { ServicesContext } from '../hooks/useServices';
 import { PageImage } from './PageImage';
 
 function createThumbnail(path: string, keepsPreviousImage = false) {
   const size = { width: 80, height: 80 };
-  return (
-    <PageImage
-      source={{ type: 'svg', path }}
-      size={size}
-      keepsPreviousImage={keepsPreviousImage}
-      fallback={<Text>No preview</Text>}
-    />
-  );
+  return <PageImage source={{ type: 'svg', path }} size={size} keepsPreviousImage={keepsPreviousImage} />;
 }
 
 function countImages() {
@@ -63,10 +56,10 @@ it.each([
   },
 );
 
-it('shows the fallback for a page that cannot be drawn', async () => {
+it('drops the previous image when the next page cannot be drawn', async () => {
   await renderDrawnThumbnail();
 
-  screen.rerender(createThumbnail('missing.svg'));
+  screen.rerender(createThumbnail('missing.svg', true));
 
-  expect(await screen.findByText('No preview')).toBeVisible();
+  await waitFor(() => expect(countImages()).toBe(0));
 });

@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { Image, PixelRatio, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import type { PageRasterizer, RasterSource, RequestOptions } from '../../api/rasterizer/PageRasterizer';
 import type { PageImageRequest } from '../../api/rasterizer/rasterizePage';
@@ -19,8 +19,6 @@ interface PageImageProps {
   priority?: RequestOptions['priority'];
   /** Shows the previous image until the next one is drawn, as a live preview should and a recycled row should not. */
   keepsPreviousImage?: boolean;
-  /** Shown when the page cannot be drawn. */
-  fallback?: ReactNode;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -32,18 +30,9 @@ function getLoader(pageRasterizer: PageRasterizer): ThumbnailLoader {
   return loader;
 }
 
-/** A thumbnail of a whole page. */
+/** A thumbnail of a whole page. It stays blank when the page cannot be drawn. */
 export function PageImage(props: PageImageProps): ReactElement {
-  const {
-    source,
-    pageIndex = 0,
-    size,
-    isGrayscale,
-    priority = 'background',
-    keepsPreviousImage,
-    fallback,
-    style,
-  } = props;
+  const { source, pageIndex = 0, size, isGrayscale, priority = 'background', keepsPreviousImage, style } = props;
   const loader = getLoader(useServices().pageRasterizer);
   const { width, height } = size;
   const maxSizePx = {
@@ -76,7 +65,6 @@ export function PageImage(props: PageImageProps): ReactElement {
           fadeDuration={0}
         />
       )}
-      {uri === undefined && shownResult !== undefined && fallback}
     </View>
   );
 }

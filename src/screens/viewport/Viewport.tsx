@@ -6,18 +6,12 @@ import {
   useLayoutEffect,
   useMemo,
   useRef,
-  useState,
   type ReactElement,
 } from 'react';
-import {
-  StyleSheet,
-  useWindowDimensions,
-  View,
-  type AccessibilityActionEvent,
-  type LayoutChangeEvent,
-} from 'react-native';
+import { StyleSheet, useWindowDimensions, View, type AccessibilityActionEvent } from 'react-native';
 import { getVisiblePageRange, type PageRange } from '../../utils/viewport/camera';
 import { computeLayout } from '../../utils/viewport/viewportLayout';
+import { useMeasuredSize } from '../hooks/useMeasuredSize';
 import { createThemedStyles } from '../theme/appTheme';
 import { PageView } from './PageView';
 import { SharedCameraContext } from './usePageTransform';
@@ -41,7 +35,7 @@ export function Viewport(props: ViewportProps): ReactElement {
 
   // The window is the best estimate until the first layout pass.
   const window = useWindowDimensions();
-  const [size, setSize] = useState({ width: window.width, height: window.height });
+  const [size, handleLayout] = useMeasuredSize({ width: window.width, height: window.height });
   const pageSizes = pages.map(({ width, height }) => ({ width, height }));
   const layoutInput = useStableValue({
     mode,
@@ -75,15 +69,6 @@ export function Viewport(props: ViewportProps): ReactElement {
     return () => (onTapRef.current = undefined);
   }, [onTap]);
   const handleTap = useCallback((touch: ViewportTouch) => onTapRef.current?.(touch), []);
-
-  function handleLayout({
-    nativeEvent: {
-      layout: { width, height },
-    },
-  }: LayoutChangeEvent): void {
-    // A screen that another screen covers can be laid out without a size.
-    if (width > 0 && height > 0) setSize({ width, height });
-  }
 
   function handleAccessibilityAction({ nativeEvent }: AccessibilityActionEvent): void {
     handle.goToPage(currentIndex + (nativeEvent.actionName === 'increment' ? 1 : -1));

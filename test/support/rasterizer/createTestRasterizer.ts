@@ -23,7 +23,7 @@ function copyAsJson<Value>(value: Value): Value {
 }
 
 /** Reads real page geometry, text and links, and draws every region as one white pixel. */
-export class TestPageRasterizer implements PageRasterizer {
+class TestPageRasterizer implements PageRasterizer {
   /** Every region that was drawn, oldest first. */
   readonly requests: (RasterRequest & { source: RasterSource })[] = [];
   isSupported = true;

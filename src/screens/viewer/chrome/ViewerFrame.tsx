@@ -1,6 +1,6 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
+import { useKeyboardHeight } from '../../hooks/useKeyboardHeight';
 import { useMeasuredSize } from '../../hooks/useMeasuredSize';
 import { useScreenLayout } from '../../hooks/useScreenLayout';
 import { PageList } from '../../pages/PageList';
@@ -39,7 +39,7 @@ export function ViewerFrame(props: ViewerFrameProps): ReactElement {
   const { hasSidePanels, railWidth, panelWidth } = layout;
   const styles = useStyles();
   const { isShort, insets: safeArea } = useScreenLayout();
-  const keyboardHeight = useKeyboardState(keyboard => (keyboard.isVisible ? keyboard.height : 0));
+  const keyboardHeight = useKeyboardHeight();
   // Any other keyboard belongs to a screen or dialog above this one.
   const findKeyboardHeight = isFindOpen ? keyboardHeight : 0;
   const [{ height: top }, handleHeaderLayout] = useMeasuredSize();

@@ -1,6 +1,6 @@
-import type { Point } from '../../utils/graphics/geometry';
-import { hitTest, type HitTestOptions } from '../../utils/search/hitTest';
-import type { PageIndex, PageObject } from '../../utils/visio/inspect/PageIndex';
+import type { Point } from '../graphics/geometry';
+import type { PageIndex, PageObject } from '../visio/inspect/PageIndex';
+import { hitTest, type HitTestOptions } from './hitTest';
 
 interface TapContext extends HitTestOptions {
   selectedObject: PageObject | undefined;
