@@ -8,9 +8,7 @@ import {
   type Stroke,
 } from '../graphics/displayList';
 import { clamp, inflateRect, type Size } from '../graphics/geometry';
-import { createScale } from '../graphics/matrix';
-import { createPolylinePath, createRoundedRectPath, type Path } from '../graphics/path';
-import type { EncodedImage } from '../images/ImageProcessor';
+import { createLinePath, createRoundedRectPath, type Path } from '../graphics/path';
 import type { FontLibrary } from '../text/FontLibrary';
 import { isTextBox, type AnnotationContent, type AnnotationType } from './Annotation';
 import { getTextColor, parseAnnotationColor } from './annotationColors';
@@ -41,11 +39,6 @@ function createSpeechBubblePath(): Path {
 }
 
 function buildNoteIcon(color: Color): DisplayList {
-  const createTextLine = (y: number, endX: number): Path =>
-    createPolylinePath([
-      { x: 7, y },
-      { x: endX, y },
-    ]);
   const items: DisplayItem[] = [
     {
       type: 'path',
@@ -55,7 +48,7 @@ function buildNoteIcon(color: Color): DisplayList {
     },
     {
       type: 'path',
-      path: [...createTextLine(8.5, 21), ...createTextLine(14, 16.5)],
+      path: [...createLinePath(7, 8.5, 21, 8.5), ...createLinePath(7, 14, 16.5, 14)],
       stroke: createStroke(createSolidPaint(getTextColor(color), 0.8), 1.7),
     },
   ];
@@ -104,11 +97,6 @@ async function buildStamp(source: ArtworkSource, color: Color, fontLibrary: Font
   }
   const size = { width, height: y + STAMP.paddingY };
   return { ...size, items: [...buildPlate(size, color, color === WHITE ? BLACK : WHITE, STAMP), ...textItems] };
-}
-
-export function buildImageArtwork(image: EncodedImage): DisplayList {
-  const { width, height } = image;
-  return { width, height, items: [{ type: 'image', image, transform: createScale(width, height), opacity: 1 }] };
 }
 
 /** Sources with equal keys have equal artwork, whatever their position, size and opacity. */

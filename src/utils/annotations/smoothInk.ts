@@ -1,7 +1,5 @@
 import type { Point } from '../graphics/geometry';
-import type { PathSegment } from '../graphics/path';
-
-type CubicSegment = Extract<PathSegment, { type: 'cubic' }>;
+import { createQuadraticSegment, type CubicSegment } from '../graphics/path';
 
 /**
  * Returns the curves that follow a move to `points[0]`. They form a quadratic B-spline, which passes between the samples
@@ -15,15 +13,7 @@ export function smoothInk(points: readonly Point[]): CubicSegment[] {
     const control = points[index];
     const next = points[index + 1] ?? control;
     const end = { x: (control.x + next.x) / 2, y: (control.y + next.y) / 2 };
-    segments.push({
-      type: 'cubic',
-      x1: (start.x + 2 * control.x) / 3,
-      y1: (start.y + 2 * control.y) / 3,
-      x2: (end.x + 2 * control.x) / 3,
-      y2: (end.y + 2 * control.y) / 3,
-      x: end.x,
-      y: end.y,
-    });
+    segments.push(createQuadraticSegment(start, control, end));
     start = end;
   }
   return segments;

@@ -1,5 +1,5 @@
 import type { DisplayItem, GlyphRunItem, Stroke } from './displayList';
-import { getBoundingRect, getRectCorners, inflateRect, type Point, type Rect } from './geometry';
+import { getBoundingRect, inflateRect, uniteRects, type Point, type Rect } from './geometry';
 import { getGlyphTransform } from './glyphTransform';
 import { transformRect } from './matrix';
 import type { Path } from './path';
@@ -43,9 +43,6 @@ function getItemBounds(item: DisplayItem): Rect | undefined {
 
 /** Returns a rectangle, not always the smallest, that contains all that `items` paint, or undefined if they are empty. */
 export function getPaintedBounds(items: readonly DisplayItem[]): Rect | undefined {
-  const corners = items.flatMap(item => {
-    const bounds = getItemBounds(item);
-    return bounds ? getRectCorners(bounds) : [];
-  });
-  return corners.length > 0 ? getBoundingRect(corners) : undefined;
+  const rects = items.flatMap(item => getItemBounds(item) ?? []);
+  return rects.length > 0 ? uniteRects(rects) : undefined;
 }

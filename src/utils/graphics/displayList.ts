@@ -2,7 +2,7 @@ import type { EncodedImage } from '../images/ImageProcessor';
 import type { FontFace } from '../text/FontFace';
 import type { Color } from './color';
 import type { Point, Size } from './geometry';
-import type { Matrix } from './matrix';
+import { createScale, type Matrix } from './matrix';
 import type { Path } from './path';
 
 /** A finished drawing, back to front. Units are points, the origin is the top-left corner, and y points down. */
@@ -120,4 +120,10 @@ export interface PatternPaint {
 
 export function createSolidPaint(color: Color, opacity: number = 1): SolidPaint {
   return { type: 'solid', color, opacity };
+}
+
+/** Shows `image` at one unit per pixel. */
+export function createImageDisplayList(image: EncodedImage, opacity: number = 1): DisplayList {
+  const { width, height } = image;
+  return { width, height, items: [{ type: 'image', image, transform: createScale(width, height), opacity }] };
 }

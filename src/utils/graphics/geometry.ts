@@ -20,6 +20,10 @@ export function getDistance(a: Point, b: Point): number {
   return Math.hypot(b.x - a.x, b.y - a.y);
 }
 
+export function interpolatePoints(a: Point, b: Point, ratio: number): Point {
+  return { x: a.x + (b.x - a.x) * ratio, y: a.y + (b.y - a.y) * ratio };
+}
+
 /** Returns the smallest rectangle that contains `points`, which must not be empty. */
 export function getBoundingRect(points: readonly Point[]): Rect {
   let left = Infinity;
@@ -43,6 +47,16 @@ export function getRectCorners({ x, y, width, height }: Rect): Point[] {
     { x: x + width, y: y + height },
     { x, y: y + height },
   ];
+}
+
+/** Returns the smallest rectangle that contains `rects`, which must not be empty. */
+export function uniteRects(rects: readonly Rect[]): Rect {
+  return getBoundingRect(rects.flatMap(getRectCorners));
+}
+
+/** Returns the same area with a width and a height that are not negative. */
+export function normalizeRect(rect: Rect): Rect {
+  return getBoundingRect(getRectCorners(rect));
 }
 
 export function getRectCenter(rect: Rect): Point {

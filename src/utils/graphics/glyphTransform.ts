@@ -1,6 +1,7 @@
-import type { GlyphRunItem } from './displayList';
+import type { GlyphRunItem, PositionedGlyph } from './displayList';
 import type { Point } from './geometry';
 import type { Matrix } from './matrix';
+import { transformPath, type Path } from './path';
 
 /** A smaller font size or scale would be written as 0. */
 const MIN_GLYPH_SCALE = 0.001;
@@ -16,6 +17,11 @@ export function getGlyphTransform(run: GlyphRunItem, origin: Point): Matrix {
     e: origin.x,
     f: origin.y,
   };
+}
+
+/** Returns the outline in the run's coordinates. */
+export function getGlyphOutline(run: GlyphRunItem, glyph: PositionedGlyph): Path {
+  return transformPath(getGlyphTransform(run, glyph), run.font.getGlyphPath(glyph.glyphId));
 }
 
 export function isGlyphRunEmpty({ glyphs, fontSize, horizontalScale = 1 }: GlyphRunItem): boolean {

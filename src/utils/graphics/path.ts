@@ -7,10 +7,33 @@ export type PathSegment =
   | { type: 'cubic'; x1: number; y1: number; x2: number; y2: number; x: number; y: number }
   | { type: 'close' };
 
+export type CubicSegment = Extract<PathSegment, { type: 'cubic' }>;
+
 export type Path = PathSegment[];
 
 /** Control point distance, as a share of the radius, of the cubic curve that approximates a quarter circle. */
 const QUARTER_CIRCLE_KAPPA = 0.5522847498;
+
+/** Returns the cubic curve that equals a quadratic one. */
+export function createQuadraticSegment(start: Point, control: Point, { x, y }: Point): CubicSegment {
+  'worklet';
+  return {
+    type: 'cubic',
+    x1: (start.x + 2 * control.x) / 3,
+    y1: (start.y + 2 * control.y) / 3,
+    x2: (x + 2 * control.x) / 3,
+    y2: (y + 2 * control.y) / 3,
+    x,
+    y,
+  };
+}
+
+export function createLinePath(startX: number, startY: number, endX: number, endY: number): Path {
+  return [
+    { type: 'move', x: startX, y: startY },
+    { type: 'line', x: endX, y: endY },
+  ];
+}
 
 export function createPolylinePath(points: readonly Point[]): Path {
   return points.map(({ x, y }, index) => ({ type: index === 0 ? 'move' : 'line', x, y }));

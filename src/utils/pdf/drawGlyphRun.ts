@@ -1,7 +1,6 @@
 import type { GlyphRunItem, PositionedGlyph, Stroke } from '../graphics/displayList';
 import { formatNumber } from '../graphics/formatNumber';
-import { getGlyphTransform, isGlyphRunEmpty } from '../graphics/glyphTransform';
-import { transformPath } from '../graphics/path';
+import { getGlyphOutline, isGlyphRunEmpty } from '../graphics/glyphTransform';
 import type { ContentStream } from './ContentStream';
 import { drawPath, setPaint, setStroke } from './drawPath';
 import { toPdfNumber } from './pdfObjects';
@@ -62,7 +61,7 @@ export function drawGlyphRun(stream: ContentStream, run: GlyphRunItem): void {
   // search, so such a glyph becomes a path.
   for (const glyph of run.glyphs) {
     if (glyph.text !== '') continue;
-    const path = transformPath(getGlyphTransform(run, glyph), run.font.getGlyphPath(glyph.glyphId));
+    const path = getGlyphOutline(run, glyph);
     drawPath(stream, { type: 'path', path, fill, stroke });
   }
 }

@@ -1,4 +1,4 @@
-import { getBoundingRect, getRectCorners, type Rect } from '../graphics/geometry';
+import { uniteRects, type Rect } from '../graphics/geometry';
 import { getTextRangeBounds, joinRuns, type PageTextRun } from '../graphics/PageTextRun';
 import { findTextRanges, type TextRange } from './findTextRanges';
 
@@ -22,7 +22,7 @@ function getLineRects(runs: readonly PageTextRun[], { startIndex, endIndex }: Te
     }
     runStartIndex += run.text.length + Number(run.endsLine);
   }
-  return rectsByLine.filter(rects => rects.length > 0).map(rects => getBoundingRect(rects.flatMap(getRectCorners)));
+  return rectsByLine.filter(rects => rects.length > 0).map(uniteRects);
 }
 
 /** Finds `query` in the text of a PDF page. A match can span runs and lines. */

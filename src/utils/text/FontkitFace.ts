@@ -1,7 +1,7 @@
 import './installTextCodecs';
 import { create, type Font, type GlyphRun, type PathCommand } from 'fontkit';
-import type { Rect } from '../graphics/geometry';
-import type { Path } from '../graphics/path';
+import type { Point, Rect } from '../graphics/geometry';
+import { createQuadraticSegment, type Path } from '../graphics/path';
 import type { FontFace, FontSubset } from './FontFace';
 
 // fontkit 2 has these signatures, and @types/fontkit lacks them.
@@ -134,23 +134,12 @@ function distributeCharacters(word: string, glyphTexts: readonly string[]): stri
 
 /** TrueType outlines consist of lines and quadratic curves. */
 function convertOutline(commands: readonly PathCommand[]): Path {
-  let x = 0;
-  let y = 0;
+  let end: Point = { x: 0, y: 0 };
   return commands.map(({ command, args }) => {
     if (command === 'closePath') return { type: 'close' };
-    const startX = x;
-    const startY = y;
-    x = args[args.length - 2];
-    y = args[args.length - 1];
-    if (command !== 'quadraticCurveTo') return { type: command === 'moveTo' ? 'move' : 'line', x, y };
-    return {
-      type: 'cubic',
-      x1: (startX + 2 * args[0]) / 3,
-      y1: (startY + 2 * args[1]) / 3,
-      x2: (x + 2 * args[0]) / 3,
-      y2: (y + 2 * args[1]) / 3,
-      x,
-      y,
-    };
+    const start = end;
+    end = { x: args[args.length - 2], y: args[args.length - 1] };
+    if (command === 'quadraticCurveTo') return createQuadraticSegment(start, { x: args[0], y: args[1] }, end);
+    return { type: command === 'moveTo' ? 'move' : 'line', x: end.x, y: end.y };
   });
 }

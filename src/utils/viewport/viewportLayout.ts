@@ -1,4 +1,4 @@
-import { clamp, getBoundingRect, getFitScale, getRectCorners, type Rect, type Size } from '../graphics/geometry';
+import { clamp, getFitScale, uniteRects, type Rect, type Size } from '../graphics/geometry';
 
 /** The space around a fitted page, and between two pages of a continuous layout. */
 const PAGE_MARGIN_DP = 12;
@@ -89,7 +89,7 @@ export function computeLayout(input: LayoutInput): ViewportLayout {
     contentArea,
     clearArea: computeArea(size, [contentInsets, obscuredInsets]),
     frames,
-    bounds: getBoundingRect(frames.flatMap(getRectCorners)),
+    bounds: uniteRects(frames),
     minZoom: clamp(contentArea.height / maxFrameHeight, MIN_CONTINUOUS_ZOOM, 1),
   };
 }

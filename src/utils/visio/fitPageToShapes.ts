@@ -3,6 +3,7 @@ import {
   getBoundingRect,
   getRectCorners,
   inflateRect,
+  uniteRects,
   type Point,
   type Rect,
 } from '../graphics/geometry';
@@ -32,15 +33,15 @@ export async function fitPageToShapes(resolver: DocumentResolver, page: Page, ti
   if (hasSize && !(isGrowing && resolver.document.visioVersion === null)) return;
 
   const shapes = await resolveShapes(resolver, page, timeSlicer);
-  const outsideCorners: Point[] = [];
+  const outsideRects: Rect[] = [];
   for (const shape of shapes) {
     if (timeSlicer.isSliceExpired()) await timeSlicer.startNextSlice();
     const points = getDrawnPoints(shape, IDENTITY_MATRIX).filter(point => !hasSize || !containsPoint(pageRect, point));
-    if (points.length > 0) outsideCorners.push(...getRectCorners(getBoundingRect(points)));
+    if (points.length > 0) outsideRects.push(getBoundingRect(points));
   }
-  if (outsideCorners.length === 0) return;
-  const outsideRect = inflateRect(getBoundingRect(outsideCorners), MARGIN_IN);
-  resizePage(page, shapes, hasSize ? getBoundingRect([pageRect, outsideRect].flatMap(getRectCorners)) : outsideRect);
+  if (outsideRects.length === 0) return;
+  const outsideRect = inflateRect(uniteRects(outsideRects), MARGIN_IN);
+  resizePage(page, shapes, hasSize ? uniteRects([pageRect, outsideRect]) : outsideRect);
 }
 
 function getNumber(page: Page, cellName: string): number {

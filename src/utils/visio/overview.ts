@@ -2,15 +2,7 @@
 // screen shows an overview: the whole drawing, scaled down to the page's size, with the printed area outlined.
 
 import { createSolidPaint, type DisplayItem, type Stroke } from '../graphics/displayList';
-import {
-  getBoundingRect,
-  getFitScale,
-  getRectCenter,
-  getRectCorners,
-  inflateRect,
-  intersectRects,
-  type Rect,
-} from '../graphics/geometry';
+import { getFitScale, getRectCenter, inflateRect, intersectRects, uniteRects, type Rect } from '../graphics/geometry';
 import { transformRect, type Matrix } from '../graphics/matrix';
 import { createRectPath } from '../graphics/path';
 import type { TimeSlicer } from '../tasks/TimeSlicer';
@@ -52,7 +44,7 @@ export async function getOverviewTransform(
   const outsideCount = boxes.filter(box => !isOnPage(box, pageRect)).length;
   if (outsideCount < Math.max(MIN_OUTSIDE_SHAPE_COUNT, MIN_OUTSIDE_SHAPE_SHARE * boxes.length)) return undefined;
 
-  const drawingRect = inflateRect(getBoundingRect([pageRect, ...boxes].flatMap(getRectCorners)), MARGIN_PT);
+  const drawingRect = inflateRect(uniteRects([pageRect, ...boxes]), MARGIN_PT);
   const scale = getFitScale(drawingRect, pageRect);
   if (scale < MIN_SCALE) return undefined;
   const { x, y } = getRectCenter(drawingRect);

@@ -1,6 +1,6 @@
 import type { PDFObject } from 'pdf-lib';
 import { createColor, formatHexColor } from '../../graphics/color';
-import { clamp, getBoundingRect, type Point, type Rect } from '../../graphics/geometry';
+import { clamp, getBoundingRect, interpolatePoints, type Point, type Rect } from '../../graphics/geometry';
 import { transformPoint } from '../../graphics/matrix';
 import { EMPTY_CONTENT, type AnnotationDraft } from '../Annotation';
 import { ANNOTATION_COLORS } from '../annotationColors';
@@ -24,10 +24,6 @@ function splitQuadrilaterals(points: Point[]): Point[][] {
   return Array.from({ length: Math.floor(points.length / 4) }, (_value, index) =>
     points.slice(4 * index, 4 * index + 4),
   );
-}
-
-function getMidpoint(a: Point, b: Point): Point {
-  return { x: (a.x + b.x) / 2, y: (a.y + b.y) / 2 };
 }
 
 /**
@@ -79,7 +75,7 @@ export function approximateMarkup(
     case 'StrikeOut':
       return createStrokes(
         'line',
-        quadrilaterals.map(([a, b, c, d]) => [getMidpoint(a, c), getMidpoint(b, d)]),
+        quadrilaterals.map(([a, b, c, d]) => [interpolatePoints(a, c, 0.5), interpolatePoints(b, d, 0.5)]),
       );
     case 'Ink':
       return createStrokes('ink', toElements(getValue(markup, 'InkList')).map(toPagePoints));

@@ -1,6 +1,6 @@
 import { PDFDocument } from 'pdf-lib';
 import { getErrorMessage } from '../../errors';
-import type { DisplayItem, DisplayList } from '../../graphics/displayList';
+import { createImageDisplayList, type DisplayItem, type DisplayList } from '../../graphics/displayList';
 import type { EncodedImage } from '../../images/ImageProcessor';
 import { PdfWriter } from '../../pdf/PdfWriter';
 import { serializePdf } from '../../pdf/serializePdf';
@@ -8,7 +8,7 @@ import { TimeSlicer } from '../../tasks/TimeSlicer';
 import type { EngineEnvironment } from '../../visio/Diagram';
 import { isDrawingType, type Annotation, type AnnotationDraft, type PageGeometry } from '../Annotation';
 import { buildAppearance } from '../appearance';
-import { buildArtwork, buildImageArtwork, getArtworkKey } from '../artwork';
+import { buildArtwork, getArtworkKey } from '../artwork';
 import { addAnnotationObjects } from './addAnnotationObjects';
 import { addNotesPages, type NotesLabels } from './addNotesPages';
 import type { ExportContext, ExportPage } from './ExportContext';
@@ -71,7 +71,9 @@ function createExportContext(
 
   async function loadArtwork(annotation: AnnotationDraft): Promise<DisplayList> {
     const { imagePath } = annotation;
-    return imagePath === null ? buildArtwork(annotation, fontLibrary) : buildImageArtwork(await loadImage(imagePath));
+    return imagePath === null
+      ? buildArtwork(annotation, fontLibrary)
+      : createImageDisplayList(await loadImage(imagePath));
   }
 
   async function loadAppearance(annotation: AnnotationDraft): Promise<DisplayItem[]> {

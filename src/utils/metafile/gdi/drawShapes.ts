@@ -1,6 +1,6 @@
 import type { Color } from '../../graphics/color';
 import { createSolidPaint } from '../../graphics/displayList';
-import { getBoundingRect, getRectCenter, getRectCorners, type Point, type Rect } from '../../graphics/geometry';
+import { getRectCenter, normalizeRect, type Point, type Rect } from '../../graphics/geometry';
 import { getDeterminant, transformPoint } from '../../graphics/matrix';
 import { createPolygonPath, createRectPath, createRoundedRectPath, type Path } from '../../graphics/path';
 import { createArcPath, type ArcClosure } from '../arcPath';
@@ -11,10 +11,6 @@ export interface GdiArc {
   rect: Rect;
   start: Point;
   end: Point;
-}
-
-function normalizeRect(rect: Rect): Rect {
-  return getBoundingRect(getRectCorners(rect));
 }
 
 export function createGdiArcPath({ state }: DeviceContext, { rect, start, end }: GdiArc, closure: ArcClosure): Path {

@@ -3,7 +3,7 @@ import { createSolidPaint, type DisplayItem } from '../../graphics/displayList';
 import { clamp, type Point, type Rect } from '../../graphics/geometry';
 import { createRotation, createTranslation, multiplyMatrices, transformPoint } from '../../graphics/matrix';
 import { createRectPath } from '../../graphics/path';
-import { layoutTextLine } from '../../text/layoutPlainText';
+import { layoutTextLine, type TextLineLayout } from '../../text/layoutPlainText';
 import type { TextStyle } from '../../text/richText';
 import { combineClips, NO_CLIP } from '../clip';
 import { getMeanScale } from '../coordinates';
@@ -40,8 +40,6 @@ export interface TextOutput extends SpacedText {
   /** The rectangle that `options` can fill or clip to. */
   rect?: Rect;
 }
-
-type LineLayout = Awaited<ReturnType<typeof layoutTextLine>>;
 
 /** `byteAdvances` has an entry for each byte, so the two entries of a double-byte character are added. */
 export function decodeSpacedText(bytes: Uint8Array, charset: number, byteAdvances?: number[]): SpacedText {
@@ -88,7 +86,7 @@ function getBaselineAngle({ font, transform, mapping }: GdiState): number {
   return (isWorldRotated ? Math.atan2(transform.b, transform.a) : 0) - font.escapement * RADIANS_PER_ESCAPEMENT_UNIT;
 }
 
-async function layoutText(device: DeviceContext, { text, advances, options }: TextOutput): Promise<LineLayout> {
+async function layoutText(device: DeviceContext, { text, advances, options }: TextOutput): Promise<TextLineLayout> {
   const { fontLibrary } = device.playback.context;
   const { font, textAlignment } = device.state;
   const baselineScale = getBaselineScale(device.state);
@@ -113,7 +111,7 @@ async function layoutText(device: DeviceContext, { text, advances, options }: Te
 }
 
 /** Returns the offset from the text's reference point to the left end of its baseline. */
-function getAlignmentOffset(alignment: number, { width, ascent, descent }: LineLayout): Point {
+function getAlignmentOffset(alignment: number, { width, ascent, descent }: TextLineLayout): Point {
   const horizontalOffsets = { [ALIGNMENTS.right]: -width, [ALIGNMENTS.center]: -width / 2 };
   const verticalOffsets = { [ALIGNMENTS.bottom]: -descent, [ALIGNMENTS.baseline]: 0 };
   return {
@@ -122,7 +120,7 @@ function getAlignmentOffset(alignment: number, { width, ascent, descent }: LineL
   };
 }
 
-function createBackground(state: GdiState, { width, ascent, descent }: LineLayout): DisplayItem[] {
+function createBackground(state: GdiState, { width, ascent, descent }: TextLineLayout): DisplayItem[] {
   if (state.backgroundMode !== OPAQUE_BACKGROUND_MODE) return [];
   const path = createRectPath({ x: 0, y: -ascent, width, height: ascent + descent });
   return [{ type: 'path', path, fill: createSolidPaint(state.backgroundColor) }];

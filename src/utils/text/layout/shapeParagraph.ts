@@ -1,3 +1,4 @@
+import { appendAll } from '../../appendAll';
 import type { RenderWarning } from '../../graphics/RenderWarning';
 import type { FontLibrary } from '../FontLibrary';
 import type { Paragraph, ParagraphStyle, TextSpan } from '../richText';
@@ -47,9 +48,4 @@ export async function shapeParagraph(fontLibrary: FontLibrary, { spans, style }:
     paragraph.isRightToLeft = paragraph.bidi.isRightToLeft;
   }
   return paragraph;
-}
-
-/** Unlike `push(...elements)`, this cannot overflow the stack. */
-function appendAll<T>(target: T[], elements: readonly T[]): void {
-  for (let index = 0; index < elements.length; index++) target.push(elements[index]);
 }

@@ -8,7 +8,7 @@ import {
   type PathItem,
   type SolidPaint,
 } from '../../../graphics/displayList';
-import { getGlyphTransform } from '../../../graphics/glyphTransform';
+import { getGlyphOutline } from '../../../graphics/glyphTransform';
 import { createTranslation } from '../../../graphics/matrix';
 import { createRectPath, transformPath } from '../../../graphics/path';
 import { readPngInfo } from '../../../images/readPngInfo';
@@ -97,9 +97,7 @@ function recolorImage({ image, transform, opacity }: ImageItem, style: Silhouett
 
 /** Outlines keep the copy out of the PDF's searchable text. */
 function convertGlyphsToPath(run: GlyphRunItem): PathItem {
-  const path = run.glyphs.flatMap(glyph =>
-    transformPath(getGlyphTransform(run, glyph), run.font.getGlyphPath(glyph.glyphId)),
-  );
+  const path = run.glyphs.flatMap(glyph => getGlyphOutline(run, glyph));
   return { type: 'path', path, fill: run.fill };
 }
 

@@ -1,19 +1,5 @@
-import type { DisplayList, PathItem, PatternPaint, SolidPaint } from '../../../graphics/displayList';
-import { createScale } from '../../../graphics/matrix';
-import { createPolylinePath, createRectPath, type Path } from '../../../graphics/path';
-
-// Visio paints a hatch as a tile of 8 by 8 screen pixels, upright on the page. Lengths here are in those pixels.
-const TILE_SIZE = 8;
-const POINTS_PER_PIXEL = 0.75;
-
-type LineDirection = 'horizontal' | 'vertical' | 'rising' | 'falling';
-
-/** `spacing` is measured along the edge of the tile. */
-interface LineHatch {
-  directions: LineDirection[];
-  spacing: number;
-  width: number;
-}
+import type { PatternPaint, SolidPaint } from '../../../graphics/displayList';
+import { createHatchPattern, drawHatchDots, drawHatchLines, type LineHatch } from '../../../graphics/hatch';
 
 const LINE_HATCHES: Record<number, LineHatch | undefined> = {
   2: { directions: ['rising'], spacing: 8, width: 1 },
@@ -34,7 +20,6 @@ const LINE_HATCHES: Record<number, LineHatch | undefined> = {
   24: { directions: ['rising', 'falling'], spacing: 4, width: 0.6 },
 };
 
-/** One byte for each row of pixels, from the top. A set bit has the foreground color. */
 const DOT_HATCHES: Record<number, number[] | undefined> = {
   8: [0x77, 0xdd, 0x77, 0xdd, 0x77, 0xdd, 0x77, 0xdd],
   9: [0x55, 0xaa, 0x55, 0xaa, 0x55, 0xaa, 0x55, 0xaa],
@@ -60,33 +45,6 @@ export class HatchCache {
 function createHatchPaint(fillPattern: number, foreground: SolidPaint): PatternPaint | undefined {
   const lineHatch = LINE_HATCHES[fillPattern];
   const dotRows = DOT_HATCHES[fillPattern];
-  const item = lineHatch ? drawLines(lineHatch, foreground) : dotRows && drawDots(dotRows, foreground);
-  if (!item) return undefined;
-  const tile: DisplayList = { width: TILE_SIZE, height: TILE_SIZE, items: [item] };
-  return { type: 'pattern', tile, transform: createScale(POINTS_PER_PIXEL, POINTS_PER_PIXEL) };
-}
-
-function drawLines({ directions, spacing, width }: LineHatch, paint: SolidPaint): PathItem {
-  const path: Path = [];
-  // Diagonal lines that start in the neighboring tiles also cross this one.
-  for (let position = spacing / 2 - TILE_SIZE; position < 2 * TILE_SIZE; position += spacing) {
-    path.push(...directions.flatMap(direction => createLine(direction, position)));
-  }
-  return { type: 'path', path, stroke: { paint, width, cap: 'butt', join: 'miter' } };
-}
-
-function createLine(direction: LineDirection, position: number): Path {
-  const slope = { horizontal: 0, vertical: 0, rising: -1, falling: 1 }[direction];
-  const points = [-1, TILE_SIZE + 1].map(x => ({ x, y: position + slope * x }));
-  return createPolylinePath(direction === 'vertical' ? points.map(({ x, y }) => ({ x: y, y: x })) : points);
-}
-
-function drawDots(rows: readonly number[], fill: SolidPaint): PathItem {
-  const path: Path = [];
-  rows.forEach((bits, y) => {
-    for (let x = 0; x < TILE_SIZE; x++) {
-      if (bits & (0x80 >> x)) path.push(...createRectPath({ x, y, width: 1, height: 1 }));
-    }
-  });
-  return { type: 'path', path, fill };
+  const item = lineHatch ? drawHatchLines(lineHatch, foreground) : dotRows && drawHatchDots(dotRows, foreground);
+  return item && createHatchPattern([item]);
 }

@@ -1,4 +1,4 @@
-import type { Point } from '../../../graphics/geometry';
+import { getDistance, type Point } from '../../../graphics/geometry';
 import type { Path, PathSegment } from '../../../graphics/path';
 
 export type DrawnSegment = Extract<PathSegment, { type: 'line' | 'cubic' }>;
@@ -29,7 +29,7 @@ export function splitSubpaths(path: Path): Subpath[] {
   }
   for (const candidate of subpaths) {
     const end = candidate.segments[candidate.segments.length - 1];
-    candidate.isClosed = Math.hypot(end.x - candidate.start.x, end.y - candidate.start.y) <= CLOSING_TOLERANCE_PT;
+    candidate.isClosed = getDistance(candidate.start, end) <= CLOSING_TOLERANCE_PT;
   }
   return subpaths;
 }

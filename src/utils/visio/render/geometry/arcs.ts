@@ -1,5 +1,5 @@
 import { approximateArc } from '../../../graphics/approximateArc';
-import type { Point } from '../../../graphics/geometry';
+import { getDistance, type Point } from '../../../graphics/geometry';
 import { createRotation, createScale, multiplyMatrices, transformPoint } from '../../../graphics/matrix';
 import { transformPath, type Path } from '../../../graphics/path';
 
@@ -16,7 +16,7 @@ const UNIT_CIRCLE: Path = [
 
 /** Returns the segments of the circular arc from `start` to `end` whose midpoint is `bow` to the right of the chord. */
 export function createBowedArc(start: Point, end: Point, bow: number): Path {
-  const chordLength = Math.hypot(end.x - start.x, end.y - start.y);
+  const chordLength = getDistance(start, end);
   if (chordLength === 0) return [{ type: 'line', x: end.x, y: end.y }];
   const midpoint = {
     x: (start.x + end.x) / 2 + (bow * (end.y - start.y)) / chordLength,

@@ -1,5 +1,6 @@
+import { appendAll } from '../../../appendAll';
 import type { Point, Size } from '../../../graphics/geometry';
-import type { Path } from '../../../graphics/path';
+import { createLinePath, createQuadraticSegment, type Path } from '../../../graphics/path';
 import { VisioFormatError } from '../../errors';
 import type { ResolvedRow } from '../../inheritance/ResolvedShape';
 import { createBowedArc, createEllipse, createEllipticalArc } from './arcs';
@@ -30,8 +31,8 @@ export function readGeometryPath(rows: readonly ResolvedRow[], shapeSize: Size, 
         path.push({ type: 'move', x: position.x, y: position.y });
       }
       if (type === 'LineTo' || type === 'RelLineTo') path.push({ type: 'line', x: end.x, y: end.y });
-      else if (type === 'SplineStart') appendSegments(path, readSplineRows(getSplineRows(rows, rowIndex), position));
-      else appendSegments(path, readCurveRow(row, position, end, shapeSize));
+      else if (type === 'SplineStart') appendAll(path, readSplineRows(getSplineRows(rows, rowIndex), position));
+      else appendAll(path, readCurveRow(row, position, end, shapeSize));
     }
     position = end;
   }
@@ -53,9 +54,8 @@ function readCurveRow(row: ResolvedRow, start: Point, end: Point, shapeSize: Siz
       return [{ type: 'cubic', x1, y1, x2, y2, x: end.x, y: end.y }];
     }
     case 'RelQuadBezTo':
-      return createQuadraticCurve(start, readPoint(row, 'A', 'B', shapeSize), end);
+      return [createQuadraticSegment(start, readPoint(row, 'A', 'B', shapeSize), end)];
     case 'PolylineTo':
-    case 'PolyLineTo':
       return readPolylineRow(row, end, shapeSize);
     case 'NURBSTo':
       return readNurbsRow(row, start, end, shapeSize);
@@ -68,31 +68,15 @@ function readPoint(row: ResolvedRow, xCellName: string, yCellName: string, scale
   return { x: row.getNumber(xCellName, 0) * scale.width, y: row.getNumber(yCellName, 0) * scale.height };
 }
 
-/** A polyline can have more points than a spread call accepts. */
-function appendSegments(path: Path, segments: Path): void {
-  for (const segment of segments) path.push(segment);
-}
-
 function getSplineRows(rows: readonly ResolvedRow[], startIndex: number): ResolvedRow[] {
   let endIndex = startIndex + 1;
   while (rows[endIndex]?.type === 'SplineKnot') endIndex++;
   return rows.slice(startIndex, endIndex);
 }
 
-function createQuadraticCurve(start: Point, control: Point, end: Point): Path {
-  const x1 = (start.x + 2 * control.x) / 3;
-  const y1 = (start.y + 2 * control.y) / 3;
-  const x2 = (end.x + 2 * control.x) / 3;
-  const y2 = (end.y + 2 * control.y) / 3;
-  return [{ type: 'cubic', x1, y1, x2, y2, x: end.x, y: end.y }];
-}
-
 function createInfiniteLine(first: Point, second: Point, length: number): Path {
   const angle = Math.atan2(second.y - first.y, second.x - first.x);
   const offsetX = length * Math.cos(angle);
   const offsetY = length * Math.sin(angle);
-  return [
-    { type: 'move', x: first.x - offsetX, y: first.y - offsetY },
-    { type: 'line', x: first.x + offsetX, y: first.y + offsetY },
-  ];
+  return createLinePath(first.x - offsetX, first.y - offsetY, first.x + offsetX, first.y + offsetY);
 }

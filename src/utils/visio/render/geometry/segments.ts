@@ -1,13 +1,9 @@
-import { getDistance, type Point } from '../../../graphics/geometry';
+import { getDistance, interpolatePoints, type Point } from '../../../graphics/geometry';
 import type { DrawnSegment } from './Subpath';
 
 /** Points that are closer than this have no direction between them. */
 export const MIN_LENGTH_PT = 1e-4;
 const BISECTION_STEP_COUNT = 16;
-
-export function interpolatePoints(a: Point, b: Point, ratio: number): Point {
-  return { x: a.x + (b.x - a.x) * ratio, y: a.y + (b.y - a.y) * ratio };
-}
 
 /** Returns the unit vector from `from` to `to`. */
 export function findDirection(from: Point, to: Point): Point | undefined {

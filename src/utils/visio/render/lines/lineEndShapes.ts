@@ -1,4 +1,4 @@
-import { createEllipsePath, createRectPath, type Path } from '../../../graphics/path';
+import { createEllipsePath, createLinePath, createRectPath, type Path } from '../../../graphics/path';
 
 /** The end point of the line is at (0, 0), and the line runs along the positive x axis. An arrow is 2 units wide. */
 export interface LineEndShape {
@@ -41,15 +41,8 @@ function createCircle(centerX: number): Path {
   });
 }
 
-function createLine(startX: number, startY: number, endX: number, endY: number): Path {
-  return [
-    { type: 'move', x: startX, y: startY },
-    { type: 'line', x: endX, y: endY },
-  ];
-}
-
 function createBars(...positions: number[]): Path {
-  return positions.flatMap(x => createLine(x, -MARK_RADIUS, x, MARK_RADIUS));
+  return positions.flatMap(x => createLinePath(x, -MARK_RADIUS, x, MARK_RADIUS));
 }
 
 const CURVED_SIDES: Path = [
@@ -60,7 +53,7 @@ const CURVED_SIDES: Path = [
 const SQUARE = createRectPath({ x: -MARK_RADIUS, y: -MARK_RADIUS, width: 2 * MARK_RADIUS, height: 2 * MARK_RADIUS });
 const CROWS_FOOT = createChevron(-1.5, 1.5, MARK_RADIUS);
 const END_CIRCLE = createCircle(MARK_RADIUS);
-const OPTIONAL_MARK = [...createLine(0, 0, 1.5, 0), ...createCircle(2.25)];
+const OPTIONAL_MARK = [...createLinePath(0, 0, 1.5, 0), ...createCircle(2.25)];
 
 /** By the value of `BeginArrow` and `EndArrow`. The proportions are those of Visio's PDF and SVG exports. */
 export const LINE_END_SHAPES: Record<number, LineEndShape | undefined> = {
@@ -72,7 +65,7 @@ export const LINE_END_SHAPES: Record<number, LineEndShape | undefined> = {
   6: { filledPath: addCurvedBase(createChevron(2), 2.25), setback: 2.25 },
   7: { strokedPath: CURVED_SIDES, setback: 0 },
   8: { filledPath: addCurvedBase(CURVED_SIDES, 1.75), setback: 1.75 },
-  9: { strokedPath: createLine(1, -1, -1, 1), setback: 0 },
+  9: { strokedPath: createLinePath(1, -1, -1, 1), setback: 0 },
   10: { filledPath: createCircle(0), setback: MARK_RADIUS },
   11: { filledPath: SQUARE, setback: MARK_RADIUS },
   12: { strokedPath: createChevron(3), setback: 0 },
@@ -86,7 +79,7 @@ export const LINE_END_SHAPES: Record<number, LineEndShape | undefined> = {
   20: { strokedPath: createCircle(0), setback: MARK_RADIUS },
   21: { strokedPath: SQUARE, setback: MARK_RADIUS },
   22: { strokedPath: createDiamond(0), setback: 4.5 },
-  23: { strokedPath: createLine(2.5, 1, 1.5, -1), setback: 0 },
+  23: { strokedPath: createLinePath(2.5, 1, 1.5, -1), setback: 0 },
   24: { strokedPath: createBars(1.5), setback: 0 },
   25: { strokedPath: createBars(1.5, 2.25), setback: 0 },
   26: { strokedPath: createBars(1.5, 2.25, 3), setback: 0 },

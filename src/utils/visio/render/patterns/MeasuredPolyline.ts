@@ -1,6 +1,5 @@
-import { getDistance, type Point } from '../../../graphics/geometry';
+import { getDistance, interpolatePoints, type Point } from '../../../graphics/geometry';
 import { offsetPolyline } from '../geometry/polyline';
-import { interpolatePoints } from '../geometry/segments';
 
 /** Locates points by their distance along a polyline of at least two points, and their offset to the right of it. */
 export class MeasuredPolyline {

@@ -1,6 +1,6 @@
-import type { DisplayList } from '../../../graphics/displayList';
+import { createImageDisplayList, type DisplayList } from '../../../graphics/displayList';
 import type { Size } from '../../../graphics/geometry';
-import { createScale, type Matrix } from '../../../graphics/matrix';
+import type { Matrix } from '../../../graphics/matrix';
 import type { RenderWarning } from '../../../graphics/RenderWarning';
 import { decodeBitmap, MAX_LONG_SIDE_PX } from '../../../images/decodeBitmap';
 import { detectPictureFormat } from '../../../images/detectPictureFormat';
@@ -41,14 +41,10 @@ async function loadBitmap(
     imageProcessor.transcodeImage(originalImage.bytes, { maxLongSidePx: MAX_LONG_SIDE_PX, toneCurve });
   const image = toneCurve ? await bitmapCache.getOrCreate(bytes, toneCurve.join(), adjustImage) : originalImage;
 
-  const { width, height } = image;
-  const item = {
-    type: 'image' as const,
-    image,
-    transform: createScale(width, height),
-    opacity: getBitmapOpacity(cells),
+  return {
+    displayList: createImageDisplayList(image, getBitmapOpacity(cells)),
+    warnings: getOmittedFilterWarnings(cells),
   };
-  return { displayList: { width, height, items: [item] }, warnings: getOmittedFilterWarnings(cells) };
 }
 
 function loadMetafile(bytes: Uint8Array, size: Size, context: RenderContext): Promise<Picture> {

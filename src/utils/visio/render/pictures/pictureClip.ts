@@ -1,4 +1,4 @@
-import { containsPoint, getBoundingRect, getRectCorners, inflateRect, type Rect } from '../../../graphics/geometry';
+import { containsPoint, getRectCorners, inflateRect, normalizeRect, type Rect } from '../../../graphics/geometry';
 import type { Matrix } from '../../../graphics/matrix';
 import { createRectPath, transformPath, type Path } from '../../../graphics/path';
 import type { ResolvedShape } from '../../inheritance/ResolvedShape';
@@ -26,7 +26,7 @@ function findClippingPath(shape: ResolvedShape, shapeToPage: Matrix): Path | und
 
 /** Returns the outline on the page that cuts a picture at the local `pictureRect`, or undefined if all of it shows. */
 export function findPictureClip(shape: ResolvedShape, shapeToPage: Matrix, pictureRect: Rect): Path | undefined {
-  const shapeBox = getBoundingRect(getRectCorners(getShapeBox(shape)));
+  const shapeBox = normalizeRect(getShapeBox(shape));
   const toleratedRect = inflateRect(shapeBox, CROP_TOLERANCE * Math.max(shapeBox.width, shapeBox.height));
   const isCropped = !getRectCorners(pictureRect).every(corner => containsPoint(toleratedRect, corner));
   return (

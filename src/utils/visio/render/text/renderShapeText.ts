@@ -1,6 +1,6 @@
 import { WHITE, type Color } from '../../../graphics/color';
 import { createSolidPaint, type DisplayItem } from '../../../graphics/displayList';
-import { clamp, getBoundingRect, getRectCorners } from '../../../graphics/geometry';
+import { clamp, uniteRects } from '../../../graphics/geometry';
 import { createTranslation, multiplyMatrices, type Matrix } from '../../../graphics/matrix';
 import { createRectPath } from '../../../graphics/path';
 import { layoutParagraphs } from '../../../text/layout/layoutParagraphs';
@@ -47,6 +47,6 @@ function renderBackground(shape: ResolvedShape, lines: readonly TextLine[], laye
   const color = shape.getColor('TextBkgnd', NO_COLOR);
   if (color === NO_COLOR) return [];
   const opacity = 1 - clamp(shape.getNumber('TextBkgndTrans', 0), 0, 1);
-  const path = createRectPath(getBoundingRect(lines.flatMap(getRectCorners)));
+  const path = createRectPath(uniteRects(lines));
   return [{ type: 'path', path, fill: createSolidPaint(layerColor === undefined ? color : WHITE, opacity) }];
 }
