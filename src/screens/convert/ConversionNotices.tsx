@@ -8,6 +8,7 @@ import type { LayerOverrides } from '../../store/database/viewStateRepository';
 import { AppText } from '../components/AppText';
 import { Icon, type IconComponent } from '../components/Icon';
 import type { ColorName } from '../theme/colors';
+import { describeFailedPages } from './describeFailedPages';
 
 interface ConversionNoticesProps {
   outputPages: readonly OutputPage[];
@@ -18,16 +19,12 @@ interface ConversionNoticesProps {
 export function ConversionNotices({ outputPages, layerOverrides }: ConversionNoticesProps): ReactElement {
   const { t } = useTranslation(['convert', 'inspect']);
   const pages = outputPages.map(({ page }) => page);
-  const failedPageNumbers = pages.filter(page => page.renderStatus === 'failed').map(page => page.pageIndex + 1);
+  const failedPageIndexes = pages.filter(page => page.renderStatus === 'failed').map(page => page.pageIndex);
   const layerNames = listOmittedLayerNames(pages, layerOverrides).map(name => name || t('inspect:layers.unnamed'));
   return (
     <>
-      {failedPageNumbers.length > 0 && (
-        <Notice
-          icon={TriangleAlertIcon}
-          color="warning"
-          text={t('failedPages', { count: failedPageNumbers.length, pageNumbers: failedPageNumbers.join(', ') })}
-        />
+      {failedPageIndexes.length > 0 && (
+        <Notice icon={TriangleAlertIcon} color="warning" text={describeFailedPages(failedPageIndexes)} />
       )}
       {layerNames.length > 0 && (
         <Notice

@@ -4,6 +4,7 @@ import type { Conversion, ConversionOptions } from '../../store/convert/convertD
 import { isStorageFullError } from '../../store/storage/freeStorage';
 import { useShowToast } from '../components/ToastProvider';
 import { useCancelableTask, type CancelableTask, type TaskControls } from '../hooks/useCancelableTask';
+import { describeFailedPages } from './describeFailedPages';
 
 export interface ConversionTask {
   task: CancelableTask;
@@ -17,18 +18,16 @@ export function useConversionTask<Result extends Pick<Conversion, 'failedPageInd
   convert: (options: ConversionOptions) => Promise<Result>,
   onSuccess: (result: Result) => void,
 ): ConversionTask {
-  const { t } = useTranslation(['convert', 'viewer']);
+  const { t } = useTranslation('viewer');
   const showToast = useShowToast();
   const task = useCancelableTask();
   const [failure, setFailure] = useState<ConversionTask['failure']>();
 
   async function runConversion(controls: TaskControls): Promise<void> {
-    const result = await convert({ ...controls, failedPageText: t('viewer:failedPage.title') });
+    const result = await convert({ ...controls, failedPageText: t('failedPage.title') });
     if (controls.signal.aborted) return;
     onSuccess(result);
-    const pageNumbers = result.failedPageIndexes.map(pageIndex => pageIndex + 1);
-    if (pageNumbers.length > 0)
-      showToast(t('failedPages', { count: pageNumbers.length, pageNumbers: pageNumbers.join(', ') }));
+    if (result.failedPageIndexes.length > 0) showToast(describeFailedPages(result.failedPageIndexes));
   }
 
   return {

@@ -1,10 +1,11 @@
 import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Dialog } from '../components/Dialog';
+import { Dialog, type DialogAction } from '../components/Dialog';
+import { describeFailedPages } from '../convert/describeFailedPages';
 import type { ShareProblem } from './useShareFlow';
 
-const NAMESPACES = ['share', 'common', 'convert'] as const;
+const NAMESPACES = ['share', 'common'] as const;
 
 interface ShareProblemDialogProps {
   problem: ShareProblem | undefined;
@@ -13,15 +14,16 @@ interface ShareProblemDialogProps {
 
 export function ShareProblemDialog({ problem, onClose }: ShareProblemDialogProps): ReactElement {
   const { t } = useTranslation(NAMESPACES);
+  const proceedActions: DialogAction[] = [
+    { label: t('common:cancel'), variant: 'tonal', onPress: onClose },
+    { label: t(problem?.type === 'failedPages' ? 'continue' : 'common:retry'), onPress: () => problem?.proceed() },
+  ];
   return (
     <Dialog
       isOpen={problem !== undefined}
       onClose={onClose}
       {...describeProblem(t, problem)}
-      actions={[
-        { label: t('common:cancel'), variant: 'tonal', onPress: onClose },
-        { label: t(problem?.type === 'failedPages' ? 'continue' : 'common:retry'), onPress: () => problem?.proceed() },
-      ]}
+      actions={problem?.type === 'damagedPdf' ? [{ label: t('common:ok'), onPress: onClose }] : proceedActions}
     />
   );
 }
@@ -31,11 +33,10 @@ function describeProblem(
   problem: ShareProblem | undefined,
 ): { title: string; message: string } {
   switch (problem?.type) {
-    case 'failedPages': {
-      const pageNumbers = problem.pageIndexes.map(pageIndex => pageIndex + 1);
-      const message = t('convert:failedPages', { count: pageNumbers.length, pageNumbers: pageNumbers.join(', ') });
-      return { title: t('failedPagesTitle'), message };
-    }
+    case 'failedPages':
+      return { title: t('failedPagesTitle'), message: describeFailedPages(problem.pageIndexes) };
+    case 'damagedPdf':
+      return { title: t('failure.title'), message: t('failure.damagedPdfMessage') };
     case 'storageFull':
       return { title: t('common:notEnoughStorage'), message: t('failure.storageMessage') };
     default:

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { UnreadablePdfError } from '../../api/rasterizer/PageRasterizer';
 import { exportFile, type ExportResult } from '../../store/share/exportFile';
 import type { ExportPlan, ShareFormat } from '../../store/share/exportPlan';
 import { describeStoredFile, type ExportedFile } from '../../store/share/outgoingFiles';
@@ -20,9 +21,11 @@ export interface ShareAction {
   plan: ExportPlan;
 }
 
+type FailureType = 'storageFull' | 'damagedPdf' | 'unexpected';
+
 /** What stopped an action. `proceed` repeats the action, or sends the incomplete PDF. */
 export type ShareProblem = { proceed(): void } & (
-  { type: 'storageFull' | 'unexpected' } | { type: 'failedPages'; pageIndexes: number[] }
+  { type: FailureType } | { type: 'failedPages'; pageIndexes: number[] }
 );
 
 export interface ShareFlow {
@@ -32,6 +35,11 @@ export interface ShareFlow {
   startAction(action: ShareAction): void;
   closePreview(): void;
   dismissProblem(): void;
+}
+
+function getFailureType(error: unknown): FailureType {
+  if (error instanceof UnreadablePdfError) return 'damagedPdf';
+  return isStorageFullError(error) ? 'storageFull' : 'unexpected';
 }
 
 /** Prepares an action's file and hands it over. `onHandOver` closes the share sheet. */
@@ -78,7 +86,7 @@ export function useShareFlow(onHandOver: () => void): ShareFlow {
     function showFailure(error: unknown): void {
       lastExportRef.current = undefined;
       setProblem({
-        type: isStorageFullError(error) ? 'storageFull' : 'unexpected',
+        type: getFailureType(error),
         proceed: () => startAction(action),
       });
     }

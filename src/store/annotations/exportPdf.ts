@@ -1,17 +1,11 @@
-import { UnreadablePdfError, type RasterPage } from '../../api/rasterizer/PageRasterizer';
+import { UnreadablePdfError } from '../../api/rasterizer/PageRasterizer';
+import { loadPdfPages } from '../../api/rasterizer/withRasterDocument';
 import type { ExportOptions } from '../../utils/annotations/export/writeAnnotatedPdf';
 import type { Document } from '../database/documentRepository';
 import { AUTHOR_NAME_PREFERENCE } from '../settings/annotationDefaults';
 import { loadImage } from './annotationImages';
 import type { AnnotationContext } from './AnnotationStore';
-import { canHaveEarlierMarkup } from './pdfContent';
-
-/** The annotator's own source of page geometry, so that an export cannot disagree with the screen. */
-async function loadPages({ services }: AnnotationContext, pdf: Document, signal?: AbortSignal): Promise<RasterPage[]> {
-  const rasterDocument = await services.pageRasterizer.openDocument({ type: 'pdf', path: pdf.filePath }, { signal });
-  services.pageRasterizer.closeDocument(rasterDocument);
-  return rasterDocument.pages;
-}
+import { canHaveEarlierMarkup, hasComments } from './pdfContent';
 
 /**
  * Returns a library PDF with its annotations, including unsaved edits. The stored file is not changed. Rejects with
@@ -26,7 +20,8 @@ export async function exportPdf(
   const { annotationCount } = await context.annotations.countAnnotations(pdf.id);
   if (annotationCount === 0 && (options.mode === 'annotations' || !canHaveEarlierMarkup(pdf))) return pdfBytes;
 
-  const pages = await loadPages(context, pdf, options.signal);
+  // The annotator's own source of page geometry, so that an export cannot disagree with the screen.
+  const pages = await loadPdfPages(context.services.pageRasterizer, pdf.filePath, options.signal);
   const request = {
     ...options,
     pages,
@@ -38,6 +33,9 @@ export async function exportPdf(
   try {
     return await writeAnnotatedPdf(pdfBytes, request, await context.loadEngineEnvironment());
   } catch (error) {
-    throw error instanceof PdfStructureError ? new UnreadablePdfError('damaged', error.message) : error;
+    if (!(error instanceof PdfStructureError)) throw error;
+    // pdf.js repairs files that pdf-lib cannot parse. With nothing to draw in, such a file needs no rewriting.
+    if (annotationCount === 0 && !(await hasComments(context, pdf))) return pdfBytes;
+    throw new UnreadablePdfError('damaged', error.message);
   }
 }
