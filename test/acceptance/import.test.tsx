@@ -1,8 +1,10 @@
 import { screen } from '@testing-library/react-native';
 import { buildVdx, encodeUtf8 } from '../builders/vdx/buildVdx';
 import { buildVsd } from '../builders/vsd/buildVsd';
+import { getDrawnAnnotations, openListedPdf, renderAnnotator } from '../support/annotatorActions';
 import { createTestServices } from '../support/createTestServices';
 import {
+  chooseItemAction,
   expectListedNames,
   findListedItem,
   pickFiles,
@@ -19,6 +21,7 @@ import {
 } from '../support/libraryData';
 import { renderApp } from '../support/renderApp';
 import { pressButton } from '../support/userActions';
+import { tapOnPage } from '../support/viewportDriver';
 
 const TEXT_FILE = { name: 'notes.vdx', bytes: encodeUtf8('Call the site manager.') };
 const LARGE_FILE = { ...createDiagramFile('Campus.vsdx'), sizeBytes: 34_000_000 };
@@ -178,6 +181,34 @@ describe('open in', () => {
     await pressButton('Back');
 
     await expectListedNames(['Permit.vsdx', 'Plan.vsdx']);
+  });
+
+  it.each([
+    ['Share', 'Send to'],
+    ['Delete', 'Delete “Plan.vsdx”?'],
+  ])('closes what %s has opened for another document', async (actionLabel, layerText) => {
+    const services = await renderApp(await createServicesWithLibrary(importDocument));
+    await chooseItemAction('Plan.vsdx', actionLabel);
+    await screen.findByText(layerText);
+
+    await sendFiles(services, createDiagramFile('Permit.vsdx', ['Request', 'Approve']));
+
+    await screen.findByText('Page 1 of 2');
+    expect(screen.queryByText(layerText)).toBeNull();
+  });
+
+  it('discards a new note that is still empty', async () => {
+    const services = await renderAnnotator();
+    await pressButton('Text note');
+    await tapOnPage({ x: 100, y: 100 });
+    await screen.findByLabelText('Note text');
+
+    await sendFiles(services, createDiagramFile('Permit.vsdx'));
+    await screen.findByRole('button', { name: 'Mark up' });
+    await pressButton('Back');
+    await openListedPdf();
+
+    expect(getDrawnAnnotations()).toEqual([]);
   });
 
   it('opens the existing document for the same attachment', async () => {

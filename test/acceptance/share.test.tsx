@@ -7,8 +7,14 @@ import type { AnnotationType } from '../../src/utils/annotations/Annotation';
 import { buildEncryptedPdf } from '../builders/encryptedPdf';
 import { buildVsd } from '../builders/vsd/buildVsd';
 import type { TestServices } from '../support/createTestServices';
-import { chooseItemAction, pressListedItem } from '../support/libraryActions';
-import { createPdfFile, createServicesWithLibrary, importDocument, type TestStore } from '../support/libraryData';
+import { chooseItemAction, expectListedNames, pressListedItem } from '../support/libraryActions';
+import {
+  addPdfDocument,
+  createPdfFile,
+  createServicesWithLibrary,
+  importDocument,
+  type TestStore,
+} from '../support/libraryData';
 import { pressBackButton, renderApp, restartApp } from '../support/renderApp';
 import { pressButtonToSend } from '../support/shareActions';
 import { addMarkedUpPdf, annotatePdf } from '../support/shareData';
@@ -273,4 +279,39 @@ describe('problems', () => {
     expect(screen.getByText('Send to')).toBeOnTheScreen();
     expect(services.mailer.sentFiles).toEqual([]);
   });
+});
+
+describe('a PDF that opens but cannot be rewritten', () => {
+  /** It ends in a truncated update. pdf-lib parses every byte, and pdf.js follows the last complete trailer. */
+  async function createDamagedFile() {
+    const { name, bytes } = await createPdfFile();
+    return { name, bytes: new Uint8Array(Buffer.concat([bytes, Buffer.from('\ntrailer\n<< /Title (')])) };
+  }
+
+  it('is printed unchanged when it has no annotations', async () => {
+    const file = await createDamagedFile();
+    await shareImportedFile(file);
+
+    expect((await sendTo('Print')).bytes).toEqual(file.bytes);
+  });
+
+  it('says why its annotations cannot be sent', async () => {
+    const file = await createDamagedFile();
+    await renderShareSheet(file.name, async store => annotatePdf(store, await importDocument(store, file), ['oval']));
+
+    await pressButton('Email');
+
+    expect(await screen.findByText(/^Part of this PDF is damaged/)).toBeOnTheScreen();
+  });
+});
+
+it('shows progress, and can be canceled, while a long PDF is searched for comments', async () => {
+  services = await renderApp(await createServicesWithLibrary(addPdfDocument));
+  jest.spyOn(services.pageRasterizer, 'getPageComments').mockReturnValue(new Promise(() => undefined));
+  await chooseItemAction('Plan.pdf', 'Share');
+  await screen.findByRole('progressbar', { name: 'Preparing your file' });
+
+  await pressButton('Cancel');
+
+  await expectListedNames(['Plan.pdf']);
 });

@@ -7,7 +7,7 @@ import { Dialog } from './Dialog';
 import { ProgressBar } from './ProgressBar';
 
 interface ProgressDialogProps {
-  task: CancelableTask;
+  task: Omit<CancelableTask, 'runTask'>;
   title: string;
   message?: string;
 }

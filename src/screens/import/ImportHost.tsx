@@ -27,7 +27,7 @@ export function ImportHost(): ReactElement {
     () =>
       services.incomingFiles.subscribe(files => {
         Keyboard.dismiss();
-        startImport(files, { folderId: null, reusesIdenticalDocument: true });
+        startImport(files, { folderId: null, isFromOtherApp: true });
       }),
     [services, startImport],
   );

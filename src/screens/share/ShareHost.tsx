@@ -1,10 +1,12 @@
 import { useQuery } from '@tanstack/react-query';
-import { useContext, useState, type ReactElement } from 'react';
+import { useContext, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { getShareSourcesQuery } from '../../store/share/shareSources';
+import { ProgressDialog } from '../components/ProgressDialog';
 import { useAppStore } from '../hooks/useAppStore';
 import { ReportDialog } from './ReportDialog';
 import { ShareProblemDialog } from './ShareProblemDialog';
-import { ShareRequestContext, type ShareRequest } from './ShareRequestProvider';
+import { ShareRequestContext, useCancelShareRequest, type ShareRequest } from './ShareRequestProvider';
 import { ShareSheet } from './ShareSheet';
 
 /** Shows the share sheet or the problem report above the current screen. Each request starts with fresh state. */
@@ -16,13 +18,21 @@ export function ShareHost(): ReactElement | null {
 }
 
 function ShareSheetLoader({ request: { id, document } }: { request: ShareRequest }): ReactElement {
-  const { data: sources, isError, refetch } = useQuery(getShareSourcesQuery(useAppStore(), document.id, id));
-  const [isDismissed, setIsDismissed] = useState(false);
+  const { t } = useTranslation('share');
+  const { data: sources, isPending, isError, refetch } = useQuery(getShareSourcesQuery(useAppStore(), document.id, id));
+  const cancelRequest = useCancelShareRequest();
   if (sources) return <ShareSheet sources={sources} />;
   return (
-    <ShareProblemDialog
-      problem={isError && !isDismissed ? { type: 'unexpected', proceed: refetch } : undefined}
-      onClose={() => setIsDismissed(true)}
-    />
+    <>
+      <ProgressDialog
+        task={{ isRunning: isPending, progress: undefined, cancelTask: cancelRequest }}
+        title={t('preparing')}
+        message={document.name}
+      />
+      <ShareProblemDialog
+        problem={isError ? { type: 'unexpected', proceed: refetch } : undefined}
+        onClose={cancelRequest}
+      />
+    </>
   );
 }

@@ -1,39 +1,49 @@
+import { nanoid } from 'nanoid';
 import { createContext, useCallback, useContext, useState, type PropsWithChildren, type ReactElement } from 'react';
 import { Keyboard } from 'react-native';
 import type { Document } from '../../store/database/documentRepository';
 
 export interface ShareRequest {
-  id: number;
+  id: string;
   type: 'share' | 'report';
   document: Document;
   pageIndex?: number;
 }
 
-type StartRequest = (request: Omit<ShareRequest, 'id'>) => void;
+type ReplaceRequest = (request: Omit<ShareRequest, 'id'> | undefined) => void;
 
 export const ShareRequestContext = createContext<ShareRequest | undefined>(undefined);
-const StartRequestContext = createContext<StartRequest>(() => undefined);
+const ReplaceRequestContext = createContext<ReplaceRequest>(() => undefined);
 
 /** Passes requests from any screen or sheet to `ShareHost`. It has to be above `ModalLayerHost`. */
 export function ShareRequestProvider({ children }: PropsWithChildren): ReactElement {
   const [request, setRequest] = useState<ShareRequest>();
-  const startRequest = useCallback<StartRequest>(nextRequest => {
+  const replaceRequest = useCallback<ReplaceRequest>(nextRequest => {
     Keyboard.dismiss();
-    setRequest(previousRequest => ({ ...nextRequest, id: (previousRequest?.id ?? 0) + 1 }));
+    setRequest(nextRequest && { ...nextRequest, id: nanoid() });
   }, []);
   return (
-    <StartRequestContext value={startRequest}>
+    <ReplaceRequestContext value={replaceRequest}>
       <ShareRequestContext value={request}>{children}</ShareRequestContext>
-    </StartRequestContext>
+    </ReplaceRequestContext>
   );
 }
 
 export function useShareDocument(): (document: Document) => void {
-  const startRequest = useContext(StartRequestContext);
-  return useCallback(document => startRequest({ type: 'share', document }), [startRequest]);
+  const replaceRequest = useContext(ReplaceRequestContext);
+  return useCallback(document => replaceRequest({ type: 'share', document }), [replaceRequest]);
 }
 
 export function useReportProblem(): (document: Document, pageIndex?: number) => void {
-  const startRequest = useContext(StartRequestContext);
-  return useCallback((document, pageIndex) => startRequest({ type: 'report', document, pageIndex }), [startRequest]);
+  const replaceRequest = useContext(ReplaceRequestContext);
+  return useCallback(
+    (document, pageIndex) => replaceRequest({ type: 'report', document, pageIndex }),
+    [replaceRequest],
+  );
+}
+
+/** Closes the share sheet or the problem report, and cancels its export. */
+export function useCancelShareRequest(): () => void {
+  const replaceRequest = useContext(ReplaceRequestContext);
+  return useCallback(() => replaceRequest(undefined), [replaceRequest]);
 }

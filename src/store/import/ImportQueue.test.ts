@@ -142,7 +142,7 @@ describe('canceling', () => {
 describe('a file from another app', () => {
   const attachment = { name: 'Plan.vdx', bytes: buildVdx({ pages: [{ name: 'Revision A' }] }) };
   const revisedAttachment = { name: 'Plan.vdx', bytes: buildVdx({ pages: [{ name: 'Revision B' }] }) };
-  const openFromOtherApp = (file: OfferedFile) => runImport(store, file, { reusesIdenticalDocument: true });
+  const openFromOtherApp = (file: OfferedFile) => runImport(store, file, { isFromOtherApp: true });
 
   it('finds the document with the same name and bytes', async () => {
     const { id } = await importDocument(store, attachment);

@@ -29,8 +29,8 @@ export interface ImportRequest {
   file: ExternalFile;
   name: ImportName;
   folderId: string | null;
-  /** A document with the same name and bytes is the result, instead of a new one. */
-  reusesIdenticalDocument?: boolean;
+  /** A document with the same name and bytes is then the result, instead of a new one. */
+  isFromOtherApp?: boolean;
 }
 
 interface ImportControls {
@@ -96,7 +96,7 @@ async function importCopy(
   if (identity.status === 'rejected') return identity;
 
   const existingDocument =
-    request.reusesIdenticalDocument && (await findIdenticalDocument(context, path, request.name.baseName));
+    request.isFromOtherApp && (await findIdenticalDocument(context, path, request.name.baseName));
   if (existingDocument) return { status: 'existing', document: existingDocument };
 
   const document = await addDocument(context, path, getDocumentFields(request, identity));

@@ -15,7 +15,7 @@ export async function loadShareSources(context: AnnotationContext, documentId: s
 export function getShareSourcesQuery(
   context: AnnotationContext,
   documentId: string,
-  requestId: number,
+  requestId: string,
 ): UseQueryOptions<ShareSources> {
   return {
     queryKey: ['shareSources', documentId, requestId],

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { TextEdit } from '../../../store/annotations/TextEdit';
@@ -65,6 +65,8 @@ export function TextDialog({ controller }: ControllerProps): ReactElement {
   const { t } = useTranslation(['annotator', 'common']);
   const { textEdit } = useToolState(controller);
   const closeDialog = (): void => controller.finishTextEdit();
+  // A file from another app can replace the screen while the dialog is open.
+  useEffect(() => () => controller.finishTextEdit(), [controller]);
   return (
     <Dialog
       isOpen={textEdit !== undefined}
