@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import type { DiagramPage } from '../../store/database/pageRepository';
-import type { LayerOverrides } from '../../store/database/viewStateRepository';
-import { getVisibleLayerIds, resetVisibleLayers, setVisibleLayerIds } from '../../store/viewState/layerVisibility';
+import { resetVisibleLayers, switchLayers } from '../../store/viewState/layerVisibility';
 import { useShowToast } from '../components/ToastProvider';
 import { useAppStore } from '../hooks/useAppStore';
 
@@ -11,16 +10,14 @@ interface LayerActions {
 }
 
 /** Switches layers, and tells the user when the change cannot be saved. */
-export function useLayerActions(layerOverrides: LayerOverrides): LayerActions {
+export function useLayerActions(): LayerActions {
   const { t } = useTranslation();
   const store = useAppStore();
   const showToast = useShowToast();
   const showError = (): void => showToast(t('settingNotSaved'));
   return {
     setLayerVisibility(page, layerIds, isVisible): void {
-      const otherLayerIds = getVisibleLayerIds(page, layerOverrides).filter(layerId => !layerIds.includes(layerId));
-      const visibleLayerIds = isVisible ? [...otherLayerIds, ...new Set(layerIds)] : otherLayerIds;
-      setVisibleLayerIds(store, page, visibleLayerIds).catch(showError);
+      switchLayers(store, page, layerIds, isVisible).catch(showError);
     },
     resetLayers(page): void {
       resetVisibleLayers(store, page).catch(showError);

@@ -1,4 +1,5 @@
 import type { UseQueryOptions } from '@tanstack/react-query';
+import { SerialQueue } from '../../utils/tasks/SerialQueue';
 import type { DiagramPage } from '../database/pageRepository';
 import {
   deleteLayerOverride,
@@ -9,6 +10,9 @@ import {
 import { invalidatePageSources } from '../pages/contentQueries';
 import type { StoreContext } from '../StoreContext';
 
+/** A switch reads the page's layers before it writes them, so two must not interleave. */
+const switchQueue = new SerialQueue();
+
 export function getLayerOverridesQuery(
   { database }: StoreContext,
   documentId: string,
@@ -18,6 +22,20 @@ export function getLayerOverridesQuery(
 
 export function getVisibleLayerIds({ pageIndex, layers }: DiagramPage, overrides: LayerOverrides): readonly number[] {
   return overrides.get(pageIndex) ?? layers.filter(layer => layer.isVisible).map(layer => layer.id);
+}
+
+/** Shows or hides `layerIds`, and leaves the page's other layers as they are. */
+export function switchLayers(
+  context: StoreContext,
+  page: DiagramPage,
+  layerIds: readonly number[],
+  isVisible: boolean,
+): Promise<void> {
+  return switchQueue.runTask(async () => {
+    const overrides = await getLayerOverrides(context.database, page.documentId);
+    const otherLayerIds = getVisibleLayerIds(page, overrides).filter(layerId => !layerIds.includes(layerId));
+    await setVisibleLayerIds(context, page, isVisible ? [...otherLayerIds, ...new Set(layerIds)] : otherLayerIds);
+  });
 }
 
 /** A page that is switched back to the file's visibility loses its override, so that its first drawing is reused. */

@@ -17,7 +17,7 @@ interface DiagramFindBarProps {
 
 export function DiagramFindBar({ diagram, find, navigation }: DiagramFindBarProps): ReactElement {
   const { t } = useTranslation('inspect');
-  const { setLayerVisibility } = useLayerActions(diagram.layerOverrides);
+  const { setLayerVisibility } = useLayerActions();
   const { query, hiddenMatches } = find;
 
   function selectMatch(match: ObjectMatch): void {

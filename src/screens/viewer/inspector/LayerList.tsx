@@ -26,7 +26,7 @@ export function LayerList({ diagram, pageIndex, onClose }: LayerListProps): Reac
   const { document, pages, layerOverrides } = diagram;
   const page = pages[pageIndex];
   const { t } = useTranslation('inspect');
-  const { setLayerVisibility, resetLayers } = useLayerActions(layerOverrides);
+  const { setLayerVisibility, resetLayers } = useLayerActions();
   const { isFetching } = useQuery(getPageSourceQuery(useAppStore(), document, pageIndex));
   const isDrawing = useDelayedFlag(isFetching, PROGRESS_DELAY_MS);
   const visibleLayerIds = getVisibleLayerIds(page, layerOverrides);
