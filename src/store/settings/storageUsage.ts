@@ -1,6 +1,7 @@
 import type { UseQueryOptions } from '@tanstack/react-query';
 import { CACHE_DIRECTORY, type FileSystem, type StoragePath } from '../../api/device/FileSystem';
-import { getDocumentDirectory } from '../storage/paths';
+import { removeExpiredOutgoingFiles } from '../share/outgoingFiles';
+import { getDocumentDirectory, OUTGOING_DIRECTORY } from '../storage/paths';
 import type { StoreContext } from '../StoreContext';
 import { UPLOAD_EXPORT_DIRECTORY } from '../upload/uploadExports';
 
@@ -12,6 +13,8 @@ export type StorageCategory = (typeof STORAGE_CATEGORIES)[number];
 export type StorageUsage = Record<StorageCategory, number>;
 
 const QUERY_KEY = ['storageUsage'];
+/** Clear cache keeps the copies of this age or less, which a mail draft that is still open may not have read yet. */
+const MIN_OUTGOING_RETENTION_MS = 60 * 60 * 1000;
 
 async function measureDirectory(fileSystem: FileSystem, path: StoragePath): Promise<number> {
   let totalBytes = 0;
@@ -47,7 +50,11 @@ export function getStorageUsageQuery(context: StoreContext): UseQueryOptions<Sto
   return { queryKey: QUERY_KEY, queryFn: () => measureStorageUsage(context), staleTime: 0 };
 }
 
-export async function clearCache({ services, queryClient }: StoreContext): Promise<void> {
-  await services.fileSystem.removePath(CACHE_DIRECTORY);
+export async function clearCache({ services: { fileSystem }, queryClient }: StoreContext): Promise<void> {
+  for (const { name } of await fileSystem.listDirectory(CACHE_DIRECTORY)) {
+    const path = `${CACHE_DIRECTORY}/${name}`;
+    if (path !== OUTGOING_DIRECTORY) await fileSystem.removePath(path);
+  }
+  await removeExpiredOutgoingFiles(fileSystem, MIN_OUTGOING_RETENTION_MS);
   await queryClient.invalidateQueries({ queryKey: QUERY_KEY });
 }

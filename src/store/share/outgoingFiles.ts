@@ -38,16 +38,21 @@ export async function writeOutgoingPdf(
 }
 
 /** Never rejects, because the next call repeats a removal that failed. */
-export async function removeExpiredOutgoingFiles(fileSystem: FileSystem): Promise<void> {
+export async function removeExpiredOutgoingFiles(
+  fileSystem: FileSystem,
+  retentionMs: number = RETENTION_MS,
+): Promise<void> {
   const entries = await fileSystem.listDirectory(OUTGOING_DIRECTORY).catch(() => []);
-  await Promise.allSettled(entries.map(({ name: documentId }) => removeExpiredCopies(fileSystem, documentId)));
+  await Promise.allSettled(
+    entries.map(({ name: documentId }) => removeExpiredCopies(fileSystem, documentId, retentionMs)),
+  );
 }
 
 /** Each copy has its own directory, whose name starts with its creation time in milliseconds. */
-async function removeExpiredCopies(fileSystem: FileSystem, documentId: string): Promise<void> {
+async function removeExpiredCopies(fileSystem: FileSystem, documentId: string, retentionMs: number): Promise<void> {
   const directory = getOutgoingDirectory(documentId);
   const entries = await fileSystem.listDirectory(directory);
-  const expiredEntries = entries.filter(({ name }) => Date.now() - parseInt(name, 10) > RETENTION_MS);
+  const expiredEntries = entries.filter(({ name }) => Date.now() - parseInt(name, 10) > retentionMs);
   if (expiredEntries.length === entries.length) return fileSystem.removePath(directory);
   for (const { name } of expiredEntries) await fileSystem.removePath(`${directory}/${name}`);
 }
