@@ -1,6 +1,7 @@
 import { buildVsdx } from '../../../test/builders/vsdx/buildVsdx';
 import { createRectangle } from '../../../test/builders/vsdx/diagramSpec';
 import { createTestStore } from '../../../test/support/createTestStore';
+import { importDocument } from '../../../test/support/libraryData';
 import type { AppStore } from '../AppStore';
 import { getDocument } from '../database/documentRepository';
 import { listPages } from '../database/pageRepository';
@@ -171,4 +172,17 @@ describe('the page cache', () => {
 
     expect(await listRenderStatuses(store, document.id)).toEqual(['ok', 'ok', 'ok']);
   });
+});
+
+it('draws a failed diagram again after the renderer has changed', async () => {
+  const store = await createTestStore();
+  const { id } = await importDocument(store);
+  await store.database.runTransaction([
+    { sql: "UPDATE documents SET parse_status = 'failed', parse_error = 'unexpectedError'" },
+    { sql: "UPDATE diagram_pages SET render_status = 'failed', problem = 'unexpectedError', renderer_version = 0" },
+  ]);
+
+  await store.pages.resumePendingDocuments();
+
+  expect(await getDocument(store.database, id)).toMatchObject({ parseStatus: 'ok', parseError: null });
 });

@@ -7,7 +7,7 @@ import { getDocument, selectDocuments, type Document } from '../database/documen
 import { getPage, listPages } from '../database/pageRepository';
 import type { StoreContext } from '../StoreContext';
 import { DiagramTaskQueue, type DiagramTask, type DiagramTaskScope } from './DiagramTaskQueue';
-import { recordFinalStatus, recordPageList, recordPdfPageCount } from './documentStatus';
+import { recordFinalStatus, recordPageList, recordPdfPageCount, resetOutdatedFailures } from './documentStatus';
 import { DEFAULT_VARIANT, getCommentsPath, getPageIndexPath, getSvgPath, type PageVariant } from './pageCachePaths';
 import { renderPage, throwIfPageFailed, writePageSvg } from './renderPage';
 import { writeComments } from './writeComments';
@@ -52,6 +52,7 @@ export class PageStore {
 
   /** Never rejects. */
   async resumePendingDocuments(): Promise<void> {
+    await resetOutdatedFailures(this.context).catch(() => undefined);
     const documents = await selectDocuments(this.context.database, "parse_status = 'pending'").catch(() => []);
     for (const { id } of documents) await this.prepareDocument(id).catch(() => undefined);
   }

@@ -3,6 +3,7 @@ import { loadPdfPages } from '../../api/rasterizer/withRasterDocument';
 import { getParseStatus, type PageResult } from '../../utils/visio/parseStatus';
 import {
   buildDocumentUpdate,
+  selectDocuments,
   updateDocument,
   type Document,
   type DocumentChanges,
@@ -11,6 +12,7 @@ import { buildPendingPageInsert, listPages, type DiagramPage } from '../database
 import { invalidateLibrary } from '../files/libraryQueries';
 import type { StoreContext } from '../StoreContext';
 import type { DiagramTaskScope } from './DiagramTaskQueue';
+import { RENDERER_VERSION } from './pageCachePaths';
 import { invalidatePages } from './pageQueries';
 import { UndrawableError } from './runEngineStep';
 
@@ -72,4 +74,21 @@ export async function recordFinalStatus(context: StoreContext, documentId: strin
     parseStatus,
     parseError: parseStatus === 'failed' ? pages[0].problem : null,
   });
+}
+
+/** Makes a diagram `pending` again when an earlier renderer failed on all of its pages, which keeps it from opening. */
+export async function resetOutdatedFailures(context: StoreContext): Promise<void> {
+  const { database } = context;
+  const documents = await selectDocuments(
+    database,
+    "parse_status = 'failed' AND EXISTS (SELECT 1 FROM diagram_pages WHERE document_id = id AND renderer_version != ?)",
+    [RENDERER_VERSION],
+  );
+  for (const { id } of documents) {
+    await database.runTransaction([
+      buildDocumentUpdate(id, { parseStatus: 'pending', parseError: null }),
+      ...(await listPages(database, id)).map(page => buildPendingPageInsert(id, page.pageIndex, page)),
+    ]);
+    invalidateLibrary(context);
+  }
 }
