@@ -1,18 +1,14 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View, type StyleProp, type ViewStyle } from 'react-native';
-import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
-import { BottomBar } from '../components/BottomBar';
 import { Button } from '../components/Button';
+import { FormScrollView } from '../components/FormScrollView';
 import { ScreenHeader } from '../components/ScreenHeader';
-import { useMeasuredSize } from '../hooks/useMeasuredSize';
 import { useScreenLayout } from '../hooks/useScreenLayout';
 import { createThemedStyles } from '../theme/appTheme';
 import { MIN_TOUCH_TARGET } from '../theme/tokens';
 
 const FORM_GAP = 10;
-/** Keeps the error below the range field clear of the keyboard too. */
-const FIELD_CLEARANCE = 44;
 /** In a shorter window, the preview scrolls away with the form, so that the range field fits above the keyboard. */
 const MIN_HEIGHT_FOR_FIXED_PREVIEW = 800;
 
@@ -38,11 +34,8 @@ export function ConvertFrame({
   const styles = useStyles();
   const { height, fontScale } = useWindowDimensions();
   const { isShort, isTablet, insets, screenPadding } = useScreenLayout();
-  const [bottomBarSize, handleBottomBarLayout] = useMeasuredSize();
   const isSideBySide = isTablet || isShort;
   const isPreviewFixed = isSideBySide || height / fontScale >= MIN_HEIGHT_FOR_FIXED_PREVIEW;
-  // The keyboard covers the home indicator, so the bar gives up that padding.
-  const coveredPadding = Math.max(insets.bottom - FORM_GAP, 0);
 
   const sidePreviewPadding = { paddingLeft: insets.left, paddingBottom: insets.bottom + FORM_GAP };
   const preview = renderPreview(isSideBySide ? [styles.sidePreview, sidePreviewPadding] : styles.topPreview);
@@ -58,9 +51,15 @@ export function ConvertFrame({
       <View style={[styles.body, isSideBySide && styles.sideBySide]}>
         {isPreviewFixed && preview}
         <View style={isSideBySide ? styles.sideForm : styles.body}>
-          <KeyboardAwareScrollView
-            bottomOffset={FIELD_CLEARANCE + (isShort ? 0 : bottomBarSize.height - coveredPadding)}
-            keyboardShouldPersistTaps="handled"
+          <FormScrollView
+            footer={
+              !isShort && (
+                <>
+                  {notices}
+                  {convertButton}
+                </>
+              )
+            }
           >
             {!isPreviewFixed && preview}
             <View
@@ -73,15 +72,7 @@ export function ConvertFrame({
               {isShort && notices}
               {children}
             </View>
-          </KeyboardAwareScrollView>
-          {!isShort && (
-            <KeyboardStickyView offset={{ opened: coveredPadding }}>
-              <BottomBar onLayout={handleBottomBarLayout} style={styles.bottomBar}>
-                {notices}
-                {convertButton}
-              </BottomBar>
-            </KeyboardStickyView>
-          )}
+          </FormScrollView>
         </View>
       </View>
     </View>

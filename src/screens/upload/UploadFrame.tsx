@@ -1,17 +1,12 @@
-import { useEffect, useRef, type ComponentRef, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
-import { BottomBar } from '../components/BottomBar';
 import { Button } from '../components/Button';
+import { FormScrollView, type FormScrollViewHandle } from '../components/FormScrollView';
 import { ScreenHeader } from '../components/ScreenHeader';
 import { useMeasuredSize } from '../hooks/useMeasuredSize';
 import { useScreenLayout } from '../hooks/useScreenLayout';
 import { MAX_CONTENT_WIDTH, MIN_TOUCH_TARGET } from '../theme/tokens';
-
-const BAR_PADDING = 10;
-/** Keeps the error below the folder field clear of the keyboard too. */
-const FIELD_CLEARANCE = 44;
 
 interface UploadFrameProps {
   subtitle: string;
@@ -36,16 +31,13 @@ export function UploadFrame({
 }: UploadFrameProps): ReactElement {
   const { t } = useTranslation('upload');
   const { isShort, insets, screenPadding } = useScreenLayout();
-  const [bottomBarSize, handleBottomBarLayout] = useMeasuredSize();
   const [formSize, handleFormLayout] = useMeasuredSize();
-  const scrollViewRef = useRef<ComponentRef<typeof KeyboardAwareScrollView>>(null);
+  const scrollViewRef = useRef<FormScrollViewHandle>(null);
 
   useEffect(() => {
     if (revealsJobList) scrollViewRef.current?.scrollTo({ y: formSize.height });
   }, [revealsJobList, formSize.height]);
 
-  // The keyboard covers the home indicator, so the bar gives up that padding.
-  const coveredPadding = Math.max(insets.bottom - BAR_PADDING, 0);
   const button = (
     <Button
       label={buttonLabel}
@@ -60,22 +52,16 @@ export function UploadFrame({
       <ScreenHeader title={t('title')} subtitle={subtitle}>
         {isShort && button}
       </ScreenHeader>
-      <KeyboardAwareScrollView
+      <FormScrollView
         ref={scrollViewRef}
-        bottomOffset={FIELD_CLEARANCE + (isShort ? 0 : bottomBarSize.height - coveredPadding)}
-        keyboardShouldPersistTaps="handled"
+        footer={!isShort && button}
         contentContainerStyle={[screenPadding, isShort && { paddingBottom: insets.bottom }]}
       >
         <View onLayout={handleFormLayout} style={styles.column}>
           {children}
         </View>
         <View style={[styles.column, styles.jobList]}>{jobList}</View>
-      </KeyboardAwareScrollView>
-      {!isShort && (
-        <KeyboardStickyView offset={{ opened: coveredPadding }}>
-          <BottomBar onLayout={handleBottomBarLayout}>{button}</BottomBar>
-        </KeyboardStickyView>
-      )}
+      </FormScrollView>
     </>
   );
 }
