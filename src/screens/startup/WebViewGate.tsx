@@ -16,5 +16,7 @@ export function WebViewGate({ children }: PropsWithChildren): ReactNode {
     queryFn: () => pageRasterizer.isWebViewSupported(),
   });
   if (isSupported !== false) return children;
-  return <StartupProblemScreen problem="outdatedWebView" onAction={() => systemActions.openUrl(WEB_VIEW_STORE_URL)} />;
+  // Without a store or a browser, the screen's message still says what to update.
+  const openStore = (): Promise<void> => systemActions.openUrl(WEB_VIEW_STORE_URL).catch(() => undefined);
+  return <StartupProblemScreen problem="outdatedWebView" onAction={openStore} />;
 }
