@@ -22,15 +22,20 @@ export async function fuzzEngine<Input>(
   inputs: fc.Arbitrary<Input>,
   buildFile: (input: Input) => Uint8Array,
 ) {
-  const property = fc.asyncProperty(inputs, input => processFile(buildFile(input), format).catch(rethrowUntypedError));
+  const onPageDrawn = jest.fn();
+  const property = fc.asyncProperty(inputs, input =>
+    processFile(buildFile(input), format, onPageDrawn).catch(rethrowUntypedError),
+  );
   await fc.assert(property, { seed: SEED, numRuns: RUN_COUNT });
+  // Inputs that the readers always refuse would test nothing after them.
+  expect(onPageDrawn).toHaveBeenCalled();
 }
 
-async function processFile(bytes: Uint8Array, format: DiagramFormat) {
+async function processFile(bytes: Uint8Array, format: DiagramFormat, onPageDrawn: () => void) {
   await identifyFile(`mutated.${format}`, bytes);
   const diagram = await openDiagram(bytes, format, testEnvironment);
   const pageIndexes = [...diagram.pages.keys()];
-  for (const pageIndex of pageIndexes) await processPage(diagram, pageIndex).catch(rethrowUntypedError);
+  for (const pageIndex of pageIndexes) await processPage(diagram, pageIndex).then(onPageDrawn, rethrowUntypedError);
   const request = { pageIndexes, settings: DEFAULT_CONVERT_SETTINGS, title: 'Mutated', failedPageText: 'Failed' };
   await convertToPdf(
     diagram,

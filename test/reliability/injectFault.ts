@@ -1,52 +1,65 @@
 import { createAppStore } from '../../src/store/AppStore';
+import { createTestStore } from '../support/createTestStore';
 import type { TestServices } from '../support/createTestServices';
 import type { TestStore } from '../support/libraryData';
 
 export const FAULT_TYPES = ['a full disk', 'a killed process'] as const;
 
-export interface Fault {
-  type: (typeof FAULT_TYPES)[number];
-  /** The first write that the fault affects, from 0. It also affects all later writes. */
-  writeIndex: number;
+type FaultType = (typeof FAULT_TYPES)[number];
+
+interface FaultScenario {
+  /** Returns a device in its state before the process. */
+  createServices(): Promise<TestServices>;
+  runProcess(faultyServices: TestServices): Promise<unknown>;
+  /** `services` is the same device, healthy again. `isInterrupted` is false in the last run, which has no fault. */
+  checkDevice(services: TestServices, isInterrupted: boolean): Promise<void>;
 }
 
 const WRITE_METHOD_NAMES = ['writeFile', 'copyFile', 'moveFile', 'removePath', 'runTransaction'];
 
-function isWrite(methodName: string, [firstParameter]: unknown[]) {
-  return methodName === 'execute'
-    ? /\b(INSERT|UPDATE|DELETE)\b/.test(String(firstParameter))
-    : WRITE_METHOD_NAMES.includes(methodName);
+/** Runs `scenario` once for each file or database write of its process, with a fault from that write on. */
+export async function injectFaultAtEachWrite(faultType: FaultType, scenario: FaultScenario) {
+  let isInterrupted = true;
+  for (let writeIndex = 0; isInterrupted; writeIndex++) {
+    const services = await scenario.createServices();
+    isInterrupted = await runWithFault(services, { faultType, writeIndex }, scenario.runProcess);
+    if (writeIndex === 0) expect(isInterrupted).toBe(true);
+    await scenario.checkDevice(services, isInterrupted);
+  }
 }
 
-function interceptWrites<Target extends object>(target: Target, beforeWrite: () => Promise<void>): Target {
-  return new Proxy(target, {
-    get(_target, name: string) {
-      const member = Reflect.get(target, name);
-      if (typeof member !== 'function') return member;
-      return (...parameters: unknown[]) => {
-        const callMethod = () => member.apply(target, parameters);
-        return isWrite(name, parameters) ? beforeWrite().then(callMethod) : callMethod();
-      };
-    },
-  });
+/** Returns a process that starts the app, runs `operation`, and quits. */
+export function createAppProcess(operation: (store: TestStore) => Promise<unknown>) {
+  return async (services: TestServices) => {
+    const store = await createAppStore(services);
+    await operation({ ...store, services }).finally(store.dispose);
+  };
 }
 
-/**
- * Starts the app on `services` and runs `operation` until it ends or its process is killed. `services` itself stays
- * healthy, for the restart. Returns false when `operation` ended before it reached the faulty write.
- */
-export async function runWithFault(
+/** Starts the app, and waits for the work that it resumes. */
+export async function restartApp(services: TestServices) {
+  const store = await createTestStore(services);
+  await store.pages.resumePendingDocuments();
+  await store.pages.waitUntilIdle();
+  await store.uploads.waitUntilIdle();
+  return store;
+}
+
+/** Returns false when the process ended before the write with `writeIndex`. */
+async function runWithFault(
   services: TestServices,
-  fault: Fault,
-  operation: (store: TestStore) => Promise<unknown>,
+  { faultType, writeIndex }: { faultType: FaultType; writeIndex: number },
+  runProcess: FaultScenario['runProcess'],
 ) {
-  let remainingWriteCount = Infinity;
+  let startedWriteCount = 0;
   let killProcess: () => void;
   const killPromise = new Promise<void>(resolve => (killProcess = resolve));
 
-  async function beforeWrite() {
-    if (remainingWriteCount-- > 0) return;
-    if (fault.type === 'a full disk') throw new Error('ENOSPC: no space left on device');
+  async function beforeWrite(methodName: string, parameters: unknown[]) {
+    const currentIndex = startedWriteCount++;
+    if (currentIndex < writeIndex) return;
+    if (currentIndex === writeIndex) await writeFirstHalf(services, methodName, parameters);
+    if (faultType === 'a full disk') throw new Error('ENOSPC: no space left on device');
     killProcess();
     await new Promise(() => undefined);
   }
@@ -56,11 +69,37 @@ export async function runWithFault(
     fileSystem: interceptWrites(services.fileSystem, beforeWrite),
     openDatabase: async () => interceptWrites(await services.openDatabase(), beforeWrite),
   };
-  const store = { ...(await createAppStore(faultyServices)), services: faultyServices };
-  remainingWriteCount = fault.writeIndex;
-  const isFaultReached = () => remainingWriteCount < 0;
-  await Promise.race([killPromise, operation(store)]).catch((error: unknown) => {
-    if (!isFaultReached()) throw error;
+  await Promise.race([killPromise, runProcess(faultyServices)]).catch((error: unknown) => {
+    if (startedWriteCount <= writeIndex) throw error;
   });
-  return isFaultReached();
+  return startedWriteCount > writeIndex;
+}
+
+/** Renames and transactions are atomic, but an interrupted write or copy leaves a part of its file. */
+async function writeFirstHalf({ fileSystem }: TestServices, methodName: string, [first, second]: unknown[]) {
+  if (methodName !== 'writeFile' && methodName !== 'copyFile') return;
+  const [path, contents] = methodName === 'writeFile' ? [first, second] : [second, await fileSystem.readFile(first)];
+  await fileSystem.writeFile(path, contents.slice(0, contents.length / 2));
+}
+
+function isWrite(methodName: string, [firstParameter]: unknown[]) {
+  return methodName === 'execute'
+    ? /\b(INSERT|UPDATE|DELETE|CREATE|ALTER|DROP)\b|^PRAGMA .*=/.test(String(firstParameter))
+    : WRITE_METHOD_NAMES.includes(methodName);
+}
+
+function interceptWrites<Target extends object>(
+  target: Target,
+  beforeWrite: (methodName: string, parameters: unknown[]) => Promise<void>,
+): Target {
+  return new Proxy(target, {
+    get(_target, name: string) {
+      const member = Reflect.get(target, name);
+      if (typeof member !== 'function') return member;
+      return (...parameters: unknown[]) => {
+        const callMethod = () => member.apply(target, parameters);
+        return isWrite(name, parameters) ? beforeWrite(name, parameters).then(callMethod) : callMethod();
+      };
+    },
+  });
 }

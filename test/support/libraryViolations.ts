@@ -15,8 +15,9 @@ export async function findLibraryViolations({ database, services }: TestStore) {
     ) SELECT name FROM folders WHERE id NOT IN reachable`,
   );
   const expectedPaths = [...documents.map(({ filePath }) => filePath), ...images.map(({ path }) => path)];
+  const cacheDirectories = documents.flatMap(({ id }) => [`cache/documents/${id}/`, `cache/outgoing/${id}/`]);
   const storedPaths = listStoredPaths(services).filter(
-    path => !documents.some(({ id }) => path.startsWith(`cache/documents/${id}/`)),
+    path => !cacheDirectories.some(directory => path.startsWith(directory)),
   );
   const partialDocuments = documents.filter(
     ({ filePath, sizeBytes }) => services.fileSystem.filesByPath.get(filePath)?.bytes.length !== sizeBytes,

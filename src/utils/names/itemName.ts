@@ -6,6 +6,8 @@ const SORTED_DIGIT_COUNT = 20;
 const CONTROL_CHARACTERS = /[^ -~\u00a0-\u2027\u202a-\uffff]+/g;
 /** These can make "fdp.vsd" read as "dsv.pdf". */
 const BIDI_CONTROLS = /[\u202a-\u202e\u2066-\u2069]/g;
+/** Captures a pair, and otherwise matches a lone surrogate, which would make `encodeURIComponent` throw. */
+const SURROGATES = /([\ud800-\udbff][\udc00-\udfff])|[\ud800-\udfff]/g;
 const COMBINING_MARKS = /[\u0300-\u036f]/g;
 
 export type NameProblem = 'empty' | 'tooLong' | 'duplicate';
@@ -22,7 +24,12 @@ export class InvalidNameError extends Error {
 }
 
 function removeControlCharacters(text: string): string {
-  return text.replace(CONTROL_CHARACTERS, ' ').replace(BIDI_CONTROLS, '').normalize('NFC').trim();
+  return text
+    .replace(CONTROL_CHARACTERS, ' ')
+    .replace(BIDI_CONTROLS, '')
+    .replace(SURROGATES, '$1')
+    .normalize('NFC')
+    .trim();
 }
 
 function truncateName(name: string, maxLength: number): string {
