@@ -7,30 +7,24 @@ const CHUNK_BYTES = 512 * 1024;
 const MAX_DECLARATION_BYTES = 256;
 const ENCODING_DECLARATION_PATTERN = /<\?xml[^>]*\sencoding\s*=\s*["']([^"']+)/;
 
-/** Decodes `bytes` in the encoding that their byte order mark or XML declaration names. */
-export async function decodeXml(bytes: Uint8Array, timeSlicer?: TimeSlicer): Promise<string> {
-  return (await decodeXmlChunks(bytes, timeSlicer)).join('');
+/** Returns the encoding that the byte order mark or XML declaration of `bytes` names. */
+export function getXmlEncoding(bytes: Uint8Array): string {
+  return getBOMEncoding(bytes) ?? getDeclaredEncoding(bytes);
 }
 
-/** Returns the text of `decodeXml` in chunks, each of which ends before a `<` or at the end of the document. */
-export async function decodeXmlChunks(bytes: Uint8Array, timeSlicer?: TimeSlicer): Promise<string[]> {
-  const decoder = new TextDecoder(getBOMEncoding(bytes) ?? getDeclaredEncoding(bytes));
-  const chunks: string[] = [];
-  let pendingText = '';
+export async function decodeXml(
+  bytes: Uint8Array,
+  timeSlicer?: TimeSlicer,
+  encoding: string = getXmlEncoding(bytes),
+): Promise<string> {
+  const decoder = new TextDecoder(encoding);
+  const texts: string[] = [];
   for (let offset = 0; offset < bytes.length; offset += CHUNK_BYTES) {
     if (timeSlicer?.isSliceExpired()) await timeSlicer.startNextSlice();
     const endOffset = offset + CHUNK_BYTES;
-    const isLastChunk = endOffset >= bytes.length;
-    const text = decoder.decode(bytes.subarray(offset, endOffset), { stream: !isLastChunk });
-    const splitIndex = isLastChunk ? text.length : text.lastIndexOf('<');
-    if (splitIndex === -1) {
-      pendingText += text;
-    } else {
-      chunks.push(pendingText + text.slice(0, splitIndex));
-      pendingText = text.slice(splitIndex);
-    }
+    texts.push(decoder.decode(bytes.subarray(offset, endOffset), { stream: endOffset < bytes.length }));
   }
-  return chunks;
+  return texts.join('');
 }
 
 function getDeclaredEncoding(bytes: Uint8Array): string {

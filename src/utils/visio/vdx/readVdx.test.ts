@@ -143,6 +143,22 @@ it("assigns the comments of a reviewer's overlay to the page that it annotates",
   expect(await document.loadComments()).toMatchObject([{ pageId: 0, text: 'Move this' }]);
 });
 
+describe('markup that is longer than a scanned chunk', () => {
+  const tags = '</Shapes>'.repeat(60_000);
+
+  it('ignores the tags in a comment', async () => {
+    const pages = await readAllPages(encodeUtf8(CLEAN_XML.replace('<Shapes>', `$&<!--${tags}-->`)));
+
+    expect(pages).toEqual(await readAllPages(encodeUtf8(CLEAN_XML)));
+  });
+
+  it('reads the tags in a CDATA section as text', async () => {
+    const [page] = await readAllPages(encodeUtf8(CLEAN_XML.replace('Shapes\ncafé', `<![CDATA[${tags}]]>`)));
+
+    expect(page.shapes[0].children[0].text).toEqual([{ type: 'text', text: tags }]);
+  });
+});
+
 describe('damage', () => {
   it('keeps the shapes before the end of a truncated file, and reports the damage', async () => {
     const pages = await readAllPages(encodeUtf8(CLEAN_XML.slice(0, CLEAN_XML.indexOf('<Shape ID="9"'))));

@@ -1,5 +1,4 @@
 import type { TimeSlicer } from '../../tasks/TimeSlicer';
-import { decodeXmlChunks } from '../../xml/decodeXml';
 import { createListReader, createTextReader, type ElementReader, type XmlAttributes } from '../../xml/ElementReader';
 import { parseXml } from '../../xml/parseXml';
 import { XmlSyntaxError } from '../../xml/XmlSyntaxError';
@@ -15,10 +14,9 @@ import { createDocumentTables, createDocumentTablesReader } from '../sheetXml/do
 import { createConnectsReader, readPageContents } from '../sheetXml/readPageContents';
 import { createPageSheetReader } from '../sheetXml/SheetSyntax';
 import { createVdxSyntax } from './createVdxSyntax';
-import { extractShapeLists } from './extractShapeLists';
 import { findUnlistedConnections, removePageSize, restoreZeroLocalPins } from './exportRepairs';
 import { readAnnotations } from './readAnnotations';
-import { restoreControlCharacters } from './restoreControlCharacters';
+import { openVdxSource, type VdxSource } from './VdxSource';
 
 const DIA_SIGNATURE = '<!-- Created by Dia';
 /** The top 6 bits of `BuildNumberEdited` are the major version. */
@@ -26,14 +24,11 @@ const MAJOR_VERSION_SHIFT = 26;
 
 /** Reads a .vdx file. The shapes of a page or master are parsed when they are first needed. */
 export async function readVdx(bytes: Uint8Array, timeSlicer: TimeSlicer): Promise<VisioDocument> {
-  const xmlChunks = await decodeXmlChunks(bytes, timeSlicer);
-  await restoreControlCharacters(xmlChunks, timeSlicer);
-  const { outlineXml, shapeLists } = await extractShapeLists(xmlChunks, timeSlicer);
-  const [head = ''] = xmlChunks;
-  const outlineReader = new OutlineReader(shapeLists, head.includes(DIA_SIGNATURE));
+  const source = await openVdxSource(bytes, timeSlicer);
+  const outlineReader = new OutlineReader(source, source.outlineXml.includes(DIA_SIGNATURE));
   const documentReader = createListReader('VisioDocument', () => outlineReader);
   try {
-    await parseXml(outlineXml, documentReader, timeSlicer);
+    await parseXml(source.outlineXml, documentReader, timeSlicer);
   } catch (error) {
     if (!(error instanceof XmlSyntaxError) || outlineReader.pages.length === 0) throw error;
     outlineReader.damageReason = error.message;
@@ -41,7 +36,7 @@ export async function readVdx(bytes: Uint8Array, timeSlicer: TimeSlicer): Promis
   return outlineReader.createDocument();
 }
 
-/** Reads the children of `VisioDocument` from the `outlineXml` of `extractShapeLists`. */
+/** Reads the children of `VisioDocument` from the `outlineXml` of a `VdxSource`. */
 class OutlineReader implements ElementReader {
   readonly pages: Page[] = [];
   /** Pages can be missing after an error in the outline, so every page reports it. */
@@ -55,7 +50,7 @@ class OutlineReader implements ElementReader {
   private readonly tablesReader = createDocumentTablesReader(this.tables, this.syntax.readSheetChild);
 
   constructor(
-    private readonly shapeLists: readonly string[][],
+    private readonly source: VdxSource,
     private readonly isDiaExport: boolean,
   ) {}
 
@@ -119,27 +114,29 @@ class OutlineReader implements ElementReader {
     header: Header,
   ): { item: Header & Pick<Page, 'loadContents'>; reader: ElementReader } {
     const connections: Connection[] = [];
-    let xmlChunks: string[] = [];
+    const listIndexes: number[] = [];
 
     const item = {
       ...header,
-      loadContents: (timeSlicer: TimeSlicer) => this.readContents(xmlChunks, connections, timeSlicer),
+      loadContents: (timeSlicer: TimeSlicer) => this.readContents(listIndexes, connections, timeSlicer),
     };
     const readChild: ElementReader['readChild'] = (name, getAttributes) => {
       if (name === 'PageSheet') return createPageSheetReader(item, getAttributes(), this.syntax.readSheetChild);
       if (name === 'Connects') return createConnectsReader(connections);
-      if (name === 'Shapes') xmlChunks = xmlChunks.concat(this.shapeLists[Number(getAttributes().ListIndex)] ?? []);
+      if (name === 'Shapes') listIndexes.push(Number(getAttributes().ListIndex));
       return undefined;
     };
     return { item, reader: { readChild } };
   }
 
   private async readContents(
-    xmlChunks: readonly string[],
+    listIndexes: readonly number[],
     connections: Connection[],
     timeSlicer: TimeSlicer,
   ): Promise<PageContents> {
-    const contentsXml = ['<PageContents>', ...xmlChunks, '</PageContents>'].join('');
+    const listXmls: string[] = [];
+    for (const listIndex of listIndexes) listXmls.push(await this.source.decodeShapeList(listIndex, timeSlicer));
+    const contentsXml = ['<PageContents>', ...listXmls, '</PageContents>'].join('');
     const { shapes, damageReason = this.damageReason } = await readPageContents(contentsXml, this.syntax, timeSlicer);
     if (this.isDiaExport) restoreZeroLocalPins(shapes);
     return { shapes, connections: connections.concat(findUnlistedConnections(shapes, connections)), damageReason };

@@ -1,5 +1,3 @@
-import type { TimeSlicer } from '../../tasks/TimeSlicer';
-
 const VISIO_2002_NAMESPACE = 'urn:schemas-microsoft-com:office:visio';
 
 /** Visio 2002 writes a control character at its offset from U+E000. NUL stands for an empty string. */
@@ -9,17 +7,11 @@ const CONTROL_CHARACTERS = [
   { text: '\n', spellings: ['&#xe00a;', '&#xE00A;', '&#57354;', '\ue00a'] },
 ];
 
-/** Replaces the items of `xmlChunks`, so that the document is never in memory twice. */
-export async function restoreControlCharacters(xmlChunks: string[], timeSlicer: TimeSlicer): Promise<void> {
-  const [head = ''] = xmlChunks;
-  if (!head.includes(`${VISIO_2002_NAMESPACE}'`) && !head.includes(`${VISIO_2002_NAMESPACE}"`)) return;
-  for (const index of xmlChunks.keys()) {
-    if (timeSlicer.isSliceExpired()) await timeSlicer.startNextSlice();
-    xmlChunks[index] = restoreChunk(xmlChunks[index]);
-  }
+export function isVisio2002Document(xml: string): boolean {
+  return xml.includes(`${VISIO_2002_NAMESPACE}'`) || xml.includes(`${VISIO_2002_NAMESPACE}"`);
 }
 
-function restoreChunk(xml: string): string {
+export function restoreControlCharacters(xml: string): string {
   let restoredXml = xml;
   // On Hermes, substring searches are much faster than a pattern over the whole file.
   for (const { text, spellings } of CONTROL_CHARACTERS) {
