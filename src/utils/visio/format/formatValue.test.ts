@@ -128,3 +128,7 @@ it('writes no NaN, Infinity or undefined for any number and picture', () => {
     { seed: 1, numRuns: 3000 },
   );
 });
+
+it('formats an area that is stored as text with its unit', () => {
+  expect(formatValue({ value: '26.4375M^2', unit: 'MULTIDIM' }, '0.0 u')).toBe('26.4 m.^2');
+});

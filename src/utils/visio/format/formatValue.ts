@@ -28,6 +28,8 @@ const CONVERSION_PATTERN = /<[^,<>]*,([^<>]*)>/;
 
 /** An amount of money is stored with its ISO 4217 code, as in `2.0000EUR`. */
 const CURRENCY_VALUE_PATTERN = /^(-?\d+(?:\.\d+)?) ?([A-Z]{3})?$/;
+/** The XML formats store an area or a volume in its display unit, as in `80FT^2`. */
+const MULTIDIMENSIONAL_VALUE_PATTERN = /^(-?\d+(?:\.\d+)?)([A-Z_]+\^\d)$/;
 const CURRENCY_SYMBOLS: Partial<Record<string, string>> = { USD: '$', EUR: '€', GBP: '£', JPY: '¥' };
 
 /** Returns the text that Visio shows for a cell under a format picture. Numbers have US separators. */
@@ -68,9 +70,16 @@ function formatByType({ value, unit }: Cell, fullPicture: string, options: Forma
   const isDatePicture = !numberPicture && hasToken(picture, DATE_TOKEN_PATTERN);
   const date = unit === 'DATE' || options.type === DATE_TYPE || isDatePicture ? parseDate(value) : undefined;
   if (date) return formatDate(date, isDatePicture ? picture : 'c', getDateLocale(options.languageId));
-  if (!isNumeric) return String(value);
-  const displayUnit = findDisplayUnit(targetUnit, options.drawingUnit);
-  return formatNumber(Number(value), numberPicture ?? `${GENERAL_NUMBER_PICTURE} u`, displayUnit);
+  const measurementPicture = numberPicture ?? `${GENERAL_NUMBER_PICTURE} u`;
+  if (!isNumeric) return formatMultidimensionalValue(String(value), measurementPicture);
+  return formatNumber(Number(value), measurementPicture, findDisplayUnit(targetUnit, options.drawingUnit));
+}
+
+/** Returns any other `value` unchanged. */
+function formatMultidimensionalValue(value: string, picture: string): string {
+  const match = MULTIDIMENSIONAL_VALUE_PATTERN.exec(value);
+  const unit = match && findDisplayUnit(match[2]);
+  return match && unit ? formatNumber(Number(match[1]) * unit.size, picture, unit) : value;
 }
 
 /** An amount without a code is in the currency of the author's computer, which the file does not name. */
