@@ -27,7 +27,7 @@ describe('row types', () => {
     ['RelCubBezTo', { X: 1, Y: 0, A: 0, B: 1, C: 1, D: 1 }, 666],
     ['RelQuadBezTo', { X: 1, Y: 0, A: 0.5, B: 1 }, 684],
     ['PolylineTo', { X: 2, Y: 0, A: 'POLYLINE(0, 0, 0.5, 1)' }, 648],
-    ['PolyLineTo', { X: 2, Y: 0, A: { value: '', formula: 'POLYLINE(1,1,1,3)' } }, 504],
+    ['PolylineTo', { X: 2, Y: 0, A: { value: '', formula: 'POLYLINE(1,1,1,3)' } }, 504],
     ['NURBSTo', { X: 2, Y: 0, A: 0, B: 1, C: 0, D: 1, E: 'NURBS(1,3,0,0, 0,1,0,1, 1,1,0,1)' }, 666],
     ['NURBSTo', { X: 2, Y: 0, A: 0, B: 1, C: 0, D: 1, E: 'NURBS(1,2,1,1, 1,1,0,3)' }, 666],
   ])('draws %s with %j', async (type, cells, expectedTop) => {
