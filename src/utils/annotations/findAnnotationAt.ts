@@ -1,4 +1,4 @@
-import { containsPoint, getRectCorners, inflateRect, type Point, type Rect } from '../graphics/geometry';
+import { containsPoint, getArea, getRectCorners, inflateRect, type Point, type Rect } from '../graphics/geometry';
 import { getDistanceToPolyline, isPointInPolygon } from '../graphics/polygon';
 import { hasStroke, type Annotation } from './Annotation';
 
@@ -29,7 +29,7 @@ function getDistanceToPaint(annotation: Annotation, point: Point): number {
 function findSmallestEnclosingShape(annotations: Annotation[], point: Point): Annotation | undefined {
   return annotations
     .filter(annotation => annotation.points === null && isPointInPolygon(point, getOutline(annotation)))
-    .sort((a, b) => a.rect.width * a.rect.height - b.rect.width * b.rect.height)[0];
+    .sort((a, b) => getArea(a.rect) - getArea(b.rect))[0];
 }
 
 /**

@@ -59,6 +59,10 @@ export function normalizeRect(rect: Rect): Rect {
   return getBoundingRect(getRectCorners(rect));
 }
 
+export function getArea({ width, height }: Size): number {
+  return width * height;
+}
+
 export function getRectCenter(rect: Rect): Point {
   return { x: rect.x + rect.width / 2, y: rect.y + rect.height / 2 };
 }

@@ -1,5 +1,5 @@
 import { createRectangle } from '../../../test/builders/vsdx/diagramSpec';
-import { openTestDiagram } from '../../../test/builders/vsdx/openTestDiagram';
+import { indexShapes, openTestDiagram } from '../../../test/builders/vsdx/openTestDiagram';
 import { getPaintedBounds } from '../graphics/displayBounds';
 import type { Diagram, RenderOptions } from './Diagram';
 
@@ -50,3 +50,20 @@ it.each([
 
   expect((await diagram.indexPage(0)).objects).toHaveLength(insideCount);
 });
+
+it.each([
+  { insideCount: 20, croppedCount: 3, text: 'Pump', hasOverview: true },
+  { insideCount: 20, croppedCount: 2, text: 'Pump', hasOverview: false },
+  { insideCount: 3, croppedCount: 1, text: 'Pump', hasOverview: true },
+  { insideCount: 0, croppedCount: 3, text: undefined, hasOverview: false },
+])(
+  'with $insideCount shapes inside and $croppedCount labeled $text across the edge, hasOverview is $hasOverview',
+  async ({ insideCount, croppedCount, text, hasOverview }) => {
+    const croppedShape = createRectangle({ text, cells: { PinX: 11 } });
+    const shapes = [...Array(insideCount).fill(createRectangle({})), ...Array(croppedCount).fill(croppedShape)];
+
+    const { overviewTransform } = await indexShapes(shapes);
+
+    expect(overviewTransform !== undefined).toBe(hasOverview);
+  },
+);

@@ -2,7 +2,16 @@
 // screen shows an overview: the whole drawing, scaled down to the page's size, with the printed area outlined.
 
 import { createSolidPaint, type DisplayItem, type Stroke } from '../graphics/displayList';
-import { getFitScale, getRectCenter, inflateRect, intersectRects, uniteRects, type Rect } from '../graphics/geometry';
+import {
+  clamp,
+  getArea,
+  getFitScale,
+  getRectCenter,
+  inflateRect,
+  intersectRects,
+  uniteRects,
+  type Rect,
+} from '../graphics/geometry';
 import { transformRect, type Matrix } from '../graphics/matrix';
 import { createRectPath } from '../graphics/path';
 import type { TimeSlicer } from '../tasks/TimeSlicer';
@@ -16,6 +25,9 @@ import { getShapeBox, getShapeToPage } from './render/shapeTransform';
 // Fewer shapes than this beside a page are spares that the author set aside.
 const MIN_OUTSIDE_SHAPE_COUNT = 10;
 const MIN_OUTSIDE_SHAPE_SHARE = 0.25;
+// Spares do not lie across the edge, so a few cropped texts or pictures show that the drawing has outgrown its page.
+const SUFFICIENT_CROPPED_SHAPE_COUNT = 3;
+const MIN_CROPPED_AREA_SHARE = 0.1;
 /** The viewer's largest zoom restores the original size. */
 const MIN_SCALE = 1 / 32;
 const MARGIN_PT = 36;
@@ -36,19 +48,36 @@ export async function getOverviewTransform(
   const pageRect = getPageRect(page);
   const drawingToPage = getPageTransform(page);
   const boxes: Rect[] = [];
+  let croppedCount = 0;
   for (const shape of shapes) {
     if (timeSlicer.isSliceExpired()) await timeSlicer.startNextSlice();
     if (isShapeOmitted(shape, 'screen')) continue;
-    boxes.push(transformRect(getShapeToPage(shape, drawingToPage), getShapeBox(shape)));
+    const box = transformRect(getShapeToPage(shape, drawingToPage), getShapeBox(shape));
+    boxes.push(box);
+    if (isCropped(box, pageRect) && containsTextOrPicture(shape)) croppedCount++;
   }
   const outsideCount = boxes.filter(box => !isOnPage(box, pageRect)).length;
-  if (outsideCount < Math.max(MIN_OUTSIDE_SHAPE_COUNT, MIN_OUTSIDE_SHAPE_SHARE * boxes.length)) return undefined;
+  const significantCount = MIN_OUTSIDE_SHAPE_SHARE * boxes.length;
+  const needsOverview =
+    outsideCount >= Math.max(MIN_OUTSIDE_SHAPE_COUNT, significantCount) ||
+    croppedCount >= clamp(significantCount, 1, SUFFICIENT_CROPPED_SHAPE_COUNT);
+  if (!needsOverview) return undefined;
 
   const drawingRect = inflateRect(uniteRects([pageRect, ...boxes]), MARGIN_PT);
   const scale = getFitScale(drawingRect, pageRect);
   if (scale < MIN_SCALE) return undefined;
   const { x, y } = getRectCenter(drawingRect);
   return { a: scale, b: 0, c: 0, d: scale, e: pageRect.width / 2 - scale * x, f: pageRect.height / 2 - scale * y };
+}
+
+function isCropped(box: Rect, pageRect: Rect): boolean {
+  const overlap = intersectRects(box, pageRect);
+  return overlap !== undefined && getArea(overlap) < (1 - MIN_CROPPED_AREA_SHARE) * getArea(box);
+}
+
+function containsTextOrPicture({ text, foreignData, children }: ResolvedShape): boolean {
+  const hasText = text.some(token => token.type === 'text' && token.text.trim() !== '');
+  return hasText || foreignData !== undefined || children.some(containsTextOrPicture);
 }
 
 export function isOnPage(bounds: Rect, pageRect: Rect): boolean {
