@@ -69,6 +69,8 @@ export interface PageSpec extends SheetSpec {
 export interface MasterSpec extends Pick<PageSpec, 'widthIn' | 'heightIn'> {
   id: number;
   name?: string;
+  /** The default is `name`. */
+  universalName?: string;
   patternFlags?: number;
   shapes: ShapeSpec[];
 }

@@ -66,7 +66,12 @@ export function writePage(page: PageSpec, pageIndex: number, contentsXml: string
 }
 
 export function writeMaster(master: MasterSpec, contentsXml: string, writer: SheetWriter): string {
-  const attributes = { ID: master.id, NameU: master.name, Name: master.name, PatternFlags: master.patternFlags };
+  const attributes = {
+    ID: master.id,
+    NameU: master.universalName ?? master.name,
+    Name: master.name,
+    PatternFlags: master.patternFlags,
+  };
   return writeElement('Master', attributes, [writePageSheet(master, writer), contentsXml]);
 }
 

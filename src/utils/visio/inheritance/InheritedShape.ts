@@ -10,6 +10,7 @@ export class InheritedShape extends InheritedSheet implements ResolvedShape {
   readonly id: number;
   readonly name?: string;
   readonly masterName?: string;
+  readonly masterUniversalName?: string;
   readonly type: ShapeType;
   readonly text: readonly TextToken[];
   readonly hasStaleFieldText: boolean;
@@ -23,6 +24,7 @@ export class InheritedShape extends InheritedSheet implements ResolvedShape {
     this.id = instanceId ?? shapeChain.id;
     this.name = shapeChain.name;
     this.masterName = shapeChain.masterName;
+    this.masterUniversalName = shapeChain.masterUniversalName;
     this.type = shapeChain.type;
     this.text = shapeChain.text;
     this.hasStaleFieldText = shapeChain.hasStaleFieldText;

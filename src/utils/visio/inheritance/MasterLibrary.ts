@@ -61,6 +61,7 @@ export class MasterLibrary {
       const master = this.mastersById.get(masterId);
       loadedMaster = {
         name: master?.name ?? master?.universalName,
+        universalName: master?.universalName,
         topLevelShapes: shapes,
         shapesById: indexShapes(shapes, new Map()),
         damageReason,

@@ -32,6 +32,8 @@ export interface ResolvedShape extends ResolvedSheet {
   readonly id: number;
   readonly name?: string;
   readonly masterName?: string;
+  /** For Visio's own masters this is English, whatever the language of `masterName`. */
+  readonly masterUniversalName?: string;
   readonly type: ShapeType;
   readonly text: readonly TextToken[];
   /** True when `text` is the master's but the fields are the shape's own, so the tokens' `cachedText` is wrong. */

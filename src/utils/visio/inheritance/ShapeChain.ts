@@ -9,6 +9,7 @@ export interface ShapeChain {
   id: number;
   name?: string;
   masterName?: string;
+  masterUniversalName?: string;
   type: ShapeType;
   text: readonly TextToken[];
   hasStaleFieldText: boolean;
@@ -24,6 +25,7 @@ export interface ShapeChain {
 
 export interface LinkedMaster {
   name?: string;
+  universalName?: string;
   topLevelShapes: readonly ShapeChain[];
   shapesById: ReadonlyMap<number, ShapeChain>;
 }
@@ -72,6 +74,7 @@ export function linkShape(shape: Shape, context: LinkContext, ancestorInstance?:
     id: shape.id,
     name: shape.name,
     masterName: ownMaster?.name,
+    masterUniversalName: ownMaster?.universalName,
     type: shape.type ?? masterShape?.type ?? (children.length > 0 ? 'Group' : 'Shape'),
     text,
     hasStaleFieldText: shape.text === undefined && shape.sections.some(section => section.name === 'Field'),

@@ -20,11 +20,12 @@ const GENERATED_NAME_PATTERN = /^(com\.\S+|Sheet|)$/;
 
 export function createPageObject(id: number, shapes: ObjectShapes): PageObject {
   const [root] = shapes;
-  const labels = readLabels(shapes.filter(shape => !shape.isDataGraphic));
+  const ownShapes = shapes.filter(shape => !shape.isDataGraphic);
+  const labels = readLabels(ownShapes);
   const text = labels.map(label => label.text).join('\n');
-  const masterNames = shapes.flatMap(
-    ({ shape, isDataGraphic }) => (!isDataGraphic && toDisplayName(shape.masterName)) || [],
-  );
+  const masterNames = ownShapes
+    .flatMap(({ shape }) => [shape.masterName, shape.masterUniversalName])
+    .flatMap(name => toDisplayName(name) ?? []);
   const calloutTexts = shapes.filter(shape => shape.isDataGraphic).map(shape => shape.text);
   const referencedShapes = shapes.filter(shape => shape === root || shape.isReferenced);
   return {

@@ -1,5 +1,6 @@
 import { createConnector, createRectangle, type ShapeSpec } from '../../../../test/builders/vsdx/diagramSpec';
 import { indexShapes, openTestDiagram } from '../../../../test/builders/vsdx/openTestDiagram';
+import { findMatches } from '../../search/findMatches';
 
 const LAYERS = [{ name: 'Network' }, { name: 'Unused' }, { name: 'Power', isVisible: false, isPrintable: false }];
 const ROUTE = [
@@ -47,6 +48,14 @@ describe('objects', () => {
     const objects = await indexInstance(createGroup([createRectangle({ y: 2, text: 'FIT' })], { text: '101' }));
 
     expect(objects).toMatchObject([{ name: 'FIT 101', text: 'FIT\n101', masterName: 'Indicator' }]);
+  });
+
+  it.each(['Steckdose', 'socket'])('finds an instance of a localized master by "%s"', async query => {
+    const masters = [{ id: 1, name: 'Steckdose', universalName: 'Socket outlet', shapes: [createRectangle({})] }];
+
+    const index = await indexShapes([{ masterId: 1 }], { masters });
+
+    expect(findMatches([index], query)).toMatchObject([{ object: { name: 'Steckdose' } }]);
   });
 
   it('separates a label of an instance that is on another layer', async () => {
