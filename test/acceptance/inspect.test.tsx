@@ -6,7 +6,7 @@ import { pressBackButton, renderApp, restartApp } from '../support/renderApp';
 import { enterText, pressButton, pressSwitch } from '../support/userActions';
 import { openListedDiagram, renderViewer } from '../support/viewerActions';
 import { createSiteFile, EMPTY_PAGE_POINT, RECTANGLE_CENTER } from '../support/viewerData';
-import { pinchOnPage, swipeToPage, tapOnPage, waitForPageTransform } from '../support/viewportDriver';
+import { dragOnPage, pinchOnPage, swipeToPage, tapOnPage, waitForPageTransform } from '../support/viewportDriver';
 
 const MANUAL_URL = 'https://example.com/manual';
 const SWITCH_ID = 1;
@@ -420,4 +420,15 @@ describe('Mark up here', () => {
 
     expect(await screen.findByLabelText(/^PDF page 1 of 2/)).toBeOnTheScreen();
   });
+});
+
+it('counts the annotations of its PDF on return to the diagram', async () => {
+  await renderViewer(NETWORK);
+  await pressButton('Mark up');
+  await pressButton('Freehand');
+  await dragOnPage([RECTANGLE_CENTER, EMPTY_PAGE_POINT]);
+
+  await pressButton('Back');
+
+  expect(await screen.findByRole('button', { name: '1 annotation' })).toBeOnTheScreen();
 });

@@ -87,7 +87,10 @@ export function DiagramViewer({ diagram, initialTarget, searchText }: DiagramVie
     openConvert: () => screenNavigation.navigate('Convert', { documentId: document.id, currentPageIndex }),
     openShare: () => shareDocument(document),
     openReport: () => reportProblem(document, currentPageIndex),
-    startMarkup: markup.startConversion,
+    startMarkup() {
+      Keyboard.dismiss();
+      markup.startConversion();
+    },
   };
 
   const pageList: PageListProps = {
@@ -120,6 +123,7 @@ export function DiagramViewer({ diagram, initialTarget, searchText }: DiagramVie
       diagram={diagram}
       navigation={navigation}
       areLayersOpen={showsLayers}
+      onMarkUp={actions.startMarkup}
       onCloseLayers={() => setAreLayersOpen(false)}
     />
   );
@@ -133,7 +137,7 @@ export function DiagramViewer({ diagram, initialTarget, searchText }: DiagramVie
         pageList={pageList}
         actions={actions}
         header={header}
-        pills={<PagePills pages={pages} navigation={navigation} onOpenPagePicker={actions.openPagePicker} />}
+        pills={<PagePills diagram={diagram} navigation={navigation} actions={actions} isFindOpen={find.isOpen} />}
         inspector={isInspectorOpen ? inspector : undefined}
         fitsPageAboveSheet={showsLayers}
         onCloseInspector={closeInspector}

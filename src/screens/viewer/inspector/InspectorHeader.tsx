@@ -25,7 +25,7 @@ export function InspectorHeader({
   return (
     <View style={styles.header}>
       <View style={styles.titles}>
-        <AppText role="heading" variant="title" numberOfLines={2}>
+        <AppText role="heading" variant="title" numberOfLines={2} style={styles.title}>
           {title}
         </AppText>
         {subtitle !== undefined && (
@@ -43,4 +43,6 @@ export function InspectorHeader({
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', marginRight: -10 },
   titles: { flex: 1 },
+  // Keeps a right-to-left name above its subtitle.
+  title: { alignSelf: 'flex-start' },
 });

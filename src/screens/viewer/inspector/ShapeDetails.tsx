@@ -1,6 +1,7 @@
 import CopyIcon from 'lucide-react-native/icons/copy';
 import ExternalLinkIcon from 'lucide-react-native/icons/external-link';
 import LinkIcon from 'lucide-react-native/icons/link';
+import PenLineIcon from 'lucide-react-native/icons/pen-line';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -30,6 +31,7 @@ interface ShapeDetailsProps {
   /** On the current page. */
   selection: LocatedObject;
   navigation: DiagramNavigation;
+  onMarkUp(): void;
 }
 
 function hasTextBeyondTitle({ name, text }: PageObject): boolean {
@@ -41,8 +43,9 @@ export function ShapeDetails({
   diagram,
   selection: { pageIndex, object },
   navigation,
+  onMarkUp,
 }: ShapeDetailsProps): ReactElement {
-  const { t } = useTranslation('inspect');
+  const { t } = useTranslation(['inspect', 'viewer']);
   const { systemActions } = useServices();
   const showToast = useShowToast();
   const [pendingUrl, setPendingUrl] = useState<string>();
@@ -97,6 +100,13 @@ export function ShapeDetails({
         closeLabel={t('shape.close')}
         onClose={navigation.clearSelection}
       >
+        <IconButton
+          icon={PenLineIcon}
+          iconSize={20}
+          label={t('viewer:markUpHere')}
+          color="primary"
+          onPress={onMarkUp}
+        />
         <IconButton
           icon={CopyIcon}
           iconSize={20}
