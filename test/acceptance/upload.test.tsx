@@ -175,6 +175,16 @@ describe('a job', () => {
 
     expect(await screen.findByText(/^Uploaded to/)).toBeOnTheScreen();
   });
+
+  it('that failed asks for a reconnect once its account needs one', async () => {
+    await renderFiles(addFailedUpload);
+    dropbox.isSecretMissing = true;
+
+    await restartApp(services);
+    await pressButton('View');
+
+    expect(await screen.findByText('Failed · Reconnect needed')).toBeOnTheScreen();
+  });
 });
 
 describe('Settings', () => {
@@ -191,7 +201,7 @@ describe('Settings', () => {
     await pressTab('Settings');
 
     await pressButton('Disconnect Dropbox');
-    await screen.findByText('1 unfinished upload will be canceled.');
+    await screen.findByText('1 unsent upload will be canceled.');
     await pressButton('Disconnect');
 
     await screen.findByText('Dropbox is disconnected.');

@@ -36,7 +36,7 @@ export function AccountPicker({ accounts, selectedProvider, onSelect, signIn }: 
             provider={provider}
             account={account}
             isConnecting={signIn.runningProvider === provider}
-            onAction={() => signIn.startSignIn(provider)}
+            onConnect={() => signIn.startSignIn(provider)}
           />
         );
       })}

@@ -1,14 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import CloudUploadIcon from 'lucide-react-native/icons/cloud-upload';
-import UnplugIcon from 'lucide-react-native/icons/unplug';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CLOUD_PROVIDER_IDS, type CloudProviderId } from '../../api/cloud/CloudProvider';
 import type { CloudAccount } from '../../store/database/cloudAccountRepository';
 import { AppText } from '../components/AppText';
 import { Card } from '../components/Card';
 import { Icon } from '../components/Icon';
-import { ListRow } from '../components/ListRow';
 import { NavigationRow } from '../components/NavigationRow';
 import { SectionLabel } from '../components/SectionLabel';
 import type { RootNavigation } from '../navigation/routes';
@@ -26,35 +24,25 @@ export function CloudSection(): ReactElement | null {
   const [accountToDisconnect, setAccountToDisconnect] = useState<CloudAccount>();
   if (accounts === undefined) return null;
 
-  function renderProviderRows(provider: CloudProviderId): ReactNode[] {
+  function renderAccountRow(provider: CloudProviderId): ReactElement {
     const account = accounts?.find(candidate => candidate.provider === provider);
-    return [
+    return (
       <AccountRow
-        key="account"
+        key={provider}
         provider={provider}
         account={account}
         isConnecting={signIn.runningProvider === provider}
-        onAction={() =>
-          account?.status === 'connected' ? setAccountToDisconnect(account) : signIn.startSignIn(provider)
-        }
-      />,
-      // An account that can no longer be signed in to must still be removable.
-      account?.status === 'reconnectNeeded' && (
-        <ListRow
-          key="disconnect"
-          title={t('accountAction', { action: t('disconnect'), provider: t(`providers.${provider}`) })}
-          leading={<Icon icon={UnplugIcon} color="onSurfaceVariant" />}
-          onPress={() => setAccountToDisconnect(account)}
-        />
-      ),
-    ];
+        onConnect={() => signIn.startSignIn(provider)}
+        onDisconnect={() => setAccountToDisconnect(account)}
+      />
+    );
   }
 
   return (
     <>
       <SectionLabel>{t('cloudAccounts')}</SectionLabel>
       <Card>
-        {CLOUD_PROVIDER_IDS.map(renderProviderRows)}
+        {CLOUD_PROVIDER_IDS.map(renderAccountRow)}
         {accounts.length > 0 && <UploadsRow />}
       </Card>
       <SignInDialogs signIn={signIn} />

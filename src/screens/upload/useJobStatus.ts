@@ -46,6 +46,9 @@ export function useJobStatus(job: UploadJob): JobStatus {
   if (job.state === 'failed') {
     const isReconnected = job.error === 'reconnectNeeded' && job.accountStatus === 'connected';
     if (isReconnected) return { text: t('job.failedBeforeReconnect') };
+    // No retry can succeed before a reconnect, so that takes precedence over the job's own error.
+    const needsReconnect = job.accountStatus === 'reconnectNeeded' && job.error !== 'fileMissing';
+    if (needsReconnect) return { text: t('problems.reconnectNeeded') };
     return { text: t(`problems.${job.error ?? 'unexpected'}`, { provider, detail: job.errorDetail }) };
   }
   if (!isOnline) return { text: t('job.offline') };
