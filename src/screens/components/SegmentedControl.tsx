@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { createThemedStyles } from '../theme/appTheme';
-import { MIN_TOUCH_TARGET, RADII, SHADOWS } from '../theme/tokens';
+import { MIN_TOUCH_TARGET, RADII } from '../theme/tokens';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
 
@@ -44,7 +44,7 @@ export function SegmentedControl<Value extends string>({
             <View style={[styles.segment, isSelected && styles.selectedSegment]}>
               <AppText
                 variant={isSelected ? 'labelStrong' : 'label'}
-                color={isSelected ? 'onSurface' : 'onSurfaceVariant'}
+                color={isSelected ? 'primary' : 'onSurfaceVariant'}
               >
                 {getValueLabel(value)}
               </AppText>
@@ -69,8 +69,10 @@ const useStyles = createThemedStyles(colors => ({
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: 6,
+    paddingHorizontal: 5,
+    borderWidth: 1,
+    borderColor: colors.surfaceVariant,
     borderRadius: RADII.field - SEGMENT_INSET,
   },
-  selectedSegment: { backgroundColor: colors.surfaceRaised, boxShadow: SHADOWS.control },
+  selectedSegment: { backgroundColor: colors.surfaceRaised, borderColor: colors.primary },
 }));

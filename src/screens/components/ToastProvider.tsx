@@ -4,8 +4,8 @@ import { Snackbar } from 'react-native-paper';
 import { MAX_CONTENT_WIDTH, RADII } from '../theme/tokens';
 
 const DURATION_MS = 5000;
-/** Clears the tab bar and the screens' bottom bars. */
-const BOTTOM_OFFSET = 64;
+/** Clears the tab bar and the Import button above it. */
+const BOTTOM_OFFSET = 132;
 
 interface ToastAction {
   label: string;

@@ -62,7 +62,7 @@ export function DocumentDetails({
         )}
         {parseStatus !== 'ok' && <IconCaption {...STATUS_STYLES[parseStatus]} text={description.status} />}
         {description.reason !== undefined && (
-          <AppText variant="caption" color="onSurfaceVariant" numberOfLines={2}>
+          <AppText variant="caption" color="onSurfaceVariant">
             {description.reason}
           </AppText>
         )}
