@@ -14,7 +14,7 @@ export const ANNOTATION_COLORS = {
 
 export type AnnotationColorName = keyof typeof ANNOTATION_COLORS;
 
-const DARK_TEXT_COLOR: Color = 0x121d22;
+export const DARK_TEXT_COLOR: Color = 0x121d22;
 const MIN_LUMA_FOR_DARK_TEXT = 140;
 
 export function parseAnnotationColor(hexColor: string): Color {

@@ -11,7 +11,7 @@ import { clamp, inflateRect, type Size } from '../graphics/geometry';
 import { createLinePath, createRoundedRectPath, type Path } from '../graphics/path';
 import type { FontLibrary } from '../text/FontLibrary';
 import { isTextBox, type AnnotationContent, type AnnotationType } from './Annotation';
-import { getTextColor, parseAnnotationColor } from './annotationColors';
+import { DARK_TEXT_COLOR, getTextColor, parseAnnotationColor } from './annotationColors';
 import { layoutAnnotationText, positionItems } from './annotationText';
 
 const NOTE_ICON_SIZE: Size = { width: 28, height: 28 };
@@ -56,7 +56,7 @@ function buildNoteIcon(color: Color): DisplayList {
 }
 
 /** A tinted, outlined box. Its backing keeps the text readable over a dense drawing. */
-function buildPlate(
+function buildBackground(
   size: Size,
   color: Color,
   backingColor: Color,
@@ -74,10 +74,10 @@ async function buildTextBox(text: string, color: Color, fontLibrary: FontLibrary
   const { fontSize, padding, minTextWidth, maxTextWidth } = TEXT_BOX;
   // A long text gets longer lines, so that its box stays wider than tall.
   const maxWidth = clamp(Math.sqrt(text.length) * fontSize, minTextWidth, maxTextWidth);
-  const layout = await layoutAnnotationText(fontLibrary, text, { fontSize, color: getTextColor(WHITE) }, maxWidth);
+  const layout = await layoutAnnotationText(fontLibrary, text, { fontSize, color: DARK_TEXT_COLOR }, maxWidth);
   const size = { width: layout.width + 2 * padding, height: layout.height + 2 * padding };
-  const plate = buildPlate(size, color, WHITE, TEXT_BOX);
-  return { ...size, items: [...plate, positionItems(layout.items, padding, padding)] };
+  const background = buildBackground(size, color, WHITE, TEXT_BOX);
+  return { ...size, items: [...background, positionItems(layout.items, padding, padding)] };
 }
 
 async function buildStamp(source: ArtworkSource, color: Color, fontLibrary: FontLibrary): Promise<DisplayList> {
@@ -96,7 +96,7 @@ async function buildStamp(source: ArtworkSource, color: Color, fontLibrary: Font
     y += layout.height;
   }
   const size = { width, height: y + STAMP.paddingY };
-  return { ...size, items: [...buildPlate(size, color, color === WHITE ? BLACK : WHITE, STAMP), ...textItems] };
+  return { ...size, items: [...buildBackground(size, color, color === WHITE ? BLACK : WHITE, STAMP), ...textItems] };
 }
 
 /** Sources with equal keys have equal artwork, whatever their position, size and opacity. */

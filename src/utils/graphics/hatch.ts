@@ -4,11 +4,12 @@ import type { DisplayItem, PathItem, PatternPaint, SolidPaint } from './displayL
 import type { Rect } from './geometry';
 import { createScale, type Matrix } from './matrix';
 import { createPolylinePath, createRectPath, type Path } from './path';
+import { POINTS_PER_INCH, SCREEN_PIXELS_PER_INCH } from './units';
 
 const TILE_SIZE = 8;
 export const HATCH_TILE_RECT: Rect = { x: 0, y: 0, width: TILE_SIZE, height: TILE_SIZE };
-/** A screen pixel is 1/96 inch. */
-export const PIXELS_TO_POINTS: Matrix = createScale(0.75, 0.75);
+const POINTS_PER_PIXEL = POINTS_PER_INCH / SCREEN_PIXELS_PER_INCH;
+export const PIXELS_TO_POINTS: Matrix = createScale(POINTS_PER_PIXEL, POINTS_PER_PIXEL);
 
 export type LineDirection = 'horizontal' | 'vertical' | 'rising' | 'falling';
 

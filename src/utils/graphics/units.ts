@@ -1,3 +1,6 @@
 export const POINTS_PER_INCH = 72;
 export const MILLIMETERS_PER_INCH = 25.4;
 export const POINTS_PER_MILLIMETER = POINTS_PER_INCH / MILLIMETERS_PER_INCH;
+export const TWIPS_PER_INCH = 1440;
+export const SCREEN_PIXELS_PER_INCH = 96;
+export const RADIANS_PER_DEGREE = Math.PI / 180;

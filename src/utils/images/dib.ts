@@ -1,8 +1,8 @@
 // Device-independent bitmaps ([MS-WMF] 2.2.2.9), which are the content of BMP files, icons and metafile records.
 import { ByteReader } from '../binary/ByteReader';
+import { concatBytes } from '../binary/concatBytes';
 import { createColor, getColorChannels, type Color } from '../graphics/color';
 import type { Size } from '../graphics/geometry';
-import { concatBytes } from './concatBytes';
 import { validateImageSize } from './validateImageSize';
 
 export const DIB_COMPRESSIONS = { none: 0, rle8: 1, rle4: 2, bitFields: 3, jpeg: 4, png: 5 } as const;

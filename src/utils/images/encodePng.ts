@@ -1,7 +1,7 @@
 import { latin1fromString } from '@exodus/bytes/single-byte.js';
 import crc32 from 'crc-32';
 import { zlibSync } from 'fflate';
-import { concatBytes } from './concatBytes';
+import { concatBytes } from '../binary/concatBytes';
 import type { EncodedImage } from './ImageProcessor';
 import type { RgbaPixels } from './pixelOperations';
 import { PNG_COLOR_TYPES } from './readPngInfo';

@@ -1,5 +1,5 @@
+import { concatBytes } from '../binary/concatBytes';
 import type { Size } from '../graphics/geometry';
-import { concatBytes } from './concatBytes';
 import { ImageFormatError } from './ImageFormatError';
 
 export interface JpegInfo extends Size {
@@ -17,6 +17,7 @@ const MARKER_PREFIX = 0xff;
 const START_OF_IMAGE_BYTES = 2;
 const START_OF_SCAN_MARKER = 0xda;
 const EXIF_MARKER = 0xe1;
+const FRAME_SIZE_OFFSET = 5;
 /** Baseline, extended and progressive: the coding processes that both browsers and PDF readers decode. */
 const START_OF_FRAME_MARKERS = [0xc0, 0xc1, 0xc2];
 
@@ -41,9 +42,9 @@ function splitSegments(bytes: Uint8Array): Segment[] {
 export function readJpegInfo(bytes: Uint8Array): JpegInfo {
   const frame = splitSegments(bytes).find(segment => START_OF_FRAME_MARKERS.includes(segment.marker))?.bytes;
   if (!frame) throw new ImageFormatError('JPEG has no baseline or progressive frame');
-  const componentCount = frame[9];
+  const [heightHigh, heightLow, widthHigh, widthLow, componentCount] = frame.subarray(FRAME_SIZE_OFFSET);
   if (![1, 3, 4].includes(componentCount)) throw new ImageFormatError(`JPEG has componentCount ${componentCount}`);
-  return { height: (frame[5] << 8) | frame[6], width: (frame[7] << 8) | frame[8], componentCount };
+  return { height: (heightHigh << 8) | heightLow, width: (widthHigh << 8) | widthLow, componentCount };
 }
 
 /** Removes the orientation, which browsers apply and PDF readers do not, along with the rest of the EXIF data. */

@@ -1,6 +1,7 @@
 import { approximateArc } from '../graphics/approximateArc';
 import type { Point, Rect } from '../graphics/geometry';
 import { transformPath, type Path } from '../graphics/path';
+import { RADIANS_PER_DEGREE } from '../graphics/units';
 import { mapRect } from './coordinates';
 
 export type ArcClosure = 'open' | 'chord' | 'pie';
@@ -42,7 +43,7 @@ export function createSweptArcPath(
 ): Path {
   if (sweepDegrees === 0) return [];
   const getDirection = (degrees: number): Point => {
-    const angle = (degrees / 360) * FULL_TURN;
+    const angle = degrees * RADIANS_PER_DEGREE;
     return { x: Math.cos(angle), y: Math.sin(angle) };
   };
   const startDirection = getDirection(startDegrees);

@@ -1,7 +1,7 @@
 import { utf8fromString } from '@exodus/bytes/utf8.js';
 import { Zlib } from 'fflate';
 import type { PDFContext, PDFStream } from 'pdf-lib';
-import { concatBytes } from '../images/concatBytes';
+import { concatBytes } from '../binary/concatBytes';
 import type { TimeSlicer } from '../tasks/TimeSlicer';
 import type { PdfDictionary } from './pdfObjects';
 

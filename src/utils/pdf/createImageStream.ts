@@ -1,6 +1,6 @@
 import type { PDFContext, PDFStream } from 'pdf-lib';
+import { concatBytes } from '../binary/concatBytes';
 import type { Size } from '../graphics/geometry';
-import { concatBytes } from '../images/concatBytes';
 import { ImageFormatError } from '../images/ImageFormatError';
 import {
   MAX_EMBEDDED_LONG_SIDE_PX,

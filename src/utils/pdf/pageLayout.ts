@@ -12,7 +12,7 @@ export interface PageLayout {
 
 export type PageLayoutSettings = Pick<ConvertSettings, 'paper' | 'orientation' | 'marginMm'>;
 
-const PORTRAIT_PAPER_SIZES: Record<Exclude<ConvertSettings['paper'], 'fit'>, Size> = {
+export const PORTRAIT_PAPER_SIZES: Record<Exclude<ConvertSettings['paper'], 'fit'>, Size> = {
   a4: { width: 210 * POINTS_PER_MILLIMETER, height: 297 * POINTS_PER_MILLIMETER },
   a3: { width: 297 * POINTS_PER_MILLIMETER, height: 420 * POINTS_PER_MILLIMETER },
   letter: { width: 8.5 * POINTS_PER_INCH, height: 11 * POINTS_PER_INCH },

@@ -1,6 +1,6 @@
 import { utf8fromString } from '@exodus/bytes/utf8.js';
 import { PDFDict, PDFHeader, PDFName, PDFStream, type PDFContext, type PDFObject, type PDFRef } from 'pdf-lib';
-import { concatBytes } from '../images/concatBytes';
+import { concatBytes } from '../binary/concatBytes';
 import type { TimeSlicer } from '../tasks/TimeSlicer';
 
 const LINEARIZED_KEY = PDFName.of('Linearized');

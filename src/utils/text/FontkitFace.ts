@@ -1,3 +1,4 @@
+import { RADIANS_PER_DEGREE } from '../graphics/units';
 import './installTextCodecs';
 import { create, type Font, type GlyphRun, type PathCommand } from 'fontkit';
 import type { Point, Rect } from '../graphics/geometry';
@@ -46,7 +47,7 @@ export class FontkitFace implements FontFace {
     // An OS/2 table older than version 2 has no cap height.
     this.capHeight = capHeight || hhea.ascent;
     // `font.italicAngle` decodes every glyph name in the `post` table, which takes up to 55 ms on Hermes.
-    this.italicAngle = (Math.atan2(-hhea.caretSlopeRun, hhea.caretSlopeRise) * 180) / Math.PI;
+    this.italicAngle = Math.atan2(-hhea.caretSlopeRun, hhea.caretSlopeRise) / RADIANS_PER_DEGREE;
     this.bounds = { x: bbox.minX, y: bbox.minY, width: bbox.width, height: bbox.height };
   }
 

@@ -20,7 +20,7 @@ import type { ResolvedShape } from './inheritance/ResolvedShape';
 import type { Page } from './model/VisioDocument';
 import { getPageRect, getPageTransform } from './render/pageSize';
 import { isShapeOmitted } from './render/placement';
-import { getShapeBox, getShapeToPage } from './render/shapeTransform';
+import { getShapeBounds } from './render/shapeTransform';
 
 // Fewer shapes than this beside a page are spares that the author set aside.
 const MIN_OUTSIDE_SHAPE_COUNT = 10;
@@ -52,7 +52,7 @@ export async function getOverviewTransform(
   for (const shape of shapes) {
     if (timeSlicer.isSliceExpired()) await timeSlicer.startNextSlice();
     if (isShapeOmitted(shape, 'screen')) continue;
-    const box = transformRect(getShapeToPage(shape, drawingToPage), getShapeBox(shape));
+    const box = getShapeBounds(shape, drawingToPage);
     boxes.push(box);
     if (isCropped(box, pageRect) && containsTextOrPicture(shape)) croppedCount++;
   }

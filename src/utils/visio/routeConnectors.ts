@@ -1,10 +1,10 @@
 import { getRectCenter, type Point, type Rect } from '../graphics/geometry';
-import { IDENTITY_MATRIX, transformRect } from '../graphics/matrix';
+import { IDENTITY_MATRIX } from '../graphics/matrix';
 import type { DocumentResolver } from './inheritance/DocumentResolver';
 import type { ResolvedShape } from './inheritance/ResolvedShape';
 import type { Cells, Section, Shape } from './model/shapeSheet';
-import type { Connection } from './model/VisioDocument';
-import { getShapeBox, getShapeToPage } from './render/shapeTransform';
+import type { Connection, PageContents } from './model/VisioDocument';
+import { getShapeBounds } from './render/shapeTransform';
 
 const END_CELL_NAMES = ['BeginX', 'BeginY', 'EndX', 'EndY'];
 
@@ -19,28 +19,32 @@ export function routeConnectors(resolver: DocumentResolver): DocumentResolver {
       const contents = await page.loadContents(timeSlicer);
       const loadedPage = { ...page, loadContents: () => Promise.resolve(contents) };
       const resolvedPage = await resolver.resolvePage(loadedPage, timeSlicer);
-      const beginShapeIds = mapGluedShapeIds(contents.connections, 'BeginX');
-      const endShapeIds = mapGluedShapeIds(contents.connections, 'EndX');
-      const connectors = contents.shapes.filter(
-        shape => (beginShapeIds.has(shape.id) || endShapeIds.has(shape.id)) && !hasPosition(shape),
-      );
-      if (connectors.length === 0) return resolvedPage;
-
-      const shapesById = new Map<number | undefined, ResolvedShape>(
-        resolvedPage.shapes.map(shape => [shape.id, shape]),
-      );
-      for (const connector of connectors) {
-        const beginShape = shapesById.get(beginShapeIds.get(connector.id));
-        const endShape = shapesById.get(endShapeIds.get(connector.id));
-        if (!beginShape || !endShape || beginShape === endShape) continue;
-        const [beginBox, endBox] = [beginShape, endShape].map(getPageBox);
-        const sectionCount = shapesById.get(connector.id)?.getGeometrySections().length ?? 0;
-        setStraightLine(connector, sectionCount, findExitPoint(beginBox, endBox), findExitPoint(endBox, beginBox));
-      }
-      const unroutedConnectorIds = connectors.map(({ id }) => id);
+      const unroutedConnectorIds = straightenUnroutedConnectors(contents, resolvedPage.shapes);
+      if (unroutedConnectorIds.length === 0) return resolvedPage;
       return { ...(await resolver.resolvePage(loadedPage, timeSlicer)), unroutedConnectorIds };
     },
   };
+}
+
+/** Changes the connectors in `contents`, and returns their ids. */
+function straightenUnroutedConnectors(contents: PageContents, resolvedShapes: readonly ResolvedShape[]): number[] {
+  const beginShapeIds = mapGluedShapeIds(contents.connections, 'BeginX');
+  const endShapeIds = mapGluedShapeIds(contents.connections, 'EndX');
+  const connectors = contents.shapes.filter(
+    shape => (beginShapeIds.has(shape.id) || endShapeIds.has(shape.id)) && !hasPosition(shape),
+  );
+  if (connectors.length === 0) return [];
+
+  const shapesById = new Map<number | undefined, ResolvedShape>(resolvedShapes.map(shape => [shape.id, shape]));
+  for (const connector of connectors) {
+    const beginShape = shapesById.get(beginShapeIds.get(connector.id));
+    const endShape = shapesById.get(endShapeIds.get(connector.id));
+    if (!beginShape || !endShape || beginShape === endShape) continue;
+    const [beginBox, endBox] = [beginShape, endShape].map(shape => getShapeBounds(shape, IDENTITY_MATRIX));
+    const sectionCount = shapesById.get(connector.id)?.getGeometrySections().length ?? 0;
+    setStraightLine(connector, sectionCount, findExitPoint(beginBox, endBox), findExitPoint(endBox, beginBox));
+  }
+  return connectors.map(({ id }) => id);
 }
 
 /** Maps each connector's id to the id of the shape that the end `cellName` is glued to. */
@@ -51,10 +55,6 @@ function mapGluedShapeIds(connections: readonly Connection[], cellName: string):
 
 function hasPosition({ cells }: Shape): boolean {
   return END_CELL_NAMES.some(cellName => Number(cells.get(cellName)?.value ?? 0) !== 0);
-}
-
-function getPageBox(shape: ResolvedShape): Rect {
-  return transformRect(getShapeToPage(shape, IDENTITY_MATRIX), getShapeBox(shape));
 }
 
 /** Returns where the line between the centers of the two boxes leaves `box`. */

@@ -1,12 +1,13 @@
 import type { DisplayItem } from '../../graphics/displayList';
 import type { Size } from '../../graphics/geometry';
+import { POINTS_PER_INCH } from '../../graphics/units';
+import { PORTRAIT_PAPER_SIZES } from '../../pdf/pageLayout';
 import type { TextStyle } from '../../text/richText';
+import { DARK_TEXT_COLOR } from '../annotationColors';
 import { layoutAnnotationText, positionItems } from '../annotationText';
 import type { ExportContext } from './ExportContext';
 import { buildMarker, type Note } from './noteMarkers';
 
-const A4_SIZE: Size = { width: 595.28, height: 841.89 };
-const LETTER_SIZE: Size = { width: 612, height: 792 };
 const MARGIN = 56;
 const MARKER_DIAMETER = 18;
 const TEXT_INDENT = 28;
@@ -15,9 +16,9 @@ const LINE_GAP = 2;
 /** A note starts on a page that has room for its heading and first line. */
 const MIN_NOTE_HEIGHT = 32;
 
-const TITLE_STYLE = { fontSize: 20, color: 0x121d22, isBold: true };
+const TITLE_STYLE = { fontSize: 20, color: DARK_TEXT_COLOR, isBold: true };
 const HEADING_STYLE = { fontSize: 9, color: 0x566670, isBold: true };
-const BODY_STYLE = { fontSize: 11, color: 0x121d22 };
+const BODY_STYLE = { fontSize: 11, color: DARK_TEXT_COLOR };
 
 /** The words of the notes page, in the user's language. */
 export interface NotesLabels {
@@ -65,8 +66,8 @@ class NotesLayout {
 
 /** North American paper sizes are multiples of half an inch. */
 function choosePaperSize({ width, height }: Size): Size {
-  const halfInchPt = 36;
-  return width % halfInchPt === 0 && height % halfInchPt === 0 ? LETTER_SIZE : A4_SIZE;
+  const halfInchPt = POINTS_PER_INCH / 2;
+  return width % halfInchPt === 0 && height % halfInchPt === 0 ? PORTRAIT_PAPER_SIZES.letter : PORTRAIT_PAPER_SIZES.a4;
 }
 
 /** Appends as many pages as `notes` need, on the office paper that goes with `documentPageSize`. */

@@ -4,7 +4,7 @@ import { clamp, inflateRect, type Rect, type Size } from '../../graphics/geometr
 import { createEllipsePath } from '../../graphics/path';
 import type { FontLibrary } from '../../text/FontLibrary';
 import type { AnnotationGeometry } from '../Annotation';
-import { getTextColor } from '../annotationColors';
+import { DARK_TEXT_COLOR } from '../annotationColors';
 import { centerRectInPage } from '../annotationGeometry';
 import { layoutAnnotationText, positionItems } from '../annotationText';
 
@@ -35,7 +35,7 @@ export async function buildMarker(noteNumber: number, rect: Rect, fontLibrary: F
   const layout = await layoutAnnotationText(fontLibrary, digits, { fontSize, color: WHITE, isBold: true }, rect.width);
   return [
     { type: 'path', path: createEllipsePath(inflateRect(rect, rect.width / 16)), fill: createSolidPaint(WHITE) },
-    { type: 'path', path: createEllipsePath(rect), fill: createSolidPaint(getTextColor(WHITE)) },
+    { type: 'path', path: createEllipsePath(rect), fill: createSolidPaint(DARK_TEXT_COLOR) },
     positionItems(layout.items, rect.x + (rect.width - layout.width) / 2, rect.y + (rect.height - layout.height) / 2),
   ];
 }

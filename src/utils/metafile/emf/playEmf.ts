@@ -1,6 +1,6 @@
 import { ByteReader } from '../../binary/ByteReader';
 import type { Point, Rect } from '../../graphics/geometry';
-import { MILLIMETERS_PER_INCH } from '../../graphics/units';
+import { MILLIMETERS_PER_INCH, SCREEN_PIXELS_PER_INCH } from '../../graphics/units';
 import { ImageFormatError } from '../../images/ImageFormatError';
 import { enforceLimit } from '../../limits';
 import { mapRect } from '../coordinates';
@@ -21,7 +21,7 @@ const COMMENT_HEADER_BYTES = 8;
 const EMF_PLUS_IDENTIFIER = 0x2b464d45;
 const DEVICE_SIZE_OFFSET = 72;
 const FRAME_UNITS_PER_MILLIMETER = 100;
-const SCREEN_PIXELS_PER_MILLIMETER = 96 / MILLIMETERS_PER_INCH;
+const SCREEN_PIXELS_PER_MILLIMETER = SCREEN_PIXELS_PER_INCH / MILLIMETERS_PER_INCH;
 
 const RECORD_HANDLERS: Partial<RecordHandlers<DeviceContext>> = {
   ...STATE_RECORD_HANDLERS,

@@ -3,7 +3,7 @@ import type { DisplayItem, FillRule } from '../../graphics/displayList';
 import type { Point } from '../../graphics/geometry';
 import { createScale, IDENTITY_MATRIX, multiplyMatrices, type Matrix } from '../../graphics/matrix';
 import { transformPath, type Path } from '../../graphics/path';
-import { MILLIMETERS_PER_INCH, POINTS_PER_INCH } from '../../graphics/units';
+import { MILLIMETERS_PER_INCH, POINTS_PER_INCH, SCREEN_PIXELS_PER_INCH } from '../../graphics/units';
 import { combineClips, NO_CLIP, type Clip } from '../clip';
 import { getMeanScale, validateMatrix } from '../coordinates';
 import { HAIRLINE_WIDTH_PT, MIN_LINE_WIDTH_PT, type Playback } from '../Playback';
@@ -38,7 +38,7 @@ const UNITS_PER_INCH: Record<number, number | undefined> = {
 /** The part of GDI+ that EMF+ records call. Its drawing methods take world coordinates. */
 export class Graphics {
   state: GraphicsState;
-  pixelsPerInch: Point = { x: 96, y: 96 };
+  pixelsPerInch: Point = { x: SCREEN_PIXELS_PER_INCH, y: SCREEN_PIXELS_PER_INCH };
   readonly objects: ObjectTable;
   private readonly savedStatesById = new Map<number, GraphicsState>();
 

@@ -1,6 +1,6 @@
 import { ByteReader } from '../../binary/ByteReader';
+import { concatBytes } from '../../binary/concatBytes';
 import { decodeUtf16Text } from '../../binary/windowsText';
-import { concatBytes } from '../../images/concatBytes';
 import type { TextStyle } from '../../text/richText';
 import type { Clip, ClipArea } from '../clip';
 import { isDamageError, type Playback } from '../Playback';

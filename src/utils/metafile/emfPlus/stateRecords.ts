@@ -9,6 +9,7 @@ import {
   type Matrix,
 } from '../../graphics/matrix';
 import { createRectPath } from '../../graphics/path';
+import { RADIANS_PER_DEGREE } from '../../graphics/units';
 import { combineClips, createClip, NO_CLIP, offsetClip, transformClip, type Clip } from '../clip';
 import { mapRect } from '../coordinates';
 import { readFloat, readFloatPoint, readMatrix } from '../readValues';
@@ -56,7 +57,7 @@ export const STATE_RECORD_HANDLERS: EmfPlusHandlers = {
     createScale(readFloat(reader), readFloat(reader)),
   ),
   [EMF_PLUS_RECORDS.rotateWorldTransform]: createTransformHandler(reader =>
-    createRotation((readFloat(reader) * Math.PI) / 180),
+    createRotation(readFloat(reader) * RADIANS_PER_DEGREE),
   ),
   [EMF_PLUS_RECORDS.setPageTransform]: (reader, graphics, flags) => {
     const scale = readFloat(reader);

@@ -1,6 +1,6 @@
 import type { Point } from '../../graphics/geometry';
 import { multiplyMatrices, type Matrix } from '../../graphics/matrix';
-import { MILLIMETERS_PER_INCH } from '../../graphics/units';
+import { MILLIMETERS_PER_INCH, TWIPS_PER_INCH } from '../../graphics/units';
 
 /** How GDI maps logical coordinates to device pixels. */
 export interface Mapping {
@@ -29,7 +29,7 @@ const MILLIMETERS_PER_UNIT: Record<number, number | undefined> = {
   [MAP_MODES.highMetric]: 0.01,
   [MAP_MODES.lowEnglish]: MILLIMETERS_PER_INCH / 100,
   [MAP_MODES.highEnglish]: MILLIMETERS_PER_INCH / 1000,
-  [MAP_MODES.twips]: MILLIMETERS_PER_INCH / 1440,
+  [MAP_MODES.twips]: MILLIMETERS_PER_INCH / TWIPS_PER_INCH,
 };
 
 function getPageScale({ mapMode, windowExtent, viewportExtent, pixelsPerMillimeter }: Mapping): Point {

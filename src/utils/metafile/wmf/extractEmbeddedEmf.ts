@@ -1,4 +1,4 @@
-import { concatBytes } from '../../images/concatBytes';
+import { concatBytes } from '../../binary/concatBytes';
 import { detectPictureFormat } from '../../images/detectPictureFormat';
 import { peekParameters, type WmfFile } from './readWmf';
 import { WMF_RECORDS } from './wmfRecordTypes';

@@ -1,4 +1,4 @@
-import { MILLIMETERS_PER_INCH, POINTS_PER_INCH } from '../../graphics/units';
+import { MILLIMETERS_PER_INCH, POINTS_PER_INCH, RADIANS_PER_DEGREE } from '../../graphics/units';
 
 /** A unit in which a value is displayed. */
 export interface DisplayUnit {
@@ -22,7 +22,7 @@ const POINTS = createUnit(1 / POINTS_PER_INCH, 'pt.', 'points');
 const PICAS = createUnit(12 / POINTS_PER_INCH, 'p', 'picas');
 const DIDOTS = createUnit(0.375 / MILLIMETERS_PER_INCH, 'd', 'didots');
 const CICEROS = createUnit(12 * DIDOTS.size, 'c', 'ciceros');
-const DEGREES = createUnit(Math.PI / 180, 'deg.', 'degrees');
+const DEGREES = createUnit(RADIANS_PER_DEGREE, 'deg.', 'degrees');
 const DAYS = createUnit(1, 'ed.', 'elapsed days');
 const FEET_AND_INCHES = { ...FEET, subunit: INCHES };
 

@@ -1,4 +1,4 @@
-import type { Cell } from '../model/shapeSheet';
+import { INHERITED_FORMULA, type Cell } from '../model/shapeSheet';
 
 /** Looks up stored cells, whose value can still be `Themed`. A sheet's `cells` map is the simplest source. */
 export interface CellSource {
@@ -6,9 +6,6 @@ export interface CellSource {
 }
 
 export const EMPTY_CELL_SOURCE: CellSource = new Map();
-
-/** The formula of a local cell that only caches the result of its inherited formula. */
-export const INHERITED_FORMULA = 'Inh';
 
 export function createCachedCellSource(findCell: (cellName: string) => Cell | undefined): CellSource {
   const cellsByName = new Map<string, Cell | null>();

@@ -1,5 +1,5 @@
 import type { TimeSlicer } from '../../tasks/TimeSlicer';
-import type { Sheet } from '../model/shapeSheet';
+import { createEmptySheet, type Sheet } from '../model/shapeSheet';
 import type { Connection, Master, Page, VisioDocument } from '../model/VisioDocument';
 import { ThemeResolver } from '../theme/ThemeResolver';
 import { ColorTable } from './ColorTable';
@@ -82,7 +82,7 @@ export function createDocumentResolver(document: VisioDocument): DocumentResolve
     },
     async resolveMaster(master, timeSlicer) {
       const { topLevelShapes, damageReason } = await masterLibrary.loadMaster(master.id, timeSlicer);
-      const pageSheet = master.pageSheet ?? { cells: new Map(), sections: [] };
+      const pageSheet = master.pageSheet ?? createEmptySheet();
       return { ...(await instantiateDrawing(pageSheet, topLevelShapes, timeSlicer)), damageReason };
     },
   };

@@ -1,5 +1,5 @@
-import type { Sheet, StyleSheet } from '../model/shapeSheet';
-import { createCachedCellSource, EMPTY_CELL_SOURCE, INHERITED_FORMULA, type CellSource } from './CellSource';
+import { INHERITED_FORMULA, type Sheet, type StyleSheet } from '../model/shapeSheet';
+import { createCachedCellSource, EMPTY_CELL_SOURCE, type CellSource } from './CellSource';
 import type { ColorTable } from './ColorTable';
 import { inheritSections, type InheritedSection } from './inheritSections';
 

@@ -2,7 +2,7 @@ import type { TimeSlicer } from '../../tasks/TimeSlicer';
 import type { ResolvedShape } from '../inheritance/ResolvedShape';
 import type { Page } from '../model/VisioDocument';
 import type { Layer } from '../render/layers';
-import { isShapeOmitted, placeShape, type Placement } from '../render/placement';
+import { DISPLAY_MODES, isShapeOmitted, placeShape, type Placement } from '../render/placement';
 import type { RenderContext } from '../render/RenderContext';
 import { getShapeText } from '../render/text/shapeText';
 import type { ShapeDataRow, ShapeLink } from './PageIndex';
@@ -31,9 +31,6 @@ export interface InspectionContext {
   referencedShapeIds: ReadonlySet<number | undefined>;
   timeSlicer: TimeSlicer;
 }
-
-/** A group with this `DisplayMode` shows its members only. */
-const HIDDEN_DISPLAY_MODE = 0;
 
 export async function inspectShapes(
   shapes: readonly ResolvedShape[],
@@ -71,7 +68,9 @@ export function flattenShape(root: InspectedShape, shapes: InspectedShape[] = []
 
 function isTextShown(shape: ResolvedShape): boolean {
   if (shape.text.length === 0 || shape.getBoolean('HideText')) return false;
-  return shape.type !== 'Group' || shape.getNumber('DisplayMode', 1) !== HIDDEN_DISPLAY_MODE;
+  return (
+    shape.type !== 'Group' || shape.getNumber('DisplayMode', DISPLAY_MODES.inFrontOfMembers) !== DISPLAY_MODES.hidden
+  );
 }
 
 function isDataGraphicCallout(shape: ResolvedShape): boolean {

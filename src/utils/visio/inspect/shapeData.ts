@@ -1,5 +1,6 @@
 import { formatValue } from '../format/formatValue';
 import type { ResolvedRow, ResolvedSheet } from '../inheritance/ResolvedShape';
+import { NO_FORMULA } from '../model/shapeSheet';
 import { compareText } from './compareText';
 import type { ShapeDataRow } from './PageIndex';
 
@@ -30,7 +31,7 @@ export function getListedRows(shape: ResolvedSheet, sectionName: 'Property' | 'H
 function formatRowValue(row: ResolvedRow, drawingUnit: string | undefined): string {
   const cell = row.getCell('Value');
   // A value that was never entered is stored as 0 without a formula.
-  if (!cell || (cell.formula === 'No Formula' && Number(cell.value) === 0)) return '';
+  if (!cell || (cell.formula === NO_FORMULA && Number(cell.value) === 0)) return '';
   const type = row.getNumber('Type', 0);
   if (type === DATA_TYPE.boolean) return formatValue({ ...cell, unit: cell.unit ?? 'BOOL' }, undefined);
   // The `Format` cell of a list holds its choices.

@@ -14,6 +14,13 @@ export interface Cell {
   unit?: string;
 }
 
+/** The formula of a local cell that only caches the result of its inherited formula. */
+export const INHERITED_FORMULA = 'Inh';
+/** The formula of a cell in which nothing was ever entered. */
+export const NO_FORMULA = 'No Formula';
+/** A pattern or arrow cell with this value names a master in its formula, as `USE("name")` ([MS-VSDX] 2.2.7.8). */
+export const CUSTOM_PATTERN_VALUE = 254;
+
 export type Cells = Map<string, Cell>;
 
 /** A row has an `index` (geometry, character, layer) or a `name` (shape data, hyperlink, user). */
@@ -43,6 +50,10 @@ export interface Sheet {
   lineStyleId?: number;
   fillStyleId?: number;
   textStyleId?: number;
+}
+
+export function createEmptySheet(): Sheet {
+  return { cells: new Map(), sections: [] };
 }
 
 export interface StyleSheet extends Sheet {

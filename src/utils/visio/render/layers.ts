@@ -20,8 +20,8 @@ export type VisibilityOptions = Pick<RenderOptions, 'target' | 'visibleLayerIds'
 const NO_LAYER_COLOR = '255';
 
 export function getLayers(pageSheet: ResolvedSheet): Layer[] {
-  return pageSheet.getRows('Layer').map((row, position) => ({
-    id: row.index ?? position,
+  return pageSheet.getRows('Layer').map((row, rowIndex) => ({
+    id: row.index ?? rowIndex,
     name: row.getString('Name') || row.getString('NameUniv') || '',
     isVisible: row.getNumber('Visible', 1) !== 0,
     isPrinted: row.getNumber('Print', 1) !== 0,

@@ -3,6 +3,9 @@ import type { ResolvedShape } from '../inheritance/ResolvedShape';
 import { getMemberLayers, type Layer, type VisibilityOptions } from './layers';
 import { getShapeToPage } from './shapeTransform';
 
+/** `DisplayMode` says where a group draws its own geometry and text. */
+export const DISPLAY_MODES = { hidden: 0, behindMembers: 1, inFrontOfMembers: 2 };
+
 export interface Placement {
   /** Maps the shape's local inches (y up) to display list points. */
   shapeToPage: Matrix;

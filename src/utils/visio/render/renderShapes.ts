@@ -7,11 +7,8 @@ import { composeShape } from './effects/composeShape';
 import type { ShapeItems } from './effects/ShapeItems';
 import { createGroupBoxProvider, type GroupBoxProvider } from './fills/groupBox';
 import { areLayersShown } from './layers';
-import { isShapeOmitted, placeShape, type Placement } from './placement';
+import { DISPLAY_MODES, isShapeOmitted, placeShape, type Placement } from './placement';
 import { renderShapeContent } from './renderShapeContent';
-
-/** `DisplayMode` says where a group draws its own geometry and text. */
-const DISPLAY_MODES = { hidden: 0, behindMembers: 1, inFrontOfMembers: 2 };
 
 /** Returns one group, with the shape's id, for each shape that draws something. Subshapes have `getGroupBox`. */
 export async function renderShapes(

@@ -1,5 +1,5 @@
 import type { Rect } from '../../graphics/geometry';
-import { multiplyMatrices, type Matrix } from '../../graphics/matrix';
+import { multiplyMatrices, transformRect, type Matrix } from '../../graphics/matrix';
 import type { ResolvedCells } from '../inheritance/ResolvedShape';
 
 /** Returns the shape's alignment box in its local coordinates. */
@@ -23,6 +23,11 @@ export function getShapeToPage(shape: ResolvedCells, parentToPage: Matrix): Matr
   const e = shape.getNumber('PinX', 0) - a * localPinX - c * localPinY;
   const f = shape.getNumber('PinY', 0) - b * localPinX - d * localPinY;
   return multiplyMatrices(parentToPage, { a, b, c, d, e, f });
+}
+
+/** Returns the axis-aligned bounds of the shape's alignment box on the page. */
+export function getShapeBounds(shape: ResolvedCells, parentToPage: Matrix): Rect {
+  return transformRect(getShapeToPage(shape, parentToPage), getShapeBox(shape));
 }
 
 /** Returns the printed length of one local unit. It is the same in every direction, and 72 on an unscaled page. */

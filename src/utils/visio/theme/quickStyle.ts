@@ -61,6 +61,8 @@ function findQuickStyleColor(colorIndex: number, { colorScheme, colorVariant }: 
   if (colorIndex < FIRST_VARIANT_INDEX)
     return readSchemeColor(findElement(colorScheme, SCHEME_COLOR_NAMES[colorIndex]));
   const isMonotone = colorIndex < FIRST_MULTICOLOR_VARIANT_INDEX && readNumber(colorVariant, 'monotone') === 1;
-  const position = isMonotone ? 0 : colorIndex % FIRST_VARIANT_INDEX;
-  return readSchemeColor(colorVariant?.children[position] ?? findElement(colorScheme, `accent${position + 1}`));
+  const variantColorIndex = isMonotone ? 0 : colorIndex % FIRST_VARIANT_INDEX;
+  return readSchemeColor(
+    colorVariant?.children[variantColorIndex] ?? findElement(colorScheme, `accent${variantColorIndex + 1}`),
+  );
 }

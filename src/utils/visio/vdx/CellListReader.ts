@@ -1,5 +1,5 @@
 import type { ElementReader, XmlAttributes } from '../../xml/ElementReader';
-import type { Cells } from '../model/shapeSheet';
+import { INHERITED_FORMULA, type Cells } from '../model/shapeSheet';
 
 export type FontNamesById = ReadonlyMap<string, string>;
 
@@ -20,7 +20,7 @@ export class CellListReader implements ElementReader {
 
   addCell(name: string, text: string, { F: formula, Unit: unit, V: nullMarker }: XmlAttributes): void {
     // A formula without a stored result leaves the inherited value in place, as a .vsdx cell without `V` does.
-    if (text === '' && formula === 'Inh' && nullMarker === undefined && unit !== 'STR') return;
+    if (text === '' && formula === INHERITED_FORMULA && nullMarker === undefined && unit !== 'STR') return;
     this.cells.set(name, { value: this.resolveFontId(name, text), formula, unit });
   }
 

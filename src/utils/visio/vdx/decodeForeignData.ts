@@ -1,6 +1,6 @@
 import { fromBase64 } from '@exodus/bytes/base64.js';
+import { concatBytes } from '../../binary/concatBytes';
 import { getErrorMessage } from '../../errors';
-import { concatBytes } from '../../images/concatBytes';
 import type { TimeSlicer } from '../../tasks/TimeSlicer';
 import { VisioFormatError } from '../errors';
 

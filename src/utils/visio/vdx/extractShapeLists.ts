@@ -1,5 +1,5 @@
 import { isomorphicDecode, isomorphicEncode } from '@exodus/bytes/encoding.js';
-import { concatBytes } from '../../images/concatBytes';
+import { concatBytes } from '../../binary/concatBytes';
 import type { TimeSlicer } from '../../tasks/TimeSlicer';
 
 interface ExtractedShapeLists {

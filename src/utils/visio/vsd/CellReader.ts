@@ -1,6 +1,7 @@
 import type { ByteReader } from '../../binary/ByteReader';
 import { BLACK, createColor, formatHexColor } from '../../graphics/color';
-import type { Cell, Cells } from '../model/shapeSheet';
+import { TWIPS_PER_INCH } from '../../graphics/units';
+import { CUSTOM_PATTERN_VALUE, INHERITED_FORMULA, NO_FORMULA, type Cell, type Cells } from '../model/shapeSheet';
 import { findChild, readData, seekData, type Chunk } from './Chunk';
 import { ChunkType } from './chunkTypes';
 import { readFiniteNumber } from './damage';
@@ -10,11 +11,7 @@ import { formatCurve, readCurveArguments, readMultidimensionalValue, type CurveE
 import { ROW_LAYOUTS, type CellLayout } from './rowLayouts';
 import { isUnitCode, UNIT_NAMES_BY_CODE } from './units';
 
-const TWIPS_PER_INCH = 1440;
-const CUSTOM_PATTERN = 254;
 const NO_COLOR = 255;
-const INHERITED_FORMULA = 'Inh';
-const NO_FORMULA = 'No Formula';
 const PROPERTY_STATE_OFFSET = 31;
 const PropertyState = { localRow: 0x0001, enteredValue: 0x0100 } as const;
 
@@ -105,7 +102,7 @@ export class CellReader {
 
   private readPattern(row: Chunk, { offset, cellIndex }: CellLayout): Cell | undefined {
     const value = readUint8(row, offset);
-    if (value !== CUSTOM_PATTERN) return { value };
+    if (value !== CUSTOM_PATTERN_VALUE) return { value };
     const masterName = this.readFormulaString(row, cellIndex);
     return masterName === undefined ? undefined : { value, formula: `USE("${masterName}")` };
   }

@@ -1,4 +1,4 @@
-import { concatBytes } from '../../images/concatBytes';
+import { concatBytes } from '../../binary/concatBytes';
 import type { ForeignData } from '../model/shapeSheet';
 import { findChild, readData, seekData, type Chunk } from './Chunk';
 import { ChunkType } from './chunkTypes';

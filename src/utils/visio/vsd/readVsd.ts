@@ -2,7 +2,7 @@ import { readCompoundFileStreams } from '../../binary/compoundFile';
 import { enforceLimit } from '../../limits';
 import type { TimeSlicer } from '../../tasks/TimeSlicer';
 import { VisioFormatError } from '../errors';
-import type { Sheet, StyleSheet } from '../model/shapeSheet';
+import { createEmptySheet, type Sheet, type StyleSheet } from '../model/shapeSheet';
 import type { Master, Page, VisioDocument } from '../model/VisioDocument';
 import { findChild, readOptionalId, seekData, type Chunk } from './Chunk';
 import { ChunkLoader } from './ChunkLoader';
@@ -133,7 +133,7 @@ async function readPage(
       loadContents: timeSlicer => context.contentsLoader.loadContents(pointer, timeSlicer),
     };
   } catch (error) {
-    return { ...identity, pageSheet: { cells: new Map(), sections: [] }, loadContents: deferDamage(error) };
+    return { ...identity, pageSheet: createEmptySheet(), loadContents: deferDamage(error) };
   }
 }
 

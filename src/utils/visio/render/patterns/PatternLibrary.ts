@@ -1,18 +1,14 @@
 import type { DisplayItem } from '../../../graphics/displayList';
 import { getRectCenter, type Point, type Rect } from '../../../graphics/geometry';
-import {
-  createTranslation,
-  multiplyMatrices,
-  transformPoint,
-  transformRect,
-  type Matrix,
-} from '../../../graphics/matrix';
+import { createTranslation, multiplyMatrices, transformPoint, type Matrix } from '../../../graphics/matrix';
 import type { DocumentResolver, ResolvedDrawing } from '../../inheritance/DocumentResolver';
 import type { ResolvedShape } from '../../inheritance/ResolvedShape';
+import { createEmptySheet, CUSTOM_PATTERN_VALUE } from '../../model/shapeSheet';
 import type { Master } from '../../model/VisioDocument';
+import { warnOmittedEffect } from '../effects/omittedEffects';
 import { getPageRect, getPageTransform } from '../pageSize';
 import type { RenderContext } from '../RenderContext';
-import { getPointsPerUnit, getShapeBox, getShapeToPage } from '../shapeTransform';
+import { getPointsPerUnit, getShapeBounds } from '../shapeTransform';
 import { PATTERN_CELL_NAMES, type CustomPattern, type CustomPatterns } from './CustomPattern';
 
 export type PatternRenderer = (drawing: ResolvedDrawing, drawingToPattern: Matrix) => Promise<DisplayItem[]>;
@@ -21,8 +17,6 @@ interface LoadedPattern extends Omit<CustomPattern, 'drawingScale'> {
   pointsPerUnit: number;
 }
 
-/** A pattern cell with this value names a master in its formula, as `USE("name")` ([MS-VSDX] 2.2.7.8). */
-const CUSTOM_PATTERN_VALUE = 254;
 const MIN_REGION_SIZE_PT = 0.01;
 
 export function hasCustomPattern(shape: ResolvedShape): boolean {
@@ -45,7 +39,7 @@ export class PatternLibrary {
       if (shape.getNumber(cellName, 0) !== CUSTOM_PATTERN_VALUE) continue;
       const name = /USE\("([^"]*)"\)/i.exec(shape.getCell(cellName)?.formula ?? '')?.[1];
       if (name === undefined) {
-        this.context.addWarning({ type: 'omittedEffect', detail: 'custom pattern', shapeId: shape.id });
+        warnOmittedEffect('custom pattern', shape, this.context);
         continue;
       }
       if (!this.patternsByName.has(name)) this.patternsByName.set(name, await this.loadPattern(name));
@@ -63,7 +57,7 @@ export class PatternLibrary {
     const master = this.findMaster(name);
     if (!master) return undefined;
     const drawing = await this.resolver.resolveMaster(master, this.context.timeSlicer);
-    const masterPage = { pageSheet: master.pageSheet ?? { cells: new Map(), sections: [] } };
+    const masterPage = { pageSheet: master.pageSheet ?? createEmptySheet() };
     const drawingToPage = getPageTransform(masterPage);
     const { region, pin } = findShapeRegion(drawing.shapes, drawingToPage) ?? getPageRegion(getPageRect(masterPage));
     const pageToPattern = createTranslation(-region.x, -region.y);
@@ -96,7 +90,7 @@ function findShapeRegion(shapes: readonly ResolvedShape[], drawingToPage: Matrix
   if (shapes.length !== 1) return undefined;
   const [shape] = shapes;
   return {
-    region: transformRect(getShapeToPage(shape, drawingToPage), getShapeBox(shape)),
+    region: getShapeBounds(shape, drawingToPage),
     pin: transformPoint(drawingToPage, { x: shape.getNumber('PinX', 0), y: shape.getNumber('PinY', 0) }),
   };
 }

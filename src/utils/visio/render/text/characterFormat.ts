@@ -1,8 +1,8 @@
 import { BLACK, type Color } from '../../../graphics/color';
-import { clamp } from '../../../graphics/geometry';
 import { POINTS_PER_INCH } from '../../../graphics/units';
 import type { DecorationStyle, TextStyle } from '../../../text/richText';
 import type { ResolvedCells } from '../../inheritance/ResolvedShape';
+import { readCellPaint } from '../cellPaint';
 
 /** The bits of the `Style` cell. */
 export const STYLE = {
@@ -41,6 +41,7 @@ export function getRelativeSize(row: ResolvedCells, cellName: string, fontSize: 
 /** Returns the style that a Character row gives to Latin text. */
 export function readTextStyle(row: ResolvedCells, { color, isVertical }: SharedTextStyle): TextStyle {
   const styleBits = row.getNumber('Style', 0);
+  const paint = readCellPaint(row, 'Color', BLACK);
   const horizontalScale = row.getNumber('FontScale', 1);
   return {
     family:
@@ -51,8 +52,8 @@ export function readTextStyle(row: ResolvedCells, { color, isVertical }: SharedT
     isBold: (styleBits & STYLE.bold) !== 0,
     isItalic: (styleBits & STYLE.italic) !== 0,
     fontSize: Math.max(0, row.getNumber('Size', DEFAULT_SIZE_IN)) * POINTS_PER_INCH,
-    color: color ?? row.getColor('Color', BLACK),
-    opacity: 1 - clamp(row.getNumber('ColorTrans', 0), 0, 1),
+    color: color ?? paint.color,
+    opacity: paint.opacity,
     underline: getDecoration((styleBits & STYLE.underline) !== 0, row.getBoolean('DblUnderline')),
     strikethrough: getDecoration(row.getBoolean('Strikethru'), row.getBoolean('DoubleStrikethrough')),
     overline: getDecoration(row.getBoolean('Overline'), false),

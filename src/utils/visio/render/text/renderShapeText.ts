@@ -1,11 +1,12 @@
 import { WHITE, type Color } from '../../../graphics/color';
 import { createSolidPaint, type DisplayItem } from '../../../graphics/displayList';
-import { clamp, uniteRects } from '../../../graphics/geometry';
+import { uniteRects } from '../../../graphics/geometry';
 import { createTranslation, multiplyMatrices, type Matrix } from '../../../graphics/matrix';
 import { createRectPath } from '../../../graphics/path';
 import { layoutParagraphs } from '../../../text/layout/layoutParagraphs';
 import type { TextLine } from '../../../text/richText';
 import type { ResolvedShape } from '../../inheritance/ResolvedShape';
+import { readCellPaint } from '../cellPaint';
 import type { RenderContext } from '../RenderContext';
 import { readParagraphs } from './readParagraphs';
 import { getTextRuns } from './shapeText';
@@ -44,9 +45,8 @@ export async function renderShapeText(
 
 /** On a colored layer, the background is white like every other fill. */
 function renderBackground(shape: ResolvedShape, lines: readonly TextLine[], layerColor?: Color): DisplayItem[] {
-  const color = shape.getColor('TextBkgnd', NO_COLOR);
+  const { color, opacity } = readCellPaint(shape, 'TextBkgnd', NO_COLOR);
   if (color === NO_COLOR) return [];
-  const opacity = 1 - clamp(shape.getNumber('TextBkgndTrans', 0), 0, 1);
   const path = createRectPath(uniteRects(lines));
   return [{ type: 'path', path, fill: createSolidPaint(layerColor === undefined ? color : WHITE, opacity) }];
 }

@@ -9,6 +9,7 @@ import {
 } from '../../../graphics/matrix';
 import { POINTS_PER_INCH } from '../../../graphics/units';
 import type { ResolvedCells } from '../../inheritance/ResolvedShape';
+import { getPointsPerUnit, getShapeBox } from '../shapeTransform';
 
 /** The text block in its own coordinates: points from its center, with x along the lines and y down across them. */
 export interface TextBlock {
@@ -26,7 +27,7 @@ export function getLengthPt(cells: ResolvedCells, cellName: string): number {
 export function readTextBlock(shape: ResolvedCells, shapeToPage: Matrix, isFlippedY: boolean): TextBlock {
   const widthIn = Math.abs(shape.getNumber('TxtWidth', shape.getNumber('Width', 0)));
   const heightIn = Math.abs(shape.getNumber('TxtHeight', shape.getNumber('Height', 0)));
-  const pointsPerUnit = Math.hypot(shapeToPage.a, shapeToPage.b);
+  const pointsPerUnit = getPointsPerUnit(shapeToPage);
   const textToPage = multiplyMatrices(shapeToPage, getTextToShape(shape));
   const center = transformPoint(textToPage, { x: widthIn / 2, y: heightIn / 2 });
   // Visio never mirrors letters: it undoes the flips about the center of the block. Without a flip, the determinant is
@@ -53,8 +54,7 @@ export function isSizedToText(shape: ResolvedCells): boolean {
 
 /** A shape without a Text Transform section has a text block that covers it. */
 function getTextToShape(shape: ResolvedCells): Matrix {
-  const width = shape.getNumber('Width', 0);
-  const height = shape.getNumber('Height', 0);
+  const { width, height } = getShapeBox(shape);
   const rotation = createRotation(shape.getNumber('TxtAngle', 0));
   const localPin = transformPoint(rotation, {
     x: shape.getNumber('TxtLocPinX', shape.getNumber('TxtWidth', width) / 2),
