@@ -303,6 +303,20 @@ describe('a selected annotation', () => {
   });
 });
 
+it('brings an off-screen change into view on Undo', async () => {
+  await renderAnnotator([
+    createAnnotation('oval', { pageIndex: 1, text: 'Wrong valve', rect: { x: 50, y: 700, width: 90, height: 60 } }),
+  ]);
+  await drawWithTool('Freehand');
+  await pressButton('Annotations');
+  await pressButton(/Wrong valve/);
+  await screen.findByText('Page 2 of 2');
+
+  await pressButton('Undo');
+
+  expect(await screen.findByText('Page 1 of 2')).toBeOnTheScreen();
+});
+
 describe('the annotation list', () => {
   it('goes to the annotation that is tapped, and selects it', async () => {
     await renderAnnotator([

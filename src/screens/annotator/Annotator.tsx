@@ -96,6 +96,7 @@ export function Annotator({ document, openedPdf, initialPosition }: AnnotatorPro
         <AnnotatorHeader
           document={document}
           editor={editor}
+          navigation={navigation}
           toolbar={isWide ? toolbar : undefined}
           onOpenFind={openFind}
           onOpenList={() => setSheet({ type: 'contents' })}

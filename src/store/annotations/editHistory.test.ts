@@ -1,5 +1,12 @@
 import { createAnnotation } from '../../../test/builders/annotations';
-import { createHistory, MAX_UNDO_STEP_COUNT, recordEdit, redoEdit, undoEdit } from './editHistory';
+import {
+  createHistory,
+  findChangedAnnotation,
+  MAX_UNDO_STEP_COUNT,
+  recordEdit,
+  redoEdit,
+  undoEdit,
+} from './editHistory';
 
 const [oval, line] = [createAnnotation('oval'), createAnnotation('line')];
 const emptyHistory = createHistory([]);
@@ -40,4 +47,20 @@ it('drops the oldest step beyond the limit', () => {
 
   expect(history.undoStack).toHaveLength(MAX_UNDO_STEP_COUNT);
   expect(history.undoStack).not.toContain(emptyHistory.annotations);
+});
+
+describe('findChangedAnnotation', () => {
+  it('returns an added annotation', () => {
+    expect(findChangedAnnotation([oval], [oval, line])).toBe(line);
+  });
+
+  it('returns a removed annotation', () => {
+    expect(findChangedAnnotation([oval, line], [oval])).toBe(line);
+  });
+
+  it('returns the current version of a moved annotation', () => {
+    const movedOval = { ...oval, rect: { ...oval.rect, x: 0 } };
+
+    expect(findChangedAnnotation([line, oval], [line, movedOval])).toBe(movedOval);
+  });
 });

@@ -47,3 +47,11 @@ export function redoEdit(history: EditHistory): EditHistory {
   const [annotations, ...redoStack] = history.redoStack;
   return { annotations, undoStack: [...history.undoStack, history.annotations], redoStack, gestureId: undefined };
 }
+
+/** Returns an annotation that `current` adds or changes, or else one that it removes. */
+export function findChangedAnnotation(previous: Snapshot, current: Snapshot): Annotation | undefined {
+  return (
+    current.find(annotation => !previous.includes(annotation)) ??
+    previous.find(annotation => !current.includes(annotation))
+  );
+}

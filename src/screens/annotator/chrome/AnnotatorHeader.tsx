@@ -1,16 +1,15 @@
 import ListIcon from 'lucide-react-native/icons/list';
-import RedoIcon from 'lucide-react-native/icons/redo-2';
 import SearchIcon from 'lucide-react-native/icons/search';
-import UndoIcon from 'lucide-react-native/icons/undo-2';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useStore } from 'zustand';
 import type { AnnotationEditor } from '../../../store/annotations/AnnotationEditor';
 import type { Document } from '../../../store/database/documentRepository';
 import { IconButton } from '../../components/IconButton';
 import { ScreenHeader } from '../../components/ScreenHeader';
+import type { PdfNavigation } from '../usePdfNavigation';
+import { HistoryButtons } from './HistoryButtons';
 import { SaveStatus } from './SaveStatus';
 import { ShareButton } from './ShareButton';
 
@@ -20,6 +19,7 @@ const MIN_WIDTH_FOR_CENTERED_TOOLBAR = 810;
 interface AnnotatorHeaderProps {
   document: Document;
   editor: AnnotationEditor;
+  navigation: PdfNavigation;
   /** A wide header holds the tools and Find. */
   toolbar?: ReactElement;
   onOpenFind(): void;
@@ -29,21 +29,19 @@ interface AnnotatorHeaderProps {
 export function AnnotatorHeader({
   document,
   editor,
+  navigation,
   toolbar,
   onOpenFind,
   onOpenList,
 }: AnnotatorHeaderProps): ReactElement {
   const { t } = useTranslation(['annotator', 'inspect']);
-  const canUndo = useStore(editor.history, ({ undoStack }) => undoStack.length > 0);
-  const canRedo = useStore(editor.history, ({ redoStack }) => redoStack.length > 0);
   const insets = useSafeAreaInsets();
   const headerWidth = useWindowDimensions().width - insets.left - insets.right;
   const marginRight = Math.max(0, (headerWidth - MIN_WIDTH_FOR_CENTERED_TOOLBAR) / 2);
   return (
     <ScreenHeader title={document.name} subtitle={<SaveStatus editor={editor} />}>
       {toolbar && <View style={{ marginRight }}>{toolbar}</View>}
-      <IconButton icon={UndoIcon} label={t('undo')} disabled={!canUndo} onPress={() => editor.undoEdit()} />
-      <IconButton icon={RedoIcon} label={t('redo')} disabled={!canRedo} onPress={() => editor.redoEdit()} />
+      <HistoryButtons editor={editor} navigation={navigation} />
       {toolbar && <IconButton icon={SearchIcon} label={t('inspect:find.title')} onPress={onOpenFind} />}
       <IconButton icon={ListIcon} label={t('list.title')} onPress={onOpenList} />
       <ShareButton document={document} />
