@@ -135,6 +135,14 @@ describe('an encrypted PDF', () => {
     expect(await screen.findByTestId('pdf-view')).toHaveProp('password', 'secret');
   });
 
+  it('keeps a wrong password in the field for correction', async () => {
+    await submitPassword('secrt');
+
+    await reportPdfViewError('passwordRequired');
+
+    expect(await screen.findByDisplayValue('secrt')).toBeOnTheScreen();
+  });
+
   it('asks again after a wrong password', async () => {
     await submitPassword('guess');
 

@@ -8,20 +8,21 @@ import { MessageState } from '../components/MessageState';
 import { TextField } from '../components/TextField';
 
 interface PasswordPromptProps {
-  wasPasswordIncorrect: boolean;
+  /** The field starts with it, selected, so that the user can correct or replace it. */
+  rejectedPassword: string | undefined;
   onSubmit(password: string): void;
 }
 
 /** Stands in for a locked PDF, and asks for its password as soon as it mounts. */
-export function PasswordPrompt({ wasPasswordIncorrect, onSubmit }: PasswordPromptProps): ReactElement {
+export function PasswordPrompt({ rejectedPassword, onSubmit }: PasswordPromptProps): ReactElement {
   const { t } = useTranslation(['annotator', 'common']);
   const [isDialogOpen, setIsDialogOpen] = useState(true);
-  const [password, setPassword] = useState('');
-  const errorText = wasPasswordIncorrect && password === '' ? t('password.incorrect') : undefined;
+  const [password, setPassword] = useState(rejectedPassword ?? '');
+  const errorText = password === rejectedPassword ? t('password.incorrect') : undefined;
 
   function closeDialog(): void {
     setIsDialogOpen(false);
-    setPassword('');
+    setPassword(rejectedPassword ?? '');
   }
 
   return (
@@ -51,6 +52,8 @@ export function PasswordPrompt({ wasPasswordIncorrect, onSubmit }: PasswordPromp
           errorText={errorText}
           secureTextEntry
           autoFocus
+          selectTextOnFocus
+          defaultValue={rejectedPassword}
           autoCapitalize="none"
           autoCorrect={false}
           enterKeyHint="go"

@@ -37,12 +37,7 @@ export function ReadOnlyPdf({ document, reason }: ReadOnlyPdfProps): ReactElemen
   function renderContent(): ReactElement {
     if (failure === 'damaged') return <OpenError message={t('openError.damaged')} />;
     if (failure === 'passwordRequired') {
-      return (
-        <PasswordPrompt
-          wasPasswordIncorrect={password !== undefined}
-          onSubmit={text => setAttempt({ password: text })}
-        />
-      );
+      return <PasswordPrompt rejectedPassword={password} onSubmit={text => setAttempt({ password: text })} />;
     }
     return (
       <>
