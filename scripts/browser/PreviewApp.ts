@@ -16,7 +16,7 @@ export interface NamedFile {
 /** The app in one browser tab with empty storage, driven by touch. `window.devServices` controls its fakes. */
 export class PreviewApp {
   /** The errors and warnings that the app has logged. */
-  readonly loggedProblems: string[] = [];
+  loggedProblems: string[] = [];
 
   constructor(
     readonly page: Page,

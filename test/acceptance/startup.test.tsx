@@ -47,3 +47,31 @@ it('leads to the store when the system WebView is too old', async () => {
 
   expect(services.systemActions.openedUrls).toEqual([expect.stringContaining('id=com.google.android.webview')]);
 });
+
+describe('an unexpected error', () => {
+  // React logs each error that a boundary catches.
+  beforeEach(() => jest.spyOn(console, 'error').mockImplementation());
+  afterEach(() => jest.mocked(console.error).mockRestore());
+
+  function renderFailingApp() {
+    const services = createTestServices();
+    jest.spyOn(services.systemActions, 'hideLaunchScreen').mockImplementationOnce(() => {
+      throw new Error('injected fault');
+    });
+    return renderApp(services);
+  }
+
+  it('says that the files are safe', async () => {
+    await renderFailingApp();
+
+    expect(screen.getByText(/^Your files and saved annotations are safe/)).toBeOnTheScreen();
+  });
+
+  it('returns to Files on Restart', async () => {
+    await renderFailingApp();
+
+    await pressButton('Restart');
+
+    expect(await screen.findByRole('tab', { name: 'Files' })).toBeSelected();
+  });
+});

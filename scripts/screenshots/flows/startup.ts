@@ -9,6 +9,8 @@ function createStartupFlow(name: string, expectedText: string, injectFault: () =
       await app.page.reload();
       await app.waitForText(expectedText);
       await captureState(name);
+      // React logs each error that a boundary catches.
+      app.loggedProblems = app.loggedProblems.filter(problem => !problem.includes('injected fault'));
     },
   };
 }
@@ -27,6 +29,15 @@ export const flows: ScreenshotFlow[] = [
   createStartupFlow('startup-outdated-webview', 'Update Android System WebView', () => {
     window.configureDevServices = services => {
       services.pageRasterizer.isWebViewSupported = () => Promise.resolve(false);
+    };
+  }),
+  createStartupFlow('startup-unexpected-error', 'Something went wrong', () => {
+    window.configureDevServices = ({ systemActions }) => {
+      const { hideLaunchScreen } = systemActions;
+      systemActions.hideLaunchScreen = () => {
+        systemActions.hideLaunchScreen = hideLaunchScreen;
+        throw new Error('injected fault');
+      };
     };
   }),
 ];
