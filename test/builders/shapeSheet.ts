@@ -1,10 +1,10 @@
 // Builds the ShapeSheet model in memory, for tests of everything after the readers.
-import { TimeSlicer } from '../../src/utils/tasks/TimeSlicer';
 import { createDocumentResolver } from '../../src/utils/visio/inheritance/DocumentResolver';
 import type { ResolvedShape } from '../../src/utils/visio/inheritance/ResolvedShape';
 import type { Cell, Cells, Row, Section, Shape, StyleSheet, TextToken } from '../../src/utils/visio/model/shapeSheet';
 import type { Master, Page, VisioDocument } from '../../src/utils/visio/model/VisioDocument';
 import type { XmlElement } from '../../src/utils/xml/XmlElement';
+import { testTimeSlicer } from './testTimeSlicer';
 
 export type CellValues = Record<string, Cell['value'] | Cell>;
 
@@ -151,6 +151,6 @@ export async function resolveShape(
 ): Promise<ResolvedShape> {
   const page = buildPage({ shapes: [shape], cells: pageCells });
   const resolver = createDocumentResolver(buildDocument({ ...options, pages: [page] }));
-  const { shapes } = await resolver.resolvePage(page, new TimeSlicer(async () => {}));
+  const { shapes } = await resolver.resolvePage(page, testTimeSlicer);
   return shapes[0];
 }

@@ -6,8 +6,8 @@ import type { Diagram, DiagramFormat } from '../../src/utils/visio/Diagram';
 import { getFileProblem } from '../../src/utils/visio/fileProblem';
 import { identifyFile } from '../../src/utils/visio/identifyFile';
 import { openDiagram } from '../../src/utils/visio/openDiagram';
+import { testTimeSlicer } from '../builders/testTimeSlicer';
 import { testEnvironment } from '../builders/vsdx/openTestDiagram';
-import { testTimeSlicer } from '../builders/vsdx/testTimeSlicer';
 
 const RUN_COUNT = Number(process.env.FUZZ_RUN_COUNT ?? 50);
 const SEED = Number(process.env.FUZZ_SEED ?? 1);

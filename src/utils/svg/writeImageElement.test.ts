@@ -1,4 +1,4 @@
-import { testTimeSlicer } from '../../../test/builders/vsdx/testTimeSlicer';
+import { testTimeSlicer } from '../../../test/builders/testTimeSlicer';
 import { writeImageElement } from './writeImageElement';
 
 it('encodes an image of several chunks as one base64 text', async () => {

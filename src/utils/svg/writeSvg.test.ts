@@ -8,13 +8,14 @@ import {
   buildRectItem,
 } from '../../../test/builders/pictures/displayItems';
 import { rasterizeItems, writeTestSvg } from '../../../test/builders/pictures/rasterize';
+import { testTimeSlicer } from '../../../test/builders/testTimeSlicer';
 import { createTranslation } from '../graphics/matrix';
 import { AbortError } from '../tasks/abort';
 import { TimeSlicer } from '../tasks/TimeSlicer';
 import { writeSvg } from './writeSvg';
 
 it('declares the size of the display list as its view box', async () => {
-  const svg = await writeSvg({ width: 792, height: 612, items: [] }, new TimeSlicer(async () => {}));
+  const svg = await writeSvg({ width: 792, height: 612, items: [] }, testTimeSlicer);
 
   expect(svg).toContain('viewBox="0 0 792 612"');
 });

@@ -1,12 +1,12 @@
 import { readdirSync, statSync } from 'node:fs';
 import path from 'node:path';
 import { create } from 'fontkit';
-import { FONT_DIRECTORY, loadFontFile } from '../../../test/builders/fontLibrary';
+import { FONT_DIRECTORY, readFontFile } from '../../../scripts/engine/readFontFile';
 import { FontLibrary } from './FontLibrary';
 
 describe('FontLibrary', () => {
   it('loads only the file that the text needs', async () => {
-    const fontLoader = jest.fn(loadFontFile);
+    const fontLoader = jest.fn(readFontFile);
     const font = await new FontLibrary(fontLoader).loadFont({ family: 'Calibri', isBold: true });
 
     await font.loadGlyphs('Pump');
@@ -15,7 +15,7 @@ describe('FontLibrary', () => {
   });
 
   it('loads a file once for two families that share it', async () => {
-    const fontLoader = jest.fn(loadFontFile);
+    const fontLoader = jest.fn(readFontFile);
     const fontLibrary = new FontLibrary(fontLoader);
     const fonts = await Promise.all(['Arial', 'Helvetica'].map(family => fontLibrary.loadFont({ family })));
 
@@ -25,7 +25,7 @@ describe('FontLibrary', () => {
   });
 
   it('retries a file whose load failed', async () => {
-    const fontLoader = jest.fn(loadFontFile).mockRejectedValueOnce(new Error('read failed'));
+    const fontLoader = jest.fn(readFontFile).mockRejectedValueOnce(new Error('read failed'));
     const font = await new FontLibrary(fontLoader).loadFont({ family: 'Arial' });
     await expect(font.loadGlyphs('A')).rejects.toThrow('read failed');
 
@@ -37,7 +37,7 @@ describe('bundled fonts', () => {
   const fileNames = readdirSync(FONT_DIRECTORY).filter(fileName => fileName.endsWith('.ttf'));
 
   it.each(fileNames)('%s has its PostScript name', async fileName => {
-    expect(`${create(await loadFontFile(fileName)).postscriptName}.ttf`).toBe(fileName);
+    expect(`${create(await readFontFile(fileName)).postscriptName}.ttf`).toBe(fileName);
   });
 
   it('take at most 15 MB', () => {

@@ -1,9 +1,9 @@
 import { create } from 'fontkit';
-import { loadFontFile } from '../../../test/builders/fontLibrary';
+import { readFontFile } from '../../../scripts/engine/readFontFile';
 import { FontkitFace } from './FontkitFace';
 
 async function openFace(postScriptName: string) {
-  return new FontkitFace(postScriptName, await loadFontFile(`${postScriptName}.ttf`));
+  return new FontkitFace(postScriptName, await readFontFile(`${postScriptName}.ttf`));
 }
 
 describe('FontkitFace', () => {

@@ -1,7 +1,7 @@
+import { testTimeSlicer } from '../../../test/builders/testTimeSlicer';
 import { buildVdx } from '../../../test/builders/vdx/buildVdx';
 import { buildVsdx } from '../../../test/builders/vsdx/buildVsdx';
 import type { DiagramSpec, ShapeSpec } from '../../../test/builders/vsdx/diagramSpec';
-import { testTimeSlicer } from '../../../test/builders/vsdx/testTimeSlicer';
 import { LIMITS } from '../limits';
 import type { TextToken } from './model/shapeSheet';
 import { readDocument } from './readDocument';

@@ -5,8 +5,8 @@ import type { DisplayItem } from '../../../src/utils/graphics/displayList';
 import type { RenderWarning } from '../../../src/utils/graphics/RenderWarning';
 import { playMetafile } from '../../../src/utils/metafile/playMetafile';
 import { writeSvg } from '../../../src/utils/svg/writeSvg';
-import { TimeSlicer } from '../../../src/utils/tasks/TimeSlicer';
 import { testFontLibrary } from '../fontLibrary';
+import { testTimeSlicer } from '../testTimeSlicer';
 
 export const TEST_SIZE = { width: 100, height: 100 };
 
@@ -15,14 +15,14 @@ export function createTestContext() {
   return {
     fontLibrary: testFontLibrary,
     imageProcessor: nodeImageProcessor,
-    timeSlicer: new TimeSlicer(async () => {}),
+    timeSlicer: testTimeSlicer,
     warnings,
     addWarning: (warning: RenderWarning) => warnings.push(warning),
   };
 }
 
 export function writeTestSvg(items: DisplayItem[]) {
-  return writeSvg({ ...TEST_SIZE, items }, createTestContext().timeSlicer);
+  return writeSvg({ ...TEST_SIZE, items }, testTimeSlicer);
 }
 
 /** Returns a function that gives a pixel as `#rrggbb` if it is opaque, `none` if it is clear, and else `#rrggbbaa`. */

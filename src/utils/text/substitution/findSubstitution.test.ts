@@ -1,5 +1,5 @@
 import { readdirSync } from 'node:fs';
-import { FONT_DIRECTORY } from '../../../../test/builders/fontLibrary';
+import { FONT_DIRECTORY } from '../../../../scripts/engine/readFontFile';
 import { FALLBACK_FAMILIES } from './bundledFamilies';
 import { findSubstitution } from './findSubstitution';
 import { SUBSTITUTION_TABLE } from './substitutionTable';

@@ -10,10 +10,8 @@ import {
   resolveShape,
   type ShapeOptions,
 } from '../../../../test/builders/shapeSheet';
-import { TimeSlicer } from '../../tasks/TimeSlicer';
+import { testTimeSlicer } from '../../../../test/builders/testTimeSlicer';
 import { createDocumentResolver } from './DocumentResolver';
-
-const timeSlicer = new TimeSlicer(async () => {});
 
 function resolveInstance(masterShape: ShapeOptions, instance: ShapeOptions = {}, styleSheets = []) {
   const masters = [buildMaster({ shapes: [buildShape({ id: 5, ...masterShape })] })];
@@ -215,8 +213,8 @@ describe('masters', () => {
     const page = buildPage({ shapes: [buildShape({ masterId: 1 })] });
     const resolver = createDocumentResolver(buildDocument({ masters }));
 
-    await resolver.resolvePage(page, timeSlicer);
-    await resolver.resolvePage(page, timeSlicer);
+    await resolver.resolvePage(page, testTimeSlicer);
+    await resolver.resolvePage(page, testTimeSlicer);
 
     expect(loaders.map(loader => loader.mock.calls.length)).toEqual([1, 0]);
   });
@@ -227,7 +225,7 @@ describe('masters', () => {
 
     const { shapes, damageReason } = await createDocumentResolver(buildDocument({ masters })).resolvePage(
       page,
-      timeSlicer,
+      testTimeSlicer,
     );
 
     expect(shapes).toHaveLength(1);

@@ -1,6 +1,6 @@
+import { testTimeSlicer } from '../../../../test/builders/testTimeSlicer';
 import { buildVdxXml, encodeUtf8, VISIO_2003_NAMESPACE } from '../../../../test/builders/vdx/buildVdx';
 import { createRectangle } from '../../../../test/builders/vsdx/diagramSpec';
-import { testTimeSlicer } from '../../../../test/builders/vsdx/testTimeSlicer';
 import { XmlSyntaxError } from '../../xml/XmlSyntaxError';
 import type { Cells, TextToken } from '../model/shapeSheet';
 import { readVdx } from './readVdx';

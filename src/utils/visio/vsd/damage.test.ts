@@ -1,5 +1,6 @@
+import { testTimeSlicer } from '../../../../test/builders/testTimeSlicer';
 import { encodeInt32s } from '../../../../test/builders/vsd/encodeStreams';
-import { loadVsdContents, loadVsdDocument, timeSlicer } from '../../../../test/builders/vsd/loadVsd';
+import { loadVsdContents, loadVsdDocument } from '../../../../test/builders/vsd/loadVsd';
 import { LimitExceededError, LIMITS } from '../../limits';
 import { VisioFormatError } from '../errors';
 import { ChunkType } from './chunkTypes';
@@ -9,7 +10,7 @@ it('keeps the shapes before the end of a truncated page', async () => {
     pages: [{ shapes: [{ id: 1 }, { id: 2 }], damage: bytes => bytes.subarray(0, -100) }],
   });
 
-  const contents = await pages[0].loadContents(timeSlicer);
+  const contents = await pages[0].loadContents(testTimeSlicer);
 
   expect(contents).toMatchObject({
     shapes: [{ id: 1 }],
@@ -22,13 +23,13 @@ it('reports a page that ends inside a chunk header', async () => {
     pages: [{ shapes: [{ id: 1, text: 'A' }], damage: bytes => bytes.subarray(0, -20) }],
   });
 
-  expect((await pages[0].loadContents(timeSlicer)).damageReason).toContain('exceeds remainingBytes');
+  expect((await pages[0].loadContents(testTimeSlicer)).damageReason).toContain('exceeds remainingBytes');
 });
 
 it('fails only the page whose stream is unreadable', async () => {
   const { pages } = await loadVsdDocument({ pages: [{ damage: bytes => bytes.fill(0xff) }, { shapes: [{ id: 1 }] }] });
 
-  const results = await Promise.allSettled(pages.map(page => page.loadContents(timeSlicer)));
+  const results = await Promise.allSettled(pages.map(page => page.loadContents(testTimeSlicer)));
 
   expect(results).toMatchObject([{ reason: expect.any(VisioFormatError) }, { value: { shapes: [{ id: 1 }] } }]);
 });
@@ -62,7 +63,7 @@ it('stops at a stream that points to itself', async () => {
   const masters = [{ id: 2, shapes: [{ id: 5 }], damage: pointToItself }];
   const { mastersById } = await loadVsdDocument({ masters, isCompressed: false });
 
-  const contents = await mastersById.get(2).loadContents(timeSlicer);
+  const contents = await mastersById.get(2).loadContents(testTimeSlicer);
 
   expect(contents.damageReason).toContain('is referenced repeatedly');
 });

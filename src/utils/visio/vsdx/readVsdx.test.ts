@@ -1,6 +1,6 @@
 import { randomBytes } from 'node:crypto';
+import { testTimeSlicer } from '../../../../test/builders/testTimeSlicer';
 import { buildVsdx, buildVsdxParts, zipParts } from '../../../../test/builders/vsdx/buildVsdx';
-import { testTimeSlicer } from '../../../../test/builders/vsdx/testTimeSlicer';
 import { LIMITS } from '../../limits';
 import { TimeSlicer } from '../../tasks/TimeSlicer';
 import { VisioFormatError } from '../errors';

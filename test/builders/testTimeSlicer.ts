@@ -1,0 +1,3 @@
+import { TimeSlicer } from '../../src/utils/tasks/TimeSlicer';
+
+export const testTimeSlicer = new TimeSlicer(async () => {});

@@ -1,3 +1,0 @@
-import { TimeSlicer } from '../../../src/utils/tasks/TimeSlicer';
-
-export const testTimeSlicer = new TimeSlicer(async () => {});
