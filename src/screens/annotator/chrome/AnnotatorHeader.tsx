@@ -12,6 +12,7 @@ import type { PdfNavigation } from '../usePdfNavigation';
 import { HistoryButtons } from './HistoryButtons';
 import { SaveStatus } from './SaveStatus';
 import { ShareButton } from './ShareButton';
+import { TOOLBAR_WIDTH } from './Toolbar';
 
 /** The width of the toolbar, and twice that of the buttons after it. A wider header has room to center the toolbar. */
 const MIN_WIDTH_FOR_CENTERED_TOOLBAR = 810;
@@ -40,7 +41,8 @@ export function AnnotatorHeader({
   const marginRight = Math.max(0, (headerWidth - MIN_WIDTH_FOR_CENTERED_TOOLBAR) / 2);
   return (
     <ScreenHeader title={document.name} subtitle={<SaveStatus editor={editor} />}>
-      {toolbar && <View style={{ marginRight }}>{toolbar}</View>}
+      {/* Without a width, Yoga gives the toolbar's growing scroll view the whole header. */}
+      {toolbar && <View style={{ width: TOOLBAR_WIDTH, marginRight }}>{toolbar}</View>}
       <HistoryButtons editor={editor} navigation={navigation} />
       {toolbar && <IconButton icon={SearchIcon} label={t('inspect:find.title')} onPress={onOpenFind} />}
       <IconButton icon={ListIcon} label={t('list.title')} onPress={onOpenList} />

@@ -15,6 +15,10 @@ import { useCurrentStyle, useToolState, type ControllerProps } from '../useToolS
 
 const BUTTON_NAMES = ['select', 'note', 'highlight', 'ink', 'shape', 'stamp', 'image'] as const;
 const BUTTON_ICONS = { ...ANNOTATION_ICONS, select: MousePointerIcon, shape: ShapesIcon };
+const DIVIDER_WIDTH = 1;
+const DIVIDER_MARGIN = 2;
+/** Fits the tools and the style button without scrolling. */
+export const TOOLBAR_WIDTH = (BUTTON_NAMES.length + 1) * MIN_TOUCH_TARGET + DIVIDER_WIDTH + 2 * DIVIDER_MARGIN;
 
 type ButtonName = (typeof BUTTON_NAMES)[number];
 
@@ -84,7 +88,12 @@ const useStyles = createThemedStyles(colors => ({
   tools: { flexGrow: 1, justifyContent: 'space-around' },
   // With this gap, the edge of a 320 pt screen cuts through an icon, which shows that the row scrolls.
   scrollingTools: { gap: 3 },
-  divider: { width: 1, height: 24, marginHorizontal: 2, backgroundColor: colors.outlineVariant },
+  divider: {
+    width: DIVIDER_WIDTH,
+    height: 24,
+    marginHorizontal: DIVIDER_MARGIN,
+    backgroundColor: colors.outlineVariant,
+  },
   styleButton: { alignItems: 'center', justifyContent: 'center', width: MIN_TOUCH_TARGET, height: MIN_TOUCH_TARGET },
   ring: { padding: 2, borderWidth: 2, borderColor: colors.outlineVariant, borderRadius: 15 },
   activeRing: { borderColor: colors.primary },
