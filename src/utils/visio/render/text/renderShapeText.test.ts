@@ -54,6 +54,21 @@ describe('text block', () => {
     expect(glyphs.map(glyph => glyph.x)).toEqual([42, 48]);
   });
 
+  it.each([
+    { widthPt: 40, heightPt: 12, expectedBaseline: 9 },
+    { widthPt: 40, heightPt: 13, expectedBaseline: 21 },
+    { widthPt: 30, heightPt: 12, expectedBaseline: 21 },
+  ])(
+    'ends 42 points of text at the baseline $expectedBaseline in a block of $widthPt by $heightPt',
+    async ({ widthPt, heightPt, expectedBaseline }) => {
+      const cells = { Width: widthPt / 72, Height: heightPt / 72, PinY: 10, LocPinY: heightPt / 72 };
+
+      const { findGlyph } = await renderTextShape({ text: 'one six', cells });
+
+      expect(findGlyph('x').y).toBe(expectedBaseline);
+    },
+  );
+
   it('does not wrap in a block that is sized to its text', async () => {
     const TxtWidth = { value: 0.1, formula: 'MAX(TEXTWIDTH(TheText),5*Char.Size)' };
 

@@ -3,11 +3,11 @@ import { createSolidPaint, type DisplayItem } from '../../../graphics/displayLis
 import { uniteRects } from '../../../graphics/geometry';
 import { createTranslation, multiplyMatrices, type Matrix } from '../../../graphics/matrix';
 import { createRectPath } from '../../../graphics/path';
-import { layoutParagraphs } from '../../../text/layout/layoutParagraphs';
 import type { TextLine } from '../../../text/richText';
 import type { ResolvedShape } from '../../inheritance/ResolvedShape';
 import { readCellPaint } from '../cellPaint';
 import type { RenderContext } from '../RenderContext';
+import { layoutTextBlock } from './layoutTextBlock';
 import { readParagraphs } from './readParagraphs';
 import { getTextRuns } from './shapeText';
 import { isSizedToText, readTextBlock } from './textBlock';
@@ -30,11 +30,7 @@ export async function renderShapeText(
   if (runs.every(run => run.text.trim() === '')) return [];
   const { blockToPage, textArea, isVertical } = readTextBlock(shape, shapeToPage, isFlippedY);
   const paragraphs = readParagraphs(shape, runs, { color: layerColor, isVertical });
-  const layout = await layoutParagraphs(context.fontLibrary, paragraphs, {
-    width: textArea.width,
-    canGrow: !isVertical && isSizedToText(shape),
-    timeSlicer: context.timeSlicer,
-  });
+  const layout = await layoutTextBlock(paragraphs, textArea, !isVertical && isSizedToText(shape), context);
   for (const warning of layout.warnings) context.addWarning({ ...warning, shapeId: shape.id });
   const alignmentFactor = VERTICAL_ALIGNMENT_FACTORS[shape.getNumber('VerticalAlign', 1)] ?? 0.5;
   const top = textArea.y + (textArea.height - layout.height) * alignmentFactor;
