@@ -75,6 +75,15 @@ export const emf = {
     buildEmfRecord(38, encodeInt32s(2, penStyle, width, 0), encodeColorRef(color)),
     selectObject(2),
   ],
+  selectGeometricPen: (color: number, width: number, penStyle: number) => [
+    buildEmfRecord(
+      95,
+      encodeInt32s(2, 0, 0, 0, 0, 0x10000 | penStyle, width, 0),
+      encodeColorRef(color),
+      encodeInt32s(0, 0),
+    ),
+    selectObject(2),
+  ],
   selectFont: ({ family = 'Courier New', height = -10, escapement = 0 } = {}) => [
     buildEmfRecord(
       82,

@@ -15,8 +15,8 @@ function buildObject(objectType: number, ...parts: Uint8Array[]) {
   return buildEmfPlusRecord(0x4008, (objectType << 8) | objectType, VERSION, ...parts);
 }
 
-function buildPen(color: number, width: number, endCap = 0) {
-  const fields = [encodeInt32s(0, 0x4, 0), encodeFloat32s(width), encodeInt32s(endCap)];
+function buildPen(color: number, width: number, { startCap = 0, endCap = 0, lineStyle = 0 } = {}) {
+  const fields = [encodeInt32s(0, 0x26, 0), encodeFloat32s(width), encodeInt32s(startCap, endCap, lineStyle)];
   return buildObject(2, ...fields, VERSION, encodeInt32s(0, color));
 }
 
@@ -70,8 +70,8 @@ export const emfPlus = {
     ),
     FILL_FRAME_WITH_BRUSH,
   ],
-  drawLine: (color: number, width: number, { endCap = 0 } = {}) => [
-    buildPen(color, width, endCap),
+  drawLine: (color: number, width: number, penOptions = {}) => [
+    buildPen(color, width, penOptions),
     buildEmfPlusRecord(0x400d, 2, encodeInt32s(2), encodeFloat32s(0, 25, 50, 25)),
   ],
   drawText: (text: string, x: number, y: number) => [

@@ -1,4 +1,5 @@
 import type { ByteReader } from '../../binary/ByteReader';
+import { getDashLengths } from '../../graphics/getDashLengths';
 import type { DeviceContext } from '../gdi/DeviceContext';
 import { checkColorUsage } from '../gdi/drawBitmap';
 import { createBrush, createPen, NULL_BRUSH_STYLE, STOCK_OBJECTS, type GdiObject, type Pen } from '../gdi/gdiObjects';
@@ -25,6 +26,8 @@ function readExtendedPen(reader: ByteReader): Pen {
   // The hatch style comes first. Some writers end the record there.
   const dashCount = reader.skip(4).remainingBytes > 0 ? reader.readUint32() : 0;
   if (dashCount > 0) pen.dashPattern = readArray(reader, dashCount, () => reader.readUint32() / (pen.width || 1));
+  // Only the predefined dashes of a wide pen include their caps.
+  else if (pen.dashPattern && pen.width > 1) pen.dashPattern = getDashLengths(pen.dashPattern, 1, pen.cap);
   return pen;
 }
 

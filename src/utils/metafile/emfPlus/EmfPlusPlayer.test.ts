@@ -126,6 +126,12 @@ describe('drawing', () => {
     expect(leafItems[0].fill).toMatchObject({ transform: { a: 100 }, stops: expectedColors.map(color => ({ color })) });
   });
 
+  it('leaves gaps between the dots of a pen with round caps', async () => {
+    const { leafItems } = await drawRecords(emfPlus.drawLine(OPAQUE_RED, 4, { startCap: 2, endCap: 2, lineStyle: 2 }));
+
+    expect(leafItems[0].stroke).toMatchObject({ cap: 'round', dashLengths: [0.01, 8] });
+  });
+
   it('places each character of a text', async () => {
     const { items } = await drawRecords(emfPlus.setWorldTransform(2, 0, 0, 2, 0, 0), emfPlus.drawText('ab', 5, 20));
 

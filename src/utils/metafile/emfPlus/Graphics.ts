@@ -1,6 +1,7 @@
 import type { ByteReader } from '../../binary/ByteReader';
 import type { DisplayItem, FillRule } from '../../graphics/displayList';
 import type { Point } from '../../graphics/geometry';
+import { getDashLengths } from '../../graphics/getDashLengths';
 import { createScale, IDENTITY_MATRIX, multiplyMatrices, type Matrix } from '../../graphics/matrix';
 import { transformPath, type Path } from '../../graphics/path';
 import { MILLIMETERS_PER_INCH, POINTS_PER_INCH, SCREEN_PIXELS_PER_INCH } from '../../graphics/units';
@@ -111,7 +112,7 @@ export class Graphics {
     const path = transformPath(transform, worldPath);
     const width = this.getLineWidth(pen, transform);
     const { brush, cap, join, miterLimit, dashPattern } = pen;
-    const dashLengths = dashPattern?.map(length => length * width);
+    const dashLengths = dashPattern && getDashLengths(dashPattern, width, cap);
     const stroke = { paint: brush(path, transform), width, cap, join, miterLimit, dashLengths };
     if (path.length > 1) this.addItem({ type: 'path', path, stroke });
   }

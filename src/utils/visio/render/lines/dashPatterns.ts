@@ -1,4 +1,5 @@
 import type { Stroke } from '../../../graphics/displayList';
+import { getDashLengths } from '../../../graphics/getDashLengths';
 
 const FIRST_DASH_PATTERN = 2;
 const DOT = 1;
@@ -10,9 +11,6 @@ const DASH_PATTERNS: number[][] = [
   ...createSequences({ dash: 16, longDash: 40, gap: 8 }),
   [2, 1],
 ];
-
-/** Some PDF readers draw no caps on a dash of length 0. */
-const MIN_DASH_LENGTH_PT = 0.01;
 
 function createSequences({ dash, longDash, gap }: { dash: number; longDash: number; gap: number }): number[][] {
   const sequences = [
@@ -29,9 +27,6 @@ function createSequences({ dash, longDash, gap }: { dash: number; longDash: numb
 
 /** Returns undefined for a solid line. */
 export function findDashLengths(linePattern: number, lineWidth: number, cap: Stroke['cap']): number[] | undefined {
-  // A dash includes its caps, which a stroke adds to the dash length.
-  const capLength = cap === 'butt' ? 0 : lineWidth;
-  return DASH_PATTERNS[linePattern - FIRST_DASH_PATTERN]?.map((length, index) =>
-    index % 2 === 0 ? Math.max(length * lineWidth - capLength, MIN_DASH_LENGTH_PT) : length * lineWidth + capLength,
-  );
+  const dashPattern = DASH_PATTERNS[linePattern - FIRST_DASH_PATTERN];
+  return dashPattern && getDashLengths(dashPattern, lineWidth, cap);
 }
