@@ -12,6 +12,7 @@ import {
 import { addEndedUpload } from '../../../test/support/uploadData';
 import { getDocument } from '../database/documentRepository';
 import { listAllFolders } from '../database/folderRepository';
+import { copyOutgoingFile } from '../share/outgoingFiles';
 import { deleteItems, summarizeDeletion } from './deleteItems';
 import { createFolder } from './nameItems';
 
@@ -73,6 +74,28 @@ it('keeps the file when the row cannot be deleted', async () => {
   await expect(deleteItems(store, [pdf.id])).rejects.toThrow('disk I/O error');
 
   expect(listStoredPaths(store.services)).toEqual([pdf.filePath]);
+});
+
+it('goes on drawing a diagram whose row cannot be deleted', async () => {
+  await store.imports.importFiles([createImportRequest(store, createDiagramFile('Plan.vsdx', Array(20).fill('Pump')))]);
+  const [documentId] = Object.keys(store.pages.progress.getState());
+  jest.spyOn(store.database, 'runTransaction').mockRejectedValueOnce(new Error('disk I/O error'));
+
+  await expect(deleteItems(store, [documentId])).rejects.toThrow('disk I/O error');
+  await store.pages.waitUntilIdle();
+
+  expect(await getDocument(store.database, documentId)).toMatchObject({ parseStatus: 'ok' });
+});
+
+it('removes the shared copies of the deleted document only', async () => {
+  const deletedPdf = await addPdfDocument(store);
+  const keptPdf = await addPdfDocument(store);
+  await copyOutgoingFile(store.services.fileSystem, deletedPdf);
+  const keptCopy = await copyOutgoingFile(store.services.fileSystem, keptPdf);
+
+  await deleteItems(store, [deletedPdf.id]);
+
+  expect(listStoredPaths(store.services)).toEqual([keptPdf.filePath, keptCopy.path]);
 });
 
 describe('summarizeDeletion', () => {

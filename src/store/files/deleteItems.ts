@@ -4,7 +4,6 @@ import type { StoreContext } from '../StoreContext';
 import type { UploadContext } from '../upload/UploadQueue';
 import { changeLibrary } from './changeLibrary';
 import type { LibraryContext } from './LibraryContext';
-import { invalidateLibrary } from './libraryQueries';
 
 /** What goes with the deleted items, without those items themselves. */
 export interface DeletionSummary {
@@ -60,18 +59,18 @@ export async function deleteItems(context: LibraryContext & UploadContext, itemI
 export async function deleteRowsAndFiles(context: LibraryContext, itemIds: readonly string[]): Promise<void> {
   const { database, pages } = context;
   const parameters = [JSON.stringify(itemIds)];
-  const documents = await database.execute<{ id: string }>(
-    `${DELETED_ROWS} SELECT id FROM deleted_documents`,
-    parameters,
-  );
-  // This waits for running tasks, which may themselves be waiting to change the library.
-  await Promise.all(documents.map(({ id }) => pages.releaseDocument(id)));
-  await changeLibrary(context, async () => {
+  const deletedDocuments = await changeLibrary(context, async () => {
+    const documents = await database.execute<{ id: string }>(
+      `${DELETED_ROWS} SELECT id FROM deleted_documents`,
+      parameters,
+    );
     await database.runTransaction([
       { sql: 'DELETE FROM documents WHERE id IN (SELECT value FROM json_each(?))', parameters },
       { sql: 'DELETE FROM folders WHERE id IN (SELECT value FROM json_each(?))', parameters },
     ]);
-    // The list does not wait for the files of a large folder.
-    await Promise.all([invalidateLibrary(context), removeOrphanedDirectories(context)]);
+    return documents;
   });
+  // No engine step starts without its document's row, so nothing writes files once the running tasks have ended.
+  await Promise.all(deletedDocuments.map(({ id }) => pages.releaseDocument(id)));
+  await changeLibrary(context, () => removeOrphanedDirectories(context));
 }
