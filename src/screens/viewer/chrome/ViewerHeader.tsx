@@ -4,7 +4,7 @@ import SearchIcon from 'lucide-react-native/icons/search';
 import ShareIcon from 'lucide-react-native/icons/share';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { IconButton } from '../../components/IconButton';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { useScreenLayout } from '../../hooks/useScreenLayout';
@@ -12,6 +12,9 @@ import { MIN_TOUCH_TARGET } from '../../theme/tokens';
 import type { ViewedDiagram } from '../ViewedDiagram';
 import { MainButtons } from './MainButtons';
 import type { ViewerActions } from './ViewerActions';
+
+/** With larger text, the full labels of the main buttons leave no room for the title. */
+const MAX_FONT_SCALE_FOR_FULL_LABELS = 1.4;
 
 interface ViewerHeaderProps {
   diagram: ViewedDiagram;
@@ -25,6 +28,8 @@ export function ViewerHeader({ diagram, actions, areLayersOpen, hasMainButtons }
   const { document, pages } = diagram;
   const { t } = useTranslation(['viewer', 'common', 'inspect']);
   const { isWide } = useScreenLayout();
+  const { fontScale } = useWindowDimensions();
+  const isCompact = !isWide || fontScale > MAX_FONT_SCALE_FOR_FULL_LABELS;
   const pageCount = t('common:pageCount', { count: pages.length });
   return (
     <ScreenHeader title={document.name} subtitle={t('subtitle', { kind: document.kind.toUpperCase(), pageCount })}>
@@ -42,7 +47,7 @@ export function ViewerHeader({ diagram, actions, areLayersOpen, hasMainButtons }
       <IconButton icon={EllipsisIcon} label={t('more')} onPress={actions.openMenu} />
       {hasMainButtons && (
         <View style={styles.mainButtons}>
-          <MainButtons actions={actions} isCompact={!isWide} buttonStyle={styles.mainButton} />
+          <MainButtons actions={actions} isCompact={isCompact} buttonStyle={styles.mainButton} />
         </View>
       )}
     </ScreenHeader>
