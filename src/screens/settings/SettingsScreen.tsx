@@ -12,11 +12,14 @@ import { StorageSection } from './StorageSection';
 export function SettingsScreen(): ReactElement {
   const { t } = useTranslation();
   const { screenPadding } = useScreenLayout();
+  const maxWidth = MAX_CONTENT_WIDTH + screenPadding.paddingLeft + screenPadding.paddingRight;
   return (
     <>
-      <TabHeader title={t('tabs.settings')} />
-      <ScrollView contentContainerStyle={screenPadding}>
-        <View style={styles.sections}>
+      <View style={[styles.column, { maxWidth }]}>
+        <TabHeader title={t('tabs.settings')} />
+      </View>
+      <ScrollView>
+        <View style={[styles.column, styles.sections, screenPadding, { maxWidth }]}>
           <CloudSection />
           <DefaultsSection />
           <StorageSection />
@@ -28,6 +31,7 @@ export function SettingsScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  column: { alignSelf: 'center', width: '100%' },
   // The header already leaves most of the space that the first section's label has above it.
-  sections: { alignSelf: 'center', width: '100%', maxWidth: MAX_CONTENT_WIDTH, marginTop: -10, paddingBottom: 24 },
+  sections: { marginTop: -10, paddingBottom: 24 },
 });
