@@ -1,5 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { addDocument } from '../../src/store/storage/addDocument';
+import { buildBmp, buildDib } from '../builders/pictures/bitmaps';
 import { createRectangle } from '../builders/vsdx/diagramSpec';
 import type { TestServices } from '../support/createTestServices';
 import { findListedItem, pickFiles, pressListedItem } from '../support/libraryActions';
@@ -117,6 +118,16 @@ describe('a partial diagram', () => {
     await renderViewer({ pages: [{ shapes: [picture, picture] }, {}], parts: DAMAGED_SECOND_PAGE });
 
     expect(screen.getByRole('alert')).toHaveTextContent("1 page couldn't be drawn. 2 pictures aren't fully shown.");
+  });
+
+  it('names the limit that a picture exceeds', async () => {
+    const bytes = buildBmp(buildDib({ width: 20_000, height: 20_000, bitsPerPixel: 24, rows: [[0]] }));
+
+    await renderViewer({ pages: [{ shapes: [createRectangle({ picture: { type: 'Bitmap', bytes } })] }] });
+
+    expect(screen.getByRole('alert')).toHaveTextContent(
+      'A picture is too large to show: it has more than 100 megapixels.',
+    );
   });
 
   it('lets the user dismiss the banner', async () => {

@@ -17,6 +17,9 @@ interface FaultScenario {
 
 const WRITE_METHOD_NAMES = ['writeFile', 'copyFile', 'moveFile', 'removePath', 'runTransaction'];
 
+// A scenario starts the app twice for each of its writes.
+jest.setTimeout(180_000);
+
 /** Runs `scenario` once for each file or database write of its process, with a fault from that write on. */
 export async function injectFaultAtEachWrite(faultType: FaultType, scenario: FaultScenario) {
   let isInterrupted = true;
