@@ -6,6 +6,9 @@ import type { Matrix } from '../graphics/matrix';
 import { ImageFormatError } from '../images/ImageFormatError';
 import { createRectBetween } from './coordinates';
 
+/** The last byte of a COLORREF that the PALETTEINDEX macro has made. */
+const PALETTE_INDEX_MARKER = 1;
+
 export type PointReader = (reader: ByteReader) => Point;
 
 export function readFloat(reader: ByteReader): number {
@@ -55,5 +58,6 @@ export function readMatrix(reader: ByteReader): Matrix {
 
 export function readColorRef(reader: ByteReader): Color {
   const bytes = reader.readBytes(4);
+  if (bytes[3] === PALETTE_INDEX_MARKER) throw new ImageFormatError(`color is the logical palette entry ${bytes[0]}`);
   return createColor(bytes[0], bytes[1], bytes[2]);
 }

@@ -318,3 +318,9 @@ it('warns of a bitmap whose colors are indexes into a logical palette', async ()
 
   expect((await drawRecords(record)).warnings).toMatchObject([{ detail: 'logical palette is not supported' }]);
 });
+
+it('warns of a brush whose color is an index into a logical palette', async () => {
+  const { warnings } = await drawRecords(buildEmfRecord(39, encodeInt32s(1, 0, 0x01000005, 0)));
+
+  expect(warnings).toMatchObject([{ detail: expect.stringContaining('logical palette entry 5') }]);
+});

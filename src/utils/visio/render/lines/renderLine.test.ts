@@ -1,5 +1,6 @@
 import {
   buildGeometry,
+  buildPage,
   buildPolylineGeometry,
   buildRectangle,
   buildRow,
@@ -7,7 +8,12 @@ import {
   buildShape,
   type CellValues,
 } from '../../../../../test/builders/shapeSheet';
-import { getPathBounds, getVertices, renderPaths } from '../../../../../test/builders/shapeSheetRendering';
+import {
+  getPathBounds,
+  getVertices,
+  renderDocument,
+  renderPaths,
+} from '../../../../../test/builders/shapeSheetRendering';
 
 const POINT = 1 / 72;
 
@@ -146,4 +152,13 @@ describe('line ends', () => {
   it('puts no line ends on a section that can be filled', async () => {
     expect(await renderPaths(buildRectangle({ cells: { FillPattern: 0, EndArrow: 4 } }))).toHaveLength(1);
   });
+});
+
+it('warns of a rectangular line gradient', async () => {
+  const sections = [buildSection('LineGradient', [buildRow({ GradientStopPosition: 0, GradientStopColor: 2 })])];
+  const shapes = [buildRectangle({ cells: { LineGradientEnabled: 1, LineGradientDir: 10 }, sections })];
+
+  const { warnings } = await renderDocument({ pages: [buildPage({ shapes })] });
+
+  expect(warnings).toEqual([{ type: 'approximatedShape', detail: 'rectangular line gradient', shapeId: 1 }]);
 });
