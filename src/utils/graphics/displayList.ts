@@ -127,3 +127,7 @@ export function createImageDisplayList(image: EncodedImage, opacity: number = 1)
   const { width, height } = image;
   return { width, height, items: [{ type: 'image', image, transform: createScale(width, height), opacity }] };
 }
+
+export function reverseStops(stops: readonly GradientStop[]): GradientStop[] {
+  return stops.map(stop => ({ ...stop, offset: 1 - stop.offset })).reverse();
+}

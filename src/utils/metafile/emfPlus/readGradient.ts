@@ -1,7 +1,13 @@
 import type { ByteReader } from '../../binary/ByteReader';
-import { createColor, getColorChannels } from '../../graphics/color';
+import { mixColors } from '../../graphics/color';
 import { getControlPointBounds, UNIT_SQUARE } from '../../graphics/displayBounds';
-import { createSolidPaint, type GradientStop, type Paint, type SolidPaint } from '../../graphics/displayList';
+import {
+  createSolidPaint,
+  reverseStops,
+  type GradientStop,
+  type Paint,
+  type SolidPaint,
+} from '../../graphics/displayList';
 import { clamp, getRectCenter } from '../../graphics/geometry';
 import { getDeterminant, invertMatrix, multiplyMatrices, type Matrix } from '../../graphics/matrix';
 import { createPolygonPath, transformPath, type Path } from '../../graphics/path';
@@ -22,10 +28,7 @@ const ELLIPSE_TOLERANCE = 0.05;
 
 function interpolateColors(start: SolidPaint, end: SolidPaint, endShare: number): SolidPaint {
   const interpolate = (startValue: number, endValue: number): number => startValue + (endValue - startValue) * endShare;
-  const [red, green, blue] = (['red', 'green', 'blue'] as const).map(channel =>
-    Math.round(interpolate(getColorChannels(start.color)[channel], getColorChannels(end.color)[channel])),
-  );
-  return createSolidPaint(createColor(red, green, blue), interpolate(start.opacity, end.opacity));
+  return createSolidPaint(mixColors(start.color, end.color, interpolate), interpolate(start.opacity, end.opacity));
 }
 
 function readStops(reader: ByteReader, flags: number, start: SolidPaint, end: SolidPaint): GradientStop[] {
@@ -39,10 +42,6 @@ function readStops(reader: ByteReader, flags: number, start: SolidPaint, end: So
     );
   }
   return paints.map(({ color, opacity }, index) => ({ offset: offsets[index], color, opacity }));
-}
-
-function reverseStops(stops: GradientStop[]): GradientStop[] {
-  return stops.map(stop => ({ ...stop, offset: 1 - stop.offset })).reverse();
 }
 
 /** A GDI+ gradient repeats beyond its ends, so the stops are repeated as far as `path` reaches. */

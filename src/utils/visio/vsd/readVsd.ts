@@ -38,7 +38,7 @@ export async function readVsd(bytes: Uint8Array, timeSlicer: TimeSlicer): Promis
   }
 }
 
-async function readDocument(streamsByPath: Map<string, Uint8Array>, timeSlicer: TimeSlicer): Promise<VisioDocument> {
+function openDrawing(streamsByPath: Map<string, Uint8Array>): { store: StreamStore; visioVersion: string | null } {
   const edition = identifyEdition(streamsByPath);
   const documentStream = streamsByPath.get(DOCUMENT_STREAM_PATH);
   if (edition.type !== 'drawing' || !documentStream) {
@@ -46,8 +46,11 @@ async function readDocument(streamsByPath: Map<string, Uint8Array>, timeSlicer: 
   }
   const { fileVersion, visioVersion } = edition;
   if (fileVersion !== 6 && fileVersion !== 11) throw new VisioFormatError(`fileVersion ${fileVersion} is not 6 or 11`);
+  return { store: new StreamStore(documentStream, fileVersion), visioVersion };
+}
 
-  const store = new StreamStore(documentStream, fileVersion);
+async function readDocument(streamsByPath: Map<string, Uint8Array>, timeSlicer: TimeSlicer): Promise<VisioDocument> {
+  const { store, visioVersion } = openDrawing(streamsByPath);
   const chunkLoader = new ChunkLoader(store, timeSlicer);
   const rootPointers = store.readPointerList(store.rootPointer);
   const ansiFonts = await loadRequiredList(

@@ -1,5 +1,5 @@
-import { createColor, getColorChannels, WHITE, type Color } from '../../../graphics/color';
-import type { GradientStop } from '../../../graphics/displayList';
+import { mixColors, WHITE, type Color } from '../../../graphics/color';
+import { reverseStops, type GradientStop } from '../../../graphics/displayList';
 import { clamp } from '../../../graphics/geometry';
 import type { ResolvedShape } from '../../inheritance/ResolvedShape';
 import { readCellPaint } from '../cellPaint';
@@ -38,15 +38,15 @@ export function easeTwoColorGradient(stops: GradientStop[]): GradientStop[] {
 
 /** Returns the stops of a gradient that runs through `stops` in both directions from the offset `center`. */
 export function mirrorStops(stops: readonly GradientStop[], center: number): GradientStop[] {
-  const stopsBefore = stops.map(stop => ({ ...stop, offset: center * (1 - stop.offset) })).reverse();
+  const stopsBefore = reverseStops(stops).map(stop => ({ ...stop, offset: center * stop.offset }));
   const stopsAfter = stops.map(stop => ({ ...stop, offset: center + (1 - center) * stop.offset }));
   return [...(center > 0 ? stopsBefore : []), ...(center < 1 ? stopsAfter : [])];
 }
 
 function mixInLinearLight(startColor: Color, endColor: Color, ratio: number): Color {
-  const mix = (a: number, b: number): number =>
-    Math.round((a ** DISPLAY_GAMMA * (1 - ratio) + b ** DISPLAY_GAMMA * ratio) ** (1 / DISPLAY_GAMMA));
-  const start = getColorChannels(startColor);
-  const end = getColorChannels(endColor);
-  return createColor(mix(start.red, end.red), mix(start.green, end.green), mix(start.blue, end.blue));
+  return mixColors(
+    startColor,
+    endColor,
+    (a, b) => (a ** DISPLAY_GAMMA * (1 - ratio) + b ** DISPLAY_GAMMA * ratio) ** (1 / DISPLAY_GAMMA),
+  );
 }
