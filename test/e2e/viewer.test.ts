@@ -11,8 +11,7 @@ import {
 import { VIEWER_FILES } from '../../scripts/screenshots/viewerFiles';
 import { getRectCenter } from '../../src/utils/graphics/geometry';
 import { openApp } from './support/openApp';
-
-const SCROLL_SETTLE_MS = 1000;
+import { waitForAssertion } from './support/waitForAssertion';
 
 it('imports, pages, zooms and converts a diagram, and keeps both files across a reload', async () => {
   const app = await openApp();
@@ -46,11 +45,12 @@ it('keeps a connected shape clear of the shape data sheet', async () => {
 
   await app.tapButton('DB-01');
 
-  await app.page.waitForTimeout(SCROLL_SETTLE_MS);
-  const outline = (await app.page.getByTestId('selection-outline').first().boundingBox())!;
-  const sheetTitle = (await app.page.getByRole('heading', { name: 'DB-01' }).boundingBox())!;
-  expect(outline.y).toBeGreaterThan(100);
-  expect(outline.y + outline.height).toBeLessThan(sheetTitle.y);
+  await waitForAssertion(async () => {
+    const outline = (await app.page.getByTestId('selection-outline').first().boundingBox())!;
+    const sheetTitle = (await app.page.getByRole('heading', { name: 'DB-01' }).boundingBox())!;
+    expect(outline.y).toBeGreaterThan(100);
+    expect(outline.y + outline.height).toBeLessThan(sheetTitle.y);
+  });
 });
 
 it('keeps the match of Find in view when the phone is rotated', async () => {
@@ -77,6 +77,7 @@ it('opens the page picker at the current page', async () => {
   await app.tapButton('Page 17 of 30');
 
   await app.page.getByRole('heading', { name: 'Pages' }).tap({ trial: true });
-  await app.page.waitForTimeout(SCROLL_SETTLE_MS);
-  expect((await app.getButton(/^Page 17,/).boundingBox())!.y).toBeLessThan(400);
+  await waitForAssertion(async () => {
+    expect((await app.getButton(/^Page 17,/).boundingBox())!.y).toBeLessThan(400);
+  });
 });

@@ -2,6 +2,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { GestureDetector, PointerType } from 'react-native-gesture-handler';
+import { runOnUIAsync } from 'react-native-worklets';
 import type { SharedCamera } from '../../src/screens/viewport/sharedCamera';
 import { ViewportGestureDetector } from '../../src/screens/viewport/ViewportGestureDetector';
 import type { Point } from '../../src/utils/graphics/geometry';
@@ -9,7 +10,6 @@ import { getPageTransform } from '../../src/utils/viewport/camera';
 import { toScreenPoint } from '../../src/utils/viewport/pageTransform';
 import { DOUBLE_TAP_INTERVAL_MS } from '../../src/utils/viewport/touchRecognizer';
 
-const TWO_FRAMES_MS = 35;
 const PINCH_START_RADIUS_DP = 40;
 
 interface TouchOptions {
@@ -23,11 +23,18 @@ function getSharedCamera(): SharedCamera {
   return screen.getByTestId('viewport').findByType(ViewportGestureDetector).props.sharedCamera;
 }
 
+/** Resolves after the work that is scheduled for the next frame, and then the worklets that are queued, have run. */
+async function flushUiQueue() {
+  await new Promise(requestAnimationFrame);
+  await runOnUIAsync(() => {
+    'worklet';
+  });
+}
+
 /** Waits until the viewport is on screen and has finished moving, and returns where the page then is. */
 export async function waitForPageTransform(pageIndex = 0) {
   await screen.findByTestId('viewport');
-  // A command reaches the camera with the next frame.
-  await sleep(TWO_FRAMES_MS);
+  await flushUiQueue();
   const { layout, camera, lastMove } = getSharedCamera();
   await waitFor(() => expect(camera.get()).toEqual(lastMove.get().camera));
   return getPageTransform(layout.get(), camera.get(), pageIndex);
@@ -59,12 +66,13 @@ export async function dragOnPage(pagePoints: Point[], { pageIndex, isStylus }: T
   const transform = await waitForPageTransform(pageIndex);
   const keyframes = pagePoints.map(point => [toScreenPoint(transform, point)]);
   await withFrozenClock(() => moveFingers(keyframes, isStylus));
-  await sleep(TWO_FRAMES_MS);
+  await flushUiQueue();
 }
 
 /** Taps once, and waits until the tap can no longer become a double tap. */
 export async function tapOnPage(pagePoint: Point, options?: TouchOptions) {
   await dragOnPage([pagePoint], options);
+  // Timers of equal duration fire in order, so the viewport's own has fired when this one does.
   await sleep(DOUBLE_TAP_INTERVAL_MS);
 }
 

@@ -1,4 +1,4 @@
-import { setTimeout as sleep } from 'node:timers/promises';
+import { setImmediate } from 'node:timers/promises';
 import { AbortError } from './abort';
 import { SerialQueue } from './SerialQueue';
 
@@ -6,7 +6,7 @@ it('starts a task only after the earlier one has ended', async () => {
   const queue = new SerialQueue();
   const endedTasks: string[] = [];
 
-  queue.runTask(() => sleep(5).then(() => endedTasks.push('slow')));
+  queue.runTask(() => setImmediate().then(() => endedTasks.push('slow')));
   await queue.runTask(async () => endedTasks.push('fast'));
 
   expect(endedTasks).toEqual(['slow', 'fast']);
