@@ -177,6 +177,24 @@ describe('tools', () => {
     await expectDrawnAnnotations([{ type: 'ink' }]);
   });
 
+  it('leads to the system settings when photo access is denied', async () => {
+    const services = await renderAnnotator();
+    services.imagePicker.isPermissionDenied = true;
+    await placeImage(services);
+
+    await pressButton('Open Settings');
+
+    expect(services.systemActions.appSettingsOpenCount).toBe(1);
+  });
+
+  it('gives haptic feedback for a placed annotation', async () => {
+    const services = await renderAnnotator();
+
+    await drawWithTool('Highlight');
+
+    expect(services.systemActions.hapticCount).toBe(1);
+  });
+
   it('says so when the picked file is no image', async () => {
     await placeImage(await renderAnnotator(), Uint8Array.of(1, 2, 3));
 
