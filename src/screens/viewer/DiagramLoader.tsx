@@ -50,7 +50,7 @@ export function DiagramLoader({ documentId, children }: DiagramLoaderProps): Rea
     }
     const failedQuery = [preparationQuery, pagesQuery, layerOverridesQuery].find(query => query.isError);
     if (!failedQuery) return <LoadingState message={t('opening')} />;
-    const message = t(isStorageFullError(failedQuery.error) ? 'openError.storageFull' : 'openError.unexpected');
+    const message = t(isStorageFullError(failedQuery.error) ? 'common:storageFull' : 'openError.unexpected');
     return <ErrorState title={title} message={message} onRetry={failedQuery.refetch} />;
   }
 

@@ -31,7 +31,7 @@ export function ImageSheet({ isOpen, onClose, documentId, onChoose }: ImageSheet
 
   function showError(error: unknown): void {
     if (error instanceof ImageFormatError) showToast(t('image.unreadable'));
-    else showToast(t(isStorageFullError(error) ? 'image.storageFull' : 'image.failed'));
+    else showToast(t(isStorageFullError(error) ? 'common:storageFull' : 'image.failed'));
   }
 
   async function pickImage(source: ImageSource): Promise<void> {

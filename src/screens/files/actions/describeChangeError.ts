@@ -6,5 +6,5 @@ import { InvalidNameError, MAX_NAME_LENGTH } from '../../../utils/names/itemName
 export function describeChangeError(t: TFunction<'files'>, error: unknown): string {
   if (error instanceof InvalidNameError)
     return t(`name.${error.problem}`, { name: error.itemName, maxLength: MAX_NAME_LENGTH });
-  return t(isStorageFullError(error) ? 'storageFull' : 'changeFailed');
+  return isStorageFullError(error) ? t('storageFull', { ns: 'common' }) : t('changeFailed');
 }
