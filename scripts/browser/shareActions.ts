@@ -6,7 +6,7 @@ import type { PreviewApp } from './PreviewApp';
 export async function openShareSheet(app: PreviewApp, fileName: string): Promise<void> {
   await app.tapButton(`Actions for ${fileName}`);
   await app.tapButton('Share');
-  await app.waitForText('Send to');
+  await app.getButton('Print').waitFor();
 }
 
 export async function openUploadScreen(app: PreviewApp, fileName: string): Promise<void> {

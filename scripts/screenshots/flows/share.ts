@@ -16,7 +16,7 @@ export const flows: ScreenshotFlow[] = [
       await markUpSample(app);
       await placeAllAnnotations(app);
       await app.tapButton('Share');
-      await app.waitForText('Send to');
+      await app.getButton('Print').waitFor();
       await captureState('share-pdf');
       await app.tapRadio(/^Flattened/);
       await captureState('share-flattened');
