@@ -156,7 +156,9 @@ export class PdfResourcePool {
   }
 
   async embedFonts(): Promise<void> {
+    const { timeSlicer } = this.options;
     for (const font of this.subsetsByFont.values()) {
+      if (timeSlicer.isSliceExpired()) await timeSlicer.startNextSlice();
       this.context.assign(font.ref, await font.createFontDictionary(this.context, this.streamEncoder));
     }
     this.subsetsByFont.clear();

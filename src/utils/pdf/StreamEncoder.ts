@@ -13,7 +13,8 @@ const UNCOMPRESSED_BUDGET_BYTES = 256 * 1024;
 /** Compressing a shorter stream saves too little to pay for setting up the compressor. */
 const MIN_COMPRESSED_BYTES = 1024;
 const COMPRESSION_LEVEL = 1;
-const CHUNK_BYTES = 32 * 1024;
+/** About 25 ms of compression on Hermes. */
+const CHUNK_BYTES = 16 * 1024;
 
 /** Creates the streams of one document. */
 export class StreamEncoder {
