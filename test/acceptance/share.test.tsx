@@ -190,6 +190,13 @@ describe('print', () => {
     expect(await readSentPdf(await sendTo('Print'))).toMatchObject({ annotationObjectCount: 0, text: 'APPROVED' });
   });
 
+  it('draws the annotations in for Original on a converted PDF', async () => {
+    await shareMarkedUpSite('Site.pdf', ['stamp']);
+    await pressRadio(/^Original/);
+
+    expect((await readSentPdf(await sendTo('Print'))).text).toContain('APPROVED');
+  });
+
   it('includes the notes page for Flattened', async () => {
     await shareMarkedUpSite('Site.pdf', ['note']);
     await pressRadio(/^Flattened/);

@@ -53,7 +53,8 @@ export function planExport(sources: ShareSources, choice: ShareChoice): ExportPl
  */
 export function planPrint(sources: ShareSources, choice: ShareChoice): ExportPlan | undefined {
   if (!sources.pdfSource) return undefined;
-  const { source } = planExport(sources, choice);
+  // A PDF prints itself in every format, so that a remembered "Original" cannot drop its annotations.
+  const source = sources.document.kind === 'pdf' ? sources.document : planExport(sources, choice).source;
   if (source.kind !== 'pdf') return { source, mode: 'converted' };
   const hasNotesPage = choice.includesNotesPage && canAddNotesPage(sources, choice.format);
   return { source, mode: hasNotesPage ? 'flattenedWithNotes' : 'flattened' };
