@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { createConnector, createRectangle, type PageSpec } from '../builders/vsdx/diagramSpec';
-import { pressListedItem } from '../support/libraryActions';
+import { pressListedItem, sendFiles } from '../support/libraryActions';
 import { createServicesWithLibrary, importDocument } from '../support/libraryData';
 import { pressBackButton, renderApp, restartApp } from '../support/renderApp';
 import { enterText, pressButton, pressSwitch } from '../support/userActions';
@@ -59,6 +59,28 @@ async function renderSelectedSwitch() {
 }
 
 describe('find', () => {
+  it('searches a page that a storage fault kept from being drawn in the background', async () => {
+    const services = await renderApp();
+    const moveFile = services.fileSystem.moveFile.bind(services.fileSystem);
+    const moveFileSpy = jest
+      .spyOn(services.fileSystem, 'moveFile')
+      .mockImplementation((sourcePath, destinationPath) =>
+        destinationPath.includes('page-1.')
+          ? Promise.reject(new Error('ENOSPC'))
+          : moveFile(sourcePath, destinationPath),
+      );
+    await sendFiles(services, createSiteFile(NETWORK));
+    await screen.findByText('Page 1 of 2');
+    await findText('Spare');
+    await screen.findByText('No matches');
+    await pressBackButton(services);
+    moveFileSpy.mockRestore();
+
+    await findText('Spare');
+
+    expect(await screen.findByText('1 of 1')).toBeOnTheScreen();
+  });
+
   it.each([
     ['the text of all pages', 'SWITCH', '1 of 2'],
     ['text without its hyphen', 'db01', '1 of 1'],

@@ -7,9 +7,9 @@ import { summarizeUploads, type UploadSummary } from '../../store/upload/uploadS
 import { useAppStore } from '../hooks/useAppStore';
 import { useServices } from '../hooks/useServices';
 
-/** Returns undefined while the rows load. */
+/** Returns undefined while the rows load. A failed read leads to the screen that offers a restart. */
 export function useCloudAccounts(): CloudAccount[] | undefined {
-  return useQuery(getAccountsQuery(useAppStore())).data;
+  return useQuery({ ...getAccountsQuery(useAppStore()), throwOnError: true }).data;
 }
 
 export function useUploadJobs(): UploadJob[] {

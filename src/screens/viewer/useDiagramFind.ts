@@ -1,5 +1,6 @@
 import { useQueries, type UseQueryResult } from '@tanstack/react-query';
 import { useMemo, useState } from 'react';
+import { useStore } from 'zustand';
 import { getPageIndexQuery } from '../../store/pages/contentQueries';
 import { findMatches } from '../../utils/search/findMatches';
 import type { PageIndex } from '../../utils/visio/inspect/PageIndex';
@@ -39,11 +40,12 @@ export function useDiagramFind({ document, pages, layerOverrides }: ViewedDiagra
   const isOpen = state.query !== undefined;
   const query = state.query ?? '';
 
-  // A `pending` page joins the search when the background rendering reaches it.
+  // A `pending` page joins the search when the background rendering reaches it, or at once if that has stopped.
+  const isRendering = useStore(store.pages.progress, progress => progress[document.id] !== undefined);
   const { indexes, isLoading } = useQueries({
     queries: (isOpen ? pages : []).map(({ pageIndex, renderStatus }) => ({
       ...getPageIndexQuery(store, document, pageIndex),
-      enabled: renderStatus !== 'pending',
+      enabled: renderStatus !== 'pending' || !isRendering,
     })),
     combine: combineIndexQueries,
   });
