@@ -1,6 +1,7 @@
 import { createContext, useCallback, useContext, useState, type PropsWithChildren, type ReactElement } from 'react';
 import { AccessibilityInfo, Platform, StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
+import { useKeyboardHeight } from '../hooks/useKeyboardHeight';
 import { MAX_CONTENT_WIDTH, RADII } from '../theme/tokens';
 
 const DURATION_MS = 5000;
@@ -29,6 +30,7 @@ export function useShowToast(): ShowToast {
 export function ToastProvider({ children }: PropsWithChildren): ReactElement {
   const [toast, setToast] = useState<Toast>();
   const [isVisible, setIsVisible] = useState(false);
+  const bottom = Math.max(BOTTOM_OFFSET, useKeyboardHeight());
   const showToast = useCallback<ShowToast>((message, action) => {
     setToast(previousToast => ({ id: (previousToast?.id ?? 0) + 1, message, action }));
     setIsVisible(true);
@@ -46,7 +48,7 @@ export function ToastProvider({ children }: PropsWithChildren): ReactElement {
           duration={DURATION_MS}
           action={toast.action}
           onDismiss={() => setIsVisible(false)}
-          wrapperStyle={styles.wrapper}
+          wrapperStyle={[styles.wrapper, { bottom }]}
           style={styles.toast}
         >
           {toast.message}
@@ -57,6 +59,6 @@ export function ToastProvider({ children }: PropsWithChildren): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  wrapper: { bottom: BOTTOM_OFFSET, alignSelf: 'center', maxWidth: MAX_CONTENT_WIDTH },
+  wrapper: { alignSelf: 'center', maxWidth: MAX_CONTENT_WIDTH },
   toast: { marginHorizontal: 16, borderRadius: RADII.button },
 });

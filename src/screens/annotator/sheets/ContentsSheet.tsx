@@ -30,7 +30,7 @@ export function ContentsSheet(props: ContentsSheetProps): ReactElement {
   const [tab, setTab] = useState<(typeof TABS)[number]>('annotations');
   const contentStyle = { paddingHorizontal: SHEET_PADDING, paddingBottom: useSafeAreaInsets().bottom + SHEET_PADDING };
   return (
-    <Sheet isOpen={isOpen} onClose={onClose} layout="list">
+    <Sheet isOpen={isOpen} onClose={onClose} title={t('list.contents')} layout="list">
       <SegmentedControl
         label={t('list.contents')}
         values={TABS}

@@ -7,6 +7,7 @@ import type { DocumentItem, LibraryItem } from '../../../store/files/folderListi
 import { AppText } from '../../components/AppText';
 import { IconTile } from '../../components/IconTile';
 import { ListRow } from '../../components/ListRow';
+import { useInitialFocus } from '../../hooks/useInitialFocus';
 import { useAppTheme } from '../../theme/appTheme';
 import { RADII } from '../../theme/tokens';
 import { DocumentThumbnail } from '../../thumbnails/DocumentThumbnail';
@@ -14,14 +15,20 @@ import { useDocumentDescription } from '../list/useDocumentDescription';
 
 export function ItemMenuHeader({ item }: { item: LibraryItem }): ReactElement {
   const { t } = useTranslation('files');
-  if (item.type === 'document') return <DocumentHeader document={item} />;
+  const headerRef = useInitialFocus<View>();
   return (
-    <ListRow
-      title={item.name}
-      subtitle={t('itemCount', { count: item.itemCount })}
-      leading={<IconTile icon={FolderIcon} size={44} />}
-      style={styles.row}
-    />
+    <View ref={headerRef} accessible>
+      {item.type === 'document' ? (
+        <DocumentHeader document={item} />
+      ) : (
+        <ListRow
+          title={item.name}
+          subtitle={t('itemCount', { count: item.itemCount })}
+          leading={<IconTile icon={FolderIcon} size={44} />}
+          style={styles.row}
+        />
+      )}
+    </View>
   );
 }
 
