@@ -22,6 +22,16 @@ it('brings a drawing that is mostly outside its page onto the screen', async () 
   expect(await getRightEdge(await openWithShapeCounts(1, 10), 'screen')).toBeLessThan(PAGE_WIDTH_PT);
 });
 
+it('warns that a PDF crops the labels that only the overview shows whole', async () => {
+  const diagram = await openTestDiagram({
+    pages: [{ shapes: [createRectangle({ text: 'Pump', cells: { PinX: 11 } })] }],
+  });
+
+  const { warnings } = await diagram.buildDisplayList(0, { target: 'screen' });
+
+  expect(warnings).toMatchObject([{ type: 'offPageContent' }]);
+});
+
 it('prints that page unscaled', async () => {
   expect(await getRightEdge(await openWithShapeCounts(1, 10), 'print')).toBeGreaterThan(PAGE_WIDTH_PT);
 });

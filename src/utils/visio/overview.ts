@@ -92,9 +92,10 @@ export function createOverview({ displayList, links, warnings }: RenderedPage, t
     { type: 'group', items: displayList.items, transform },
     { type: 'path', path: createRectPath(printedArea), stroke: PRINTED_AREA_STROKE },
   ];
+  const hasWarning = warnings.some(warning => warning.type === 'offPageContent');
   return {
     displayList: { width, height, items },
     links: links.map(({ rect, target }) => ({ rect: transformRect(transform, rect), target })),
-    warnings,
+    warnings: hasWarning ? warnings : [...warnings, { type: 'offPageContent', detail: 'shapes cross the page edge' }],
   };
 }

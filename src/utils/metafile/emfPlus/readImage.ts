@@ -15,11 +15,15 @@ const METAFILE_IMAGE_TYPE = 2;
 /** The metafile's type and size. */
 const METAFILE_HEADER_BYTES = 8;
 const COMPRESSED_BITMAP_TYPE = 1;
+const PALETTE_HAS_ALPHA_FLAG = 1;
 const PIXEL_FORMAT_FLAGS = { indexed: 0x10000, alpha: 0x40000, premultiplied: 0x80000 };
 
 function readPalette(reader: ByteReader): number[] {
-  // The palette's style flags come first.
-  return readArray(reader, reader.skip(4).readUint32(), () => reader.readUint32() & 0xffffff);
+  const hasAlpha = (reader.readUint32() & PALETTE_HAS_ALPHA_FLAG) !== 0;
+  const argbValues = readArray(reader, reader.readUint32(), () => reader.readUint32());
+  if (hasAlpha && argbValues.some(argb => argb >>> 24 !== 0xff))
+    throw new UnsupportedFeatureError('palette with transparency');
+  return argbValues.map(argb => argb & 0xffffff);
 }
 
 async function readBitmap(reader: ByteReader, imageProcessor: ImageProcessor): Promise<EncodedImage> {
