@@ -1,7 +1,8 @@
 import { PDFDocument } from 'pdf-lib';
-import { ANNOTATION_POINTS, markUpSample, tapOnSample } from '../../scripts/browser/annotatorActions';
+import { ANNOTATION_POINTS, markUpSample } from '../../scripts/browser/annotatorActions';
 import { importFiles } from '../../scripts/browser/libraryActions';
 import { openUploadScreen, setOnline } from '../../scripts/browser/shareActions';
+import { tapSamplePoint } from '../../scripts/browser/viewerActions';
 import { buildVsdx } from '../builders/vsdx/buildVsdx';
 import { createRectangle } from '../builders/vsdx/diagramSpec';
 import { openApp } from './support/openApp';
@@ -11,7 +12,7 @@ it('emails a stamp right after it is placed', async () => {
   await markUpSample(app);
   await app.tapButton('Stamp');
   await app.tapButton('Approved');
-  await tapOnSample(app, ANNOTATION_POINTS.stamp);
+  await tapSamplePoint(app, ANNOTATION_POINTS.stamp);
   await app.getButton('Duplicate').waitFor();
 
   await app.tapButton('Share');
