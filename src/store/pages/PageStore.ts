@@ -119,9 +119,8 @@ export class PageStore {
 
   /** Returns the page count, which is 0 for a file that cannot be opened. */
   private async renderFirstPage(scope: DiagramTaskScope): Promise<number> {
-    const countPages = async (): Promise<number> => (await listPages(this.context.database, scope.document.id)).length;
-    if ((await countPages()) === 0) await recordPageList(this.context, scope);
-    const pageCount = await countPages();
+    const storedPages = await listPages(this.context.database, scope.document.id);
+    const pageCount = storedPages.length > 0 ? storedPages.length : await recordPageList(this.context, scope);
     if (pageCount === 0) return 0;
     await writeComments(this.context, scope);
     await this.renderIfPending(scope, 0);

@@ -37,11 +37,11 @@ export async function recordPdfPageCount(
   await saveDocumentChanges(context, document.id, { parseStatus: 'ok', pageCount });
 }
 
-/** Stores a diagram's pages as `pending`, or else marks the document `failed`. */
+/** Stores a diagram's pages as `pending` and returns their count, or marks the document `failed` and returns 0. */
 export async function recordPageList(
   context: StoreContext,
   { document, loadDiagram }: DiagramTaskScope,
-): Promise<void> {
+): Promise<number> {
   try {
     const { pages, visioVersion } = await loadDiagram();
     await context.database.runTransaction([
@@ -55,9 +55,11 @@ export async function recordPageList(
     ]);
     invalidateLibrary(context);
     invalidatePages(context, document.id);
+    return pages.length;
   } catch (error) {
     if (!(error instanceof UndrawableError)) throw error;
     await saveDocumentChanges(context, document.id, { parseStatus: 'failed', parseError: error.problem });
+    return 0;
   }
 }
 
