@@ -1,5 +1,6 @@
 import { QueryClient } from '@tanstack/react-query';
 import type { AppServices } from '../api/AppServices';
+import { SerialQueue } from '../utils/tasks/SerialQueue';
 import type { EngineEnvironment } from '../utils/visio/Diagram';
 import { migrateDatabase } from './database/migrateDatabase';
 import { MIGRATIONS } from './database/migrations';
@@ -39,6 +40,7 @@ export async function createStoreContext(services: AppServices): Promise<StoreCo
       database,
       queryClient: createQueryClient(),
       preferences: await loadPreferenceStore(database),
+      libraryChangeQueue: new SerialQueue(),
       loadEngineEnvironment: () => (environmentPromise ??= createEngineEnvironment(services)),
     };
   } catch (error) {
