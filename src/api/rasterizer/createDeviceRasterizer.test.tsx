@@ -1,6 +1,8 @@
 import { act, render, screen } from '@testing-library/react-native';
 import { FakeFlag } from '../../../dev/fakes/FakeFlag';
 import { MemoryFileSystem } from '../../../dev/fakes/MemoryFileSystem';
+import { EnvironmentError } from '../../utils/errors';
+import { ImageFormatError } from '../../utils/images/ImageFormatError';
 import { AbortError } from '../../utils/tasks/abort';
 import { REQUEST_TIMEOUT_MS } from './bridge/WebViewConnection';
 import { createDeviceRasterizer } from './createDeviceRasterizer';
@@ -64,7 +66,7 @@ async function endWebProcess(eventName = 'onRenderProcessGone') {
 function renderRasterizer() {
   const fileSystem = new MemoryFileSystem();
   const foregroundStatus = new FakeFlag(true);
-  const { pageRasterizer, RasterizerHost } = createDeviceRasterizer({ fileSystem, foregroundStatus });
+  const { pageRasterizer, imageProcessor, RasterizerHost } = createDeviceRasterizer({ fileSystem, foregroundStatus });
   render(<RasterizerHost />);
 
   /** Returns a mock that receives the document or the error. Documents get the ids 1, 2, … in order. */
@@ -74,7 +76,7 @@ function renderRasterizer() {
     await advanceTime();
     return onSettled;
   }
-  return { fileSystem, foregroundStatus, pageRasterizer, RasterizerHost, startOpening };
+  return { fileSystem, foregroundStatus, pageRasterizer, imageProcessor, RasterizerHost, startOpening };
 }
 
 async function renderReadyRasterizer() {
@@ -256,5 +258,44 @@ describe('recovery', () => {
     await advanceTime(REQUEST_TIMEOUT_MS);
 
     expect(onSettled).toHaveBeenCalledWith(expect.any(Error));
+  });
+});
+
+describe.each(['transcodeImage', 'extractSamples'])('%s', methodName => {
+  async function startProcessing(signal?: AbortSignal) {
+    const { imageProcessor } = await renderReadyRasterizer();
+    const onError = jest.fn();
+    imageProcessor[methodName](Uint8Array.of(1), { maxLongSidePx: 1, signal }).catch(onError);
+    await advanceTime();
+    return onError;
+  }
+
+  it('reports a timeout as a fault of the environment', async () => {
+    const onError = await startProcessing();
+
+    await advanceTime(REQUEST_TIMEOUT_MS);
+
+    expect(onError).toHaveBeenCalledWith(expect.any(EnvironmentError));
+  });
+
+  it.each([
+    ['other', EnvironmentError],
+    ['imageFormat', ImageFormatError],
+  ])('reports the error code %s as %p', async (code, expectedClass) => {
+    const onError = await startProcessing();
+
+    await sendFromWebView({ type: 'error', id: getLastMessage().id, error: { code, message: '' } });
+
+    expect(onError).toHaveBeenCalledWith(expect.any(expectedClass));
+  });
+
+  it('reports a cancellation as AbortError', async () => {
+    const controller = new AbortController();
+    const onError = await startProcessing(controller.signal);
+
+    controller.abort();
+    await advanceTime();
+
+    expect(onError).toHaveBeenCalledWith(expect.any(AbortError));
   });
 });

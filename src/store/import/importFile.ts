@@ -1,5 +1,6 @@
 import { FileTooLargeError, type ExternalFile } from '../../api/device/ExternalFile';
 import type { FileSystem, StoragePath } from '../../api/device/FileSystem';
+import { EnvironmentError } from '../../utils/errors';
 import { BYTES_PER_MEGABYTE } from '../../utils/locale/formatFileSize';
 import { throwIfAborted } from '../../utils/tasks/abort';
 import { identifyFile, type FileIdentity } from '../../utils/visio/identifyFile';
@@ -19,7 +20,7 @@ const HEAD_BYTES = 32 * 1024;
 type Rejection = Extract<FileIdentity, { status: 'rejected' }>;
 
 export type ImportResult =
-  /** The document may be `unsupported` or `failed`. */
+  /** The document may be `pending`, `unsupported` or `failed`. */
   | { status: 'imported' | 'existing'; document: Document }
   | Rejection
   | { status: 'stopped'; problem: 'tooLarge' | 'notEnoughStorage' | 'notCopied' }
@@ -133,6 +134,8 @@ async function prepareOrDelete(context: LibraryContext, document: Document, sign
     throwIfAborted(signal);
     return await getDocument(context.database, document.id);
   } catch (error) {
+    // The file is stored whole. It stays `pending`, and opening it draws the first page again.
+    if (error instanceof EnvironmentError && !signal.aborted) return document;
     await deleteRowsAndFiles(context, [document.id]);
     throw error;
   }

@@ -38,7 +38,7 @@ export class PageStore {
 
   /**
    * Resolves once the document can be opened or is `failed`. Its other pages then render in the background. After a
-   * storage fault the document stays `pending`, and another call continues where this one stopped.
+   * storage fault or an `EnvironmentError` the document stays `pending`, and another call continues from there.
    */
   async prepareDocument(documentId: string, { signal }: TaskOptions = {}): Promise<void> {
     const document = await getDocument(this.context.database, documentId);
@@ -152,7 +152,7 @@ export class PageStore {
         }
         await recordFinalStatus(this.context, document.id);
       } catch {
-        // After an abort or a storage fault the document stays `pending`, so the next launch continues it.
+        // The file is not at fault, so the document stays `pending`. Opening it or the next launch continues it.
       } finally {
         this.backgroundControllers.delete(document.id);
         this.progress.setState({ [document.id]: undefined });

@@ -76,7 +76,7 @@ function getFailureResult(error: unknown): PageRenderResult {
   };
 }
 
-/** Draws and indexes a page as the file stores it, and records the outcome. It rejects only for a storage fault. */
+/** Draws and indexes a page as the file stores it, and records the outcome. A fault of the file does not reject. */
 export async function renderPage(context: StoreContext, scope: DiagramTaskScope, pageIndex: number): Promise<void> {
   const result = await writePageFiles(context, scope, pageIndex).catch(getFailureResult);
   await savePageResult(context.database, scope.document.id, pageIndex, result);

@@ -1,11 +1,10 @@
 import type { SqlDatabase } from '../../api/device/SqlDatabase';
-import { getErrorMessage } from '../../utils/errors';
-import { AbortError } from '../../utils/tasks/abort';
+import { getErrorMessage, isTransientError } from '../../utils/errors';
 import { getFileProblem, type FileProblem } from '../../utils/visio/fileProblem';
 
 const MAX_CRASH_COUNT = 2;
 
-/** The file itself cannot be read or drawn. A storage fault, which a later attempt may overcome, is never this error. */
+/** The file itself cannot be read or drawn. A fault that a later attempt may overcome is never this error. */
 export class UndrawableError extends Error {
   override readonly name = 'UndrawableError';
 
@@ -18,8 +17,8 @@ export class UndrawableError extends Error {
 }
 
 /**
- * Runs engine code, and turns its failure into an `UndrawableError`. The step is recorded while it runs, so that one
- * during which the app has died twice, as when it runs out of memory, fails without running again.
+ * Runs engine code, and turns a fault of the file into an `UndrawableError`. The step is recorded while it runs, so
+ * that one during which the app has died twice, as when it runs out of memory, fails without running again.
  */
 export async function runEngineStep<Result>(
   database: SqlDatabase,
@@ -36,7 +35,7 @@ export async function runEngineStep<Result>(
     if (startCount > MAX_CRASH_COUNT) throw new Error(`the app ended ${MAX_CRASH_COUNT} times during this step`);
     return await step();
   } catch (error) {
-    if (error instanceof AbortError) throw error;
+    if (isTransientError(error)) throw error;
     throw new UndrawableError(getFileProblem(error), `stepName "${stepName}" failed: ${getErrorMessage(error)}`);
   } finally {
     await database.execute('DELETE FROM unfinished_engine_steps WHERE document_id = ? AND step_name = ?', [

@@ -29,7 +29,7 @@ export const MAX_EMBEDDED_LONG_SIDE_PX = 2048;
 /**
  * Pixel work that is too slow for Hermes. The app runs it in the rasterizer's WebView.
  * Both methods decode a PNG, JPEG, GIF, BMP or WebP file and apply its EXIF orientation. They reject with
- * `ImageFormatError` when they cannot decode it.
+ * `ImageFormatError` when they cannot decode it, and with `EnvironmentError` when the processor itself fails.
  */
 export interface ImageProcessor {
   /** Encodes the image again without metadata. A JPEG stays a JPEG, and every other format becomes a PNG. */

@@ -1,8 +1,9 @@
 import { PDFDocument } from 'pdf-lib';
+import { isTransientError } from '../errors';
 import type { DisplayList } from '../graphics/displayList';
 import type { Size } from '../graphics/geometry';
 import { createTranslation } from '../graphics/matrix';
-import { AbortError, throwIfAborted } from '../tasks/abort';
+import { throwIfAborted } from '../tasks/abort';
 import { TimeSlicer } from '../tasks/TimeSlicer';
 import type { FontLibrary } from '../text/FontLibrary';
 import { layoutTextParagraphs } from '../text/layoutPlainText';
@@ -59,7 +60,7 @@ async function convertPage(
     return { ...(await writer.addPage(renderedPage.displayList, layout)), pageIndex, name, links: renderedPage.links };
   } catch (error) {
     // The writer rejects a page's numbers with RangeError. Its other errors, such as a timeout, can pass on a retry.
-    const isPageFault = renderedPage ? error instanceof RangeError : !(error instanceof AbortError);
+    const isPageFault = renderedPage ? error instanceof RangeError : !isTransientError(error);
     if (!isPageFault) throw error;
     request.onPageError?.(pageIndex, error);
     const displayList = await buildFailedPage(drawingSize, request.failedPageText, fontLibrary);

@@ -1,3 +1,4 @@
+import { EnvironmentError, getErrorMessage } from '../errors';
 import type { FontLoader } from './FontFace';
 import type { FontkitFace } from './FontkitFace';
 import type { FontRequest } from './richText';
@@ -13,10 +14,18 @@ export class FontLibrary {
     private readonly yieldToEventLoop?: () => Promise<void>,
   ) {}
 
+  private async readFontFile(fileName: string): Promise<Uint8Array> {
+    try {
+      return await this.fontLoader(fileName);
+    } catch (error) {
+      throw new EnvironmentError(`font file ${fileName} cannot be read: ${getErrorMessage(error)}`);
+    }
+  }
+
   private loadFace(postScriptName: string): Promise<FontkitFace> {
     return loadOnce(this.facesByName, postScriptName, async () => {
       const [bytes, { FontkitFace }] = await Promise.all([
-        this.fontLoader(`${postScriptName}.ttf`),
+        this.readFontFile(`${postScriptName}.ttf`),
         import('./FontkitFace'),
       ]);
       const face = new FontkitFace(postScriptName, bytes);

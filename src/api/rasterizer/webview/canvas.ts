@@ -3,6 +3,8 @@ import { ImageFormatError } from '../../../utils/images/ImageFormatError';
 
 /** iOS leaves a larger canvas blank. */
 const MAX_CANVAS_PIXELS = 4096 * 4096;
+/** What `toDataURL` returns when it fails, as it does without enough memory. */
+const EMPTY_DATA_URI = 'data:,';
 
 /** Calls `draw` with a new canvas, and frees the canvas afterward instead of waiting for garbage collection. */
 export async function withCanvas<Result>(
@@ -22,6 +24,14 @@ export async function withCanvas<Result>(
     canvas.width = 0;
     canvas.height = 0;
   }
+}
+
+/** Returns a data URI. */
+export function encodeCanvas({ canvas }: CanvasRenderingContext2D, mimeType: string, quality?: number): string {
+  const dataUri = canvas.toDataURL(mimeType, quality);
+  if (dataUri === EMPTY_DATA_URI)
+    throw new Error(`canvas of size ${canvas.width} x ${canvas.height} cannot be encoded`);
+  return dataUri;
 }
 
 export function readPixels(context: CanvasRenderingContext2D): ImageData {

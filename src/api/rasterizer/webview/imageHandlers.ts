@@ -9,7 +9,7 @@ import {
 import { LIMITS } from '../../../utils/limits';
 import type { ImageRequest, WebViewMethods } from '../bridge/protocol';
 import type { RpcHandlers } from '../bridge/RpcEndpoint';
-import { editPixels, loadImage, readPixels, withCanvas } from './canvas';
+import { editPixels, encodeCanvas, loadImage, readPixels, withCanvas } from './canvas';
 
 const JPEG_QUALITY = 0.9;
 
@@ -37,7 +37,7 @@ export const imageHandlers: RpcHandlers<Pick<WebViewMethods, 'transcodeImage' | 
       if (toneCurve) editPixels(context, pixels => applyToneCurve(pixels, toneCurve));
       if (isGrayscale) editPixels(context, convertToGrayscale);
       const { canvas } = context;
-      const [, base64] = canvas.toDataURL(request.outputMimeType, JPEG_QUALITY).split(',');
+      const [, base64] = encodeCanvas(context, request.outputMimeType, JPEG_QUALITY).split(',');
       return { base64, width: canvas.width, height: canvas.height };
     }),
 

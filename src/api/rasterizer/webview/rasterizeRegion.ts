@@ -2,7 +2,7 @@ import { createScale, createTranslation, multiplyMatrices } from '../../../utils
 import { convertToGrayscale } from '../../../utils/images/pixelOperations';
 import { throwIfAborted } from '../../../utils/tasks/abort';
 import type { RasterRegion } from '../PageRasterizer';
-import { editPixels, withCanvas } from './canvas';
+import { editPixels, encodeCanvas, withCanvas } from './canvas';
 import type { LoadedDocument } from './LoadedDocument';
 
 /** Line drawings stay below this as PNG. Photos and scans exceed it, and JPEG does not harm them. */
@@ -24,7 +24,7 @@ export function rasterizeRegion(
     context.fillRect(0, 0, sizePx.width, sizePx.height);
     await document.drawPage({ context, pageIndex, pageToCanvas, signal });
     if (isGrayscale) editPixels(context, convertToGrayscale);
-    const pngUri = context.canvas.toDataURL('image/png');
-    return pngUri.length <= MAX_PNG_URI_LENGTH ? pngUri : context.canvas.toDataURL('image/jpeg', JPEG_QUALITY);
+    const pngUri = encodeCanvas(context, 'image/png');
+    return pngUri.length <= MAX_PNG_URI_LENGTH ? pngUri : encodeCanvas(context, 'image/jpeg', JPEG_QUALITY);
   });
 }
