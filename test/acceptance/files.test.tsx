@@ -1,4 +1,5 @@
-import { fireEventAsync, screen, within } from '@testing-library/react-native';
+import { FlashList } from '@shopify/flash-list';
+import { fireEventAsync, screen, waitFor, within } from '@testing-library/react-native';
 import { buildVsd } from '../builders/vsd/buildVsd';
 import { createFolder } from '../../src/store/files/nameItems';
 import {
@@ -106,14 +107,39 @@ describe('sorting and layout', () => {
     await expectListedNames(['Plan.vsdx']);
     expect(screen.getByRole('button', { name: 'Show as list' })).toBeOnTheScreen();
   });
+});
 
-  it('mounts only the visible rows of a folder with 3,000 documents', async () => {
+describe('a folder with 3,000 documents', () => {
+  beforeEach(async () => {
     await renderApp(await createServicesWithLibrary(fillLargeLibrary));
-
     await pressListedItem('Site 1');
-
     await findListedItem('Drawing 3000.pdf');
+  });
+
+  it('mounts only the visible rows', () => {
     expect(getListedNames().length).toBeLessThan(40);
+  });
+
+  it('loads further documents when the list nears its end', async () => {
+    const getList = () => screen.UNSAFE_getByType(FlashList.type);
+
+    await fireEventAsync(getList(), 'endReached');
+
+    await waitFor(() => expect(getList().props.data).toHaveLength(200));
+  });
+
+  it('selects all of them, not only those that have been listed', async () => {
+    await chooseItemAction('Drawing 3000.pdf', 'Select');
+
+    await pressButton('Select all');
+
+    expect(await screen.findByText('3000 selected')).toBeOnTheScreen();
+  });
+
+  it('counts all results of a search', async () => {
+    await enterText('Search names and diagram text', 'drawing');
+
+    expect(await screen.findByText(/^5000 results/)).toBeOnTheScreen();
   });
 });
 

@@ -67,6 +67,7 @@ export function FilesContent({ browser }: { browser: FileBrowser }): ReactElemen
         listing={listing}
         layout={listLayout}
         paddingBottom={hasFloatingButton ? FLOATING_BUTTON_HEIGHT + 2 * BOTTOM_MARGIN : BOTTOM_MARGIN}
+        onEndReached={browser.loadMoreItems}
       />
       {hasFloatingButton && (
         <ImportButton folderId={folderId} style={[styles.floatingButton, { right: screenPadding.paddingRight }]} />

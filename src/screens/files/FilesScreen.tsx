@@ -1,8 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import { useCallback, useEffect, useEffectEvent, useMemo, useState, type ReactElement } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { canOpenDocument } from '../../store/database/documentRepository';
-import type { LibraryItem } from '../../store/files/folderListing';
 import { useBackButton } from '../hooks/useBackButton';
 import { useOpenDocument } from '../hooks/useOpenDocument';
 import { UploadBanner } from '../upload/UploadBanner';
@@ -29,25 +28,38 @@ export function FilesScreen(): ReactElement {
     selection.isActive ? selection.endSelection : browser.goBack,
   );
 
-  function startAction(nextAction: ItemAction): void {
+  const isSelectionLoading = selection.isActive && browser.items.length < browser.itemCount;
+  const loadAllItems = useEffectEvent(browser.loadAllItems);
+  useEffect(() => {
+    if (isSelectionLoading) loadAllItems();
+  }, [isSelectionLoading]);
+
+  const startAction = useCallback((nextAction: ItemAction) => {
     Keyboard.dismiss();
     setAction(nextAction);
-  }
+  }, []);
 
-  function openItem(item: LibraryItem): void {
-    Keyboard.dismiss();
-    if (item.type === 'folder') browser.openFolder(item.id);
-    else if (canOpenDocument(item)) openDocument(item, item.textMatch?.searchText);
-    else setAction({ type: 'menu', item });
-  }
-
-  const itemControls: ItemControls = { selection, openItem, showMenu: item => startAction({ type: 'menu', item }) };
+  // Every row reads this object, so a new one would render all rows for each key that is typed into the search field.
+  const { openFolder } = browser;
+  const itemControls = useMemo(
+    (): ItemControls => ({
+      selection,
+      openItem(item): void {
+        Keyboard.dismiss();
+        if (item.type === 'folder') openFolder(item.id);
+        else if (canOpenDocument(item)) openDocument(item, item.textMatch?.searchText);
+        else setAction({ type: 'menu', item });
+      },
+      showMenu: item => startAction({ type: 'menu', item }),
+    }),
+    [selection, openFolder, openDocument, startAction],
+  );
 
   return (
     <ItemControlsContext value={itemControls}>
       <View style={styles.screen}>
         {selection.isActive ? (
-          <SelectionHeader selection={selection} />
+          <SelectionHeader selection={selection} isLoading={isSelectionLoading} />
         ) : (
           <>
             <FilesHeader browser={browser} onCreateFolder={() => startAction({ type: 'createFolder' })} />

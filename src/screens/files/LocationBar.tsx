@@ -14,12 +14,12 @@ export function LocationBar({ browser }: { browser: FileBrowser }): ReactElement
   const { t } = useTranslation('files');
   const { screenPadding } = useScreenLayout();
   const { showMenu } = useItemControls();
-  const { path, items, isSearching, isLibraryEmpty, openFolder } = browser;
+  const { path, itemCount, isSearching, isLibraryEmpty, openFolder } = browser;
   const folder = path.at(-1);
-  const resultCountText = isSearching ? t('search.resultCount', { count: items.length }) : undefined;
+  const resultCountText = isSearching ? t('search.resultCount', { count: itemCount }) : undefined;
   useAnnouncement(resultCountText);
 
-  if (isLibraryEmpty || (isSearching && items.length === 0)) return null;
+  if (isLibraryEmpty || (isSearching && itemCount === 0)) return null;
   return (
     <View style={[styles.bar, screenPadding]}>
       {isSearching ? (
@@ -30,10 +30,10 @@ export function LocationBar({ browser }: { browser: FileBrowser }): ReactElement
         <Breadcrumb
           path={path}
           onOpenFolder={openFolder}
-          onShowMenu={folder && (() => showMenu({ ...folder, type: 'folder', itemCount: items.length }))}
+          onShowMenu={folder && (() => showMenu({ ...folder, type: 'folder', itemCount }))}
         />
       )}
-      {items.length > 0 && <SortButton />}
+      {itemCount > 0 && <SortButton />}
     </View>
   );
 }

@@ -6,7 +6,13 @@ import { TextButton } from '../components/TextButton';
 import { useScreenLayout } from '../hooks/useScreenLayout';
 import type { Selection } from './useSelection';
 
-export function SelectionHeader({ selection }: { selection: Selection }): ReactElement {
+interface SelectionHeaderProps {
+  selection: Selection;
+  /** Select all waits until every item has loaded. */
+  isLoading: boolean;
+}
+
+export function SelectionHeader({ selection, isLoading }: SelectionHeaderProps): ReactElement {
   const { t } = useTranslation(['files', 'common']);
   const { screenPadding } = useScreenLayout();
   return (
@@ -17,6 +23,7 @@ export function SelectionHeader({ selection }: { selection: Selection }): ReactE
       <View style={[styles.bar, screenPadding]}>
         <TextButton
           label={t(selection.hasAllItems ? 'selection.deselectAll' : 'selection.selectAll')}
+          disabled={isLoading}
           onPress={selection.toggleAllItems}
         />
       </View>

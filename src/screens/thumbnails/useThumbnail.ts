@@ -1,6 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import type { ImageProps } from 'react-native';
 import type { Document } from '../../store/database/documentRepository';
+import { getRecordedThumbnail } from '../../store/thumbnails/ThumbnailStore';
 import { useAppStore } from '../hooks/useAppStore';
 
 interface ThumbnailImage {
@@ -14,7 +15,7 @@ export function useThumbnail(document: Document): ThumbnailImage | undefined {
   const { data: thumbnail, refetch } = useQuery({
     ...thumbnails.getQuery(document),
     // A recycled row must not show the thumbnail of its previous document.
-    placeholderData: previous => (previous?.documentId === document.id ? previous : undefined),
+    placeholderData: previous => (previous?.documentId === document.id ? previous : getRecordedThumbnail(document)),
   });
   if (thumbnail === undefined) return undefined;
   return {

@@ -26,6 +26,16 @@ it('counts the folders and documents directly inside each subfolder', async () =
   expect((await listFolder(store.database, null, 'name')).folders).toMatchObject([{ itemCount: 2 }]);
 });
 
+it('lists the first documents up to the limit, and counts all', async () => {
+  const store = await createTestStore();
+  for (const name of ['B', 'C', 'A']) await addPdfDocument(store, { name });
+
+  expect(await listFolder(store.database, null, 'name', 2)).toMatchObject({
+    documents: [{ name: 'A' }, { name: 'B' }],
+    documentCount: 3,
+  });
+});
+
 it.each([null, 'Site 7'])(
   'lists folder %s of a library with 5,000 documents without scanning a table',
   async folderId => {

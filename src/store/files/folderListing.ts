@@ -33,7 +33,9 @@ export type LibraryItem = FolderItem | DocumentItem;
 
 export interface ItemListing {
   folders: FolderItem[];
+  /** The first of `documentCount` documents, up to the limit that was asked for. */
   documents: DocumentItem[];
+  documentCount: number;
 }
 
 export interface FolderListing extends ItemListing {
@@ -50,6 +52,9 @@ export const DOCUMENT_ITEM_SELECT_LIST = `'document' AS type, ${DOCUMENT_SELECT_
 
 export const SORT_TERMS: Record<SortOrder, string> = { name: 'sort_key, rowid', date: 'updated_at DESC, rowid DESC' };
 
+/** SQLite reads a negative LIMIT as none. */
+export const NO_LIMIT = -1;
+
 export function getItemName(item: LibraryItem): string {
   return item.type === 'folder' ? item.name : getFileName(item);
 }
@@ -62,29 +67,38 @@ export async function listFolder(
   database: SqlDatabase,
   folderId: string | null,
   sortOrder: SortOrder,
+  documentLimit: number = NO_LIMIT,
 ): Promise<FolderListing> {
-  const [path, folders, documents] = await Promise.all([
+  const sortTerms = SORT_TERMS[sortOrder];
+  const [path, folders, documents, [{ documentCount }]] = await Promise.all([
     getFolderPath(database, folderId),
     database.execute<FolderItem>(
-      `SELECT ${FOLDER_ITEM_SELECT_LIST} FROM folders WHERE parent_id IS ? ORDER BY ${SORT_TERMS[sortOrder]}`,
+      `SELECT ${FOLDER_ITEM_SELECT_LIST} FROM folders WHERE parent_id IS ? ORDER BY ${sortTerms}`,
       [folderId],
     ),
     database.execute<DocumentItem>(
-      `SELECT ${DOCUMENT_ITEM_SELECT_LIST} FROM documents WHERE folder_id IS ? ORDER BY ${SORT_TERMS[sortOrder]}`,
+      `SELECT ${DOCUMENT_ITEM_SELECT_LIST} FROM documents
+      WHERE rowid IN (SELECT rowid FROM documents WHERE folder_id IS ? ORDER BY ${sortTerms} LIMIT ?)
+      ORDER BY ${sortTerms}`,
+      [folderId, documentLimit],
+    ),
+    database.execute<{ documentCount: number }>(
+      'SELECT count(*) AS documentCount FROM documents WHERE folder_id IS ?',
       [folderId],
     ),
   ]);
-  return { path, folders, documents };
+  return { path, folders, documents, documentCount };
 }
 
 export function getFolderQuery(
   { database }: StoreContext,
   folderId: string | null,
   sortOrder: SortOrder,
+  documentLimit: number,
 ): UseQueryOptions<FolderListing> {
   return {
-    queryKey: [LIBRARY_QUERY_KEY, 'folder', folderId, sortOrder],
-    queryFn: () => listFolder(database, folderId, sortOrder),
+    queryKey: [LIBRARY_QUERY_KEY, 'folder', folderId, sortOrder, documentLimit],
+    queryFn: () => listFolder(database, folderId, sortOrder, documentLimit),
     // A folder that is opened again must not flash the items that have left it since.
     gcTime: 0,
   };

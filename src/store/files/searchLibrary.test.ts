@@ -58,3 +58,13 @@ it('lists name matches before text matches', async () => {
 
   expect(await findDocumentNames('pump')).toEqual(['Pump house', 'Basement']);
 });
+
+it('lists the first matches up to the limit, and counts all', async () => {
+  await importDocument(store, createDiagramFile('Basement.vsdx', ['Pump']));
+  for (const name of ['Pump B', 'Pump A', 'Valve']) await addPdfDocument(store, { name });
+
+  expect(await searchLibrary(store.database, 'pump', 'name', 2)).toMatchObject({
+    documents: [{ name: 'Pump A' }, { name: 'Pump B' }],
+    documentCount: 3,
+  });
+});

@@ -68,10 +68,8 @@ export class ThumbnailStore {
   private async loadThumbnail(documentId: string, signal: AbortSignal): Promise<Thumbnail> {
     const { database, services } = this.context;
     const document = await getDocument(database, documentId);
-    const { thumbnailPath: path, thumbnailAspectRatio: aspectRatio } = document;
-    const isCurrent = path !== null && aspectRatio !== null && path.startsWith(getPathPrefix(document));
-    if (isCurrent && (await services.fileSystem.getFileSize(path)) !== undefined)
-      return { documentId, path, aspectRatio };
+    const thumbnail = getRecordedThumbnail(document);
+    if (thumbnail && (await services.fileSystem.getFileSize(thumbnail.path)) !== undefined) return thumbnail;
     return this.queue.runTask(() => this.createThumbnail(document, signal), signal);
   }
 
@@ -123,6 +121,13 @@ export class ThumbnailStore {
       this.captureRequest.setState({ ...pageImage, id: nanoid(), document, onReady: resolve, onError: reject }, true);
     });
   }
+}
+
+/** Returns the thumbnail that the row of `document` names, unless it is outdated. Its file may have left the cache. */
+export function getRecordedThumbnail(document: Document): Thumbnail | undefined {
+  const { id: documentId, thumbnailPath: path, thumbnailAspectRatio: aspectRatio } = document;
+  const isCurrent = path !== null && aspectRatio !== null && path.startsWith(getPathPrefix(document));
+  return isCurrent ? { documentId, path, aspectRatio } : undefined;
 }
 
 function getThumbnailDirectory(documentId: string): StoragePath {

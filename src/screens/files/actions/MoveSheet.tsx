@@ -59,7 +59,7 @@ function FolderPicker({ items, onConfirm }: FolderPickerProps): ReactElement {
   const [folderId, setFolderId] = useState(getStartFolderId(items));
   const [isCreatingFolder, setIsCreatingFolder] = useState(false);
   const { data: listing } = useQuery({
-    ...getFolderQuery(useAppStore(), folderId, 'name'),
+    ...getFolderQuery(useAppStore(), folderId, 'name', 0),
     placeholderData: keepPreviousData,
   });
   const itemIds = items.map(({ id }) => id);

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { DocumentItem } from '../../../store/files/folderListing';
 import { DocumentPreview } from '../../thumbnails/DocumentPreview';
@@ -12,7 +12,13 @@ const PREVIEW_ASPECT_RATIO = 1.55;
 const MIN_WIDTH_WITH_INLINE_DATE = 260;
 const PADDING = 12;
 
-export function DocumentCard({ document, width }: { document: DocumentItem; width: number }): ReactElement {
+export const DocumentCard = memo(function DocumentCard({
+  document,
+  width,
+}: {
+  document: DocumentItem;
+  width: number;
+}): ReactElement {
   const description = useDocumentDescription(document);
   const previewHeight = Math.round(width / PREVIEW_ASPECT_RATIO);
   return (
@@ -31,7 +37,7 @@ export function DocumentCard({ document, width }: { document: DocumentItem; widt
       <ItemAccessory item={document} style={styles.accessory} />
     </ItemCard>
   );
-}
+});
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1 },

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import type { DocumentItem } from '../../../store/files/folderListing';
 import { useScreenLayout } from '../../hooks/useScreenLayout';
@@ -20,7 +20,7 @@ interface DocumentRowProps {
 }
 
 /** The rows are separate cells of a virtualized list, so each draws its own part of the card around them. */
-export function DocumentRow({ document, isFirst, isLast }: DocumentRowProps): ReactElement {
+export const DocumentRow = memo(function DocumentRow({ document, isFirst, isLast }: DocumentRowProps): ReactElement {
   const styles = useStyles();
   const { isNarrow } = useScreenLayout();
   const description = useDocumentDescription(document);
@@ -35,7 +35,7 @@ export function DocumentRow({ document, isFirst, isLast }: DocumentRowProps): Re
       <ItemAccessory item={document} />
     </View>
   );
-}
+});
 
 const useStyles = createThemedStyles(colors => ({
   row: {

@@ -1,5 +1,5 @@
 import FolderIcon from 'lucide-react-native/icons/folder';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { FolderItem } from '../../../store/files/folderListing';
@@ -14,7 +14,13 @@ import { ItemTouchable } from './ItemTouchable';
 /** A narrower card keeps its width for the name. Its menu opens by a long press, and from the breadcrumb. */
 const MIN_WIDTH_WITH_MENU_BUTTON = 220;
 
-export function FolderCard({ folder, width }: { folder: FolderItem; width: number }): ReactElement {
+export const FolderCard = memo(function FolderCard({
+  folder,
+  width,
+}: {
+  folder: FolderItem;
+  width: number;
+}): ReactElement {
   const { t } = useTranslation('files');
   const hasAccessory = useItemControls().selection.isActive || width >= MIN_WIDTH_WITH_MENU_BUTTON;
   const subtitle = formatLocation(t, folder) ?? t('itemCount', { count: folder.itemCount });
@@ -38,7 +44,7 @@ export function FolderCard({ folder, width }: { folder: FolderItem; width: numbe
       {hasAccessory && <ItemAccessory item={folder} />}
     </ItemCard>
   );
-}
+});
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', gap: 10, padding: 10, paddingRight: 4 },

@@ -13,14 +13,16 @@ import { buildListingRows, type ListingRow } from './listingRows';
 
 const PHONE_GRID = { minCardWidth: 138, gap: 10 };
 const TABLET_GRID = { minCardWidth: 225, gap: 16 };
+const PRELOADED_SCREEN_COUNT = 3;
 
 interface ItemListProps {
   listing: ItemListing;
   layout: ListLayout;
   paddingBottom: number;
+  onEndReached(): void;
 }
 
-export function ItemList({ listing, layout, paddingBottom }: ItemListProps): ReactElement {
+export function ItemList({ listing, layout, paddingBottom, onEndReached }: ItemListProps): ReactElement {
   const { t } = useTranslation('files');
   const { screenPadding, isTablet } = useScreenLayout();
   const { width, fontScale } = useWindowDimensions();
@@ -68,6 +70,8 @@ export function ItemList({ listing, layout, paddingBottom }: ItemListProps): Rea
       renderItem={renderRow}
       keyExtractor={row => row.key}
       getItemType={row => row.type}
+      onEndReached={onEndReached}
+      onEndReachedThreshold={PRELOADED_SCREEN_COUNT}
       // A new document at the top must come into view.
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardDismissMode="on-drag"

@@ -33,7 +33,7 @@ function buildDocumentRows(documents: DocumentItem[], layout: ListLayout, column
 }
 
 export function buildListingRows(
-  { folders, documents }: ItemListing,
+  { folders, documents, documentCount }: ItemListing,
   layout: ListLayout,
   columnCount: number,
 ): ListingRow[] {
@@ -43,7 +43,7 @@ export function buildListingRows(
     folders: chunk,
   }));
   if (layout === 'list' && folders.length > 0 && documents.length > 0) {
-    rows.push({ type: 'documentCount', key: 'documentCount', documentCount: documents.length });
+    rows.push({ type: 'documentCount', key: 'documentCount', documentCount });
   }
   return rows.concat(buildDocumentRows(documents, layout, columnCount));
 }
