@@ -1,7 +1,7 @@
 const path = require('node:path');
 
 /** Packages that ship only ES modules, which Jest has to transform. */
-const ES_MODULE_PACKAGES = ['@exodus/bytes', 'nanoid', 'saxen'];
+const ES_MODULE_PACKAGES = ['@exodus/bytes', 'nanoid'];
 
 /** Jest settings for tests that need no React Native runtime. */
 const nodeProject = {

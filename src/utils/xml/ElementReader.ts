@@ -1,10 +1,10 @@
-export type XmlAttributes = Record<string, string | undefined>;
+export type XmlAttributes = Readonly<Record<string, string | undefined>>;
 
 /** Receives the content of one element while it is parsed. */
 export interface ElementReader {
   /**
    * Returns the reader for the child's content, or undefined to skip that content. `name` is the local name.
-   * Attributes are the most expensive part of a tag, so `getAttributes` parses them on demand, during this call only.
+   * `getAttributes` works during this call only.
    */
   readChild?(name: string, getAttributes: () => XmlAttributes): ElementReader | undefined;
   /** One run of text can arrive in several calls. */

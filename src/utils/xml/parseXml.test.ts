@@ -47,6 +47,18 @@ it('reads attribute values with > throughout a document of many chunks', async (
   expect(root.children.map(child => child.attributes.c)).toEqual(Array(5000).fill('>'.repeat(20)));
 });
 
+it('reads a CDATA section that spans many chunks', async () => {
+  const text = '<b>'.repeat(50_000);
+
+  expect((await parseXmlTree(`<a><![CDATA[${text}]]></a>`)).text).toBe(text);
+});
+
+it('decodes the references of a repeated tag once', async () => {
+  const root = await parseXmlTree('<a><b c="&amp;lt;"/><b c="&amp;lt;"/></a>');
+
+  expect(root.children.map(child => child.attributes.c)).toEqual(['&lt;', '&lt;']);
+});
+
 it('skips everything inside an element that has no reader', async () => {
   const ids = [];
   const rootReader = createListReader('item', attributes => void ids.push(attributes.id));
@@ -56,7 +68,7 @@ it('skips everything inside an element that has no reader', async () => {
   expect(ids).toEqual(['2']);
 });
 
-it.each(['', 'plain text', '<?xml version="1.0"?>', '<a><b></a>', '<a><b c="1'])('rejects %j', async xml => {
+it.each(['', 'plain text', '<?xml version="1.0"?>', '<a><b></a>', '<a><b c="1', '<a><b/>'])('rejects %j', async xml => {
   await expect(parseXmlTree(xml)).rejects.toThrow(XmlSyntaxError);
 });
 

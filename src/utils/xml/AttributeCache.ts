@@ -1,0 +1,22 @@
+import { decodeReferences } from './decodeReferences';
+import type { XmlAttributes } from './ElementReader';
+
+const MAX_TAG_COUNT = 10_000;
+
+/** Three quarters of a drawing's tags repeat an earlier one. They share its attributes, which saves time and memory. */
+export class AttributeCache {
+  private readonly attributesByTagText = new Map<string, XmlAttributes>();
+
+  /** `parseAttributes` returns true for a tag without attributes. */
+  getAttributes(tagText: string, parseAttributes: () => Record<string, string> | true): XmlAttributes {
+    const cachedAttributes = this.attributesByTagText.get(tagText);
+    if (cachedAttributes) return cachedAttributes;
+
+    const parsedAttributes = parseAttributes();
+    const attributes = parsedAttributes === true ? {} : parsedAttributes;
+    if (tagText.includes('&')) for (const name in attributes) attributes[name] = decodeReferences(attributes[name]);
+    if (this.attributesByTagText.size === MAX_TAG_COUNT) this.attributesByTagText.clear();
+    this.attributesByTagText.set(tagText, attributes);
+    return attributes;
+  }
+}

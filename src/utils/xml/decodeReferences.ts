@@ -1,0 +1,14 @@
+const MAX_CODE_POINT = 0x10ffff;
+const REFERENCE_PATTERN = /&(?:#x([0-9a-fA-F]+)|#([0-9]+)|(amp|apos|gt|lt|quot));/g;
+const PREDEFINED_ENTITIES: Record<string, string> = { amp: '&', apos: "'", gt: '>', lt: '<', quot: '"' };
+
+/** easysax's own decoder truncates code points above U+FFFF, and expands some HTML entities. */
+export function decodeReferences(text: string): string {
+  return text.includes('&') ? text.replace(REFERENCE_PATTERN, decodeReference) : text;
+}
+
+function decodeReference(reference: string, hexDigits?: string, decimalDigits?: string, entityName?: string): string {
+  if (entityName !== undefined) return PREDEFINED_ENTITIES[entityName];
+  const codePoint = hexDigits === undefined ? Number(decimalDigits) : parseInt(hexDigits, 16);
+  return codePoint <= MAX_CODE_POINT ? String.fromCodePoint(codePoint) : reference;
+}
