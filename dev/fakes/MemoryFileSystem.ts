@@ -1,3 +1,4 @@
+import { toBase64 } from '@exodus/bytes/base64.js';
 import { utf8fromStringLoose, utf8toStringLoose } from '@exodus/bytes/utf8.js';
 import {
   CACHE_DIRECTORY,
@@ -37,6 +38,10 @@ export class MemoryFileSystem implements FileSystem {
     return this.getFile(path).bytes.slice(offset, offset + length);
   }
 
+  async readRangeAsBase64(path: StoragePath, offset: number, length: number): Promise<string> {
+    return toBase64(await this.readRange(path, offset, length));
+  }
+
   async readText(path: StoragePath): Promise<string> {
     return utf8toStringLoose(this.getFile(path).bytes);
   }
@@ -65,6 +70,11 @@ export class MemoryFileSystem implements FileSystem {
 
   async getFileSize(path: StoragePath): Promise<number | undefined> {
     return this.filesByPath.get(path)?.bytes.length;
+  }
+
+  async areFilesEqual(path: StoragePath, otherPath: StoragePath): Promise<boolean> {
+    const [bytes, otherBytes] = [this.getFile(path).bytes, this.getFile(otherPath).bytes];
+    return bytes.length === otherBytes.length && bytes.every((byte, index) => byte === otherBytes[index]);
   }
 
   async listDirectory(path: StoragePath): Promise<DirectoryEntry[]> {

@@ -17,6 +17,8 @@ export interface FileSystem {
   readFile(path: StoragePath): Promise<Uint8Array>;
   /** Returns fewer than `length` bytes at the end of the file. */
   readRange(path: StoragePath, offset: number, length: number): Promise<Uint8Array>;
+  /** For bytes that go on to native code, which saves decoding and encoding them. */
+  readRangeAsBase64(path: StoragePath, offset: number, length: number): Promise<string>;
   readText(path: StoragePath): Promise<string>;
   /** A string is written as UTF-8. */
   writeFile(path: StoragePath, contents: Uint8Array | string): Promise<void>;
@@ -27,6 +29,8 @@ export interface FileSystem {
   removePath(path: StoragePath): Promise<void>;
   /** Returns undefined when the file does not exist. */
   getFileSize(path: StoragePath): Promise<number | undefined>;
+  /** Compares two files without reading them into JavaScript. */
+  areFilesEqual(path: StoragePath, otherPath: StoragePath): Promise<boolean>;
   /** Returns no entries when the directory does not exist. */
   listDirectory(path: StoragePath): Promise<DirectoryEntry[]>;
   /** Returns a URI that native views can load. It changes between launches, so it is never stored. */

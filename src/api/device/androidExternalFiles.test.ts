@@ -4,6 +4,7 @@ import { createAndroidExternalFile, watchAndroidIncomingFiles } from './androidE
 import { FileTooLargeError } from './ExternalFile';
 
 jest.mock('react-native-fs', () => require('../../../test/native/mocks/reactNativeFs'));
+jest.mock('react-native-blob-util', () => ({ fs: require('../../../test/native/mocks/reactNativeFs') }));
 jest.mock('react-native-device-info', () => require('react-native-device-info/jest/react-native-device-info-mock'));
 jest.mock('./specs/NativeExternalFilesAndroid', () => ({ getExternalFilesModule: () => mockModule }));
 

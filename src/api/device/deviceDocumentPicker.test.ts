@@ -4,6 +4,7 @@ import { entriesByPath } from '../../../test/native/mocks/reactNativeFs';
 import { deviceDocumentPicker } from './deviceDocumentPicker';
 
 jest.mock('react-native-fs', () => require('../../../test/native/mocks/reactNativeFs'));
+jest.mock('react-native-blob-util', () => ({ fs: require('../../../test/native/mocks/reactNativeFs') }));
 jest.mock('react-native-device-info', () => require('react-native-device-info/jest/react-native-device-info-mock'));
 jest.mock('@react-native-documents/picker', () => ({
   pick: jest.fn(async () => []),

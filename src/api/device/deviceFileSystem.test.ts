@@ -5,7 +5,10 @@ import { entriesByPath, getFSInfo, unlink } from '../../../test/native/mocks/rea
 import { deviceFileSystem as fileSystem } from './deviceFileSystem';
 
 jest.mock('react-native-fs', () => require('../../../test/native/mocks/reactNativeFs'));
+jest.mock('react-native-blob-util', () => ({ fs: require('../../../test/native/mocks/reactNativeFs') }));
 jest.mock('react-native-device-info', () => require('react-native-device-info/jest/react-native-device-info-mock'));
+
+const RNFS = require('react-native-fs');
 
 describe.each(PLATFORMS)('on %s', platform => {
   beforeEach(() => setPlatform(platform));
@@ -28,6 +31,7 @@ describe.each(PLATFORMS)('on %s', platform => {
     await fileSystem.writeFile('a.bin', Uint8Array.of(1, 2, 3, 4));
 
     expect([...(await fileSystem.readRange('a.bin', offset, length))]).toEqual(expected);
+    expect(await fileSystem.readRangeAsBase64('a.bin', offset, length)).toBe(Buffer.from(expected).toString('base64'));
   });
 
   it.each(['copyFile', 'moveFile'] as const)('replaces an existing destination in %s', async method => {
@@ -46,6 +50,38 @@ it.each(['copyFile', 'moveFile'] as const)('creates missing parent directories i
   await fileSystem[method]('source.txt', 'a/b/destination.txt');
 
   expect(await fileSystem.readText('a/b/destination.txt')).toBe('text');
+});
+
+it.each([
+  ['abc', true],
+  ['abd', false],
+])('compares the files "abc" and "%s"', async (otherText, expected) => {
+  await fileSystem.writeFile('a.txt', 'abc');
+  await fileSystem.writeFile('b.txt', otherText);
+
+  expect(await fileSystem.areFilesEqual('a.txt', 'b.txt')).toBe(expected);
+});
+
+it('leaves no partial destination when a move falls back to a copy that is interrupted', async () => {
+  await fileSystem.writeFile('temporary/a', '<svg></svg>');
+  jest.spyOn(RNFS, 'moveFile').mockImplementationOnce(async (_sourcePath, destinationPath) => {
+    await RNFS.writeFile(destinationPath, '<svg>', 'utf8');
+    throw new Error('EIO');
+  });
+
+  await expect(fileSystem.moveFile('temporary/a', 'cache/a.svg')).rejects.toThrow('EIO');
+
+  expect(await fileSystem.getFileSize('cache/a.svg')).toBeUndefined();
+});
+
+it.each([
+  [1000, /^ENOSPC/],
+  [1e9, /^ENOENT/],
+])('reports a write that iOS refuses with %i free bytes as %s', async (freeBytes, expectedMessage) => {
+  jest.spyOn(RNFS, 'writeFile').mockRejectedValueOnce(new Error('ENOENT: no such file or directory'));
+  jest.mocked(getFreeDiskStorage).mockResolvedValueOnce(freeBytes);
+
+  await expect(fileSystem.writeFile('a.bin', Uint8Array.of(1))).rejects.toThrow(expectedMessage);
 });
 
 it('stores text as UTF-8', async () => {

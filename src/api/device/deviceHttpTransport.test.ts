@@ -9,7 +9,9 @@ import { decodeFileUri } from './devicePaths';
 
 jest.mock('react-native-fs', () => require('../../../test/native/mocks/reactNativeFs'));
 jest.mock('react-native-device-info', () => require('react-native-device-info/jest/react-native-device-info-mock'));
-jest.mock('react-native-blob-util', () => ({ fs: { slice: jest.fn() } }));
+jest.mock('react-native-blob-util', () => ({
+  fs: { ...require('../../../test/native/mocks/reactNativeFs'), slice: jest.fn() },
+}));
 // React Native's own XMLHttpRequest runs on top of this stand-in for the native module.
 jest.mock('react-native/Libraries/Network/RCTNetworking', () => {
   const EventEmitter = require('react-native/Libraries/vendor/emitter/EventEmitter').default;

@@ -5,6 +5,7 @@ import { FileTooLargeError } from './ExternalFile';
 import { createIosExternalFile, watchIosIncomingFiles } from './iosExternalFiles';
 
 jest.mock('react-native-fs', () => require('../../../test/native/mocks/reactNativeFs'));
+jest.mock('react-native-blob-util', () => ({ fs: require('../../../test/native/mocks/reactNativeFs') }));
 jest.mock('react-native-device-info', () => require('react-native-device-info/jest/react-native-device-info-mock'));
 
 const INBOX_PATH = '/documents/Inbox/図面 50%.vsdx';

@@ -1,4 +1,3 @@
-import { toBase64 } from '@exodus/bytes/base64.js';
 import type { FileSystem } from '../device/FileSystem';
 import type { AppMethods } from './bridge/protocol';
 import type { RpcHandlers } from './bridge/RpcEndpoint';
@@ -17,7 +16,7 @@ export function createAppHandlers(fileSystem: FileSystem, registry: DocumentRegi
     },
 
     async readDocumentRange({ documentId, offset, length }) {
-      return toBase64(await fileSystem.readRange(registry.getSource(documentId).path, offset, length));
+      return fileSystem.readRangeAsBase64(registry.getSource(documentId).path, offset, length);
     },
 
     async readPdfScript() {

@@ -3,8 +3,6 @@ import { getNameKey } from '../../utils/names/itemName';
 import { selectDocuments, type Document } from '../database/documentRepository';
 import type { StoreContext } from '../StoreContext';
 
-const CHUNK_BYTES = 512 * 1024;
-
 /** Finds a document with the bytes of the file at `path` that is called `name`, or was when it was imported. */
 export async function findIdenticalDocument(
   { database, services }: StoreContext,
@@ -28,11 +26,5 @@ async function hasSameBytes(
   { filePath, sizeBytes }: Document,
   otherPath: StoragePath,
 ): Promise<boolean> {
-  if ((await fileSystem.getFileSize(filePath)) !== sizeBytes) return false;
-  for (let offset = 0; offset < sizeBytes; offset += CHUNK_BYTES) {
-    const chunk = await fileSystem.readRange(filePath, offset, CHUNK_BYTES);
-    const otherChunk = await fileSystem.readRange(otherPath, offset, CHUNK_BYTES);
-    if (chunk.some((byte, index) => byte !== otherChunk[index])) return false;
-  }
-  return true;
+  return (await fileSystem.getFileSize(filePath)) === sizeBytes && fileSystem.areFilesEqual(filePath, otherPath);
 }

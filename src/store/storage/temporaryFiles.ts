@@ -10,19 +10,27 @@ export async function withTemporaryPath<Result>(
   try {
     return await task(temporaryPath);
   } finally {
-    // A failed removal must not replace the outcome of `task`. The next startup repeats it.
-    await fileSystem.removePath(temporaryPath).catch(() => undefined);
+    await removeTemporaryFile(fileSystem, temporaryPath);
   }
 }
 
 /** Afterwards, `path` holds either all of `contents` or what it held before. */
-export function writeFileAtomically(
+export async function writeFileAtomically(
   fileSystem: FileSystem,
   path: StoragePath,
   contents: Uint8Array | string,
 ): Promise<void> {
-  return withTemporaryPath(fileSystem, async temporaryPath => {
+  const temporaryPath = createTemporaryPath();
+  try {
     await fileSystem.writeFile(temporaryPath, contents);
     await fileSystem.moveFile(temporaryPath, path);
-  });
+  } catch (error) {
+    await removeTemporaryFile(fileSystem, temporaryPath);
+    throw error;
+  }
+}
+
+/** A failed removal must not replace the caller's outcome. The next startup repeats it. */
+function removeTemporaryFile(fileSystem: FileSystem, temporaryPath: StoragePath): Promise<void> {
+  return fileSystem.removePath(temporaryPath).catch(() => undefined);
 }

@@ -1,4 +1,5 @@
 // react-native-fs in memory, with the platform differences of its patched native source.
+import { createHash } from 'node:crypto';
 import path from 'node:path';
 import { Platform } from 'react-native';
 
@@ -33,8 +34,11 @@ function describeEntry(entryPath: string) {
 
 export const exists = async (entryPath: string) => entriesByPath.has(entryPath);
 export const stat = async (entryPath: string) => describeEntry(entryPath);
-export const readFile = async (filePath: string) => getEntry(filePath).toString('base64');
+export const readFile = async (filePath: string, encoding: BufferEncoding = 'base64') =>
+  getEntry(filePath).toString(encoding);
 export const readFileAssets = (assetPath: string) => readFile(`apk:${assetPath}`);
+export const hash = async (filePath: string, algorithm: string) =>
+  createHash(algorithm).update(getEntry(filePath)).digest('hex');
 export const getFSInfo = jest.fn();
 
 export async function mkdir(directoryPath: string) {
