@@ -4,6 +4,7 @@ import { useStore } from 'zustand';
 import { canOpenDocument, type Document } from '../../store/database/documentRepository';
 import type { ImportEntry } from '../../store/import/ImportQueue';
 import { useAppStore } from '../hooks/useAppStore';
+import { useBackgroundRenderingPause } from '../hooks/useBackgroundRenderingPause';
 import { ImportSheet } from './ImportSheet';
 import { useOpenImportedDocument } from './useOpenImportedDocument';
 import { useStartImport } from './useStartImport';
@@ -22,6 +23,10 @@ export function ImportHost(): ReactElement {
   const openDocument = useOpenImportedDocument();
   const entries = useStore(imports.entries);
   const documentToOpen = getDocumentToOpen(entries);
+  // The viewer continues this pause until it shows the page.
+  useBackgroundRenderingPause(
+    documentToOpen !== undefined || (entries.length === 1 && entries[0].state.status === 'reading'),
+  );
 
   useEffect(
     () =>

@@ -30,9 +30,13 @@ interface DiagramViewerProps {
   initialTarget: ViewportTarget;
   /** Opens Find with this query. */
   searchText: string | undefined;
+  /** Other pages load only after `onPageReady`, so that they do not delay the first one. */
+  isFirstPageReady: boolean;
+  onPageReady(): void;
 }
 
-export function DiagramViewer({ diagram, initialTarget, searchText }: DiagramViewerProps): ReactElement {
+export function DiagramViewer(props: DiagramViewerProps): ReactElement {
+  const { diagram, initialTarget, searchText, isFirstPageReady, onPageReady } = props;
   const { document, pages } = diagram;
   const { t } = useTranslation('viewer');
   const screenNavigation = useNavigation<RootNavigation>();
@@ -148,11 +152,13 @@ export function DiagramViewer({ diagram, initialTarget, searchText }: DiagramVie
             diagram={diagram}
             initialTarget={initialTarget}
             currentPageIndex={currentPageIndex}
+            loadsNeighbors={isFirstPageReady}
             matches={find.matches}
             currentMatch={find.currentMatch}
             selection={selection}
             onReport={actions.openReport}
             onTap={handleTap}
+            onPageReady={onPageReady}
             onPageChange={navigation.onPageChange}
             onPositionChange={navigation.onPositionChange}
           />

@@ -15,18 +15,23 @@ type ForwardedProps = Omit<ViewportProps, 'mode' | 'pages' | 'accessibilityLabel
 interface DiagramViewportProps extends ForwardedProps, MarkedObjects {
   diagram: ViewedDiagram;
   currentPageIndex: number;
+  loadsNeighbors: boolean;
   onReport(): void;
 }
 
 /** The viewport, supplied with the drawings of the current page and its neighbors. */
 export function DiagramViewport(props: DiagramViewportProps): ReactElement {
-  const { diagram, currentPageIndex, matches, currentMatch, selection, onReport, ...viewportProps } = props;
+  const { diagram, currentPageIndex, loadsNeighbors, matches, currentMatch, selection, onReport, ...viewportProps } =
+    props;
   const { document, pages } = diagram;
   const { t } = useTranslation('viewer');
   const store = useAppStore();
 
   // Pages that are not in the cache are drawn in this order.
-  const loadedPageIndexes = [0, 1, -1].map(offset => currentPageIndex + offset).filter(pageIndex => pageIndex in pages);
+  const pageOffsets = loadsNeighbors ? [0, 1, -1] : [0];
+  const loadedPageIndexes = pageOffsets
+    .map(offset => currentPageIndex + offset)
+    .filter(pageIndex => pageIndex in pages);
   const sourceQueries = useQueries({
     queries: loadedPageIndexes.map(pageIndex => getPageSourceQuery(store, document, pageIndex)),
   });

@@ -1,7 +1,8 @@
 import { useQuery } from '@tanstack/react-query';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { getViewPositionQuery } from '../../store/viewState/viewPosition';
 import { useAppStore } from '../hooks/useAppStore';
+import { useBackgroundRenderingPause } from '../hooks/useBackgroundRenderingPause';
 import type { RootScreenProps } from '../navigation/routes';
 import { DiagramLoader } from './DiagramLoader';
 import { DiagramViewer } from './DiagramViewer';
@@ -13,10 +14,20 @@ export function ViewerScreen({ route }: RootScreenProps<'Viewer'>): ReactElement
   const { data: storedPosition, isPending } = useQuery(getViewPositionQuery(useAppStore(), documentId));
   // Find starts at the current page, and a search result in Files shows the document's first match.
   const initialTarget = storedPosition && searchText === undefined ? storedPosition : FIRST_PAGE_TARGET;
+  const [isFirstPageReady, setIsFirstPageReady] = useState(false);
+  useBackgroundRenderingPause(!isFirstPageReady);
   return (
     <DiagramLoader documentId={documentId}>
       {diagram =>
-        !isPending && <DiagramViewer diagram={diagram} initialTarget={initialTarget} searchText={searchText} />
+        !isPending && (
+          <DiagramViewer
+            diagram={diagram}
+            initialTarget={initialTarget}
+            searchText={searchText}
+            isFirstPageReady={isFirstPageReady}
+            onPageReady={() => setIsFirstPageReady(true)}
+          />
+        )
       }
     </DiagramLoader>
   );

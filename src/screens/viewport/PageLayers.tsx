@@ -19,7 +19,7 @@ import type { ViewportPage, ViewportProps } from './ViewportProps';
 
 const INDICATOR_SIZE = { width: 28, height: 28 };
 
-export interface PageLayersProps extends Pick<ViewportProps, 'renderPageOverlay'> {
+export interface PageLayersProps extends Pick<ViewportProps, 'renderPageOverlay' | 'onPageReady'> {
   page: ViewportPage;
   pageIndex: number;
   layout: ViewportLayout;
@@ -30,7 +30,7 @@ export interface PageLayersProps extends Pick<ViewportProps, 'renderPageOverlay'
 
 /** One page under one animated transform: paper, base image, overlay, and a detail tile with its own overlay. */
 export function PageLayers(props: PageLayersProps): ReactElement {
-  const { page, pageIndex, layout, report, isVisible, renderPageOverlay, onError } = props;
+  const { page, pageIndex, layout, report, isVisible, renderPageOverlay, onPageReady, onError } = props;
   const priority = isVisible ? 'visible' : 'background';
   const documentPromise = useRasterDocument(page.source, priority);
   const tileProps = {
@@ -63,7 +63,10 @@ export function PageLayers(props: PageLayersProps): ReactElement {
           {...tileProps}
           testID="base-tile"
           plan={basePlan}
-          onDrawn={() => setIsDrawn(true)}
+          onDrawn={() => {
+            setIsDrawn(true);
+            onPageReady?.();
+          }}
           onError={onError}
         />
         <TileFrame plan={basePlan}>{renderOverlay(basePlan)}</TileFrame>

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { clamp } from '../../utils/graphics/geometry';
 import { getPageFrame } from '../../utils/viewport/camera';
 import { createThemedStyles } from '../theme/appTheme';
@@ -17,8 +17,13 @@ export function PageView({ renderFailedPage, ...props }: PageViewProps): ReactEl
   const styles = useStyles();
   const [failedPath, setFailedPath] = useState<string>();
   const hasDrawError = failedPath !== undefined && failedPath === page.source?.path;
-  if (!page.hasFailed && !hasDrawError)
-    return <PageLayers {...props} onError={() => setFailedPath(page.source?.path)} />;
+  const hasFailed = page.hasFailed || hasDrawError;
+  const notifyPageReady = useEffectEvent(() => props.onPageReady?.());
+  useEffect(() => {
+    if (hasFailed) notifyPageReady();
+  }, [hasFailed]);
+
+  if (!hasFailed) return <PageLayers {...props} onError={() => setFailedPath(page.source?.path)} />;
 
   const { width, height } = getPageFrame(layout, pageIndex);
   const { contentArea } = layout;

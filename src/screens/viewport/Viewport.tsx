@@ -104,6 +104,7 @@ export function Viewport(props: ViewportProps): ReactElement {
                 isVisible={isVisible}
                 renderPageOverlay={props.renderPageOverlay}
                 renderFailedPage={props.renderFailedPage}
+                onPageReady={props.onPageReady}
               />
             );
           })}

@@ -96,6 +96,8 @@ export interface ViewportProps {
   renderFailedPage(pageIndex: number, retry?: () => void): ReactNode;
   /** A single tap that no tool claimed, on or beside a page. */
   onTap?(touch: ViewportTouch): void;
+  /** Called whenever a page has been drawn, or replaced by `renderFailedPage`. */
+  onPageReady?(): void;
   /** Called on mount, and whenever another page becomes the current one, also during a scroll. */
   onPageChange?(pageIndex: number): void;
   /** Called on mount, and after each gesture or command with the position at which it ends. */

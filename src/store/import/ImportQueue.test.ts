@@ -85,6 +85,14 @@ describe('large files', () => {
 });
 
 describe('storage', () => {
+  it('reads the imported file once', async () => {
+    const readFileSpy = jest.spyOn(store.services.fileSystem, 'readFile');
+
+    await importDocument(store);
+
+    expect(readFileSpy).toHaveBeenCalledTimes(1);
+  });
+
   it.each([
     [49_999_999, 1000, 'stopped'],
     [50_000_000, 1000, 'imported'],

@@ -7,6 +7,7 @@ import { identifyFile, type FileIdentity } from '../../utils/visio/identifyFile'
 import { getDocument, type Document } from '../database/documentRepository';
 import { deleteRowsAndFiles } from '../files/deleteItems';
 import type { LibraryContext } from '../files/LibraryContext';
+import type { PrepareOptions } from '../pages/PageStore';
 import { addDocument, type NewDocumentFields } from '../storage/addDocument';
 import { checkFreeStorage, isStorageFullError } from '../storage/freeStorage';
 import { withTemporaryPath } from '../storage/temporaryFiles';
@@ -93,23 +94,28 @@ async function importCopy(
   path: StoragePath,
   signal: AbortSignal,
 ): Promise<ImportResult> {
-  const identity = await identifyStoredFile(context.services.fileSystem, path, request.name.fileName);
-  if (identity.status === 'rejected') return identity;
-
   const existingDocument =
     request.isFromOtherApp && (await findIdenticalDocument(context, path, request.name.baseName));
   if (existingDocument) return { status: 'existing', document: existingDocument };
 
+  const { identity, fileBytes } = await identifyStoredFile(context.services.fileSystem, path, request.name.fileName);
+  if (identity.status === 'rejected') return identity;
+
   const document = await addDocument(context, path, getDocumentFields(request, identity));
-  return { status: 'imported', document: await prepareOrDelete(context, document, signal) };
+  return { status: 'imported', document: await prepareOrDelete(context, document, { signal, fileBytes }) };
 }
 
-/** A PDF or a .vdx is known by its first bytes, which saves reading up to 100 MB. */
-async function identifyStoredFile(fileSystem: FileSystem, path: StoragePath, fileName: string): Promise<FileIdentity> {
+/** A PDF or a .vdx is known by its first bytes, which saves reading up to 100 MB. The others return `fileBytes`. */
+async function identifyStoredFile(
+  fileSystem: FileSystem,
+  path: StoragePath,
+  fileName: string,
+): Promise<{ identity: FileIdentity; fileBytes?: Uint8Array }> {
   const headIdentity = await identifyFile(fileName, await fileSystem.readRange(path, 0, HEAD_BYTES));
   if (headIdentity.status === 'accepted' && (headIdentity.kind === 'pdf' || headIdentity.kind === 'vdx'))
-    return headIdentity;
-  return identifyFile(fileName, await fileSystem.readFile(path));
+    return { identity: headIdentity };
+  const fileBytes = await fileSystem.readFile(path);
+  return { identity: await identifyFile(fileName, fileBytes), fileBytes };
 }
 
 function getDocumentFields(
@@ -128,14 +134,19 @@ function getDocumentFields(
   return { ...fields, parseStatus: 'unsupported', parseError: identity.problem, visioVersion: identity.visioVersion };
 }
 
-async function prepareOrDelete(context: LibraryContext, document: Document, signal: AbortSignal): Promise<Document> {
+async function prepareOrDelete(
+  context: LibraryContext,
+  document: Document,
+  options: PrepareOptions,
+): Promise<Document> {
+  const { signal } = options;
   try {
-    if (document.parseStatus === 'pending') await context.pages.prepareDocument(document.id, { signal });
+    if (document.parseStatus === 'pending') await context.pages.prepareDocument(document.id, options);
     throwIfAborted(signal);
     return await getDocument(context.database, document.id);
   } catch (error) {
     // The file is stored whole. It stays `pending`, and opening it draws the first page again.
-    if (error instanceof EnvironmentError && !signal.aborted) return document;
+    if (error instanceof EnvironmentError && !signal?.aborted) return document;
     await deleteRowsAndFiles(context, [document.id]);
     throw error;
   }

@@ -9,8 +9,8 @@ const MAX_OPEN_DIAGRAM_COUNT = 2;
 
 export interface DiagramTaskScope {
   document: Document;
-  /** Parses the file, unless it is still open from an earlier task. */
-  loadDiagram(): Promise<Diagram>;
+  /** Parses the file, unless it is still open from an earlier task. `fileBytes` saves reading it. */
+  loadDiagram(fileBytes?: Uint8Array): Promise<Diagram>;
   signal: AbortSignal;
 }
 
@@ -41,7 +41,7 @@ export class DiagramTaskQueue {
     const scope = {
       document,
       signal,
-      loadDiagram: () => this.loadDiagram(document, signal),
+      loadDiagram: fileBytes => this.loadDiagram(document, signal, fileBytes),
     } satisfies DiagramTaskScope;
     const resultPromise = this.queue.runTask(() => task(scope), signal);
     const queuedTask = { documentId: document.id, controller, resultPromise };
@@ -65,19 +65,23 @@ export class DiagramTaskQueue {
     this.openDiagrams = [];
   }
 
-  private async loadDiagram(document: Document, signal: AbortSignal): Promise<Diagram> {
+  private async loadDiagram(document: Document, signal: AbortSignal, fileBytes?: Uint8Array): Promise<Diagram> {
     const openEntry = this.openDiagrams.find(entry => entry.documentId === document.id);
     this.openDiagrams = this.openDiagrams.filter(entry => entry !== openEntry).slice(1 - MAX_OPEN_DIAGRAM_COUNT);
-    const diagram = openEntry?.diagram ?? (await this.parseFile(document, signal));
+    const diagram = openEntry?.diagram ?? (await this.parseFile(document, signal, fileBytes));
     this.openDiagrams.push({ documentId: document.id, diagram });
     return diagram;
   }
 
-  private async parseFile({ id, kind, filePath }: Document, signal: AbortSignal): Promise<Diagram> {
+  private async parseFile(
+    { id, kind, filePath }: Document,
+    signal: AbortSignal,
+    fileBytes?: Uint8Array,
+  ): Promise<Diagram> {
     if (kind === 'pdf') throw new TypeError(`documentId ${id} has kind pdf, expected a diagram`);
     const { openDiagram } = await import('../../utils/visio/openDiagram');
     const environment = await this.context.loadEngineEnvironment();
-    const bytes = await this.context.services.fileSystem.readFile(filePath);
+    const bytes = fileBytes ?? (await this.context.services.fileSystem.readFile(filePath));
     return runEngineStep(this.context.database, id, 'open', () => openDiagram(bytes, kind, environment, signal));
   }
 }

@@ -112,6 +112,21 @@ describe('preparing a diagram', () => {
     expect((await prepareAllPages(store, id)).parseStatus).toBe('failed');
   });
 
+  it('renders the other pages only after a pause has ended', async () => {
+    const store = await createTestStore();
+    const document = await addPendingDiagram(store);
+    const endPause = store.pages.pauseBackgroundRendering();
+
+    await store.pages.prepareDocument(document.id);
+    await store.services.yieldToEventLoop();
+    await store.pages.getRasterSource(document, 2);
+    expect(await listRenderStatuses(store, document.id)).toEqual(['ok', 'pending', 'ok']);
+
+    endPause();
+    await store.pages.waitUntilIdle();
+    expect(await listRenderStatuses(store, document.id)).toEqual(['ok', 'ok', 'ok']);
+  });
+
   it('renders no further page after releaseDocument', async () => {
     const store = await createTestStore();
     const { id } = await addPendingDiagram(store);

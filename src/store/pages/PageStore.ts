@@ -21,6 +21,11 @@ interface TaskOptions {
   signal?: AbortSignal;
 }
 
+export interface PrepareOptions extends TaskOptions {
+  /** The contents of the document's file, from a caller that has read them already. */
+  fileBytes?: Uint8Array;
+}
+
 /** Takes documents from `pending` to their final status, and serves their pages from a cache that it rebuilds. */
 export class PageStore {
   /** Has an entry for each document whose remaining pages are rendering in the background. */
@@ -28,6 +33,7 @@ export class PageStore {
   readonly diagramTasks: DiagramTaskQueue;
   private readonly backgroundQueue = new SerialQueue();
   private readonly backgroundControllers = new Map<string, AbortController>();
+  private readonly backgroundPauses = new Set<Promise<void>>();
   private readonly unsubscribeForeground: () => void;
 
   constructor(private readonly context: StoreContext) {
@@ -40,12 +46,17 @@ export class PageStore {
    * Resolves once the document can be opened or is `failed`. Its other pages then render in the background. After a
    * storage fault or an `EnvironmentError` the document stays `pending`, and another call continues from there.
    */
-  async prepareDocument(documentId: string, { signal }: TaskOptions = {}): Promise<void> {
+  async prepareDocument(documentId: string, { signal, fileBytes }: PrepareOptions = {}): Promise<void> {
+    if (this.backgroundControllers.has(documentId)) return;
     const document = await getDocument(this.context.database, documentId);
     if (document.parseStatus !== 'pending') return;
     if (document.kind === 'pdf') return recordPdfPageCount(this.context, document, signal);
 
-    const pageCount = await this.diagramTasks.runTask(document, scope => this.renderFirstPage(scope), signal);
+    const pageCount = await this.diagramTasks.runTask(
+      document,
+      scope => this.renderFirstPage(scope, fileBytes),
+      signal,
+    );
     if (pageCount === 1) await recordFinalStatus(this.context, documentId);
     if (pageCount > 1 && !this.backgroundControllers.has(documentId)) this.renderInBackground(document, pageCount);
   }
@@ -87,6 +98,20 @@ export class PageStore {
     return JSON.parse(await this.context.services.fileSystem.readText(path));
   }
 
+  /**
+   * Starts no further background page until the returned function is called. Showing a page takes many calls to native
+   * code in series, and the reply to each would wait for a time slice of the engine.
+   */
+  pauseBackgroundRendering(): () => void {
+    let endPause: () => void;
+    const pause = new Promise<void>(resolve => (endPause = resolve));
+    this.backgroundPauses.add(pause);
+    return () => {
+      this.backgroundPauses.delete(pause);
+      endPause();
+    };
+  }
+
   /** Stops all work on a document, so that nothing writes into its directories after they are removed. */
   async releaseDocument(documentId: string): Promise<void> {
     this.backgroundControllers.get(documentId)?.abort();
@@ -118,9 +143,10 @@ export class PageStore {
   }
 
   /** Returns the page count, which is 0 for a file that cannot be opened. */
-  private async renderFirstPage(scope: DiagramTaskScope): Promise<number> {
+  private async renderFirstPage(scope: DiagramTaskScope, fileBytes?: Uint8Array): Promise<number> {
     const storedPages = await listPages(this.context.database, scope.document.id);
-    const pageCount = storedPages.length > 0 ? storedPages.length : await recordPageList(this.context, scope);
+    const pageCount =
+      storedPages.length > 0 ? storedPages.length : await recordPageList(this.context, scope, fileBytes);
     if (pageCount === 0) return 0;
     await writeComments(this.context, scope);
     await this.renderIfPending(scope, 0);
@@ -147,6 +173,7 @@ export class PageStore {
     await this.backgroundQueue.runTask(async () => {
       try {
         for (let pageIndex = 1; pageIndex < pageCount; pageIndex++) {
+          while (this.backgroundPauses.size > 0) await Promise.all(this.backgroundPauses);
           await this.diagramTasks.runTask(document, scope => this.renderIfPending(scope, pageIndex), controller.signal);
           this.progress.setState({ [document.id]: { renderedPageCount: pageIndex + 1, pageCount } });
         }

@@ -41,9 +41,10 @@ export async function recordPdfPageCount(
 export async function recordPageList(
   context: StoreContext,
   { document, loadDiagram }: DiagramTaskScope,
+  fileBytes?: Uint8Array,
 ): Promise<number> {
   try {
-    const { pages, visioVersion } = await loadDiagram();
+    const { pages, visioVersion } = await loadDiagram(fileBytes);
     await context.database.runTransaction([
       buildDocumentUpdate(document.id, {
         parseStatus: 'pending',
