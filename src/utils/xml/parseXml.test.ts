@@ -69,7 +69,7 @@ it('skips everything inside an element that has no reader', async () => {
 });
 
 it.each(['', 'plain text', '<?xml version="1.0"?>', '<a><b></a>', '<a><b c="1', '<a><b/>'])('rejects %j', async xml => {
-  await expect(parseXmlTree(xml)).rejects.toThrow(XmlSyntaxError);
+  await expect(parseXml(xml, {})).rejects.toThrow(XmlSyntaxError);
 });
 
 it('stops when the signal is aborted', async () => {

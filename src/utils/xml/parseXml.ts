@@ -13,7 +13,13 @@ const CHUNK_LENGTH = 32 * 1024;
  * expanded. When this rejects with `XmlSyntaxError`, the readers have received everything before the error.
  */
 export async function parseXml(xml: string, documentReader: ElementReader, timeSlicer?: TimeSlicer): Promise<void> {
-  const parser = createParser(documentReader);
+  let hasRootElement = false;
+  const parser = createParser({
+    readChild(name, getAttributes) {
+      hasRootElement = true;
+      return documentReader.readChild?.(name, getAttributes);
+    },
+  });
   let startIndex = 0;
   while (startIndex < xml.length) {
     // A chunk ends before a tag, so that it splits no line break.
@@ -24,6 +30,7 @@ export async function parseXml(xml: string, documentReader: ElementReader, timeS
     if (timeSlicer?.isSliceExpired()) await timeSlicer.startNextSlice();
   }
   parser.end();
+  if (!hasRootElement) throw new XmlSyntaxError('XML has no root element');
 }
 
 function createParser(documentReader: ElementReader): Parser {

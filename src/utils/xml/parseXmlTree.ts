@@ -1,13 +1,11 @@
 import { getLocalName, type ElementReader, type XmlAttributes } from './ElementReader';
 import { parseXml } from './parseXml';
 import type { XmlElement } from './XmlElement';
-import { XmlSyntaxError } from './XmlSyntaxError';
 
 /** Returns the root element of a small document. Large documents go through `parseXml`, which builds no tree. */
 export async function parseXmlTree(xml: string): Promise<XmlElement> {
   const document: XmlElement = { name: '', attributes: {}, children: [], text: '' };
   await parseXml(xml, new TreeReader(document));
-  if (document.children.length === 0) throw new XmlSyntaxError('XML has no root element');
   return document.children[0];
 }
 
