@@ -1,13 +1,13 @@
+import { deflateSync } from 'node:zlib';
 import sharp, { type Sharp } from 'sharp';
 import { getErrorMessage } from '../../src/utils/errors';
-import { decodeDib } from '../../src/utils/images/decodeDib';
+import { decodePixels } from '../../src/utils/images/decodePixels';
 import { detectPictureFormat } from '../../src/utils/images/detectPictureFormat';
-import { readBmpFile } from '../../src/utils/images/dib';
+import { encodePng } from '../../src/utils/images/encodePng';
 import { ImageFormatError } from '../../src/utils/images/ImageFormatError';
 import type { ImageProcessor, TranscodeOptions } from '../../src/utils/images/ImageProcessor';
 import {
-  applyToneCurve,
-  convertToGrayscale,
+  adjustColors,
   getDownscaledSize,
   splitImageSamples,
   type RgbaPixels,
@@ -17,41 +17,44 @@ import { throwIfAborted } from '../../src/utils/tasks/abort';
 
 const JPEG_QUALITY = 90;
 
-function openImage(bytes: Uint8Array): Sharp {
-  if (detectPictureFormat(bytes) !== 'bmp') {
+function openImage(bytes: Uint8Array, options: TranscodeOptions): Sharp {
+  const format = detectPictureFormat(bytes);
+  // sharp has no BMP decoder, and its TIFF decoder would hide the faults of the app's.
+  if (format !== 'bmp' && format !== 'tiff') {
     return sharp(bytes, { autoOrient: true, failOn: 'error', limitInputPixels: LIMITS.imagePixels });
   }
-  // sharp has no BMP decoder.
-  const { data, width, height } = decodeDib(readBmpFile(bytes));
+  const { data, width, height } = decodePixels(bytes, options);
   return sharp(data, { raw: { width, height, channels: 4 } });
 }
 
-async function decodePixels(bytes: Uint8Array, { maxLongSidePx, signal }: TranscodeOptions): Promise<RgbaPixels> {
-  throwIfAborted(signal);
+async function readPixels(bytes: Uint8Array, options: TranscodeOptions): Promise<RgbaPixels> {
+  throwIfAborted(options.signal);
   try {
-    const image = openImage(bytes);
-    const { width, height } = getDownscaledSize((await image.metadata()).autoOrient, maxLongSidePx);
+    const image = openImage(bytes, options);
+    const { width, height } = getDownscaledSize((await image.metadata()).autoOrient, options.maxLongSidePx);
     const data = await image.resize(width, height, { fit: 'fill' }).toColorspace('srgb').ensureAlpha().raw().toBuffer();
+    adjustColors({ data, width, height }, options);
     return { data, width, height };
   } catch (error) {
     throw new ImageFormatError(getErrorMessage(error));
   }
 }
 
+function compressBytes(bytes: Uint8Array): Uint8Array {
+  return new Uint8Array(deflateSync(bytes));
+}
+
 /** The `ImageProcessor` of scripts and tests. */
 export const nodeImageProcessor: ImageProcessor = {
   async transcodeImage(bytes, options) {
-    const pixels = await decodePixels(bytes, options);
-    if (options.toneCurve) applyToneCurve(pixels, options.toneCurve);
-    if (options.isGrayscale) convertToGrayscale(pixels);
+    const pixels = await readPixels(bytes, options);
+    if (detectPictureFormat(bytes) !== 'jpeg') return encodePng(pixels, compressBytes);
     const { data, width, height } = pixels;
-    const image = sharp(data, { raw: { width, height, channels: 4 } });
-    const isJpeg = detectPictureFormat(bytes) === 'jpeg';
-    const encodedBytes = await (isJpeg ? image.jpeg({ quality: JPEG_QUALITY }) : image.png()).toBuffer();
-    return { mimeType: isJpeg ? 'image/jpeg' : 'image/png', bytes: new Uint8Array(encodedBytes), width, height };
+    const image = sharp(data, { raw: { width, height, channels: 4 } }).jpeg({ quality: JPEG_QUALITY });
+    return { mimeType: 'image/jpeg', bytes: new Uint8Array(await image.toBuffer()), width, height };
   },
 
   async extractSamples(bytes, options) {
-    return splitImageSamples(await decodePixels(bytes, options), options.isGrayscale);
+    return splitImageSamples(await readPixels(bytes, options), compressBytes, options.isGrayscale);
   },
 };

@@ -1,6 +1,10 @@
+import { randomBytes } from 'node:crypto';
 import { inflateSync } from 'node:zlib';
 import sharp, { type Color, type Sharp } from 'sharp';
+import { ALPHA_32_BIT_MASKS, readDib } from '../../src/utils/images/dib';
 import type { TranscodeOptions } from '../../src/utils/images/ImageProcessor';
+import { writeBmpFile } from '../../src/utils/images/writeBmpFile';
+import { BLUE, buildBmp, buildColorDib, buildDib, decodeColors, packDib, RED } from '../builders/pictures/bitmaps';
 import { rasterizer } from '../support/rasterizer/browserRasterizer';
 import { decodeImage } from '../support/rasterizer/decodeImage';
 
@@ -12,10 +16,10 @@ function createImage(width: number, height: number, background: Color = 'red') {
 
 async function processImage(
   methodName: 'transcodeImage' | 'extractSamples',
-  image: Sharp,
+  image: Sharp | Uint8Array,
   options?: Partial<TranscodeOptions>,
 ) {
-  const bytes = new Uint8Array(await image.toBuffer());
+  const bytes = new Uint8Array('toBuffer' in image ? await image.toBuffer() : image);
   return rasterizer.callService('imageProcessor', methodName, bytes, { maxLongSidePx: 2048, ...options });
 }
 
@@ -71,6 +75,59 @@ it('extracts color and alpha samples', async () => {
 
   expect([...inflateSync(colorBytes)]).toEqual([255, 0, 0, 255, 0, 0]);
   expect([...inflateSync(alphaBytes)]).toEqual([51, 51]);
+});
+
+it('moves an image of several chunks across the bridge in both directions', async () => {
+  const samples = randomBytes(3 * 600 * 600);
+
+  const result = await processImage(
+    'transcodeImage',
+    sharp(samples, { raw: { width: 600, height: 600, channels: 3 } }).png(),
+  );
+
+  expect((await sharp(result.bytes).raw().toBuffer()).equals(samples)).toBe(true);
+});
+
+it.each(['lzw', 'deflate'] as const)('decodes a TIFF with %s compression', async compression => {
+  const result = await processImage('transcodeImage', createImage(1, 1).tiff({ compression }));
+
+  expect(await decodeColors(result.bytes)).toEqual(['#ff0000ff']);
+});
+
+it.each([
+  ['a palette', { bitsPerPixel: 1, colorTable: [BLUE, RED], rows: [[0x80]] }],
+  ['runs', { bitsPerPixel: 8, compression: 1, colorTable: [RED], rows: [[1, 0, 0, 1]] }],
+  ['16 bits', { bitsPerPixel: 16, rows: [[0x00, 0x7c]] }],
+  ['24 bits', { bitsPerPixel: 24, rows: [[0, 0, 255]] }],
+  ['32 bits', { bitsPerPixel: 32, rows: [[0, 0, 255, 7]] }],
+])("decodes the engine's BMP file with %s", async (_, options) => {
+  const result = await processImage(
+    'transcodeImage',
+    writeBmpFile(readDib(packDib(buildDib({ width: 1, ...options })))),
+  );
+
+  expect(await decodeColors(result.bytes)).toEqual(['#ff0000ff']);
+});
+
+it.each([
+  [false, 255],
+  [true, 51],
+])('decodes the alpha channel of a BMP file with hasPremultipliedAlpha %s', async (hasPremultipliedAlpha, red) => {
+  const dib = readDib(packDib(buildDib({ width: 4, bitsPerPixel: 32, rows: [Array(4).fill([0, 0, red, 51]).flat()] })));
+  const bytes = writeBmpFile({ ...dib, channelMasks: ALPHA_32_BIT_MASKS });
+
+  const result = await processImage('transcodeImage', bytes, { transparency: { hasPremultipliedAlpha } });
+
+  expect(await decodeColors(result.bytes)).toEqual(Array(4).fill('#ff000033'));
+});
+
+it.each([
+  ['a transparent color', { transparency: { transparentColor: BLUE } }],
+  ['a mask', { maskBytes: new Uint8Array(buildBmp(buildColorDib([[0xffffff, 0]]))) }],
+])('applies %s to a BMP file', async (_, options) => {
+  const result = await processImage('transcodeImage', buildBmp(buildColorDib([[RED, BLUE]])), options);
+
+  expect(await decodeColors(result.bytes)).toEqual(['#ff0000ff', '#00000000']);
 });
 
 it('rejects bytes that are not an image', async () => {

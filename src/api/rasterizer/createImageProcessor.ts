@@ -1,33 +1,56 @@
-import { fromBase64, toBase64 } from '@exodus/bytes/base64.js';
 import { EnvironmentError, getErrorMessage } from '../../utils/errors';
 import { detectPictureFormat } from '../../utils/images/detectPictureFormat';
 import { ImageFormatError } from '../../utils/images/ImageFormatError';
-import type { ImageProcessor } from '../../utils/images/ImageProcessor';
+import type { ImageProcessor, TranscodeOptions } from '../../utils/images/ImageProcessor';
 import { AbortError } from '../../utils/tasks/abort';
+import { ChunkTransfer } from './bridge/ChunkTransfer';
+import type { ImageRequest, WebViewMethods } from './bridge/protocol';
+import type { RpcClient } from './bridge/RpcEndpoint';
 import type { WebViewConnection } from './bridge/WebViewConnection';
 
-/** Only the browser's refusal to decode says something about the image. A timeout or a terminated process does not. */
+/** Only a refusal to decode says something about the image. A timeout or a terminated process does not. */
 function throwProcessorError(error: unknown): never {
   if (error instanceof ImageFormatError || error instanceof AbortError) throw error;
   throw new EnvironmentError(`image processor failed: ${getErrorMessage(error)}`);
 }
 
-export function createImageProcessor(connection: WebViewConnection): ImageProcessor {
+async function createRequest(
+  transfer: ChunkTransfer,
+  bytes: Uint8Array,
+  { maskBytes, ...options }: Omit<TranscodeOptions, 'signal'>,
+): Promise<ImageRequest> {
   return {
-    async transcodeImage(bytes, { signal, ...options }) {
-      const mimeType = detectPictureFormat(bytes) === 'jpeg' ? 'image/jpeg' : 'image/png';
-      const { base64, width, height } = await connection
-        .callMethod('transcodeImage', { ...options, base64: toBase64(bytes), outputMimeType: mimeType }, { signal })
-        .catch(throwProcessorError);
-      return { mimeType, bytes: fromBase64(base64), width, height };
-    },
+    ...options,
+    format: detectPictureFormat(bytes),
+    image: await transfer.sendBytes('image', bytes),
+    mask: maskBytes && (await transfer.sendBytes('mask', maskBytes)),
+  };
+}
 
-    async extractSamples(bytes, { signal, ...options }) {
-      const { colorBase64, alphaBase64, width, height } = await connection
-        .callMethod('extractSamples', { ...options, base64: toBase64(bytes) }, { signal })
-        .catch(throwProcessorError);
-      const alphaBytes = alphaBase64 === undefined ? undefined : fromBase64(alphaBase64);
-      return { colorBytes: fromBase64(colorBase64), alphaBytes, width, height };
-    },
+export function createImageProcessor(connection: WebViewConnection): ImageProcessor {
+  function runRequest<Result>(
+    signal: AbortSignal | undefined,
+    makeCalls: (client: RpcClient<WebViewMethods>, transfer: ChunkTransfer) => Promise<Result>,
+  ): Promise<Result> {
+    return connection
+      .runCalls(client => makeCalls(client, new ChunkTransfer(client, signal)), { signal })
+      .catch(throwProcessorError);
+  }
+
+  return {
+    transcodeImage: (bytes, { signal, ...options }) =>
+      runRequest(signal, async (client, transfer) => {
+        const request = await createRequest(transfer, bytes, options);
+        const { image, ...fields } = await client.callMethod('transcodeImage', request);
+        return { ...fields, bytes: await transfer.receiveBytes(image) };
+      }),
+
+    extractSamples: (bytes, { signal, ...options }) =>
+      runRequest(signal, async (client, transfer) => {
+        const request = await createRequest(transfer, bytes, options);
+        const { color, alpha, ...size } = await client.callMethod('extractSamples', request);
+        const colorBytes = await transfer.receiveBytes(color);
+        return { ...size, colorBytes, alphaBytes: alpha && (await transfer.receiveBytes(alpha)) };
+      }),
   };
 }

@@ -1,4 +1,5 @@
 import type { Size } from '../graphics/geometry';
+import type { TransparencyOptions } from './alphaChannel';
 
 /** A bitmap in a format that SVG and PDF can both embed. `width` and `height` are in pixels. */
 export interface EncodedImage extends Size {
@@ -18,8 +19,12 @@ export interface TranscodeOptions {
   /** A larger image is downscaled to this size. A smaller one keeps its size. */
   maxLongSidePx: number;
   isGrayscale?: boolean;
-  /** The new value for each of the 256 values of a color channel. Only `transcodeImage` applies it. */
+  /** The new value for each of the 256 values of a color channel. */
   toneCurve?: number[];
+  /** Applies to a BMP file only. */
+  transparency?: TransparencyOptions;
+  /** A second BMP file, whose brightness becomes the opacity of the first. */
+  maskBytes?: Uint8Array;
   signal?: AbortSignal;
 }
 
@@ -28,7 +33,7 @@ export const MAX_EMBEDDED_LONG_SIDE_PX = 2048;
 
 /**
  * Pixel work that is too slow for Hermes. The app runs it in the rasterizer's WebView.
- * Both methods decode a PNG, JPEG, GIF, BMP or WebP file and apply its EXIF orientation. They reject with
+ * Both methods decode a PNG, JPEG, GIF, BMP, TIFF or WebP file and apply its EXIF orientation. They reject with
  * `ImageFormatError` when they cannot decode it, and with `EnvironmentError` when the processor itself fails.
  */
 export interface ImageProcessor {

@@ -1,5 +1,4 @@
 import sharp from 'sharp';
-import { nodeImageProcessor } from '../../../scripts/engine/nodeImageProcessor';
 import {
   BLUE,
   buildBmp,
@@ -11,6 +10,7 @@ import {
   packDib,
   RED,
 } from '../../../test/builders/pictures/bitmaps';
+import { createTestContext } from '../../../test/builders/pictures/rasterize';
 import { LimitExceededError } from '../limits';
 import { decodeBitmap } from './decodeBitmap';
 import { ImageFormatError } from './ImageFormatError';
@@ -19,7 +19,7 @@ const RED_AND_BLUE = ['#ff0000ff', '#0000ffff'];
 const colorTable = [RED, BLUE];
 
 function decodeImage(bytes) {
-  return decodeBitmap(bytes, nodeImageProcessor);
+  return decodeBitmap(bytes, createTestContext());
 }
 
 async function getColors(bytes) {
@@ -51,6 +51,12 @@ it('compresses the pixels of a large TIFF', async () => {
 
   expect(bytes.length).toBeLessThan(2000);
   expect(new Set(await decodeColors(bytes))).toEqual(new Set(['#0000ffff']));
+});
+
+it.each([1, 200])('gives an opaque bitmap %d pixels wide no alpha channel', async width => {
+  const { bytes } = await decodeImage(buildBmp(buildColorDib(Array(width).fill(Array(width).fill(RED)))));
+
+  expect((await sharp(bytes).metadata()).hasAlpha).toBe(false);
 });
 
 it('downscales an image that is larger than a phone can draw', async () => {
@@ -145,6 +151,15 @@ describe('bad input', () => {
     const dib = buildDib({ width: 20_000, height: 20_000, bitsPerPixel: 8, compression: 1, rows: [[0, 1]] });
 
     await expect(decodeImage(packDib(dib))).rejects.toThrow(LimitExceededError);
+  });
+
+  it('refuses a TIFF that declares more pixels than the limit', async () => {
+    const bytes = await createSolidImage('red').tiff({ compression: 'lzw' }).toBuffer();
+    const widthEntryOffset = bytes.indexOf(Uint8Array.of(0x00, 0x01, 0x03, 0x00));
+    bytes.writeUInt16LE(20_000, widthEntryOffset + 8);
+    bytes.writeUInt16LE(20_000, widthEntryOffset + 20);
+
+    await expect(decodeImage(bytes)).rejects.toThrow(LimitExceededError);
   });
 
   it('refuses a PNG that declares more pixels than the limit', async () => {

@@ -1,80 +1,106 @@
+import { zlibSync } from 'fflate';
 import { ByteReader } from '../binary/ByteReader';
-import { convertIcoToPng } from './convertIcoToPng';
-import { decodeDib } from './decodeDib';
+import type { TimeSlicer } from '../tasks/TimeSlicer';
+import { decodeTransparentDib, type TransparentDib } from './alphaChannel';
 import { detectPictureFormat } from './detectPictureFormat';
-import { DIB_COMPRESSIONS, enableAlphaChannel, readBmpFile, readDib, writeBmpFile, type Dib } from './dib';
+import { DIB_COMPRESSIONS, enableAlphaChannel, readBmpFile, readDib, type Dib } from './dib';
 import { encodePng } from './encodePng';
 import { ImageFormatError } from './ImageFormatError';
-import type { EncodedImage, ImageProcessor } from './ImageProcessor';
+import type { EncodedImage, ImageProcessor, TranscodeOptions } from './ImageProcessor';
 import { readJpegInfo, removeJpegExif } from './jpegSegments';
-import type { RgbaPixels } from './pixelOperations';
+import { findLargestIconImage, readIconDib } from './readIcon';
 import { readPngInfo } from './readPngInfo';
+import { TiffDirectory } from './TiffDirectory';
 import { validateImageSize } from './validateImageSize';
+import { writeBmpFile } from './writeBmpFile';
+
+export interface BitmapContext {
+  imageProcessor: ImageProcessor;
+  timeSlicer: TimeSlicer;
+}
 
 /** A square of this size is the largest canvas that iOS allows. */
-export const MAX_LONG_SIDE_PX = 4096;
+const MAX_LONG_SIDE_PX = 4096;
 /** Up to this size, compressing pixels on Hermes is faster than a round trip to the image processor. */
 const MAX_INLINE_PIXELS = 64 * 64;
 const GIF_SIZE_OFFSET = 6;
 
-function transcodeImage(bytes: Uint8Array, imageProcessor: ImageProcessor): Promise<EncodedImage> {
-  return imageProcessor.transcodeImage(bytes, { maxLongSidePx: MAX_LONG_SIDE_PX });
+export function transcodeImage(
+  bytes: Uint8Array,
+  { imageProcessor, timeSlicer }: BitmapContext,
+  options?: Partial<TranscodeOptions>,
+): Promise<EncodedImage> {
+  return imageProcessor.transcodeImage(bytes, {
+    maxLongSidePx: MAX_LONG_SIDE_PX,
+    signal: timeSlicer.signal,
+    ...options,
+  });
 }
 
-async function limitImageSize(image: EncodedImage, imageProcessor: ImageProcessor): Promise<EncodedImage> {
+async function limitImageSize(image: EncodedImage, context: BitmapContext): Promise<EncodedImage> {
   validateImageSize(image);
-  return Math.max(image.width, image.height) > MAX_LONG_SIDE_PX ? transcodeImage(image.bytes, imageProcessor) : image;
+  return Math.max(image.width, image.height) > MAX_LONG_SIDE_PX ? transcodeImage(image.bytes, context) : image;
 }
 
-export async function encodePixels(pixels: RgbaPixels, imageProcessor: ImageProcessor): Promise<EncodedImage> {
-  if (pixels.width * pixels.height <= MAX_INLINE_PIXELS) return encodePng(pixels);
-  return transcodeImage(encodePng(pixels, 0).bytes, imageProcessor);
+function isSmallBitmap({ width, height }: Dib): boolean {
+  return width * height <= MAX_INLINE_PIXELS;
 }
 
-export async function convertDib(dib: Dib, imageProcessor: ImageProcessor): Promise<EncodedImage> {
-  if (dib.compression === DIB_COMPRESSIONS.jpeg) return prepareJpeg(dib.pixelBytes, imageProcessor);
-  if (dib.compression === DIB_COMPRESSIONS.png) return preparePng(dib.pixelBytes, imageProcessor);
-  if (dib.width * dib.height <= MAX_INLINE_PIXELS) return encodePng(decodeDib(dib));
-  return transcodeImage(writeBmpFile(dib), imageProcessor);
+export async function convertDib(dib: TransparentDib, context: BitmapContext): Promise<EncodedImage> {
+  if (dib.compression === DIB_COMPRESSIONS.jpeg) return prepareJpeg(dib.pixelBytes, context);
+  if (dib.compression === DIB_COMPRESSIONS.png) return preparePng(dib.pixelBytes, context);
+  const { mask, isMaskInverted, hasPremultipliedAlpha, transparentColor } = dib;
+  if (isSmallBitmap(dib) && isSmallBitmap(mask ?? dib)) {
+    return encodePng(decodeTransparentDib(dib), bytes => zlibSync(bytes, { level: 1 }));
+  }
+  return transcodeImage(writeBmpFile(dib), context, {
+    transparency: { isMaskInverted, hasPremultipliedAlpha, transparentColor },
+    maskBytes: mask && writeBmpFile(mask),
+  });
 }
 
-function preparePng(bytes: Uint8Array, imageProcessor: ImageProcessor): Promise<EncodedImage> {
+function preparePng(bytes: Uint8Array, context: BitmapContext): Promise<EncodedImage> {
   const { width, height } = readPngInfo(bytes);
-  return limitImageSize({ mimeType: 'image/png', bytes, width, height }, imageProcessor);
+  return limitImageSize({ mimeType: 'image/png', bytes, width, height }, context);
 }
 
-function prepareJpeg(bytes: Uint8Array, imageProcessor: ImageProcessor): Promise<EncodedImage> {
+function prepareJpeg(bytes: Uint8Array, context: BitmapContext): Promise<EncodedImage> {
   const { width, height } = readJpegInfo(bytes);
-  return limitImageSize({ mimeType: 'image/jpeg', bytes: removeJpegExif(bytes), width, height }, imageProcessor);
+  return limitImageSize({ mimeType: 'image/jpeg', bytes: removeJpegExif(bytes), width, height }, context);
 }
 
-function convertGif(bytes: Uint8Array, imageProcessor: ImageProcessor): Promise<EncodedImage> {
+function convertGif(bytes: Uint8Array, context: BitmapContext): Promise<EncodedImage> {
   const reader = new ByteReader(bytes).seek(GIF_SIZE_OFFSET);
   validateImageSize({ width: reader.readUint16(), height: reader.readUint16() });
-  return transcodeImage(bytes, imageProcessor);
+  return transcodeImage(bytes, context);
+}
+
+function convertIcon(bytes: Uint8Array, context: BitmapContext): Promise<EncodedImage> {
+  const imageBytes = findLargestIconImage(bytes);
+  if (detectPictureFormat(imageBytes) === 'png') return preparePng(imageBytes, context);
+  return convertDib(readIconDib(imageBytes), context);
 }
 
 /** Converts a bitmap file of any format to one that the writers embed. PNG and JPEG data is not decoded. */
-export async function decodeBitmap(bytes: Uint8Array, imageProcessor: ImageProcessor): Promise<EncodedImage> {
+export async function decodeBitmap(bytes: Uint8Array, context: BitmapContext): Promise<EncodedImage> {
   switch (detectPictureFormat(bytes)) {
     case 'png':
-      return preparePng(bytes, imageProcessor);
+      return preparePng(bytes, context);
     case 'jpeg':
-      return prepareJpeg(bytes, imageProcessor);
+      return prepareJpeg(bytes, context);
     case 'gif':
-      return convertGif(bytes, imageProcessor);
+      return convertGif(bytes, context);
+    case 'tiff':
+      validateImageSize(new TiffDirectory(bytes).readImageSize());
+      return transcodeImage(bytes, context);
     case 'webp':
-      return transcodeImage(bytes, imageProcessor);
+      return transcodeImage(bytes, context);
     case 'bmp':
-      return convertDib(enableAlphaChannel(readBmpFile(bytes)), imageProcessor);
+      return convertDib(await enableAlphaChannel(readBmpFile(bytes), context.timeSlicer), context);
     case 'dib':
-      return convertDib(enableAlphaChannel(readDib(bytes)), imageProcessor);
+      return convertDib(await enableAlphaChannel(readDib(bytes), context.timeSlicer), context);
     case 'ico':
-      return preparePng(convertIcoToPng(bytes), imageProcessor);
-    case 'tiff': {
-      const { decodeTiff } = await import('./decodeTiff');
-      return encodePixels(decodeTiff(bytes), imageProcessor);
-    }
+      return convertIcon(bytes, context);
     default:
       throw new ImageFormatError(`picture of ${bytes.length} bytes has no known signature`);
   }

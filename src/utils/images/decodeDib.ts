@@ -1,4 +1,4 @@
-import { DEFAULT_32_BIT_MASKS, DIB_COMPRESSIONS, getRowByteCount, type DibPixels } from './dib';
+import { DEFAULT_32_BIT_MASKS, DIB_COMPRESSIONS, getRowByteCount, type Dib } from './dib';
 import { ImageFormatError } from './ImageFormatError';
 import type { RgbaPixels } from './pixelOperations';
 import { validateCompressedSize } from './validateImageSize';
@@ -11,7 +11,7 @@ const RLE_END_OF_LINE = 0;
 const RLE_END_OF_BITMAP = 1;
 const RLE_DELTA = 2;
 
-function createIndexedRowDecoder({ width, bitsPerPixel, palette }: DibPixels): RowDecoder {
+function createIndexedRowDecoder({ width, bitsPerPixel, palette }: Dib): RowDecoder {
   const pixelsByIndex = new Int32Array(256).fill(OPAQUE_BLACK);
   palette.forEach(
     (color, index) => (pixelsByIndex[index] |= ((color & 0xff) << 16) | (color & 0xff00) | (color >> 16)),
@@ -24,7 +24,7 @@ function createIndexedRowDecoder({ width, bitsPerPixel, palette }: DibPixels): R
   };
 }
 
-function createByteRowDecoder({ width, bitsPerPixel, channelMasks }: DibPixels): RowDecoder {
+function createByteRowDecoder({ width, bitsPerPixel, channelMasks }: Dib): RowDecoder {
   const bytesPerPixel = bitsPerPixel / 8;
   const hasAlpha = bitsPerPixel === 32 && channelMasks[3] !== 0;
   return (source, target) => {
@@ -35,7 +35,7 @@ function createByteRowDecoder({ width, bitsPerPixel, channelMasks }: DibPixels):
   };
 }
 
-function createBitFieldRowDecoder({ width, bitsPerPixel, channelMasks }: DibPixels): RowDecoder {
+function createBitFieldRowDecoder({ width, bitsPerPixel, channelMasks }: Dib): RowDecoder {
   const [redMask, greenMask, blueMask, alphaMask] = channelMasks;
   const getChannel = (value: number, mask: number): number => Math.round((((value & mask) >>> 0) / (mask || 1)) * 255);
   return (source, target) => {
@@ -52,7 +52,7 @@ function createBitFieldRowDecoder({ width, bitsPerPixel, channelMasks }: DibPixe
   };
 }
 
-function createRowDecoder(dib: DibPixels): RowDecoder {
+function createRowDecoder(dib: Dib): RowDecoder {
   const { bitsPerPixel, channelMasks } = dib;
   if ([1, 2, 4, 8].includes(bitsPerPixel)) return createIndexedRowDecoder(dib);
   const hasByteChannels = channelMasks.slice(0, 3).every((mask, index) => mask === DEFAULT_32_BIT_MASKS[index]);
@@ -62,7 +62,7 @@ function createRowDecoder(dib: DibPixels): RowDecoder {
 }
 
 /** Returns an uncompressed DIB with one byte per pixel ([MS-WMF] 3.1.6). */
-function expandRunLengths(dib: DibPixels): DibPixels {
+function expandRunLengths(dib: Dib): Dib {
   const { width, height, pixelBytes: source } = dib;
   validateCompressedSize(dib, source.length);
   const hasNibbles = dib.compression === DIB_COMPRESSIONS.rle4;
@@ -99,7 +99,7 @@ function expandRunLengths(dib: DibPixels): DibPixels {
   return { ...dib, bitsPerPixel: 8, compression: DIB_COMPRESSIONS.none, pixelBytes: indexes };
 }
 
-export function decodeDib(dib: DibPixels): RgbaPixels {
+export function decodeDib(dib: Dib): RgbaPixels {
   const { width, height, compression, pixelBytes } = dib;
   if (compression === DIB_COMPRESSIONS.rle4 || compression === DIB_COMPRESSIONS.rle8) {
     return decodeDib(expandRunLengths(dib));

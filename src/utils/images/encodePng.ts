@@ -1,9 +1,8 @@
 import { latin1fromString } from '@exodus/bytes/single-byte.js';
 import crc32 from 'crc-32';
-import { zlibSync } from 'fflate';
 import { concatBytes } from '../binary/concatBytes';
 import type { EncodedImage } from './ImageProcessor';
-import type { RgbaPixels } from './pixelOperations';
+import { getRgbSamples, isOpaque, type Compressor, type RgbaPixels } from './pixelOperations';
 import { PNG_COLOR_TYPES } from './readPngInfo';
 
 const SIGNATURE = '\x89PNG\r\n\x1a\n';
@@ -18,18 +17,22 @@ function encodeChunk(type: string, data: Uint8Array): Uint8Array[] {
   return [encodeUint32(data.length), body, encodeUint32(crc32.buf(body))];
 }
 
-export function encodePng({ width, height, data }: RgbaPixels, compressionLevel: 0 | 1 = 1): EncodedImage {
+/** An opaque image gets no alpha channel, so that a PDF can hold its data unchanged. */
+export async function encodePng(pixels: RgbaPixels, compressBytes: Compressor): Promise<EncodedImage> {
+  const { width, height } = pixels;
+  const colorType = isOpaque(pixels) ? PNG_COLOR_TYPES.rgb : PNG_COLOR_TYPES.rgba;
+  const samples = colorType === PNG_COLOR_TYPES.rgb ? getRgbSamples(pixels) : pixels.data;
   // Each row starts with its filter type, which stays 0 for no filter.
-  const rowByteCount = 4 * width;
+  const rowByteCount = samples.length / height;
   const rows = new Uint8Array((rowByteCount + 1) * height);
   for (let y = 0; y < height; y++) {
-    rows.set(data.subarray(y * rowByteCount, (y + 1) * rowByteCount), y * (rowByteCount + 1) + 1);
+    rows.set(samples.subarray(y * rowByteCount, (y + 1) * rowByteCount), y * (rowByteCount + 1) + 1);
   }
-  const header = [encodeUint32(width), encodeUint32(height), Uint8Array.of(BIT_DEPTH, PNG_COLOR_TYPES.rgba, 0, 0, 0)];
+  const header = [encodeUint32(width), encodeUint32(height), Uint8Array.of(BIT_DEPTH, colorType, 0, 0, 0)];
   const bytes = concatBytes([
     latin1fromString(SIGNATURE),
     ...encodeChunk('IHDR', concatBytes(header)),
-    ...encodeChunk('IDAT', zlibSync(rows, { level: compressionLevel })),
+    ...encodeChunk('IDAT', await compressBytes(rows)),
     ...encodeChunk('IEND', new Uint8Array()),
   ]);
   return { mimeType: 'image/png', bytes, width, height };

@@ -1,13 +1,15 @@
 // The logic that every ImageProcessor implementation shares.
-import { zlibSync } from 'fflate';
 import type { Size } from '../graphics/geometry';
 import { getLuma } from '../graphics/luma';
-import type { ImageSamples } from './ImageProcessor';
+import type { ImageSamples, TranscodeOptions } from './ImageProcessor';
 
 /** The layout of a canvas's `ImageData`: red, green, blue and straight alpha, row by row from the top. */
 export interface RgbaPixels extends Size {
   data: Uint8Array | Uint8ClampedArray;
 }
+
+/** Returns a zlib stream. */
+export type Compressor = (bytes: Uint8Array<ArrayBuffer>) => Uint8Array | Promise<Uint8Array>;
 
 const OPAQUE_ALPHA = 255;
 
@@ -24,31 +26,51 @@ export function convertToGrayscale({ data }: RgbaPixels): void {
 }
 
 /** Maps red, green and blue through `toneCurve`, in place. */
-export function applyToneCurve({ data }: RgbaPixels, toneCurve: readonly number[]): void {
+function applyToneCurve({ data }: RgbaPixels, toneCurve: readonly number[]): void {
   for (let offset = 0; offset < data.length; offset++) {
     if (offset % 4 !== 3) data[offset] = toneCurve[data[offset]];
   }
 }
 
-export function splitImageSamples({ data, width, height }: RgbaPixels, isGrayscale: boolean = false): ImageSamples {
-  const pixelCount = width * height;
-  const colorSamples = new Uint8Array(isGrayscale ? pixelCount : 3 * pixelCount);
-  const alphaSamples = new Uint8Array(pixelCount);
-  for (let index = 0, offset = 0; index < pixelCount; index++, offset += 4) {
-    if (isGrayscale) {
-      colorSamples[index] = getLuma(data[offset], data[offset + 1], data[offset + 2]);
-    } else {
-      colorSamples[3 * index] = data[offset];
-      colorSamples[3 * index + 1] = data[offset + 1];
-      colorSamples[3 * index + 2] = data[offset + 2];
-    }
-    alphaSamples[index] = data[offset + 3];
+/** Changes `pixels` in place. */
+export function adjustColors(pixels: RgbaPixels, { toneCurve, isGrayscale }: TranscodeOptions): void {
+  if (toneCurve) applyToneCurve(pixels, toneCurve);
+  if (isGrayscale) convertToGrayscale(pixels);
+}
+
+export function isOpaque({ data }: RgbaPixels): boolean {
+  for (let offset = 3, endOffset = data.length; offset < endOffset; offset += 4) {
+    if (data[offset] !== OPAQUE_ALPHA) return false;
   }
-  const isOpaque = alphaSamples.every(alpha => alpha === OPAQUE_ALPHA);
+  return true;
+}
+
+export function getRgbSamples({ data, width, height }: RgbaPixels): Uint8Array<ArrayBuffer> {
+  const samples = new Uint8Array(3 * width * height);
+  for (let index = 0, offset = 0, endOffset = data.length; offset < endOffset; index += 3, offset += 4) {
+    samples[index] = data[offset];
+    samples[index + 1] = data[offset + 1];
+    samples[index + 2] = data[offset + 2];
+  }
+  return samples;
+}
+
+function getChannelSamples({ data, width, height }: RgbaPixels, channelIndex: number): Uint8Array<ArrayBuffer> {
+  const samples = new Uint8Array(width * height);
+  for (let index = 0; index < samples.length; index++) samples[index] = data[4 * index + channelIndex];
+  return samples;
+}
+
+/** With `isGrayscale`, `pixels` must already be gray. */
+export async function splitImageSamples(
+  pixels: RgbaPixels,
+  compressBytes: Compressor,
+  isGrayscale?: boolean,
+): Promise<ImageSamples> {
   return {
-    width,
-    height,
-    colorBytes: zlibSync(colorSamples),
-    alphaBytes: isOpaque ? undefined : zlibSync(alphaSamples),
+    width: pixels.width,
+    height: pixels.height,
+    colorBytes: await compressBytes(isGrayscale ? getChannelSamples(pixels, 0) : getRgbSamples(pixels)),
+    alphaBytes: isOpaque(pixels) ? undefined : await compressBytes(getChannelSamples(pixels, 3)),
   };
 }

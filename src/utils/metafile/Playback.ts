@@ -1,21 +1,18 @@
 import { OutOfBoundsError, type ByteReader } from '../binary/ByteReader';
 import type { Color } from '../graphics/color';
-import type { DisplayItem } from '../graphics/displayList';
+import type { DisplayItem, DisplayList } from '../graphics/displayList';
 import type { Rect, Size } from '../graphics/geometry';
 import type { Matrix } from '../graphics/matrix';
 import type { RenderWarning } from '../graphics/RenderWarning';
+import type { BitmapContext } from '../images/decodeBitmap';
 import type { Dib } from '../images/dib';
 import { ImageFormatError } from '../images/ImageFormatError';
-import type { ImageProcessor } from '../images/ImageProcessor';
 import { enforceLimit } from '../limits';
-import type { TimeSlicer } from '../tasks/TimeSlicer';
 import type { FontLibrary } from '../text/FontLibrary';
 import type { Clip } from './clip';
 
-export interface MetafileContext {
+export interface MetafileContext extends BitmapContext {
   fontLibrary: FontLibrary;
-  imageProcessor: ImageProcessor;
-  timeSlicer: TimeSlicer;
   addWarning(warning: RenderWarning): void;
 }
 
@@ -51,6 +48,8 @@ export interface Playback {
   /** The size that the metafile's frame is scaled to, in points. */
   outputSize: Size;
   operations: DrawOperation[];
+  /** The tiles of the bitmap brushes. They stay empty until `composeOperations` encodes their bitmaps. */
+  brushTiles: { dib: Dib; tile: DisplayList }[];
   /** Shared with the nested metafiles, which count each time that they are drawn. */
   playedTotals: { recordCount: number; byteCount: number };
   playNestedMetafile(bytes: Uint8Array, outputSize: Size): Promise<MetafileDrawing>;

@@ -1,10 +1,9 @@
 import { BLACK, WHITE } from '../graphics/color';
-import type { DisplayItem, GroupItem } from '../graphics/displayList';
-import { applyMask, applyTransparentColor, unpremultiplyAlpha } from '../images/alphaChannel';
-import { convertDib, encodePixels } from '../images/decodeBitmap';
-import { decodeDib } from '../images/decodeDib';
+import { createImageDisplayList, type DisplayItem, type GroupItem } from '../graphics/displayList';
+import type { TransparentDib } from '../images/alphaChannel';
+import { convertDib } from '../images/decodeBitmap';
 import { ALPHA_32_BIT_MASKS } from '../images/dib';
-import type { RgbaPixels } from '../images/pixelOperations';
+import type { EncodedImage } from '../images/ImageProcessor';
 import type { Clip } from './clip';
 import { containDamage, type BitmapOperation, type ItemOperation, type Playback } from './Playback';
 import { resolveMasks } from './resolveMasks';
@@ -12,15 +11,21 @@ import { resolveMasks } from './resolveMasks';
 /** The source color that leaves the destination unchanged. */
 const NEUTRAL_COLORS = { copy: undefined, and: WHITE, or: BLACK, xor: BLACK };
 
-/** Returns undefined for a bitmap that is drawn opaque. */
-function decodeTransparentPixels(
-  operation: BitmapOperation,
-  mask: BitmapOperation | undefined,
-): RgbaPixels | undefined {
+function getTransparentDib(operation: BitmapOperation, mask: BitmapOperation | undefined): TransparentDib {
   const { dib, mixMode, hasPremultipliedAlpha, transparentColor = NEUTRAL_COLORS[mixMode] } = operation;
-  if (mask) return applyMask(decodeDib(dib), decodeDib(mask.dib), mask.mixMode === 'or' ? 'white' : 'black');
-  if (hasPremultipliedAlpha) return unpremultiplyAlpha(decodeDib({ ...dib, channelMasks: ALPHA_32_BIT_MASKS }));
-  return transparentColor === undefined ? undefined : applyTransparentColor(decodeDib(dib), transparentColor);
+  if (mask) return { ...dib, mask: mask.dib, isMaskInverted: mask.mixMode !== 'or' };
+  if (hasPremultipliedAlpha) return { ...dib, channelMasks: ALPHA_32_BIT_MASKS, hasPremultipliedAlpha };
+  return { ...dib, transparentColor };
+}
+
+/** Returns undefined for a damaged bitmap. */
+async function encodeBitmap(playback: Playback, dib: TransparentDib): Promise<EncodedImage | undefined> {
+  try {
+    return await convertDib(dib, playback.context);
+  } catch (error) {
+    containDamage(playback, error);
+    return undefined;
+  }
 }
 
 function createBlendedItem({ item, mixMode, opacity = 1 }: ItemOperation): DisplayItem {
@@ -53,22 +58,24 @@ class ClipTree {
 
 /** Returns the display items for the operations that playing a metafile has collected. */
 export async function composeOperations(playback: Playback): Promise<DisplayItem[]> {
-  const { imageProcessor, timeSlicer } = playback.context;
+  const { operations, brushTiles, context } = playback;
+  const { timeSlicer } = context;
+  for (const { dib, tile } of brushTiles) {
+    if (timeSlicer.isSliceExpired()) await timeSlicer.startNextSlice();
+    const image = await encodeBitmap(playback, dib);
+    if (image) tile.items = createImageDisplayList(image).items;
+  }
+
   const tree = new ClipTree();
-  for (const operation of resolveMasks(playback.operations)) {
+  for (const operation of await resolveMasks(operations, timeSlicer)) {
     if (timeSlicer.isSliceExpired()) await timeSlicer.startNextSlice();
     if (operation.type === 'item') {
       tree.addItem(createBlendedItem(operation), operation.clip);
       continue;
     }
-    try {
-      const { transform, opacity = 1, mask, clip } = operation;
-      const pixels = decodeTransparentPixels(operation, mask);
-      const image = await (pixels ? encodePixels(pixels, imageProcessor) : convertDib(operation.dib, imageProcessor));
-      tree.addItem({ type: 'image', image, transform, opacity }, clip);
-    } catch (error) {
-      containDamage(playback, error);
-    }
+    const { transform, opacity = 1, mask, clip } = operation;
+    const image = await encodeBitmap(playback, getTransparentDib(operation, mask));
+    if (image) tree.addItem({ type: 'image', image, transform, opacity }, clip);
   }
   return tree.items;
 }

@@ -1,13 +1,6 @@
-import { createImageDisplayList, type PatternPaint, type SolidPaint } from '../graphics/displayList';
-import {
-  createHatchPattern,
-  drawHatchLines,
-  HATCH_TILE_RECT,
-  PIXELS_TO_POINTS,
-  type LineDirection,
-} from '../graphics/hatch';
+import type { PatternPaint, SolidPaint } from '../graphics/displayList';
+import { createHatchPattern, drawHatchLines, HATCH_TILE_RECT, type LineDirection } from '../graphics/hatch';
 import { createRectPath } from '../graphics/path';
-import type { EncodedImage } from '../images/ImageProcessor';
 
 /** In the order of the HatchStyle enumeration, whose first six members GDI and GDI+ share. */
 const HATCH_DIRECTIONS: LineDirection[][] = [
@@ -34,8 +27,4 @@ export function createHatchPaint(
     { type: 'path', path: createRectPath(HATCH_TILE_RECT), fill: background },
     drawHatchLines({ directions, spacing: HATCH_TILE_RECT.width, width: 1 }, linePaint),
   ]);
-}
-
-export function createImagePaint(image: EncodedImage): PatternPaint {
-  return { type: 'pattern', tile: createImageDisplayList(image), transform: PIXELS_TO_POINTS };
 }

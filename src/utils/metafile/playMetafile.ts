@@ -18,7 +18,7 @@ const RECORDS_PER_PLAYBACK = 100;
 /** Returns the `pixelFrame` of `MetafileDrawing`. */
 async function collectOperations(bytes: Uint8Array, playback: Playback): Promise<Rect | undefined> {
   if (detectPictureFormat(bytes) === 'emf') return playEmf(bytes, playback);
-  const wmfFile = readWmf(bytes);
+  const wmfFile = await readWmf(bytes, playback.context.timeSlicer);
   const emfBytes = extractEmbeddedEmf(wmfFile);
   await (emfBytes ? playEmf(emfBytes, playback) : playWmf(wmfFile, playback));
   return wmfFile.bounds;
@@ -40,6 +40,7 @@ export async function playMetafile(
     context,
     outputSize,
     operations: [],
+    brushTiles: [],
     playedTotals,
     playNestedMetafile: (nestedBytes, nestedSize) =>
       playMetafile(nestedBytes, nestedSize, context, nestingDepth + 1, playedTotals),

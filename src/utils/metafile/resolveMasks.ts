@@ -1,6 +1,8 @@
 // GDI has no transparency, so programs mask with sequences of bitwise operations, which SVG and PDF do not have.
+import { appendAll } from '../appendAll';
 import { BLACK } from '../graphics/color';
 import type { Matrix } from '../graphics/matrix';
+import type { TimeSlicer } from '../tasks/TimeSlicer';
 import { createClip } from './clip';
 import type { BitmapOperation, DrawOperation } from './Playback';
 
@@ -58,14 +60,16 @@ function matchXorSequence(operations: DrawOperation[], index: number): Match {
 }
 
 /** Replaces each masking sequence by its content with a mask or a clip. */
-export function resolveMasks(operations: DrawOperation[]): MaskedOperation[] {
+export async function resolveMasks(operations: DrawOperation[], timeSlicer: TimeSlicer): Promise<MaskedOperation[]> {
   const results: MaskedOperation[] = [];
   let index = 0;
   while (index < operations.length) {
+    if (timeSlicer.isSliceExpired()) await timeSlicer.startNextSlice();
     const operation = operations[index];
     const match =
       operation.mixMode === 'xor' ? matchXorSequence(operations, index) : matchBitmapMask(operations, index);
-    for (const replacement of match?.replacements ?? [operation]) results.push(replacement);
+    if (match) appendAll(results, match.replacements);
+    else results.push(operation);
     index = match?.endIndex ?? index + 1;
   }
   return results;

@@ -4,7 +4,7 @@ import type { SystemFlag } from '../../device/systemServices';
 import type { RequestOptions } from '../PageRasterizer';
 import { RequestQueue } from '../RequestQueue';
 import type { AppMethods, WebViewMethods } from './protocol';
-import type { ParamsOf, ResultOf, RpcHandlers } from './RpcEndpoint';
+import type { ParamsOf, ResultOf, RpcClient, RpcHandlers } from './RpcEndpoint';
 import { startForegroundTimeout } from './startForegroundTimeout';
 import { WebViewSession } from './WebViewSession';
 
@@ -45,13 +45,21 @@ export class WebViewConnection {
     params: ParamsOf<WebViewMethods[Name]>,
     options: RequestOptions = {},
   ): Promise<ResultOf<WebViewMethods[Name]>> {
+    return this.runCalls(client => client.callMethod(method, params, options.signal), options);
+  }
+
+  /** Runs a sequence of calls as one request. If the web process dies, the whole sequence runs again. */
+  runCalls<Result>(
+    makeCalls: (client: RpcClient<WebViewMethods>) => Promise<Result>,
+    options: RequestOptions,
+  ): Promise<Result> {
     return this.enqueueTask(async session => {
       const { userAgent } = await session.handshake;
       if (!isSupportedUserAgent(userAgent)) {
         throw new Error(`userAgent "${userAgent}" is older than Chrome ${MINIMUM_CHROME_VERSION}`);
       }
       throwIfAborted(options.signal);
-      return session.endpoint.callMethod(method, params, options.signal);
+      return makeCalls(session.endpoint);
     }, options);
   }
 

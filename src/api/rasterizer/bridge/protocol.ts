@@ -1,5 +1,6 @@
 import type { Size } from '../../../utils/graphics/geometry';
 import type { PageTextRun } from '../../../utils/graphics/PageTextRun';
+import type { PictureFormat } from '../../../utils/images/detectPictureFormat';
 import type { EncodedImage, TranscodeOptions } from '../../../utils/images/ImageProcessor';
 import type { PageComment, PageLink, RasterPage, RasterRegion, RasterSource } from '../PageRasterizer';
 
@@ -19,8 +20,26 @@ export interface PageReference extends DocumentReference {
   pageIndex: number;
 }
 
-export interface ImageRequest extends Omit<TranscodeOptions, 'signal'> {
-  base64: string;
+/**
+ * The most bytes that one message of the image processor holds, so that converting it is a short task on Hermes.
+ * It is a multiple of 3, so that only the last chunk has base64 padding.
+ */
+export const CHUNK_BYTES = 3 * 128 * 1024;
+
+/** One request runs at a time, so the WebView needs one buffer for each byte array of a request and its result. */
+export type BufferName = 'image' | 'mask' | 'color' | 'alpha';
+
+/** The other chunks are sent with `writeChunk` before a request, and fetched with `readChunk` after it. */
+export interface ChunkedBytes {
+  bufferName: BufferName;
+  chunkCount: number;
+  firstChunkBase64: string;
+}
+
+export interface ImageRequest extends Omit<TranscodeOptions, 'signal' | 'maskBytes'> {
+  format: PictureFormat | undefined;
+  image: ChunkedBytes;
+  mask?: ChunkedBytes;
 }
 
 /** The methods that the app calls in the WebView. */
@@ -31,8 +50,10 @@ export interface WebViewMethods {
   getPageLinks(params: PageReference): PageLink[];
   getPageComments(params: PageReference): PageComment[];
   unloadDocument(params: { documentId: number }): void;
-  transcodeImage(params: ImageRequest & { outputMimeType: EncodedImage['mimeType'] }): Size & { base64: string };
-  extractSamples(params: ImageRequest): Size & { colorBase64: string; alphaBase64?: string };
+  transcodeImage(params: ImageRequest): Omit<EncodedImage, 'bytes'> & { image: ChunkedBytes };
+  extractSamples(params: ImageRequest): Size & { color: ChunkedBytes; alpha?: ChunkedBytes };
+  writeChunk(params: { bufferName: BufferName; chunkIndex: number; base64: string }): void;
+  readChunk(params: { bufferName: BufferName; chunkIndex: number }): string;
 }
 
 /** The methods that the WebView calls in the app. Bytes are returned as base64. */

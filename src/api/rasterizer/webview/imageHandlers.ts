@@ -1,49 +1,77 @@
-import { toBase64 } from '@exodus/bytes/base64.js';
+import { fromBase64 } from '@exodus/bytes/base64.js';
+import { decodePixels } from '../../../utils/images/decodePixels';
+import { encodePng } from '../../../utils/images/encodePng';
 import { ImageFormatError } from '../../../utils/images/ImageFormatError';
-import {
-  applyToneCurve,
-  convertToGrayscale,
-  getDownscaledSize,
-  splitImageSamples,
-} from '../../../utils/images/pixelOperations';
+import type { EncodedImage } from '../../../utils/images/ImageProcessor';
+import { adjustColors, getDownscaledSize, splitImageSamples } from '../../../utils/images/pixelOperations';
 import { LIMITS } from '../../../utils/limits';
 import type { ImageRequest, WebViewMethods } from '../bridge/protocol';
 import type { RpcHandlers } from '../bridge/RpcEndpoint';
 import { editPixels, encodeCanvas, loadImage, readPixels, withCanvas } from './canvas';
+import { storeBytes, takeBase64 } from './chunkBuffers';
 
 const JPEG_QUALITY = 0.9;
 
-/** Draws the image upright and downscaled. The browser detects its format and applies its EXIF orientation. */
+async function compressBytes(bytes: Uint8Array<ArrayBuffer>): Promise<Uint8Array> {
+  const { readable, writable } = new CompressionStream('deflate');
+  const writer = writable.getWriter();
+  const [buffer] = await Promise.all([new Response(readable).arrayBuffer(), writer.write(bytes), writer.close()]);
+  return new Uint8Array(buffer);
+}
+
+/** Chromium has no TIFF decoder, and transparency needs the exact pixels, which a canvas does not keep. */
+function canBrowserDecode({ format, mask, transparency = {} }: ImageRequest): boolean {
+  return (
+    format !== 'tiff' && !mask && !transparency.hasPremultipliedAlpha && transparency.transparentColor === undefined
+  );
+}
+
+/** The browser detects the format and applies the EXIF orientation. */
+function decodeImage(request: ImageRequest): Promise<HTMLImageElement | ImageBitmap> {
+  const base64 = takeBase64(request.image);
+  if (canBrowserDecode(request)) return loadImage(`data:application/octet-stream;base64,${base64}`);
+  const maskBytes = request.mask && fromBase64(takeBase64(request.mask));
+  const { data, width, height } = decodePixels(fromBase64(base64), { ...request, maskBytes });
+  return createImageBitmap(new ImageData(new Uint8ClampedArray(data.buffer as ArrayBuffer), width, height));
+}
+
+/** Draws the image upright and downscaled, with its colors adjusted. */
 async function withDrawnImage<Result>(
-  { base64, maxLongSidePx }: ImageRequest,
-  readCanvas: (context: CanvasRenderingContext2D) => Result,
+  request: ImageRequest,
+  readCanvas: (context: CanvasRenderingContext2D) => Result | Promise<Result>,
 ): Promise<Result> {
-  const image = await loadImage(`data:application/octet-stream;base64,${base64}`);
-  const { naturalWidth: width, naturalHeight: height } = image;
+  const image = await decodeImage(request);
+  const { width, height } = image;
   if (width * height > LIMITS.imagePixels) {
     throw new ImageFormatError(`image size ${width} x ${height} exceeds the limit of ${LIMITS.imagePixels} pixels`);
   }
-  return withCanvas(getDownscaledSize({ width, height }, maxLongSidePx), context => {
+  return withCanvas(getDownscaledSize(image, request.maxLongSidePx), context => {
     context.imageSmoothingQuality = 'high';
     context.drawImage(image, 0, 0, context.canvas.width, context.canvas.height);
+    if (image instanceof ImageBitmap) image.close();
+    if (request.toneCurve || request.isGrayscale) editPixels(context, pixels => adjustColors(pixels, request));
     return readCanvas(context);
   });
 }
 
-export const imageHandlers: RpcHandlers<Pick<WebViewMethods, 'transcodeImage' | 'extractSamples'>> = {
-  transcodeImage: request =>
-    withDrawnImage(request, context => {
-      const { toneCurve, isGrayscale } = request;
-      if (toneCurve) editPixels(context, pixels => applyToneCurve(pixels, toneCurve));
-      if (isGrayscale) editPixels(context, convertToGrayscale);
-      const { canvas } = context;
-      const [, base64] = encodeCanvas(context, request.outputMimeType, JPEG_QUALITY).split(',');
-      return { base64, width: canvas.width, height: canvas.height };
-    }),
+function encodeJpeg(context: CanvasRenderingContext2D): EncodedImage {
+  const { width, height } = context.canvas;
+  const [, base64] = encodeCanvas(context, 'image/jpeg', JPEG_QUALITY).split(',');
+  return { mimeType: 'image/jpeg', bytes: fromBase64(base64), width, height };
+}
 
-  extractSamples: request =>
-    withDrawnImage(request, context => {
-      const { colorBytes, alphaBytes, width, height } = splitImageSamples(readPixels(context), request.isGrayscale);
-      return { colorBase64: toBase64(colorBytes), alphaBase64: alphaBytes && toBase64(alphaBytes), width, height };
-    }),
+export const imageHandlers: RpcHandlers<Pick<WebViewMethods, 'transcodeImage' | 'extractSamples'>> = {
+  async transcodeImage(request) {
+    const { bytes, ...fields } = await withDrawnImage(request, context =>
+      request.format === 'jpeg' ? encodeJpeg(context) : encodePng(readPixels(context), compressBytes),
+    );
+    return { ...fields, image: storeBytes('image', bytes) };
+  },
+
+  async extractSamples(request) {
+    const { colorBytes, alphaBytes, ...size } = await withDrawnImage(request, context =>
+      splitImageSamples(readPixels(context), compressBytes, request.isGrayscale),
+    );
+    return { ...size, color: storeBytes('color', colorBytes), alpha: alphaBytes && storeBytes('alpha', alphaBytes) };
+  },
 };

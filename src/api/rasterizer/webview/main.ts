@@ -1,11 +1,13 @@
 import type { AppMethods, WebViewMethods } from '../bridge/protocol';
 import { RpcEndpoint, type RpcHandlers } from '../bridge/RpcEndpoint';
+import { chunkHandlers } from './chunkBuffers';
 import { DocumentCache } from './DocumentCache';
 import { imageHandlers } from './imageHandlers';
 import { rasterizeRegion } from './rasterizeRegion';
 import { replaceAnimationFrames } from './replaceAnimationFrames';
 
 const handlers: RpcHandlers<WebViewMethods> = {
+  ...chunkHandlers,
   ...imageHandlers,
   getPages: async params => (await cache.getDocument(params)).pages,
   rasterizeRegion: async (params, signal) => rasterizeRegion(await cache.getDocument(params), params, signal),

@@ -3,11 +3,18 @@ import { ByteReader } from '../../binary/ByteReader';
 import { BLACK, createColor } from '../../graphics/color';
 import { getControlPointBounds } from '../../graphics/displayBounds';
 import { createSolidPaint, type DisplayList, type PathItem, type Stroke } from '../../graphics/displayList';
-import { inflateRect } from '../../graphics/geometry';
+import { inflateRect, uniteRects, type Rect } from '../../graphics/geometry';
 import { createScale, createTranslation, IDENTITY_MATRIX, type Matrix } from '../../graphics/matrix';
 import { createPolylinePath, transformPath, type Path } from '../../graphics/path';
+import type { TimeSlicer } from '../../tasks/TimeSlicer';
 import { ImageFormatError } from '../ImageFormatError';
 import { readCoordinates, readVarint } from './inkValues';
+
+interface InkStroke {
+  path: Path;
+  stroke: Stroke;
+  bounds?: Rect;
+}
 
 const TAGS = {
   inkSpaceRect: 0,
@@ -91,21 +98,19 @@ function readStrokePath(reader: ByteReader): Path {
   return createPolylinePath(pointCount === 1 ? [...points, ...points] : points);
 }
 
-function readStrokes(reader: ByteReader): (PathItem & { stroke: Stroke })[] {
-  const strokes: (PathItem & { stroke: Stroke })[] = [];
+async function readStrokes(reader: ByteReader, timeSlicer: TimeSlicer): Promise<InkStroke[]> {
+  const strokes: InkStroke[] = [];
   const indexesByTag = new Map<number, number>();
   let pens: Stroke[] = [];
   let transforms: Matrix[] = [];
   while (reader.remainingBytes > 0) {
+    if (timeSlicer.isSliceExpired()) await timeSlicer.startNextSlice();
     const tag = readVarint(reader);
     if (tag === TAGS.stroke) {
       const transform = transforms[indexesByTag.get(TAGS.transformIndex) ?? 0] ?? IDENTITY_MATRIX;
       const stroke = pens[indexesByTag.get(TAGS.penIndex) ?? 0] ?? createPen(new Map());
-      strokes.push({
-        type: 'path',
-        path: transformPath(transform, readStrokePath(readSizedEntry(reader, tag))),
-        stroke,
-      });
+      const path = transformPath(transform, readStrokePath(readSizedEntry(reader, tag)));
+      strokes.push({ path, stroke, bounds: getControlPointBounds(path) });
     } else if ([TAGS.penIndex, TAGS.descriptorIndex, TAGS.transformIndex, TAGS.metricIndex].includes(tag)) {
       indexesByTag.set(tag, readVarint(reader));
     } else if (tag === TAGS.pen) {
@@ -126,16 +131,18 @@ function readStrokes(reader: ByteReader): (PathItem & { stroke: Stroke })[] {
 }
 
 /** Returns the pen strokes, in a display list that is just large enough for them. */
-export function decodeInk(bytes: Uint8Array): DisplayList {
+export async function decodeInk(bytes: Uint8Array, timeSlicer: TimeSlicer): Promise<DisplayList> {
   const reader = new ByteReader(bytes);
   const version = readVarint(reader);
   if (version !== 0) throw new ImageFormatError(`ink has unknown version ${version}`);
-  const strokes = readStrokes(new ByteReader(reader.readBytes(readVarint(reader))));
+  const strokes = await readStrokes(new ByteReader(reader.readBytes(readVarint(reader))), timeSlicer);
 
-  const pointBounds = getControlPointBounds(strokes.flatMap(item => item.path));
+  const strokeBounds = strokes.flatMap(({ bounds }) => bounds ?? []);
+  const pointBounds = strokeBounds.length > 0 ? uniteRects(strokeBounds) : { x: 0, y: 0, width: 0, height: 0 };
   const penWidth = strokes.reduce((width, item) => Math.max(width, item.stroke.width), 1);
-  const { x, y, width, height } = inflateRect(pointBounds ?? { x: 0, y: 0, width: 0, height: 0 }, penWidth / 2);
+  const { x, y, width, height } = inflateRect(pointBounds, penWidth / 2);
   if (!Number.isFinite(width * height) || width * height === 0)
     throw new ImageFormatError(`ink has width ${width} and height ${height}`);
-  return { width, height, items: [{ type: 'group', transform: createTranslation(-x, -y), items: strokes }] };
+  const items = strokes.map(({ path, stroke }): PathItem => ({ type: 'path', path, stroke }));
+  return { width, height, items: [{ type: 'group', transform: createTranslation(-x, -y), items }] };
 }

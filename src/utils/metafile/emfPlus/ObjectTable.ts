@@ -92,7 +92,7 @@ export class ObjectTable {
       case OBJECT_TYPES.region:
         return { region: readRegion(reader) };
       case OBJECT_TYPES.image:
-        return { image: await readImage(reader, this.playback.context.imageProcessor) };
+        return { image: await readImage(reader, this.playback.context) };
       case OBJECT_TYPES.font:
         return { font: readFont(reader) };
       default:

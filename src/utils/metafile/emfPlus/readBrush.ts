@@ -1,6 +1,7 @@
 import type { ByteReader } from '../../binary/ByteReader';
+import { createImageDisplayList } from '../../graphics/displayList';
 import { multiplyMatrices } from '../../graphics/matrix';
-import { createHatchPaint, createImagePaint } from '../patterns';
+import { createHatchPaint } from '../patterns';
 import type { Playback } from '../Playback';
 import { createConstantBrush, readBrushTransform, readColor, type Brush } from './brushData';
 import { VERSION_BYTES } from './readGeometry';
@@ -21,10 +22,10 @@ async function readTextureBrush(reader: ByteReader, playback: Playback): Promise
   const flags = reader.readUint32();
   // The wrap mode comes first.
   const brushTransform = readBrushTransform(reader.skip(4), flags);
-  const image = await readImage(reader, playback.context.imageProcessor);
+  const image = await readImage(reader, playback.context);
   if (image.type !== 'bitmap') throw new UnsupportedFeatureError('metafile texture');
-  const paint = createImagePaint(image.bitmap);
-  return (_path, transform) => ({ ...paint, transform: multiplyMatrices(transform, brushTransform) });
+  const tile = createImageDisplayList(image.bitmap);
+  return (_path, transform) => ({ type: 'pattern', tile, transform: multiplyMatrices(transform, brushTransform) });
 }
 
 export async function readBrush(reader: ByteReader, playback: Playback): Promise<Brush> {

@@ -1,4 +1,4 @@
-import { nodeImageProcessor } from '../../../../scripts/engine/nodeImageProcessor';
+import { createTestContext } from '../../../../test/builders/pictures/rasterize';
 import { ByteReader } from '../../binary/ByteReader';
 import { readImage } from './readImage';
 import { UnsupportedFeatureError } from './UnsupportedFeatureError';
@@ -11,7 +11,7 @@ function readIndexedBitmap(argb: number) {
   const bitmapHeader = [1, 1, 4, INDEXED_8_BIT_FORMAT, 0];
   const palette = [1, 1, argb];
   const words = Uint32Array.from([...imageHeader, ...bitmapHeader, ...palette, 0]);
-  return readImage(new ByteReader(new Uint8Array(words.buffer)), nodeImageProcessor);
+  return readImage(new ByteReader(new Uint8Array(words.buffer)), createTestContext());
 }
 
 it('reads a bitmap with an opaque palette', async () => {

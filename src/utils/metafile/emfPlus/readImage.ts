@@ -1,9 +1,7 @@
 import type { ByteReader } from '../../binary/ByteReader';
-import { unpremultiplyAlpha } from '../../images/alphaChannel';
-import { decodeBitmap, encodePixels } from '../../images/decodeBitmap';
-import { decodeDib } from '../../images/decodeDib';
+import { convertDib, decodeBitmap, type BitmapContext } from '../../images/decodeBitmap';
 import { ALPHA_32_BIT_MASKS, DEFAULT_32_BIT_MASKS, DIB_COMPRESSIONS, getRowByteCount } from '../../images/dib';
-import type { EncodedImage, ImageProcessor } from '../../images/ImageProcessor';
+import type { EncodedImage } from '../../images/ImageProcessor';
 import { validateImageSize } from '../../images/validateImageSize';
 import { readArray } from '../readValues';
 import { VERSION_BYTES } from './readGeometry';
@@ -26,17 +24,16 @@ function readPalette(reader: ByteReader): number[] {
   return argbValues.map(argb => argb & 0xffffff);
 }
 
-async function readBitmap(reader: ByteReader, imageProcessor: ImageProcessor): Promise<EncodedImage> {
+async function readBitmap(reader: ByteReader, context: BitmapContext): Promise<EncodedImage> {
   const [width, height, rowByteCount, pixelFormat, bitmapType] = readArray(reader, 5, () => reader.readInt32());
-  if (bitmapType === COMPRESSED_BITMAP_TYPE)
-    return decodeBitmap(reader.readBytes(reader.remainingBytes), imageProcessor);
+  if (bitmapType === COMPRESSED_BITMAP_TYPE) return decodeBitmap(reader.readBytes(reader.remainingBytes), context);
 
   validateImageSize({ width, height });
   const bitsPerPixel = (pixelFormat >> 8) & 0xff;
   if (![1, 4, 8, 24, 32].includes(bitsPerPixel) || rowByteCount !== getRowByteCount(width, bitsPerPixel)) {
     throw new UnsupportedFeatureError(`pixel format 0x${pixelFormat.toString(16)}`);
   }
-  const pixels = decodeDib({
+  const dib = {
     width,
     height,
     bitsPerPixel,
@@ -45,16 +42,14 @@ async function readBitmap(reader: ByteReader, imageProcessor: ImageProcessor): P
     channelMasks: pixelFormat & PIXEL_FORMAT_FLAGS.alpha ? ALPHA_32_BIT_MASKS : DEFAULT_32_BIT_MASKS,
     palette: pixelFormat & PIXEL_FORMAT_FLAGS.indexed ? readPalette(reader) : [],
     pixelBytes: reader.readBytes(reader.remainingBytes),
-  });
-  return encodePixels(
-    pixelFormat & PIXEL_FORMAT_FLAGS.premultiplied ? unpremultiplyAlpha(pixels) : pixels,
-    imageProcessor,
-  );
+    hasPremultipliedAlpha: (pixelFormat & PIXEL_FORMAT_FLAGS.premultiplied) !== 0,
+  };
+  return convertDib(dib, context);
 }
 
-export async function readImage(reader: ByteReader, imageProcessor: ImageProcessor): Promise<Image> {
+export async function readImage(reader: ByteReader, context: BitmapContext): Promise<Image> {
   if (reader.skip(VERSION_BYTES).readUint32() !== METAFILE_IMAGE_TYPE) {
-    return { type: 'bitmap', bitmap: await readBitmap(reader, imageProcessor) };
+    return { type: 'bitmap', bitmap: await readBitmap(reader, context) };
   }
   // The declared size leaves out the placeable header of a WMF file.
   return { type: 'metafile', bytes: reader.skip(METAFILE_HEADER_BYTES).readBytes(reader.remainingBytes) };

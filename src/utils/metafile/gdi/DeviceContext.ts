@@ -146,7 +146,8 @@ export class DeviceContext {
   }
 
   fillWithBrush(path: Path, brush: Brush, mixMode: MixMode = 'copy'): void {
-    const fill = getBrushPaint(brush, this.state, mixMode);
+    if (!this.isOutputEnabled) return;
+    const fill = getBrushPaint(brush, this.state, mixMode, this.playback);
     if (fill) this.addItem({ type: 'path', path: transformPath(this.state.transform, path), fill }, mixMode);
   }
 
@@ -182,13 +183,13 @@ export class DeviceContext {
   private paintPath(path: Path, paintMode: PaintMode): void {
     const { state } = this;
     const { pen, penOperation } = state;
-    if (path.length < 2 || penOperation === PEN_OPERATIONS.none) return;
+    if (!this.isOutputEnabled || path.length < 2 || penOperation === PEN_OPERATIONS.none) return;
     const mixMode = MIX_MODES_BY_PEN_OPERATION[penOperation] ?? 'copy';
     const fixedColor = COLORS_BY_PEN_OPERATION[penOperation];
     const brush: Brush =
       fixedColor === undefined || state.brush.color === undefined ? state.brush : { type: 'brush', color: fixedColor };
 
-    const fill = paintMode === 'stroke' ? undefined : getBrushPaint(brush, state, mixMode);
+    const fill = paintMode === 'stroke' ? undefined : getBrushPaint(brush, state, mixMode, this.playback);
     const stroke =
       paintMode === 'fill' || pen.color === undefined
         ? undefined

@@ -2,7 +2,7 @@ import { WHITE, type Color } from '../../graphics/color';
 import type { Point, Rect } from '../../graphics/geometry';
 import { createScale, multiplyMatrices } from '../../graphics/matrix';
 import { createRectPath } from '../../graphics/path';
-import { limitRowCount, mapPalette, type Dib } from '../../images/dib';
+import { limitRowCount, type Dib } from '../../images/dib';
 import { combineClips, NO_CLIP } from '../clip';
 import { mapRect } from '../coordinates';
 import type { BitmapOperation, MixMode } from '../Playback';
@@ -84,7 +84,7 @@ export function drawBitmap(device: DeviceContext, target: Rect, { dib, rect }: B
 /** Returns whether the operation is one that changing the colors of an indexed bitmap can express. */
 function drawRecoloredBitmap(device: DeviceContext, target: Rect, source: BitmapSource, operation: number): boolean {
   const drawMapped = (mapColor: (color: Color) => Color, style: BitmapStyle): true => {
-    drawBitmap(device, target, { ...source, dib: mapPalette(source.dib, mapColor) }, style);
+    drawBitmap(device, target, { ...source, dib: { ...source.dib, palette: source.dib.palette.map(mapColor) } }, style);
     return true;
   };
   if (source.dib.bitsPerPixel > 8) return false;

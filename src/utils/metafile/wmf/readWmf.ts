@@ -1,6 +1,7 @@
 import { ByteReader } from '../../binary/ByteReader';
 import type { Point, Rect } from '../../graphics/geometry';
 import { enforceLimit } from '../../limits';
+import type { TimeSlicer } from '../../tasks/TimeSlicer';
 import { createRectBetween } from '../coordinates';
 import type { MetafileRecord } from '../Playback';
 import { readCornerRect, readPoint16 } from '../readValues';
@@ -19,7 +20,7 @@ const PLACEABLE_HEADER_BYTES = 22;
 const HEADER_BYTES = 18;
 export const RECORD_HEADER_BYTES = 6;
 
-export function readWmf(bytes: Uint8Array): WmfFile {
+export async function readWmf(bytes: Uint8Array, timeSlicer: TimeSlicer): Promise<WmfFile> {
   const reader = new ByteReader(bytes);
   const isPlaceable = reader.readUint32() === PLACEABLE_SIGNATURE;
   const bounds = isPlaceable ? readCornerRect(reader.seek(PLACEABLE_BOUNDS_OFFSET), readPoint16) : undefined;
@@ -30,6 +31,7 @@ export function readWmf(bytes: Uint8Array): WmfFile {
 
   const records: MetafileRecord[] = [];
   while (reader.remainingBytes >= RECORD_HEADER_BYTES) {
+    if (timeSlicer.isSliceExpired()) await timeSlicer.startNextSlice();
     const { offset, remainingBytes } = reader;
     const byteCount = 2 * reader.readUint32();
     const type = reader.readUint16();

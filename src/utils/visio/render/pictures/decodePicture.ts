@@ -2,7 +2,7 @@ import { createImageDisplayList, type DisplayList } from '../../../graphics/disp
 import type { Size } from '../../../graphics/geometry';
 import type { Matrix } from '../../../graphics/matrix';
 import type { RenderWarning } from '../../../graphics/RenderWarning';
-import { decodeBitmap, MAX_LONG_SIDE_PX } from '../../../images/decodeBitmap';
+import { decodeBitmap, transcodeImage } from '../../../images/decodeBitmap';
 import { detectPictureFormat } from '../../../images/detectPictureFormat';
 import type { EncodedImage } from '../../../images/ImageProcessor';
 import { getPlaybackSize, validateMatrix } from '../../../metafile/coordinates';
@@ -30,15 +30,10 @@ function loadOlePreview(bytes: Uint8Array): Promise<Uint8Array> {
 }
 
 /** Visio applies the cells of the Image Properties section to bitmaps only. */
-async function loadBitmap(
-  bytes: Uint8Array,
-  cells: ResolvedCells,
-  { imageProcessor }: RenderContext,
-): Promise<Picture> {
-  const originalImage = await bitmapCache.getOrCreate(bytes, '', () => decodeBitmap(bytes, imageProcessor));
+async function loadBitmap(bytes: Uint8Array, cells: ResolvedCells, context: RenderContext): Promise<Picture> {
+  const originalImage = await bitmapCache.getOrCreate(bytes, '', () => decodeBitmap(bytes, context));
   const toneCurve = getToneCurve(cells);
-  const adjustImage = (): Promise<EncodedImage> =>
-    imageProcessor.transcodeImage(originalImage.bytes, { maxLongSidePx: MAX_LONG_SIDE_PX, toneCurve });
+  const adjustImage = (): Promise<EncodedImage> => transcodeImage(originalImage.bytes, context, { toneCurve });
   const image = toneCurve ? await bitmapCache.getOrCreate(bytes, toneCurve.join(), adjustImage) : originalImage;
 
   return {
@@ -70,5 +65,5 @@ export async function decodePicture(
   if (format === 'emf' || format === 'wmf') return loadMetafile(bytes, getPlaybackSize(placement), context);
   if (format !== undefined || foreignData.type !== 'Ink') return loadBitmap(bytes, cells, context);
   const { decodeInk } = await import('../../../images/ink/decodeInk');
-  return { displayList: decodeInk(bytes), warnings: [] };
+  return { displayList: await decodeInk(bytes, context.timeSlicer), warnings: [] };
 }

@@ -1,17 +1,14 @@
 import { ByteReader } from '../binary/ByteReader';
 import { BLACK, WHITE } from '../graphics/color';
-import { applyMask } from './alphaChannel';
-import { decodeDib } from './decodeDib';
-import { detectPictureFormat } from './detectPictureFormat';
+import type { TransparentDib } from './alphaChannel';
 import { ALPHA_32_BIT_MASKS, DIB_COMPRESSIONS, getRowByteCount, limitRowCount, readDib } from './dib';
-import { encodePng } from './encodePng';
-import type { RgbaPixels } from './pixelOperations';
 
 const IMAGE_COUNT_OFFSET = 4;
 /** A directory entry describes the image in these bytes, and then gives its size and offset. */
 const ENTRY_DESCRIPTION_BYTES = 8;
 
-function findLargestImage(bytes: Uint8Array): Uint8Array {
+/** Returns the most detailed image of a Windows icon file, which is a PNG file or a DIB. */
+export function findLargestIconImage(bytes: Uint8Array): Uint8Array {
   const reader = new ByteReader(bytes).seek(IMAGE_COUNT_OFFSET);
   let largestImage = bytes.subarray(0, 0);
   for (let remainingCount = reader.readUint16(); remainingCount > 0; remainingCount--) {
@@ -23,23 +20,17 @@ function findLargestImage(bytes: Uint8Array): Uint8Array {
 }
 
 /** An icon's DIB declares twice its height, because a 1-bit transparency mask follows the colors. */
-function decodeIconDib(bytes: Uint8Array): RgbaPixels {
+export function readIconDib(bytes: Uint8Array): TransparentDib {
   const storedDib = readDib(bytes);
   const dib = limitRowCount(storedDib, Math.ceil(storedDib.height / 2));
-  if (dib.bitsPerPixel === 32) return decodeDib({ ...dib, channelMasks: ALPHA_32_BIT_MASKS });
+  if (dib.bitsPerPixel === 32) return { ...dib, channelMasks: ALPHA_32_BIT_MASKS };
 
-  const mask = decodeDib({
+  const mask = {
     ...dib,
     bitsPerPixel: 1,
     compression: DIB_COMPRESSIONS.none,
-    palette: [BLACK, WHITE],
+    palette: [WHITE, BLACK],
     pixelBytes: dib.pixelBytes.subarray(getRowByteCount(dib.width, dib.bitsPerPixel) * dib.height),
-  });
-  return applyMask(decodeDib(dib), mask, 'black');
-}
-
-/** Returns the most detailed image of a Windows icon file as a PNG file. */
-export function convertIcoToPng(bytes: Uint8Array): Uint8Array {
-  const imageBytes = findLargestImage(bytes);
-  return detectPictureFormat(imageBytes) === 'png' ? imageBytes : encodePng(decodeIconDib(imageBytes)).bytes;
+  };
+  return { ...dib, mask };
 }
