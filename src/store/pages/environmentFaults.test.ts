@@ -12,6 +12,8 @@ import { getDocument } from '../database/documentRepository';
 /** Large enough to go through the image processor. */
 const DIB = buildColorDib(Array(200).fill(Array(200).fill(RED)));
 const RECT = [0, 0, 200, 200];
+/** Latin text needs no font file. */
+const GREEK_TEXT = 'Αντλία';
 
 function createPictureShape(bytes: Uint8Array) {
   return createRectangle({ picture: { type: 'Bitmap', bytes } });
@@ -35,8 +37,8 @@ describe.each([
       buildEmf(emfPlus.beginFile(), emfPlus.drawImage(emfPlus.encodeBitmapObject(buildBmp(DIB)), RECT, RECT)),
     ),
   ],
-  ['font loading for a label', failFontLoading, createRectangle({ text: 'Pump' })],
-  ['font loading for EMF text', failFontLoading, createPictureShape(buildEmf(emf.drawText('Pump', 0, 0)))],
+  ['font loading for a label', failFontLoading, createRectangle({ text: GREEK_TEXT })],
+  ['font loading for EMF text', failFontLoading, createPictureShape(buildEmf(emf.drawText(GREEK_TEXT, 0, 0)))],
 ])('a failure of %s', (_, injectFailure, shape) => {
   async function importWithFailure() {
     const store = await createTestStore();

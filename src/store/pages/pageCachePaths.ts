@@ -4,7 +4,7 @@ import { getDocumentCacheDirectory } from '../storage/paths';
 import CRC32 from 'crc-32';
 
 /** Raise this when the engine's output changes, so that cached pages are drawn again and failed pages are retried. */
-export const RENDERER_VERSION = 1;
+export const RENDERER_VERSION = 2;
 
 export type PageVariant = Omit<RenderOptions, 'signal'>;
 

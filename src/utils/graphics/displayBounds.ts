@@ -25,7 +25,7 @@ function getStrokeExtent({ width, join, miterLimit = DEFAULT_MITER_LIMIT }: Stro
 function getGlyphRunBounds(run: GlyphRunItem): Rect | undefined {
   if (run.glyphs.length === 0) return undefined;
   const originBounds = getBoundingRect(run.glyphs);
-  const { x, y, width, height } = transformRect(getGlyphTransform(run, originBounds), run.font.bounds);
+  const { x, y, width, height } = transformRect(getGlyphTransform(run, originBounds), run.font.metrics.bounds);
   const bounds = { x, y, width: width + originBounds.width, height: height + originBounds.height };
   return inflateRect(bounds, run.outlineWidth ?? 0);
 }

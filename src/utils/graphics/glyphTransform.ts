@@ -1,6 +1,7 @@
 import type { GlyphRunItem, PositionedGlyph } from './displayList';
 import type { Point } from './geometry';
 import type { Matrix } from './matrix';
+import { parseGlyphPath } from './parseGlyphPath';
 import { transformPath, type Path } from './path';
 
 /** A smaller font size or scale would be written as 0. */
@@ -8,7 +9,7 @@ const MIN_GLYPH_SCALE = 0.001;
 
 /** Maps font units, with y pointing up, to the run's coordinates for a glyph whose origin is `origin`. */
 export function getGlyphTransform(run: GlyphRunItem, origin: Point): Matrix {
-  const scale = run.fontSize / run.font.unitsPerEm;
+  const scale = run.fontSize / run.font.metrics.unitsPerEm;
   return {
     a: scale * (run.horizontalScale ?? 1),
     b: 0,
@@ -21,7 +22,7 @@ export function getGlyphTransform(run: GlyphRunItem, origin: Point): Matrix {
 
 /** Returns the outline in the run's coordinates. */
 export function getGlyphOutline(run: GlyphRunItem, glyph: PositionedGlyph): Path {
-  return transformPath(getGlyphTransform(run, glyph), run.font.getGlyphPath(glyph.glyphId));
+  return transformPath(getGlyphTransform(run, glyph), parseGlyphPath(run.font.getGlyphPathData(glyph.glyphId)));
 }
 
 export function isGlyphRunEmpty({ glyphs, fontSize, horizontalScale = 1 }: GlyphRunItem): boolean {

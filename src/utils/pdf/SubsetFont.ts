@@ -59,7 +59,7 @@ export class SubsetFont {
     private readonly font: FontFace,
     readonly ref: PDFRef,
   ) {
-    this.glyphUnitsPerFontUnit = GLYPH_UNITS_PER_EM / font.unitsPerEm;
+    this.glyphUnitsPerFontUnit = GLYPH_UNITS_PER_EM / font.metrics.unitsPerEm;
   }
 
   /** `cellWidth`, in glyph units, replaces the font's advance, so that readers see no word gap after the glyph. */
@@ -81,10 +81,12 @@ export class SubsetFont {
       context.register(await streamEncoder.createStream(content, dictionary));
 
     const characters = Array.from(this.charactersByKey.values());
-    const subset = this.font.createSubset();
+    const subset = await this.font.createSubset(characters.map(character => character.glyphId));
     const glyphIdsByCode = new DataView(new ArrayBuffer(2 * (characters.length + 1)));
-    characters.forEach(({ glyphId }, index) => glyphIdsByCode.setUint16(2 * (index + 1), subset.includeGlyph(glyphId)));
-    const fontFile = subset.encode();
+    subset.glyphIds.forEach((glyphId, index) => glyphIdsByCode.setUint16(2 * (index + 1), glyphId));
+    const fontFileRef = subset.isCompressed
+      ? context.register(context.stream(subset.bytes, { Length1: subset.fileLength, Filter: 'FlateDecode' }))
+      : await registerStream(subset.bytes, { Length1: subset.fileLength });
     const fontName = `${createSubsetTag(this.ref)}+${this.font.postScriptName}`;
 
     const descriptor = context.obj({
@@ -92,7 +94,7 @@ export class SubsetFont {
       Type: 'FontDescriptor',
       FontName: fontName,
       Flags: SYMBOLIC_FONT_FLAG,
-      FontFile2: await registerStream(fontFile, { Length1: fontFile.length }),
+      FontFile2: fontFileRef,
     });
     const cidFont = context.obj({
       Type: 'Font',
@@ -114,13 +116,14 @@ export class SubsetFont {
   }
 
   private getMetrics(): PdfDictionary {
-    const { font, glyphUnitsPerFontUnit: scale } = this;
+    const { bounds, italicAngle, ascent, descent, capHeight } = this.font.metrics;
+    const scale = this.glyphUnitsPerFontUnit;
     return {
-      FontBBox: toPdfRect(transformRect(createScale(scale, scale), font.bounds)),
-      ItalicAngle: toPdfNumber(font.italicAngle),
-      Ascent: toPdfNumber(font.ascent * scale),
-      Descent: toPdfNumber(font.descent * scale),
-      CapHeight: toPdfNumber(font.capHeight * scale),
+      FontBBox: toPdfRect(transformRect(createScale(scale, scale), bounds)),
+      ItalicAngle: toPdfNumber(italicAngle),
+      Ascent: toPdfNumber(ascent * scale),
+      Descent: toPdfNumber(descent * scale),
+      CapHeight: toPdfNumber(capHeight * scale),
       // The key is required, and 0 means unknown.
       StemV: 0,
     };

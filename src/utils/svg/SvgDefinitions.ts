@@ -37,8 +37,8 @@ export class SvgDefinitions {
     }
     let id = idsByGlyphId.get(glyphId);
     if (id === undefined) {
-      const path = font.getGlyphPath(glyphId);
-      id = path.length === 0 ? null : this.addElement('path', `d="${formatPathData(path)}"`);
+      const pathData = font.getGlyphPathData(glyphId);
+      id = pathData === '' ? null : this.addElement('path', `d="${pathData}"`);
       idsByGlyphId.set(glyphId, id);
     }
     return id;

@@ -73,7 +73,7 @@ class SvgElementWriter implements DisplayItemVisitor {
     const transform = getGlyphTransform(run, run.glyphs[0]);
     let attributes = formatTransformAttribute(transform) + this.formatPaintAttributes('fill', run.fill);
     if (run.outlineWidth) {
-      const width = (run.outlineWidth * run.font.unitsPerEm) / run.fontSize;
+      const width = (run.outlineWidth * run.font.metrics.unitsPerEm) / run.fontSize;
       attributes += this.formatStrokeAttributes({ paint: run.fill, width, cap: 'butt', join: 'round' });
     }
     this.tags.push(`<g${attributes}>`);

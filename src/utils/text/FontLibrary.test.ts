@@ -5,11 +5,28 @@ import { FONT_DIRECTORY, readFontFile } from '../../../scripts/engine/readFontFi
 import { FontLibrary } from './FontLibrary';
 
 describe('FontLibrary', () => {
+  it('loads no file for Latin text in a common font', async () => {
+    const fontLoader = jest.fn(readFontFile);
+    const font = await new FontLibrary(fontLoader).loadFont({ family: 'Calibri' });
+
+    await font.loadGlyphs('Écluse\u00a07 – 90°');
+
+    expect(fontLoader).not.toHaveBeenCalled();
+  });
+
+  it('draws Latin and Greek letters with one face', async () => {
+    const font = await new FontLibrary(readFontFile).loadFont({ family: 'Calibri' });
+
+    const [latinGlyph, greekGlyph] = await font.loadGlyphs('PΩ');
+
+    expect(greekGlyph.face).toBe(latinGlyph.face);
+  });
+
   it('loads only the file that the text needs', async () => {
     const fontLoader = jest.fn(readFontFile);
     const font = await new FontLibrary(fontLoader).loadFont({ family: 'Calibri', isBold: true });
 
-    await font.loadGlyphs('Pump');
+    await font.loadGlyphs('Αντλία');
 
     expect(fontLoader.mock.calls).toEqual([['Carlito-Bold.ttf']]);
   });
@@ -19,7 +36,7 @@ describe('FontLibrary', () => {
     const fontLibrary = new FontLibrary(fontLoader);
     const fonts = await Promise.all(['Arial', 'Helvetica'].map(family => fontLibrary.loadFont({ family })));
 
-    await Promise.all(fonts.map(font => font.loadGlyphs('Pump')));
+    await Promise.all(fonts.map(font => font.loadGlyphs('Αντλία')));
 
     expect(fontLoader).toHaveBeenCalledTimes(1);
   });
@@ -27,9 +44,9 @@ describe('FontLibrary', () => {
   it('retries a file whose load failed', async () => {
     const fontLoader = jest.fn(readFontFile).mockRejectedValueOnce(new Error('read failed'));
     const font = await new FontLibrary(fontLoader).loadFont({ family: 'Arial' });
-    await expect(font.loadGlyphs('A')).rejects.toThrow('read failed');
+    await expect(font.loadGlyphs('Ω')).rejects.toThrow('read failed');
 
-    await expect(font.loadGlyphs('A')).resolves.toHaveLength(1);
+    await expect(font.loadGlyphs('Ω')).resolves.toHaveLength(1);
   });
 });
 

@@ -1,12 +1,13 @@
 import { EnvironmentError, getErrorMessage } from '../errors';
-import type { FontLoader } from './FontFace';
-import type { FontkitFace } from './FontkitFace';
+import type { FontFace, FontLoader } from './FontFace';
+import type { TableFace } from './TableFace';
 import type { FontRequest } from './richText';
 import type { SubstituteFont } from './substitution/SubstituteFont';
 
 /** The bundled fonts. Each file, and the code that reads it, loads on first use. */
 export class FontLibrary {
-  private readonly facesByName: Map<string, Promise<FontkitFace>> = new Map();
+  private readonly fileFacesByName: Map<string, Promise<FontFace>> = new Map();
+  private readonly tableFacesByName: Map<string, Promise<TableFace | undefined>> = new Map();
   private readonly fontsByKey: Map<string, Promise<SubstituteFont>> = new Map();
 
   constructor(
@@ -22,8 +23,8 @@ export class FontLibrary {
     }
   }
 
-  private loadFace(postScriptName: string): Promise<FontkitFace> {
-    return loadOnce(this.facesByName, postScriptName, async () => {
+  private loadFileFace(postScriptName: string): Promise<FontFace> {
+    return loadOnce(this.fileFacesByName, postScriptName, async () => {
       const [bytes, { FontkitFace }] = await Promise.all([
         this.readFontFile(`${postScriptName}.ttf`),
         import('./FontkitFace'),
@@ -35,12 +36,29 @@ export class FontLibrary {
     });
   }
 
+  private loadTableFace(postScriptName: string): Promise<TableFace | undefined> {
+    return loadOnce(this.tableFacesByName, postScriptName, async () => {
+      const { findGlyphTable } = await import('./glyphTables.generated');
+      const { TableFace } = await import('./TableFace');
+      const table = findGlyphTable(postScriptName);
+      return table && new TableFace(postScriptName, table, () => this.loadFileFace(postScriptName));
+    });
+  }
+
+  /** Returns the same face for every `codePoint`, with as much of it loaded as `codePoint` needs. */
+  private async loadFace(postScriptName: string, codePoint: number): Promise<FontFace> {
+    const tableFace = await this.loadTableFace(postScriptName);
+    if (!tableFace) return this.loadFileFace(postScriptName);
+    if (!tableFace.isLoaded(codePoint)) await tableFace.loadFile();
+    return tableFace;
+  }
+
   /** Returns the substitute for the font that a document names. */
   loadFont(request: FontRequest): Promise<SubstituteFont> {
     const key = `${request.isBold ? 'bold' : ''}/${request.isItalic ? 'italic' : ''}/${request.family}`;
     return loadOnce(this.fontsByKey, key, async () => {
       const { SubstituteFont } = await import('./substitution/SubstituteFont');
-      return new SubstituteFont(request, postScriptName => this.loadFace(postScriptName));
+      return new SubstituteFont(request, (postScriptName, codePoint) => this.loadFace(postScriptName, codePoint));
     });
   }
 }

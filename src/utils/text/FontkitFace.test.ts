@@ -1,5 +1,6 @@
 import { create } from 'fontkit';
 import { readFontFile } from '../../../scripts/engine/readFontFile';
+import { parseGlyphPath } from '../graphics/parseGlyphPath';
 import { FontkitFace } from './FontkitFace';
 
 async function openFace(postScriptName: string) {
@@ -10,7 +11,7 @@ describe('FontkitFace', () => {
   it('returns one closed contour for each ring of a letter', async () => {
     const face = await openFace('Arimo-Regular');
 
-    const path = face.getGlyphPath(face.findGlyphId('8'.charCodeAt(0)));
+    const path = parseGlyphPath(face.getGlyphPathData(face.findGlyphId('8'.charCodeAt(0))));
 
     expect(path.filter(segment => segment.type === 'close')).toHaveLength(3);
   });
@@ -22,19 +23,16 @@ describe('FontkitFace', () => {
   });
 
   it('reports a negative angle for an italic face', async () => {
-    expect((await openFace('Arimo-Italic')).italicAngle).toBeCloseTo(-12, 0);
+    expect((await openFace('Arimo-Italic')).metrics.italicAngle).toBeCloseTo(-12, 0);
   });
 
   it('keeps the outline of an ideograph in a subset', async () => {
     const face = await openFace('DroidSansFallback');
     const glyphId = face.findGlyphId('泵'.charCodeAt(0));
-    const subset = face.createSubset();
 
-    const subsetGlyphId = subset.includeGlyph(glyphId);
+    const subset = await face.createSubset([glyphId]);
 
-    expect(create(subset.encode()).getGlyph(subsetGlyphId).path.commands).toHaveLength(
-      face.getGlyphPath(glyphId).length,
-    );
+    expect(create(subset.bytes).getGlyph(subset.glyphIds[0]).path.toSVG()).toBe(face.getGlyphPathData(glyphId));
   });
 
   it('gives an Arabic letter its initial, medial and final forms', async () => {
@@ -48,7 +46,7 @@ describe('FontkitFace', () => {
   it('joins a letter whose glyph was first used by id', async () => {
     const referenceFace = await openFace('NotoNaskhArabic-Regular');
     const face = await openFace('NotoNaskhArabic-Regular');
-    face.getGlyphPath(referenceFace.findGlyphId('ب'.charCodeAt(0)));
+    face.getGlyphPathData(referenceFace.findGlyphId('ب'.charCodeAt(0)));
 
     expect(face.shapeWord('ببب')).toEqual(referenceFace.shapeWord('ببب'));
   });

@@ -1,9 +1,7 @@
-import { RADIANS_PER_DEGREE } from '../graphics/units';
 import './installTextCodecs';
-import { create, type Font, type GlyphRun, type PathCommand } from 'fontkit';
-import type { Point, Rect } from '../graphics/geometry';
-import { createQuadraticSegment, type Path } from '../graphics/path';
-import type { FontFace, FontSubset } from './FontFace';
+import { create, type Font, type GlyphRun } from 'fontkit';
+import { RADIANS_PER_DEGREE } from '../graphics/units';
+import type { FontFace, FontMetrics, FontSubset, ShapedGlyph } from './FontFace';
 
 // fontkit 2 has these signatures, and @types/fontkit lacks them.
 declare module 'fontkit' {
@@ -16,23 +14,8 @@ declare module 'fontkit' {
   }
 }
 
-export interface ShapedGlyph {
-  glyphId: number;
-  /** The characters that the glyph stands for. It is empty for the second glyph of one character. */
-  text: string;
-  advance: number;
-  offsetX: number;
-  /** Positive above the baseline. */
-  offsetY: number;
-}
-
 export class FontkitFace implements FontFace {
-  readonly unitsPerEm: number;
-  readonly ascent: number;
-  readonly descent: number;
-  readonly capHeight: number;
-  readonly italicAngle: number;
-  readonly bounds: Rect;
+  readonly metrics: FontMetrics;
   private readonly font: Font;
 
   constructor(
@@ -41,14 +24,20 @@ export class FontkitFace implements FontFace {
   ) {
     this.font = create(bytes);
     const { unitsPerEm, hhea, bbox, capHeight } = this.font;
-    this.unitsPerEm = unitsPerEm;
-    this.ascent = hhea.ascent;
-    this.descent = hhea.descent;
-    // An OS/2 table older than version 2 has no cap height.
-    this.capHeight = capHeight || hhea.ascent;
-    // `font.italicAngle` decodes every glyph name in the `post` table, which takes up to 55 ms on Hermes.
-    this.italicAngle = Math.atan2(-hhea.caretSlopeRun, hhea.caretSlopeRise) / RADIANS_PER_DEGREE;
-    this.bounds = { x: bbox.minX, y: bbox.minY, width: bbox.width, height: bbox.height };
+    this.metrics = {
+      unitsPerEm,
+      ascent: hhea.ascent,
+      descent: hhea.descent,
+      // An OS/2 table older than version 2 has no cap height.
+      capHeight: capHeight || hhea.ascent,
+      // `font.italicAngle` decodes every glyph name in the `post` table, which takes up to 55 ms on Hermes.
+      italicAngle: Math.atan2(-hhea.caretSlopeRun, hhea.caretSlopeRise) / RADIANS_PER_DEGREE,
+      bounds: { x: bbox.minX, y: bbox.minY, width: bbox.width, height: bbox.height },
+    };
+  }
+
+  isLoaded(): boolean {
+    return true;
   }
 
   findGlyphId(codePoint: number): number | undefined {
@@ -59,15 +48,17 @@ export class FontkitFace implements FontFace {
     return this.font.getGlyph(glyphId).advanceWidth;
   }
 
-  getGlyphPath(glyphId: number): Path {
-    return convertOutline(this.font.getGlyph(glyphId).path.commands);
+  getGlyphPathData(glyphId: number): string {
+    return this.font.getGlyph(glyphId).path.toSVG();
   }
 
-  createSubset(): FontSubset {
-    return this.font.createSubset();
+  async createSubset(glyphIds: readonly number[]): Promise<FontSubset> {
+    const subset = this.font.createSubset();
+    const subsetGlyphIds = glyphIds.map(glyphId => subset.includeGlyph(glyphId));
+    const bytes = subset.encode();
+    return { glyphIds: subsetGlyphIds, fileLength: bytes.length, isCompressed: false, bytes };
   }
 
-  /** Applies the font's OpenType rules to a word in one script. The result is in logical order and font units. */
   shapeWord(word: string): ShapedGlyph[] {
     const { glyphs, positions, direction } = this.layoutWord(word);
     if (direction === 'rtl') {
@@ -130,17 +121,5 @@ function distributeCharacters(word: string, glyphTexts: readonly string[]): stri
     const text = word.slice(offset, offset + Math.max(1, glyphText.length));
     offset += text.length;
     return text;
-  });
-}
-
-/** TrueType outlines consist of lines and quadratic curves. */
-function convertOutline(commands: readonly PathCommand[]): Path {
-  let end: Point = { x: 0, y: 0 };
-  return commands.map(({ command, args }) => {
-    if (command === 'closePath') return { type: 'close' };
-    const start = end;
-    end = { x: args[args.length - 2], y: args[args.length - 1] };
-    if (command === 'quadraticCurveTo') return createQuadraticSegment(start, { x: args[0], y: args[1] }, end);
-    return { type: command === 'moveTo' ? 'move' : 'line', x: end.x, y: end.y };
   });
 }

@@ -35,7 +35,7 @@ function getStrokeProps(stroke: Stroke | undefined, opacity: number): PathProps 
 
 function getGlyphRunProps(run: GlyphRunItem, opacity: number): PathProps {
   const { pathData, transform } = formatGlyphRunPath(run);
-  const outlineWidth = ((run.outlineWidth ?? 0) * run.font.unitsPerEm) / run.fontSize;
+  const outlineWidth = ((run.outlineWidth ?? 0) * run.font.metrics.unitsPerEm) / run.fontSize;
   return {
     d: pathData,
     transform: formatTransform(transform),

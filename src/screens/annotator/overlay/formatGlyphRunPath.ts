@@ -1,6 +1,7 @@
 import type { GlyphRunItem } from '../../../utils/graphics/displayList';
 import { getGlyphTransform } from '../../../utils/graphics/glyphTransform';
 import { invertMatrix, transformPoint, type Matrix } from '../../../utils/graphics/matrix';
+import { parseGlyphPath } from '../../../utils/graphics/parseGlyphPath';
 import type { Path } from '../../../utils/graphics/path';
 import type { FontFace } from '../../../utils/text/FontFace';
 
@@ -31,7 +32,7 @@ function formatRelativePath(path: Path): string {
 
 function getGlyphOutline(font: FontFace, glyphId: number): string {
   const key = `${font.postScriptName}/${glyphId}`;
-  const outline = outlinesByGlyphKey.get(key) ?? formatRelativePath(font.getGlyphPath(glyphId));
+  const outline = outlinesByGlyphKey.get(key) ?? formatRelativePath(parseGlyphPath(font.getGlyphPathData(glyphId)));
   outlinesByGlyphKey.set(key, outline);
   return outline;
 }

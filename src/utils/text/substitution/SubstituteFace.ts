@@ -1,4 +1,4 @@
-import type { FontkitFace, ShapedGlyph } from '../FontkitFace';
+import type { FontFace, ShapedGlyph } from '../FontFace';
 import type { WidthTable } from './originalWidths';
 
 const WIDTH_TABLE_UNITS_PER_EM = 1000;
@@ -39,7 +39,7 @@ export class SubstituteFace {
   private advancesByGlyphId?: Map<number | undefined, number>;
 
   constructor(
-    readonly fontFace: FontkitFace,
+    readonly fontFace: FontFace,
     adjustments: FaceAdjustments,
   ) {
     this.sizeScale = adjustments.sizeScale;
@@ -74,7 +74,7 @@ export class SubstituteFace {
   }
 
   private scaleGlyph(glyph: ShapedGlyph, targetAdvance?: number): SubstituteGlyph {
-    const emPerUnit = this.sizeScale / this.fontFace.unitsPerEm;
+    const emPerUnit = this.sizeScale / this.fontFace.metrics.unitsPerEm;
     const horizontalScale =
       targetAdvance && glyph.advance > 0 ? targetAdvance / (glyph.advance * emPerUnit) : this.horizontalScale;
     return {
@@ -104,7 +104,7 @@ export class SubstituteFace {
       const glyphId = originalAdvance && this.fontFace.findGlyphId(character.charCodeAt(0));
       if (!originalAdvance || !glyphId) return undefined;
       originalWidth += originalAdvance;
-      ownWidth += (this.fontFace.getAdvanceWidth(glyphId) * this.sizeScale) / this.fontFace.unitsPerEm;
+      ownWidth += (this.fontFace.getAdvanceWidth(glyphId) * this.sizeScale) / this.fontFace.metrics.unitsPerEm;
     }
     return originalWidth / ownWidth;
   }

@@ -1,7 +1,5 @@
-import { windows1252toString } from '@exodus/bytes/single-byte.js';
-import { codePoint as findDingbat } from 'dingbat-to-unicode';
 import type { RenderWarning } from '../../graphics/RenderWarning';
-import type { FontkitFace } from '../FontkitFace';
+import type { FontFace } from '../FontFace';
 import type { FontRequest } from '../richText';
 import {
   FALLBACK_FAMILIES,
@@ -10,26 +8,15 @@ import {
   type BundledFamily,
   type StyleVariants,
 } from './bundledFamilies';
-import { isInvisible, isShapedWord, splitClusters } from './clusters';
+import { isBlank, isInvisible, isShapedWord, splitClusters } from './clusters';
 import { alignEastAsianForm, isFullWidthSymbol } from './eastAsianForms';
 import { findSubstitution } from './findSubstitution';
 import type { VerticalMetrics } from './originalMetrics';
 import { SubstituteFace, type SubstituteGlyph } from './SubstituteFace';
 import { CALIBRI, type Substitution } from './substitutionTable';
+import { decodeSymbol, type DecodedCharacter } from './decodeSymbol';
 
-const NO_BREAK_SPACE = '\u00a0';
 const SPACE: DecodedCharacter = { code: 0x20, character: ' ' };
-
-/** Windows maps the 256 character codes of a symbol font to U+F000 and up. */
-const SYMBOL_CODE_OFFSET = 0xf000;
-/** It also takes the Windows-1252 character with the same code, such as U+0178 for 0x9F. */
-const ANSI_CHARACTERS = windows1252toString(Uint8Array.from({ length: 256 }, (_, code) => code));
-
-interface DecodedCharacter {
-  /** The original font's code, which differs from the code point of `character` in a symbol font. */
-  code: number;
-  character: string;
-}
 
 /** One style of an original font, drawn with whichever bundled faces have its characters. */
 export class SubstituteFont {
@@ -43,7 +30,7 @@ export class SubstituteFont {
 
   constructor(
     request: FontRequest,
-    private readonly loadFontFace: (postScriptName: string) => Promise<FontkitFace>,
+    private readonly loadFontFace: (postScriptName: string, codePoint: number) => Promise<FontFace>,
   ) {
     const substitution = findSubstitution(request.family);
     this.unknownFamily = substitution ? undefined : request.family;
@@ -72,7 +59,7 @@ export class SubstituteFont {
     for (const cluster of splitClusters(text)) {
       let clusterGlyphs = this.findClusterGlyphs(cluster);
       while (!clusterGlyphs) {
-        await this.loadFace(this.selectFamily(this.decodeCharacter(cluster).character));
+        await this.loadNextFace(this.decodeCharacter(cluster).character);
         clusterGlyphs = this.findClusterGlyphs(cluster);
       }
       for (const glyph of clusterGlyphs) glyphs.push(glyph);
@@ -94,7 +81,8 @@ export class SubstituteFont {
     const cachedGlyphs = this.glyphsByCluster.get(cluster);
     if (cachedGlyphs) return cachedGlyphs;
     const decodedCharacter = this.decodeCharacter(cluster);
-    const face = this.facesByFamily.get(this.selectFamily(decodedCharacter.character));
+    const { character } = decodedCharacter;
+    const face = this.findLoadedFace(this.selectFamily(character), character);
     if (!face) return undefined;
     const glyphs = isShapedWord(cluster)
       ? face.shapeWord(cluster)
@@ -105,15 +93,16 @@ export class SubstituteFont {
 
   /** Decodes the first character of `cluster`. */
   private decodeCharacter(cluster: string): DecodedCharacter {
-    // fontkit reads past the end of the file for the no-break space of Carlito, which is its last glyph.
-    if (cluster === NO_BREAK_SPACE || isInvisible(cluster)) return SPACE;
+    if (isBlank(cluster)) return SPACE;
     const codePoint = getCodePoint(cluster);
     const { symbolEncoding } = this.substitution;
-    const symbolCode = getSymbolCode(codePoint);
-    const symbol = symbolEncoding ? findDingbat(symbolEncoding, symbolCode) : undefined;
-    return symbol
-      ? { code: symbolCode, character: symbol.string }
-      : { code: codePoint, character: String.fromCodePoint(codePoint) };
+    const symbol = symbolEncoding === undefined ? undefined : decodeSymbol(symbolEncoding, codePoint);
+    return symbol ?? { code: codePoint, character: String.fromCodePoint(codePoint) };
+  }
+
+  private findLoadedFace(family: BundledFamily, character: string): SubstituteFace | undefined {
+    const face = this.facesByFamily.get(family);
+    return face?.fontFace.isLoaded(getCodePoint(character)) ? face : undefined;
   }
 
   /** Returns the first family in the order of preference that has `character` or is not yet loaded. */
@@ -121,7 +110,7 @@ export class SubstituteFont {
     const { family, fallbackFamily } = this.substitution;
     for (const candidate of [findScriptFamily(character), family, fallbackFamily, ...FALLBACK_FAMILIES]) {
       if (!candidate) continue;
-      const face = this.facesByFamily.get(candidate);
+      const face = this.findLoadedFace(candidate, character);
       if (!face || face.fontFace.findGlyphId(getCodePoint(character)) !== undefined) return candidate;
     }
     return family;
@@ -136,11 +125,14 @@ export class SubstituteFont {
     return hasEastAsianForms ? alignEastAsianForm(glyph) : glyph;
   }
 
-  private async loadFace(family: BundledFamily): Promise<void> {
+  private async loadNextFace(character: string): Promise<void> {
+    const family = this.selectFamily(character);
     const { sizeScale = 1, horizontalScale, widths = {} } = this.substitution;
     const isPrimary = family === this.substitution.family || family === this.substitution.fallbackFamily;
     const usesBoldFile = this.isBold && family.bold !== undefined;
-    const fontFace = await this.loadFontFace(selectVariant(family, usesBoldFile, this.isItalic) ?? family.regular);
+    const postScriptName = selectVariant(family, usesBoldFile, this.isItalic) ?? family.regular;
+    const fontFace = await this.loadFontFace(postScriptName, getCodePoint(character));
+    if (this.facesByFamily.has(family)) return;
     const face = new SubstituteFace(fontFace, {
       // The traditional Thai fonts draw Thai as small as Latin.
       sizeScale: isPrimary || family === NOTO_THAI ? sizeScale : (family.sizeScale ?? 1),
@@ -155,13 +147,6 @@ export class SubstituteFont {
 
 function getCodePoint(text: string): number {
   return text.codePointAt(0) ?? SPACE.code;
-}
-
-/** Returns -1 for a character that no symbol font has. */
-function getSymbolCode(codePoint: number): number {
-  return codePoint >= SYMBOL_CODE_OFFSET
-    ? codePoint - SYMBOL_CODE_OFFSET
-    : ANSI_CHARACTERS.indexOf(String.fromCharCode(codePoint));
 }
 
 /** An italic style that `variants` lacks falls back to the upright style of the same weight. */

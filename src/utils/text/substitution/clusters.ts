@@ -14,6 +14,8 @@ const SHAPED_WORD_PATTERN = new RegExp(`^(?:${SHAPED_WORD})`);
 const CLUSTER_PATTERN = new RegExp(`${SHAPED_WORD}|[\\ud800-\\udbff][\\udc00-\\udfff]|[^]`, 'g');
 const LONG_CLUSTER_PATTERN = new RegExp(`[${COMPLEX_SCRIPT_RANGES.join('')}\\ud800-\\udbff]`);
 
+const NO_BREAK_SPACE = '\u00a0';
+
 /** Control characters, the soft hyphen, joiners, direction marks and variation selectors. */
 const INVISIBLE_PATTERN =
   /^(?:[^ -~\u00a0-\uffff]|[\u00ad\u200b-\u200f\u2028-\u202e\u2060-\u206f\ufeff\ufffc]|[\ufe00-\ufe0f])/;
@@ -29,6 +31,11 @@ export function splitClusters(text: string): readonly string[] {
 
 export function isShapedWord(cluster: string): boolean {
   return SHAPED_WORD_PATTERN.test(cluster);
+}
+
+/** Such a cluster is drawn as a space. fontkit reads past the end of Carlito for its no-break space, its last glyph. */
+export function isBlank(cluster: string): boolean {
+  return cluster === NO_BREAK_SPACE || isInvisible(cluster);
 }
 
 export function isInvisible(cluster: string): boolean {

@@ -19,27 +19,25 @@ const NAME_SUFFIXES: readonly { pattern: RegExp; adjustment?: Partial<Substituti
   { pattern: /(mt|ps|lt|std|pro|ui|cyr|ce|baltic|greek|tur|\(\w+\)|_\d+)$/ },
 ];
 
-const substitutionsByName = new Map<string, Substitution>(
-  SUBSTITUTION_TABLE.flatMap(([familyNames, substitution]) =>
-    familyNames.split(',').map(familyName => [normalizeName(familyName), substitution] as const),
-  ),
-);
+const substitutionsByName = new Map<string, Substitution>();
+for (const [familyNames, substitution] of SUBSTITUTION_TABLE) {
+  for (const name of listNormalizedNames(familyNames)) substitutionsByName.set(name, substitution);
+}
 
 /** Other producers write `family` as a CSS list, such as `"Helvetica Neue", Arial`. Its first known name counts. */
 export function findSubstitution(family: string): Substitution | undefined {
   if (UNRESOLVED_NAME_PATTERN.test(family)) return CALIBRI;
-  return family
-    .split(',')
-    .map(familyName => findByNormalizedName(normalizeName(familyName)))
+  return listNormalizedNames(family)
+    .map(name => findByNormalizedName(name.slice(0, MAX_NAME_LENGTH)))
     .find(substitution => substitution !== undefined);
 }
 
 /** Windows prefixes the vertical variant of a font with `@`. */
-function normalizeName(familyName: string): string {
-  return familyName
+function listNormalizedNames(familyNames: string): string[] {
+  return familyNames
     .toLowerCase()
     .replace(/[\s'"@-]/g, '')
-    .slice(0, MAX_NAME_LENGTH);
+    .split(',');
 }
 
 function findByNormalizedName(name: string): Substitution | undefined {
