@@ -1,4 +1,3 @@
-import { deflateSync } from 'node:zlib';
 import sharp, { type Sharp } from 'sharp';
 import { getErrorMessage } from '../../src/utils/errors';
 import { decodePixels } from '../../src/utils/images/decodePixels';
@@ -14,6 +13,7 @@ import {
 } from '../../src/utils/images/pixelOperations';
 import { LIMITS } from '../../src/utils/limits';
 import { throwIfAborted } from '../../src/utils/tasks/abort';
+import { nodeStreamCompressor } from './nodeStreamCompressor';
 
 const JPEG_QUALITY = 90;
 
@@ -40,21 +40,21 @@ async function readPixels(bytes: Uint8Array, options: TranscodeOptions): Promise
   }
 }
 
-function compressBytes(bytes: Uint8Array): Uint8Array {
-  return new Uint8Array(deflateSync(bytes));
-}
-
 /** The `ImageProcessor` of scripts and tests. */
 export const nodeImageProcessor: ImageProcessor = {
   async transcodeImage(bytes, options) {
     const pixels = await readPixels(bytes, options);
-    if (detectPictureFormat(bytes) !== 'jpeg') return encodePng(pixels, compressBytes);
+    if (detectPictureFormat(bytes) !== 'jpeg') return encodePng(pixels, nodeStreamCompressor.compressContent);
     const { data, width, height } = pixels;
     const image = sharp(data, { raw: { width, height, channels: 4 } }).jpeg({ quality: JPEG_QUALITY });
     return { mimeType: 'image/jpeg', bytes: new Uint8Array(await image.toBuffer()), width, height };
   },
 
   async extractSamples(bytes, options) {
-    return splitImageSamples(await readPixels(bytes, options), compressBytes, options.isGrayscale);
+    return splitImageSamples(
+      await readPixels(bytes, options),
+      nodeStreamCompressor.compressContent,
+      options.isGrayscale,
+    );
   },
 };

@@ -1,5 +1,6 @@
 import type { ComponentType, PropsWithChildren } from 'react';
 import type { ImageProcessor } from '../utils/images/ImageProcessor';
+import type { StreamCompressor } from '../utils/pdf/StreamCompressor';
 import type { CloudProvider, CloudProviderId } from './cloud/CloudProvider';
 import type { BackButton } from './device/BackButton';
 import type { DocumentPicker, IncomingFiles } from './device/ExternalFile';
@@ -38,7 +39,8 @@ export interface AppServices {
 
   pageRasterizer: PageRasterizer;
   imageProcessor: ImageProcessor;
-  /** The view behind `pageRasterizer` and `imageProcessor`. `App` mounts it once. */
+  streamCompressor: StreamCompressor;
+  /** The view behind `pageRasterizer`, `imageProcessor` and `streamCompressor`. `App` mounts it once. */
   RasterizerHost: ComponentType;
   viewCapture: ViewCapture;
   PdfView: ComponentType<PdfViewProps>;

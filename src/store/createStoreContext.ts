@@ -15,6 +15,7 @@ async function createEngineEnvironment(services: AppServices): Promise<EngineEnv
       services.yieldToEventLoop,
     ),
     imageProcessor: services.imageProcessor,
+    streamCompressor: services.streamCompressor,
     yieldToEventLoop: services.yieldToEventLoop,
   };
 }

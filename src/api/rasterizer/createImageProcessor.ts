@@ -1,18 +1,8 @@
-import { EnvironmentError, getErrorMessage } from '../../utils/errors';
 import { detectPictureFormat } from '../../utils/images/detectPictureFormat';
-import { ImageFormatError } from '../../utils/images/ImageFormatError';
 import type { ImageProcessor, TranscodeOptions } from '../../utils/images/ImageProcessor';
-import { AbortError } from '../../utils/tasks/abort';
-import { ChunkTransfer } from './bridge/ChunkTransfer';
-import type { ImageRequest, WebViewMethods } from './bridge/protocol';
-import type { RpcClient } from './bridge/RpcEndpoint';
-import type { WebViewConnection } from './bridge/WebViewConnection';
-
-/** Only a refusal to decode says something about the image. A timeout or a terminated process does not. */
-function throwProcessorError(error: unknown): never {
-  if (error instanceof ImageFormatError || error instanceof AbortError) throw error;
-  throw new EnvironmentError(`image processor failed: ${getErrorMessage(error)}`);
-}
+import type { ChunkTransfer } from './bridge/ChunkTransfer';
+import type { ImageRequest } from './bridge/protocol';
+import { runEngineRequest, type CallRunner } from './bridge/runEngineRequest';
 
 async function createRequest(
   transfer: ChunkTransfer,
@@ -22,31 +12,22 @@ async function createRequest(
   return {
     ...options,
     format: detectPictureFormat(bytes),
-    image: await transfer.sendBytes('image', bytes),
-    mask: maskBytes && (await transfer.sendBytes('mask', maskBytes)),
+    image: await transfer.sendContent('image', bytes),
+    mask: maskBytes && (await transfer.sendContent('mask', maskBytes)),
   };
 }
 
-export function createImageProcessor(connection: WebViewConnection): ImageProcessor {
-  function runRequest<Result>(
-    signal: AbortSignal | undefined,
-    makeCalls: (client: RpcClient<WebViewMethods>, transfer: ChunkTransfer) => Promise<Result>,
-  ): Promise<Result> {
-    return connection
-      .runCalls(client => makeCalls(client, new ChunkTransfer(client, signal)), { signal })
-      .catch(throwProcessorError);
-  }
-
+export function createImageProcessor(connection: CallRunner): ImageProcessor {
   return {
     transcodeImage: (bytes, { signal, ...options }) =>
-      runRequest(signal, async (client, transfer) => {
+      runEngineRequest(connection, signal, async (client, transfer) => {
         const request = await createRequest(transfer, bytes, options);
         const { image, ...fields } = await client.callMethod('transcodeImage', request);
         return { ...fields, bytes: await transfer.receiveBytes(image) };
       }),
 
     extractSamples: (bytes, { signal, ...options }) =>
-      runRequest(signal, async (client, transfer) => {
+      runEngineRequest(connection, signal, async (client, transfer) => {
         const request = await createRequest(transfer, bytes, options);
         const { color, alpha, ...size } = await client.callMethod('extractSamples', request);
         const colorBytes = await transfer.receiveBytes(color);

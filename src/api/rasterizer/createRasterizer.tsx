@@ -7,11 +7,15 @@ import type { MessageTarget } from './bridge/WebViewSession';
 import { createAppHandlers } from './createAppHandlers';
 import { createImageProcessor } from './createImageProcessor';
 import { createPageRasterizer } from './createPageRasterizer';
+import { createStreamCompressor } from './createStreamCompressor';
 import { DocumentRegistry } from './DocumentRegistry';
 import { RASTERIZER_HTML } from './rasterizerHtml.generated';
 
 export type RasterizerDependencies = Pick<AppServices, 'fileSystem' | 'foregroundStatus'>;
-export type RasterizerServices = Pick<AppServices, 'pageRasterizer' | 'imageProcessor' | 'RasterizerHost'>;
+export type RasterizerServices = Pick<
+  AppServices,
+  'pageRasterizer' | 'imageProcessor' | 'streamCompressor' | 'RasterizerHost'
+>;
 
 /** A view that runs `html` and exchanges messages with it through `window.ReactNativeWebView`. */
 export interface ScriptViewProps {
@@ -50,6 +54,7 @@ export function createRasterizer(
   return {
     pageRasterizer: createPageRasterizer(connection, registry),
     imageProcessor: createImageProcessor(connection),
+    streamCompressor: createStreamCompressor(connection),
     RasterizerHost,
   };
 }

@@ -2,7 +2,7 @@ import { latin1fromString } from '@exodus/bytes/single-byte.js';
 import crc32 from 'crc-32';
 import { concatBytes } from '../binary/concatBytes';
 import type { EncodedImage } from './ImageProcessor';
-import { getRgbSamples, isOpaque, type Compressor, type RgbaPixels } from './pixelOperations';
+import { getRgbSamples, isOpaque, type CompressFunction, type RgbaPixels } from './pixelOperations';
 import { PNG_COLOR_TYPES } from './readPngInfo';
 
 const SIGNATURE = '\x89PNG\r\n\x1a\n';
@@ -18,7 +18,7 @@ function encodeChunk(type: string, data: Uint8Array): Uint8Array[] {
 }
 
 /** An opaque image gets no alpha channel, so that a PDF can hold its data unchanged. */
-export async function encodePng(pixels: RgbaPixels, compressBytes: Compressor): Promise<EncodedImage> {
+export async function encodePng(pixels: RgbaPixels, compressBytes: CompressFunction): Promise<EncodedImage> {
   const { width, height } = pixels;
   const colorType = isOpaque(pixels) ? PNG_COLOR_TYPES.rgb : PNG_COLOR_TYPES.rgba;
   const samples = colorType === PNG_COLOR_TYPES.rgb ? getRgbSamples(pixels) : pixels.data;

@@ -9,7 +9,7 @@ export interface RgbaPixels extends Size {
 }
 
 /** Returns a zlib stream. */
-export type Compressor = (bytes: Uint8Array<ArrayBuffer>) => Uint8Array | Promise<Uint8Array>;
+export type CompressFunction = (bytes: Uint8Array<ArrayBuffer>) => Uint8Array | Promise<Uint8Array>;
 
 const OPAQUE_ALPHA = 255;
 
@@ -64,7 +64,7 @@ function getChannelSamples({ data, width, height }: RgbaPixels, channelIndex: nu
 /** With `isGrayscale`, `pixels` must already be gray. */
 export async function splitImageSamples(
   pixels: RgbaPixels,
-  compressBytes: Compressor,
+  compressBytes: CompressFunction,
   isGrayscale?: boolean,
 ): Promise<ImageSamples> {
   return {

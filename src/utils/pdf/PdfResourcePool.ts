@@ -10,11 +10,13 @@ import type { FontFace } from '../text/FontFace';
 import { createImageStream } from './createImageStream';
 import { createShading, type GradientPaint } from './createShading';
 import { toPdfMatrix, toPdfNumber, type PdfDictionary } from './pdfObjects';
+import type { StreamCompressor } from './StreamCompressor';
 import { StreamEncoder } from './StreamEncoder';
 import { SubsetFont } from './SubsetFont';
 
 export interface PdfWriterOptions {
   imageProcessor: ImageProcessor;
+  streamCompressor: StreamCompressor;
   timeSlicer: TimeSlicer;
   isGrayscale?: boolean;
 }
@@ -54,7 +56,7 @@ export class PdfResourcePool {
     private readonly context: PDFContext,
     private readonly options: PdfWriterOptions,
   ) {
-    this.streamEncoder = new StreamEncoder(context, options.timeSlicer);
+    this.streamEncoder = new StreamEncoder(context, options);
     this.isGrayscale = options.isGrayscale ?? false;
   }
 

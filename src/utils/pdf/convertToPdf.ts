@@ -71,7 +71,7 @@ async function convertPage(
 export async function convertToPdf(
   diagram: Diagram,
   request: ConvertRequest,
-  { fontLibrary, imageProcessor, yieldToEventLoop }: EngineEnvironment,
+  { fontLibrary, imageProcessor, streamCompressor, yieldToEventLoop }: EngineEnvironment,
 ): Promise<Uint8Array> {
   const { pageIndexes, settings, signal } = request;
   if (pageIndexes.length === 0) throw new RangeError('pageIndexes is empty');
@@ -84,6 +84,7 @@ export async function convertToPdf(
   const timeSlicer = new TimeSlicer(yieldToEventLoop, signal);
   const writer = new PdfWriter(document, {
     imageProcessor,
+    streamCompressor,
     timeSlicer,
     isGrayscale: settings.colorMode === 'grayscale',
   });

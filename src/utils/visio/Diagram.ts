@@ -1,6 +1,7 @@
 import type { DisplayList } from '../graphics/displayList';
 import type { RenderWarning } from '../graphics/RenderWarning';
 import type { ImageProcessor } from '../images/ImageProcessor';
+import type { StreamCompressor } from '../pdf/StreamCompressor';
 import type { FontLibrary } from '../text/FontLibrary';
 import type { DiagramComment, LinkArea, PageIndex } from './inspect/PageIndex';
 
@@ -10,6 +11,7 @@ export type DiagramFormat = 'vsd' | 'vdx' | 'vsdx';
 export interface EngineEnvironment {
   fontLibrary: FontLibrary;
   imageProcessor: ImageProcessor;
+  streamCompressor: StreamCompressor;
   yieldToEventLoop: () => Promise<void>;
 }
 

@@ -47,7 +47,7 @@ export function buildPattern(): Paint {
 }
 
 export async function buildImageItem(fileBytes: Uint8Array): Promise<ImageItem> {
-  const image = await decodeBitmap(fileBytes, createTestContext().imageProcessor);
+  const image = await decodeBitmap(fileBytes, createTestContext());
   return { type: 'image', image, transform: createScale(100, 100), opacity: 1 };
 }
 

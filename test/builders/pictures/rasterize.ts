@@ -1,6 +1,7 @@
 // Draws display lists with sharp's SVG renderer, so that a test can state the color that a point ends up with.
 import sharp from 'sharp';
 import { nodeImageProcessor } from '../../../scripts/engine/nodeImageProcessor';
+import { nodeStreamCompressor } from '../../../scripts/engine/nodeStreamCompressor';
 import type { DisplayItem } from '../../../src/utils/graphics/displayList';
 import type { RenderWarning } from '../../../src/utils/graphics/RenderWarning';
 import { playMetafile } from '../../../src/utils/metafile/playMetafile';
@@ -15,6 +16,7 @@ export function createTestContext() {
   return {
     fontLibrary: testFontLibrary,
     imageProcessor: nodeImageProcessor,
+    streamCompressor: nodeStreamCompressor,
     timeSlicer: testTimeSlicer,
     warnings,
     addWarning: (warning: RenderWarning) => warnings.push(warning),

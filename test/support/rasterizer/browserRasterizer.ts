@@ -3,7 +3,7 @@ import { openPreviewApp } from '../../../scripts/browser/PreviewApp';
 import type { RasterDocument, RasterRegion, RasterSource } from '../../../src/api/rasterizer/PageRasterizer';
 import { decodeImage } from './decodeImage';
 
-type ServiceName = 'fileSystem' | 'pageRasterizer' | 'imageProcessor';
+type ServiceName = 'fileSystem' | 'pageRasterizer' | 'imageProcessor' | 'streamCompressor';
 
 /** Calls the preview's rasterizer, which runs the real WebView script, from an end-to-end test. */
 async function openBrowserRasterizer() {

@@ -1,3 +1,4 @@
+import { nodeStreamCompressor } from '../../../scripts/engine/nodeStreamCompressor';
 import type { FileSystem } from '../../../src/api/device/FileSystem';
 import type { RasterizerServices } from '../../../src/api/rasterizer/createRasterizer';
 import type {
@@ -95,6 +96,7 @@ export function createTestRasterizer(
       transcodeImage: (bytes, options) => getNodeImageProcessor().transcodeImage(bytes, options),
       extractSamples: (bytes, options) => getNodeImageProcessor().extractSamples(bytes, options),
     },
+    streamCompressor: nodeStreamCompressor,
     RasterizerHost: () => null,
   };
 }

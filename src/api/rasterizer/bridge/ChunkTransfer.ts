@@ -1,7 +1,7 @@
 import { fromBase64, toBase64 } from '@exodus/bytes/base64.js';
 import { concatBytes } from '../../../utils/binary/concatBytes';
 import { throwIfAborted } from '../../../utils/tasks/abort';
-import { CHUNK_BYTES, type BufferName, type ChunkedBytes, type WebViewMethods } from './protocol';
+import { CHUNK_BYTES, type BufferName, type ChunkedContent, type WebViewMethods } from './protocol';
 import type { RpcClient } from './RpcEndpoint';
 
 /** Moves the byte arrays of one request to and from the WebView. Each chunk is converted in a task of its own. */
@@ -11,19 +11,23 @@ export class ChunkTransfer {
     private readonly signal: AbortSignal | undefined,
   ) {}
 
-  async sendBytes(bufferName: BufferName, bytes: Uint8Array): Promise<ChunkedBytes> {
-    const encodeChunk = (index: number): string =>
-      toBase64(bytes.subarray(index * CHUNK_BYTES, (index + 1) * CHUNK_BYTES));
-    const chunkCount = Math.ceil(bytes.length / CHUNK_BYTES);
+  /** Sends bytes as base64, and a string as it is. */
+  async sendContent(bufferName: BufferName, content: string | Uint8Array): Promise<ChunkedContent> {
+    const encodeChunk = (offset: number): string =>
+      typeof content === 'string'
+        ? content.slice(offset, offset + CHUNK_BYTES)
+        : toBase64(content.subarray(offset, offset + CHUNK_BYTES));
+    const chunkCount = Math.ceil(content.length / CHUNK_BYTES);
     for (let chunkIndex = 1; chunkIndex < chunkCount; chunkIndex++) {
-      await this.client.callMethod('writeChunk', { bufferName, chunkIndex, base64: encodeChunk(chunkIndex) });
+      const chunk = encodeChunk(chunkIndex * CHUNK_BYTES);
+      await this.client.callMethod('writeChunk', { bufferName, chunkIndex, chunk });
       throwIfAborted(this.signal);
     }
-    return { bufferName, chunkCount, firstChunkBase64: encodeChunk(0) };
+    return { bufferName, chunkCount, firstChunk: encodeChunk(0) };
   }
 
-  async receiveBytes({ bufferName, chunkCount, firstChunkBase64 }: ChunkedBytes): Promise<Uint8Array> {
-    const chunks = [fromBase64(firstChunkBase64)];
+  async receiveBytes({ bufferName, chunkCount, firstChunk }: ChunkedContent): Promise<Uint8Array> {
+    const chunks = [fromBase64(firstChunk)];
     for (let chunkIndex = 1; chunkIndex < chunkCount; chunkIndex++) {
       throwIfAborted(this.signal);
       chunks.push(fromBase64(await this.client.callMethod('readChunk', { bufferName, chunkIndex })));

@@ -21,25 +21,28 @@ export interface PageReference extends DocumentReference {
 }
 
 /**
- * The most bytes that one message of the image processor holds, so that converting it is a short task on Hermes.
+ * The most bytes that one chunk holds, so that converting it is a short task on Hermes.
  * It is a multiple of 3, so that only the last chunk has base64 padding.
  */
 export const CHUNK_BYTES = 3 * 128 * 1024;
 
 /** One request runs at a time, so the WebView needs one buffer for each byte array of a request and its result. */
-export type BufferName = 'image' | 'mask' | 'color' | 'alpha';
+export type BufferName = 'image' | 'mask' | 'color' | 'alpha' | 'content';
 
-/** The other chunks are sent with `writeChunk` before a request, and fetched with `readChunk` after it. */
-export interface ChunkedBytes {
+/**
+ * Bytes as base64, or text. The chunks after the first are sent with `writeChunk` before a call, and fetched with
+ * `readChunk` after it.
+ */
+export interface ChunkedContent {
   bufferName: BufferName;
   chunkCount: number;
-  firstChunkBase64: string;
+  firstChunk: string;
 }
 
 export interface ImageRequest extends Omit<TranscodeOptions, 'signal' | 'maskBytes'> {
   format: PictureFormat | undefined;
-  image: ChunkedBytes;
-  mask?: ChunkedBytes;
+  image: ChunkedContent;
+  mask?: ChunkedContent;
 }
 
 /** The methods that the app calls in the WebView. */
@@ -50,9 +53,10 @@ export interface WebViewMethods {
   getPageLinks(params: PageReference): PageLink[];
   getPageComments(params: PageReference): PageComment[];
   unloadDocument(params: { documentId: number }): void;
-  transcodeImage(params: ImageRequest): Omit<EncodedImage, 'bytes'> & { image: ChunkedBytes };
-  extractSamples(params: ImageRequest): Size & { color: ChunkedBytes; alpha?: ChunkedBytes };
-  writeChunk(params: { bufferName: BufferName; chunkIndex: number; base64: string }): void;
+  transcodeImage(params: ImageRequest): Omit<EncodedImage, 'bytes'> & { image: ChunkedContent };
+  extractSamples(params: ImageRequest): Size & { color: ChunkedContent; alpha?: ChunkedContent };
+  compressContent(params: { content: ChunkedContent; isBase64: boolean }): ChunkedContent;
+  writeChunk(params: { bufferName: BufferName; chunkIndex: number; chunk: string }): void;
   readChunk(params: { bufferName: BufferName; chunkIndex: number }): string;
 }
 

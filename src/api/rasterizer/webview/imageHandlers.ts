@@ -8,16 +8,10 @@ import { LIMITS } from '../../../utils/limits';
 import type { ImageRequest, WebViewMethods } from '../bridge/protocol';
 import type { RpcHandlers } from '../bridge/RpcEndpoint';
 import { editPixels, encodeCanvas, loadImage, readPixels, withCanvas } from './canvas';
-import { storeBytes, takeBase64 } from './chunkBuffers';
+import { storeBytes, takeContent } from './chunkBuffers';
+import { compressBytes } from './compression';
 
 const JPEG_QUALITY = 0.9;
-
-async function compressBytes(bytes: Uint8Array<ArrayBuffer>): Promise<Uint8Array> {
-  const { readable, writable } = new CompressionStream('deflate');
-  const writer = writable.getWriter();
-  const [buffer] = await Promise.all([new Response(readable).arrayBuffer(), writer.write(bytes), writer.close()]);
-  return new Uint8Array(buffer);
-}
 
 /** Chromium has no TIFF decoder, and transparency needs the exact pixels, which a canvas does not keep. */
 function canBrowserDecode({ format, mask, transparency = {} }: ImageRequest): boolean {
@@ -28,9 +22,9 @@ function canBrowserDecode({ format, mask, transparency = {} }: ImageRequest): bo
 
 /** The browser detects the format and applies the EXIF orientation. */
 function decodeImage(request: ImageRequest): Promise<HTMLImageElement | ImageBitmap> {
-  const base64 = takeBase64(request.image);
+  const base64 = takeContent(request.image);
   if (canBrowserDecode(request)) return loadImage(`data:application/octet-stream;base64,${base64}`);
-  const maskBytes = request.mask && fromBase64(takeBase64(request.mask));
+  const maskBytes = request.mask && fromBase64(takeContent(request.mask));
   const { data, width, height } = decodePixels(fromBase64(base64), { ...request, maskBytes });
   return createImageBitmap(new ImageData(new Uint8ClampedArray(data.buffer as ArrayBuffer), width, height));
 }

@@ -1,6 +1,7 @@
 import type { AppMethods, WebViewMethods } from '../bridge/protocol';
 import { RpcEndpoint, type RpcHandlers } from '../bridge/RpcEndpoint';
 import { chunkHandlers } from './chunkBuffers';
+import { compressionHandlers } from './compression';
 import { DocumentCache } from './DocumentCache';
 import { imageHandlers } from './imageHandlers';
 import { rasterizeRegion } from './rasterizeRegion';
@@ -8,6 +9,7 @@ import { replaceAnimationFrames } from './replaceAnimationFrames';
 
 const handlers: RpcHandlers<WebViewMethods> = {
   ...chunkHandlers,
+  ...compressionHandlers,
   ...imageHandlers,
   getPages: async params => (await cache.getDocument(params)).pages,
   rasterizeRegion: async (params, signal) => rasterizeRegion(await cache.getDocument(params), params, signal),

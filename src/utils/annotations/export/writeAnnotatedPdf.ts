@@ -61,10 +61,10 @@ async function loadDocument(pdfBytes: Uint8Array, expectedPageCount: number): Pr
 function createExportContext(
   document: PDFDocument,
   { annotations, authorName, loadImage, signal, onProgress }: ExportRequest,
-  { fontLibrary, imageProcessor, yieldToEventLoop }: EngineEnvironment,
+  { fontLibrary, imageProcessor, streamCompressor, yieldToEventLoop }: EngineEnvironment,
 ): ExportContext {
   const timeSlicer = new TimeSlicer(yieldToEventLoop, signal);
-  const writer = new PdfWriter(document, { imageProcessor, timeSlicer });
+  const writer = new PdfWriter(document, { imageProcessor, streamCompressor, timeSlicer });
   // The writer embeds each artwork object once, however many annotations show it.
   const artworksByKey = new Map<string, DisplayList>();
   let drawnCount = 0;
