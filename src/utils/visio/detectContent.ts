@@ -22,12 +22,11 @@ const MAX_PDF_SIGNATURE_OFFSET = 1024;
 const HEAD_BYTES = 32 * 1024;
 
 export async function detectContent(bytes: Uint8Array): Promise<DetectedContent> {
-  const headBytes = bytes.subarray(0, HEAD_BYTES);
-  const head = isomorphicDecode(headBytes);
+  const head = isomorphicDecode(bytes.subarray(0, MAX_PDF_SIGNATURE_OFFSET + PDF_SIGNATURE.length));
   if (head.startsWith(COMPOUND_FILE_SIGNATURE)) return detectCompoundFileContent(bytes);
-  if (head.startsWith(ZIP_SIGNATURE)) return detectZipContent(bytes, head);
-  if ((await readRootElementName(headBytes)) === 'VisioDocument') return { type: 'vdx' };
-  return { type: head.lastIndexOf(PDF_SIGNATURE, MAX_PDF_SIGNATURE_OFFSET) === -1 ? 'unknown' : 'pdf' };
+  if (head.startsWith(ZIP_SIGNATURE)) return detectZipContent(bytes);
+  if ((await readRootElementName(bytes.subarray(0, HEAD_BYTES))) === 'VisioDocument') return { type: 'vdx' };
+  return { type: head.includes(PDF_SIGNATURE) ? 'pdf' : 'unknown' };
 }
 
 async function detectCompoundFileContent(bytes: Uint8Array): Promise<DetectedContent> {
@@ -43,14 +42,14 @@ async function detectCompoundFileContent(bytes: Uint8Array): Promise<DetectedCon
   }
 }
 
-function detectZipContent(bytes: Uint8Array, head: string): DetectedContent {
+function detectZipContent(bytes: Uint8Array): DetectedContent {
   try {
     if (!listZipEntries(bytes).has(DOCUMENT_PART_NAME)) return { type: 'unknown' };
     return { type: isStencilPackage(bytes) ? 'stencil' : 'vsdx' };
   } catch (error) {
     if (!(error instanceof VisioFormatError)) throw error;
     // A truncated archive has lost its directory, but its first entries still carry their names.
-    return { type: head.includes('visio/') ? 'vsdx' : 'unknown' };
+    return { type: isomorphicDecode(bytes.subarray(0, HEAD_BYTES)).includes('visio/') ? 'vsdx' : 'unknown' };
   }
 }
 

@@ -1,4 +1,4 @@
-import { decodeReferences } from './decodeReferences';
+import { decodeText } from './decodeText';
 import type { XmlAttributes } from './ElementReader';
 
 const MAX_TAG_COUNT = 10_000;
@@ -14,7 +14,9 @@ export class AttributeCache {
 
     const parsedAttributes = parseAttributes();
     const attributes = parsedAttributes === true ? {} : parsedAttributes;
-    if (tagText.includes('&')) for (const name in attributes) attributes[name] = decodeReferences(attributes[name]);
+    if (tagText.includes('&') || tagText.includes('\r')) {
+      for (const name in attributes) attributes[name] = decodeText(attributes[name]);
+    }
     if (this.attributesByTagText.size === MAX_TAG_COUNT) this.attributesByTagText.clear();
     this.attributesByTagText.set(tagText, attributes);
     return attributes;

@@ -1,7 +1,7 @@
 import Parser from 'easysax';
 import type { TimeSlicer } from '../tasks/TimeSlicer';
 import { AttributeCache } from './AttributeCache';
-import { decodeReferences } from './decodeReferences';
+import { decodeText, normalizeLineBreaks } from './decodeText';
 import { getLocalName, type ElementReader, type XmlAttributes } from './ElementReader';
 import { XmlSyntaxError } from './XmlSyntaxError';
 
@@ -22,10 +22,10 @@ export async function parseXml(xml: string, documentReader: ElementReader, timeS
   });
   let startIndex = 0;
   while (startIndex < xml.length) {
-    // A chunk ends before a tag, so that it splits no line break.
+    // A chunk ends before a tag, because the parser searches an unfinished text again with every chunk.
     const nextTagIndex = xml.indexOf('<', startIndex + CHUNK_LENGTH);
     const endIndex = nextTagIndex === -1 ? xml.length : nextTagIndex;
-    parser.write(normalizeLineBreaks(xml.slice(startIndex, endIndex)));
+    parser.write(xml.slice(startIndex, endIndex));
     startIndex = endIndex;
     if (timeSlicer?.isSliceExpired()) await timeSlicer.startNextSlice();
   }
@@ -64,18 +64,13 @@ function createParser(documentReader: ElementReader): Parser {
     }
   });
   parser.on('textNode', text => {
-    if (skippedDepth === 0) reader.readText?.(decodeReferences(text));
+    if (skippedDepth === 0) reader.readText?.(decodeText(text));
   });
   parser.on('cdata', text => {
-    if (skippedDepth === 0) reader.readText?.(text);
+    if (skippedDepth === 0) reader.readText?.(normalizeLineBreaks(text));
   });
   parser.on('error', message => {
     throw new XmlSyntaxError(`XML is not well-formed: ${message}`);
   });
   return parser;
-}
-
-/** easysax keeps CRLF and CR, which XML reads as LF. */
-function normalizeLineBreaks(text: string): string {
-  return text.includes('\r') ? text.split('\r\n').join('\n').split('\r').join('\n') : text;
 }
