@@ -1,5 +1,5 @@
 import { launchCamera, launchImageLibrary } from 'react-native-image-picker';
-import { entriesByPath } from '../../../test/native/mocks/reactNativeFs';
+import { entriesByPath, unlink } from '../../../test/native/mocks/reactNativeFs';
 import { deviceImagePicker } from './deviceImagePicker';
 
 jest.mock('react-native-fs', () => require('../../../test/native/mocks/reactNativeFs'));
@@ -21,6 +21,12 @@ it("deletes the picker's temporary copy", async () => {
   await deviceImagePicker.pickImage('library');
 
   expect(entriesByPath.size).toBe(0);
+});
+
+it('returns the photo when its temporary copy cannot be deleted', async () => {
+  unlink.mockRejectedValueOnce(new Error('EPERM'));
+
+  expect(await deviceImagePicker.pickImage('library')).toMatchObject({ status: 'picked' });
 });
 
 it.each([

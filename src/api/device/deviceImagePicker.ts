@@ -28,8 +28,8 @@ export const deviceImagePicker: ImagePicker = {
     if (!uri || !base64) {
       throw new Error(`source ${source} returned no image: errorCode ${errorCode}, errorMessage ${errorMessage}`);
     }
-    // The picker's temporary copy may still hold the photo's location.
-    await RNFS.unlink(decodeFileUri(uri));
+    // The picker's temporary copy may still hold the photo's location. A failed removal must not lose a new photo.
+    await RNFS.unlink(decodeFileUri(uri)).catch(() => undefined);
     return { status: 'picked', bytes: fromBase64(base64) };
   },
 };

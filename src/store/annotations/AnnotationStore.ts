@@ -66,6 +66,14 @@ export class AnnotationStore {
     await Promise.all(Array.from(this.entriesByDocumentId.values(), ({ editor }) => editor.autosaver.saveNow()));
   }
 
+  /** Rejects with the reason when the document's rows still lack an edit after another attempt to save. */
+  async ensureSaved(documentId: string): Promise<void> {
+    const autosaver = this.entriesByDocumentId.get(documentId)?.editor.autosaver;
+    await autosaver?.saveNow();
+    const state = autosaver?.state.getState();
+    if (state?.status === 'failed') throw state.error;
+  }
+
   async dispose(): Promise<void> {
     this.unsubscribeFunctions.forEach(unsubscribe => unsubscribe());
     await this.savePendingEdits();

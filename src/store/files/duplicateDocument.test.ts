@@ -1,5 +1,7 @@
 import { waitFor } from '@testing-library/react-native';
+import { createAnnotation } from '../../../test/builders/annotations';
 import { buildVsd } from '../../../test/builders/vsd/buildVsd';
+import { failTransactions, openTestPdf } from '../../../test/support/annotatorData';
 import { createTestStore } from '../../../test/support/createTestStore';
 import {
   addImageAnnotationRow,
@@ -28,6 +30,32 @@ it('puts a numbered copy in the same folder', async () => {
     name: 'Plan (2)',
     folderId: folder.id,
     sizeBytes: original.sizeBytes,
+  });
+});
+
+describe('a PDF with an unsaved annotation', () => {
+  async function addPdfWithUnsavedAnnotation() {
+    const { document, editor } = await openTestPdf(store);
+    const transactionSpy = failTransactions(store.database);
+    editor.addAnnotation(createAnnotation('ink'));
+    await store.annotations.closeEditor(editor);
+    transactionSpy.mockRestore();
+    return document;
+  }
+
+  it('is copied with that annotation', async () => {
+    const original = await addPdfWithUnsavedAnnotation();
+
+    const copy = await duplicateDocument(store, original.id);
+
+    expect(await store.annotations.countAnnotations(copy.id)).toMatchObject({ annotationCount: 1 });
+  });
+
+  it('is not copied when the save fails again', async () => {
+    const original = await addPdfWithUnsavedAnnotation();
+    jest.spyOn(store.database, 'runTransaction').mockRejectedValueOnce(new Error('database or disk is full'));
+
+    await expect(duplicateDocument(store, original.id)).rejects.toThrow('disk is full');
   });
 });
 

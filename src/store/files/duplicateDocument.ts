@@ -1,4 +1,5 @@
 import type { SqlStatement, SqlValue } from '../../api/device/SqlDatabase';
+import type { AnnotationContext } from '../annotations/AnnotationStore';
 import { getDocument, type Document } from '../database/documentRepository';
 import { buildInsert } from '../database/rowStatements';
 import { addDocument, type NewDocumentFields } from '../storage/addDocument';
@@ -12,10 +13,14 @@ import type { LibraryContext } from './LibraryContext';
 const COPIED_TABLE_NAMES = ['annotations', 'converted_pages', 'layer_overrides'];
 
 /** Adds a copy beside the document. A PDF keeps its annotations, and a diagram is drawn again. */
-export async function duplicateDocument(context: LibraryContext, documentId: string): Promise<Document> {
+export async function duplicateDocument(
+  context: LibraryContext & AnnotationContext,
+  documentId: string,
+): Promise<Document> {
   const { fileSystem } = context.services;
   const original = await getDocument(context.database, documentId);
   await checkFreeStorage(fileSystem, original.sizeBytes);
+  await context.annotations.ensureSaved(documentId);
   const copy = await withTemporaryPath(fileSystem, async temporaryPath => {
     await fileSystem.copyFile(original.filePath, temporaryPath);
     return addDocument(context, temporaryPath, getCopyFields(original), async ({ id: copyId }) => {
