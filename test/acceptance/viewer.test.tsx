@@ -4,7 +4,7 @@ import { buildBmp, buildDib } from '../builders/pictures/bitmaps';
 import { createRectangle } from '../builders/vsdx/diagramSpec';
 import type { TestServices } from '../support/createTestServices';
 import { findListedItem, pickFiles, pressListedItem } from '../support/libraryActions';
-import { createServicesWithLibrary } from '../support/libraryData';
+import { addInterruptedDiagram, createServicesWithLibrary } from '../support/libraryData';
 import { renderApp, restartApp } from '../support/renderApp';
 import { pressButton } from '../support/userActions';
 import { openListedDiagram, renderViewer } from '../support/viewerActions';
@@ -166,6 +166,32 @@ describe('a pending diagram', () => {
     await pressListedItem('Site.vsdx');
     await screen.findByRole('button', { name: 'Retry' });
     freeStorage();
+
+    await pressButton('Retry');
+
+    await expectPageDrawn(services, 0);
+  });
+});
+
+describe('a diagram that failed because the app was ended twice', () => {
+  async function renderAppWithInterruptedDiagram(stepName: string) {
+    return renderApp(
+      await createServicesWithLibrary(store => addInterruptedDiagram(store, createSiteFile(), stepName)),
+    );
+  }
+
+  it('can be opened from its menu', async () => {
+    const services = await renderAppWithInterruptedDiagram('open');
+    await pressListedItem('Site.vsdx');
+
+    await pressButton('Try opening again');
+
+    await expectPageDrawn(services, 0);
+  });
+
+  it('offers Retry for the page that failed', async () => {
+    const services = await renderAppWithInterruptedDiagram('draw page 0');
+    await pressListedItem('Site.vsdx');
 
     await pressButton('Retry');
 

@@ -106,3 +106,25 @@ export async function listStoredFileNames({ database }: AppStore) {
 export function listStoredPaths({ fileSystem }: TestServices) {
   return [...fileSystem.filesByPath.keys()];
 }
+
+/** Records that the app has ended `crashCount` times during an engine step. */
+export function recordCrashes({ database }: AppStore, documentId: string, stepName: string, crashCount: number) {
+  return database.execute('INSERT INTO unfinished_engine_steps VALUES (?, ?, ?)', [documentId, stepName, crashCount]);
+}
+
+/** Adds an intact .vsdx whose step `stepName` has failed, because the app ended twice during it. */
+export async function addInterruptedDiagram(store: AppStore, { name, bytes }: OfferedFile, stepName: string) {
+  const temporaryPath = createTemporaryPath();
+  await store.services.fileSystem.writeFile(temporaryPath, bytes);
+  const { baseName } = parseImportName(name, 'Untitled');
+  const { id } = await addDocument(store, temporaryPath, {
+    folderId: null,
+    name: baseName,
+    kind: 'vsdx',
+    parseStatus: 'pending',
+  });
+  await recordCrashes(store, id, stepName, 2);
+  await store.pages.prepareDocument(id);
+  await store.pages.waitUntilIdle();
+  return getDocument(store.database, id);
+}

@@ -10,7 +10,7 @@ import { MessageState } from '../components/MessageState';
 interface FailedPageProps {
   /** Named when it is an exceeded limit. The messages of other problems describe a whole file. */
   problem?: FileProblem | null;
-  /** Present when the fault is not in the file, so that another attempt can succeed. */
+  /** Present when the fault may not be in the file, so that another attempt can succeed. */
   onRetry?(): void;
   /** Offered when there is no `onRetry`. */
   onReport?(): void;
@@ -24,7 +24,7 @@ export function FailedPage({ problem, onRetry, onReport }: FailedPageProps): Rea
     <MessageState
       graphic={<IconTile icon={TriangleAlertIcon} tone="warning" size={56} />}
       title={t('failedPage.title')}
-      message={limitMessage ?? t(onRetry ? 'failedPage.retryMessage' : 'failedPage.message')}
+      message={limitMessage ?? t(onRetry && !problem ? 'failedPage.retryMessage' : 'failedPage.message')}
     >
       {handlePress && (
         <Button variant="tonal" label={t(onRetry ? 'common:retry' : 'reportProblem')} onPress={handlePress} />

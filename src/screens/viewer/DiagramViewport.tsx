@@ -1,8 +1,9 @@
 import { useQueries } from '@tanstack/react-query';
 import { useCallback, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { getPageSourceQuery, retryPage } from '../../store/pages/contentQueries';
+import { getPageSourceQuery, retryFailedPages, retryPage } from '../../store/pages/contentQueries';
 import { getDrawingSize } from '../../utils/pdf/pageLayout';
+import { useShowToast } from '../components/ToastProvider';
 import { useAppStore } from '../hooks/useAppStore';
 import { FailedPage } from '../pages/FailedPage';
 import { Viewport } from '../viewport/Viewport';
@@ -26,6 +27,7 @@ export function DiagramViewport(props: DiagramViewportProps): ReactElement {
   const { document, pages } = diagram;
   const { t } = useTranslation('viewer');
   const store = useAppStore();
+  const showToast = useShowToast();
 
   // Pages that are not in the cache are drawn in this order.
   const pageOffsets = loadsNeighbors ? [0, 1, -1] : [0];
@@ -52,10 +54,14 @@ export function DiagramViewport(props: DiagramViewportProps): ReactElement {
 
   function renderFailedPage(pageIndex: number, retryDrawing?: () => void): ReactElement {
     const { problem, renderStatus } = pages[pageIndex];
-    const handleRetry = (): Promise<void> => retryPage(store, document.id, pageIndex).then(retryDrawing);
-    return (
-      <FailedPage problem={problem} onReport={onReport} onRetry={renderStatus === 'failed' ? undefined : handleRetry} />
-    );
+    async function handleRetry(): Promise<void> {
+      if (renderStatus === 'failed')
+        await retryFailedPages(store, document.id).catch(() => showToast(t('failedPage.retryMessage')));
+      await retryPage(store, document.id, pageIndex);
+      retryDrawing?.();
+    }
+    const canRetry = problem === null || problem === 'unexpectedError';
+    return <FailedPage problem={problem} onReport={onReport} onRetry={canRetry ? handleRetry : undefined} />;
   }
 
   return (

@@ -2,6 +2,7 @@ import { waitFor } from '@testing-library/react-native';
 import type { OfferedFile } from '../../../dev/fakes/FakeFileProvider';
 import { createTestStore } from '../../../test/support/createTestStore';
 import {
+  addInterruptedDiagram,
   createDiagramFile,
   createImportRequest,
   importDocument,
@@ -163,6 +164,13 @@ describe('a file from another app', () => {
     await renameDocument(store, id, 'Level 2');
 
     expect(await openFromOtherApp(attachment)).toMatchObject({ status: 'existing', document: { id } });
+  });
+
+  it('draws that document again when it had failed', async () => {
+    const file = createDiagramFile();
+    const { id } = await addInterruptedDiagram(store, file, 'open');
+
+    expect(await openFromOtherApp(file)).toMatchObject({ status: 'existing', document: { id, parseStatus: 'ok' } });
   });
 
   it('becomes a new document when its bytes differ at the same size', async () => {

@@ -7,6 +7,7 @@ import { identifyFile, type FileIdentity } from '../../utils/visio/identifyFile'
 import { getDocument, type Document } from '../database/documentRepository';
 import { deleteRowsAndFiles } from '../files/deleteItems';
 import type { LibraryContext } from '../files/LibraryContext';
+import { resetFailures } from '../pages/documentStatus';
 import type { PrepareOptions } from '../pages/PageStore';
 import { addDocument, type NewDocumentFields } from '../storage/addDocument';
 import { checkFreeStorage, isStorageFullError } from '../storage/freeStorage';
@@ -96,13 +97,21 @@ async function importCopy(
 ): Promise<ImportResult> {
   const existingDocument =
     request.isFromOtherApp && (await findIdenticalDocument(context, path, request.name.baseName));
-  if (existingDocument) return { status: 'existing', document: existingDocument };
+  if (existingDocument) return { status: 'existing', document: await retryIfFailed(context, existingDocument, signal) };
 
   const { identity, fileBytes } = await identifyStoredFile(context.services.fileSystem, path, request.name.fileName);
   if (identity.status === 'rejected') return identity;
 
   const document = await addDocument(context, path, getDocumentFields(request, identity));
   return { status: 'imported', document: await prepareOrDelete(context, document, { signal, fileBytes }) };
+}
+
+/** A file that is sent again gets the attempt that a new import would give it. */
+async function retryIfFailed(context: LibraryContext, document: Document, signal: AbortSignal): Promise<Document> {
+  if (document.parseStatus !== 'failed') return document;
+  await resetFailures(context, document.id);
+  await context.pages.prepareDocument(document.id, { signal });
+  return getDocument(context.database, document.id);
 }
 
 /** A PDF or a .vdx is known by its first bytes, which saves reading up to 100 MB. The others return `fileBytes`. */

@@ -1,7 +1,7 @@
 import { buildVsdx } from '../../../test/builders/vsdx/buildVsdx';
 import { createRectangle } from '../../../test/builders/vsdx/diagramSpec';
 import { createTestStore } from '../../../test/support/createTestStore';
-import { importDocument } from '../../../test/support/libraryData';
+import { importDocument, recordCrashes } from '../../../test/support/libraryData';
 import type { AppStore } from '../AppStore';
 import { getDocument } from '../database/documentRepository';
 import { listPages } from '../database/pageRepository';
@@ -33,14 +33,6 @@ async function createPreparedDiagram(parts = {}) {
 
 async function listRenderStatuses(store: AppStore, documentId: string) {
   return (await listPages(store.database, documentId)).map(page => page.renderStatus);
-}
-
-function recordCrashes(store: AppStore, documentId: string, stepName: string, crashCount: number) {
-  return store.database.execute('INSERT INTO unfinished_engine_steps VALUES (?, ?, ?)', [
-    documentId,
-    stepName,
-    crashCount,
-  ]);
 }
 
 describe('preparing a diagram', () => {

@@ -6,6 +6,7 @@ import type { Document } from '../database/documentRepository';
 import { getLayerOverrides } from '../database/viewStateRepository';
 import type { LibraryContext } from '../files/LibraryContext';
 import type { StoreContext } from '../StoreContext';
+import { resetFailures } from './documentStatus';
 import { DEFAULT_VARIANT, type PageVariant } from './pageCachePaths';
 
 const PAGE_SOURCE_KEY = 'pageSource';
@@ -77,4 +78,10 @@ export function getCommentsQuery(
 export async function retryPage(context: StoreContext, documentId: string, pageIndex: number): Promise<void> {
   await invalidatePageSources(context, documentId, pageIndex);
   context.queryClient.refetchQueries({ type: 'active', predicate: query => query.state.status === 'error' });
+}
+
+/** Draws the failed pages of an open diagram again. */
+export async function retryFailedPages(context: LibraryContext, documentId: string): Promise<void> {
+  await resetFailures(context, documentId);
+  await context.pages.prepareDocument(documentId);
 }

@@ -79,19 +79,26 @@ export async function recordFinalStatus(context: StoreContext, documentId: strin
   });
 }
 
-/** Makes a diagram `pending` again when an earlier renderer failed on all of its pages, which keeps it from opening. */
-export async function resetOutdatedFailures(context: StoreContext): Promise<void> {
+/**
+ * Makes a diagram and its failed pages `pending`, for `prepareDocument` to draw again. A failure can be the app's fault:
+ * that of an earlier release, or of a system that ended the app twice during the same step.
+ */
+export async function resetFailures(context: StoreContext, documentId: string): Promise<void> {
   const { database } = context;
+  const failedPages = (await listPages(database, documentId)).filter(page => page.renderStatus === 'failed');
+  await database.runTransaction([
+    buildDocumentUpdate(documentId, { parseStatus: 'pending', parseError: null }),
+    ...failedPages.map(page => buildPendingPageInsert(documentId, page.pageIndex, page)),
+  ]);
+  await Promise.all([invalidateLibrary(context), invalidatePages(context, documentId)]);
+}
+
+/** Resets a diagram when an earlier renderer failed on all of its pages, which keeps it from opening. */
+export async function resetOutdatedFailures(context: StoreContext): Promise<void> {
   const documents = await selectDocuments(
-    database,
+    context.database,
     "parse_status = 'failed' AND EXISTS (SELECT 1 FROM diagram_pages WHERE document_id = id AND renderer_version != ?)",
     [RENDERER_VERSION],
   );
-  for (const { id } of documents) {
-    await database.runTransaction([
-      buildDocumentUpdate(id, { parseStatus: 'pending', parseError: null }),
-      ...(await listPages(database, id)).map(page => buildPendingPageInsert(id, page.pageIndex, page)),
-    ]);
-    invalidateLibrary(context);
-  }
+  for (const { id } of documents) await resetFailures(context, id);
 }

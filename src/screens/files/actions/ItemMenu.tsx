@@ -4,16 +4,19 @@ import FlagIcon from 'lucide-react-native/icons/flag';
 import FolderInputIcon from 'lucide-react-native/icons/folder-input';
 import FolderOpenIcon from 'lucide-react-native/icons/folder-open';
 import PencilIcon from 'lucide-react-native/icons/pencil';
+import RotateCwIcon from 'lucide-react-native/icons/rotate-cw';
 import ShareIcon from 'lucide-react-native/icons/share';
 import TrashIcon from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { getFileName, type ParseStatus } from '../../../store/database/documentRepository';
+import { getFileName, type Document, type ParseStatus } from '../../../store/database/documentRepository';
 import { duplicateDocument } from '../../../store/files/duplicateDocument';
 import type { LibraryItem } from '../../../store/files/folderListing';
+import { resetFailures } from '../../../store/pages/documentStatus';
 import { ActionSheet, type SheetAction } from '../../components/ActionSheet';
 import { useShowToast } from '../../components/ToastProvider';
 import { useAppStore } from '../../hooks/useAppStore';
+import { useOpenDocument } from '../../hooks/useOpenDocument';
 import { useReportProblem, useShareDocument } from '../../share/ShareRequestProvider';
 import { describeChangeError } from './describeChangeError';
 import type { ItemAction } from './ItemAction';
@@ -35,6 +38,7 @@ export function ItemMenu({ item: menuItem, onClose, onAction, onSelect, onShowIn
   const store = useAppStore();
   const showToast = useShowToast();
   const shareDocument = useShareDocument();
+  const openDocument = useOpenDocument();
   const reportProblem = useReportProblem();
 
   async function createCopy(documentId: string): Promise<void> {
@@ -45,9 +49,22 @@ export function ItemMenu({ item: menuItem, onClose, onAction, onSelect, onShowIn
     }
   }
 
+  function retryDocument(document: Document): void {
+    resetFailures(store, document.id).then(
+      () => openDocument(document),
+      (error: unknown) => showToast(describeChangeError(t, error)),
+    );
+  }
+
   function listActions(item: LibraryItem): SheetAction[] {
     const isReportable = item.type === 'document' && REPORTABLE_STATUSES.includes(item.parseStatus);
     const actions = [
+      item.type === 'document' &&
+        item.parseStatus === 'failed' && {
+          label: t('menu.retry'),
+          icon: RotateCwIcon,
+          onPress: () => retryDocument(item),
+        },
       item.type === 'document' && { label: t('common:share'), icon: ShareIcon, onPress: () => shareDocument(item) },
       isReportable && { label: t('share:report.title'), icon: FlagIcon, onPress: () => reportProblem(item) },
       item.location !== undefined && {
