@@ -29,6 +29,8 @@ export interface ConvertRequest {
   onPageError?: (pageIndex: number, error: unknown) => void;
 }
 
+type PageSource = Pick<Diagram, 'pages' | 'buildDisplayList'>;
+
 const PRODUCER_NAME = 'Foldout';
 const FAILED_PAGE_TEXT_COLOR = 0x595959;
 const FAILED_PAGE_FONT_SIZE_PER_SHORT_SIDE = 1 / 30;
@@ -42,7 +44,7 @@ async function buildFailedPage({ width, height }: Size, text: string, fontLibrar
 }
 
 async function convertPage(
-  diagram: Diagram,
+  diagram: PageSource,
   pageIndex: number,
   { request, writer, fontLibrary }: { request: ConvertRequest; writer: PdfWriter; fontLibrary: FontLibrary },
 ): Promise<ConvertedPage> {
@@ -69,7 +71,7 @@ async function convertPage(
 }
 
 export async function convertToPdf(
-  diagram: Diagram,
+  diagram: PageSource,
   request: ConvertRequest,
   { fontLibrary, imageProcessor, streamCompressor, yieldToEventLoop }: EngineEnvironment,
 ): Promise<Uint8Array> {
