@@ -53,7 +53,7 @@ export function roundValue(value: number) {
   return Math.round(value * 100) / 100 + 0;
 }
 
-function flattenItems(items: DisplayItem[], transform: Matrix): DisplayItem[] {
+export function flattenItems(items: DisplayItem[], transform: Matrix = IDENTITY_MATRIX): DisplayItem[] {
   return items.flatMap(item => {
     if (item.type === 'path') return [{ ...item, path: transformPath(transform, item.path) }];
     if (item.type !== 'group') return [item];

@@ -7,6 +7,7 @@ import type { EncodedImage } from '../images/ImageProcessor';
 import type { Clip } from './clip';
 import { containDamage, type BitmapOperation, type ItemOperation, type Playback } from './Playback';
 import { resolveMasks } from './resolveMasks';
+import { simplifyPathItem } from './simplifyPath';
 
 /** The source color that leaves the destination unchanged. */
 const NEUTRAL_COLORS = { copy: undefined, and: WHITE, or: BLACK, xor: BLACK };
@@ -28,7 +29,8 @@ async function encodeBitmap(playback: Playback, dib: TransparentDib): Promise<En
   }
 }
 
-function createBlendedItem({ item, mixMode, opacity = 1 }: ItemOperation): DisplayItem {
+function createBlendedItem({ item: drawnItem, mixMode, opacity = 1 }: ItemOperation): DisplayItem {
+  const item = drawnItem.type === 'path' ? simplifyPathItem(drawnItem) : drawnItem;
   if (mixMode === 'and') return { type: 'group', items: [item], blendMode: 'multiply' };
   return opacity === 1 ? item : { type: 'group', items: [item], opacity };
 }

@@ -1,5 +1,5 @@
-import type { Point } from '../graphics/geometry';
-import { createPolylinePath, type Path, type PathSegment } from '../graphics/path';
+import type { Path, PathSegment } from '../graphics/path';
+import type { Coordinates } from './readValues';
 
 /** The bits with which a format describes each point of a path. A point of any other type ends a line. */
 export interface PointTypeBits {
@@ -9,40 +9,72 @@ export interface PointTypeBits {
   closeFlag: number;
 }
 
-function createCubicSegment(points: Point[], index: number): PathSegment {
-  const { x: x1, y: y1 } = points[index];
-  const { x: x2, y: y2 } = points[index + 1];
-  const { x, y } = points[index + 2];
-  return { type: 'cubic', x1, y1, x2, y2, x, y };
+function createCubicSegment(coordinates: Coordinates, offset: number): PathSegment {
+  return {
+    type: 'cubic',
+    x1: coordinates[offset],
+    y1: coordinates[offset + 1],
+    x2: coordinates[offset + 2],
+    y2: coordinates[offset + 3],
+    x: coordinates[offset + 4],
+    y: coordinates[offset + 5],
+  };
 }
 
-export function createLineSegments(points: Point[]): Path {
-  return points.map(({ x, y }) => ({ type: 'line', x, y }));
+function createStartSegment(coordinates: Coordinates): PathSegment {
+  return { type: 'move', x: coordinates[0], y: coordinates[1] };
 }
 
-/** Each curve takes two control points and an end point. */
-export function createCubicSegments(points: Point[]): Path {
+export function createLineSegments(coordinates: Coordinates): Path {
   const segments: Path = [];
-  for (let index = 0; index + 2 < points.length; index += 3) segments.push(createCubicSegment(points, index));
+  for (let offset = 0, { length } = coordinates; offset < length; offset += 2) {
+    segments.push({ type: 'line', x: coordinates[offset], y: coordinates[offset + 1] });
+  }
   return segments;
 }
 
-export function createBezierPath(points: Point[]): Path {
-  return createPolylinePath(points.slice(0, 1)).concat(createCubicSegments(points.slice(1)));
+/** Each curve takes two control points and an end point. */
+export function createCubicSegments(coordinates: Coordinates, startOffset: number = 0): Path {
+  const segments: Path = [];
+  for (let offset = startOffset, { length } = coordinates; offset + 6 <= length; offset += 6) {
+    segments.push(createCubicSegment(coordinates, offset));
+  }
+  return segments;
+}
+
+export function createOpenFigure(coordinates: Coordinates): Path {
+  const path = createLineSegments(coordinates);
+  if (path.length > 0) path[0] = createStartSegment(coordinates);
+  return path;
+}
+
+export function createClosedFigure(coordinates: Coordinates): Path {
+  const path = createOpenFigure(coordinates);
+  if (path.length > 0) path.push({ type: 'close' });
+  return path;
+}
+
+export function createBezierFigure(coordinates: Coordinates): Path {
+  return coordinates.length === 0 ? [] : [createStartSegment(coordinates)].concat(createCubicSegments(coordinates, 2));
 }
 
 /** The first point starts a figure, whatever its type. */
-export function createTypedPointPath(points: Point[], types: ArrayLike<number>, bits: PointTypeBits): Path {
+export function createTypedPointPath(coordinates: Coordinates, types: ArrayLike<number>, bits: PointTypeBits): Path {
+  const { typeMask, moveType, curveType, closeFlag } = bits;
   const path: Path = [];
-  for (let index = 0; index < points.length; index++) {
-    const type = index === 0 ? bits.moveType : types[index] & bits.typeMask;
-    if (type === bits.curveType && index + 2 < points.length) {
-      path.push(createCubicSegment(points, index));
+  for (let index = 0, pointCount = types.length; index < pointCount; index++) {
+    const type = index === 0 ? moveType : types[index] & typeMask;
+    if (type === curveType && index + 2 < pointCount) {
+      path.push(createCubicSegment(coordinates, 2 * index));
       index += 2;
     } else {
-      path.push({ type: type === bits.moveType ? 'move' : 'line', x: points[index].x, y: points[index].y });
+      path.push({
+        type: type === moveType ? 'move' : 'line',
+        x: coordinates[2 * index],
+        y: coordinates[2 * index + 1],
+      });
     }
-    if (types[index] & bits.closeFlag) path.push({ type: 'close' });
+    if (types[index] & closeFlag) path.push({ type: 'close' });
   }
   return path;
 }

@@ -9,7 +9,11 @@ import { createRectBetween } from './coordinates';
 /** The last byte of a COLORREF that the PALETTEINDEX macro has made. */
 const PALETTE_INDEX_MARKER = 1;
 
-export type PointReader = (reader: ByteReader) => Point;
+type PointReader = (reader: ByteReader) => Point;
+
+/** The x and the y of each point of a list. On Hermes, an object per point costs more than drawing it. */
+export type Coordinates = ArrayLike<number>;
+export type CoordinateType = Int16ArrayConstructor | Int32ArrayConstructor | Float32ArrayConstructor;
 
 export function readFloat(reader: ByteReader): number {
   const value = reader.readFloat32();
@@ -25,6 +29,23 @@ export function readArray<Value>(reader: ByteReader, count: number, readValue: (
   const values: Value[] = [];
   for (let index = 0; index < count; index++) values.push(readValue(reader));
   return values;
+}
+
+/** Metafiles are little-endian, like every processor that the app runs on. */
+export function readCoordinates(reader: ByteReader, pointCount: number, ArrayType: CoordinateType): Coordinates {
+  // The copy is aligned, which a typed array requires.
+  const { buffer } = new Uint8Array(reader.readBytes(2 * pointCount * ArrayType.BYTES_PER_ELEMENT));
+  const coordinates = new ArrayType(buffer);
+  if (ArrayType === Float32Array && !areFinite(coordinates)) {
+    throw new ImageFormatError(`a coordinate before offset ${reader.offset} is not finite`);
+  }
+  return coordinates;
+}
+
+function areFinite(coordinates: Coordinates): boolean {
+  let sum = 0;
+  for (let index = 0, { length } = coordinates; index < length; index++) sum += coordinates[index];
+  return Number.isFinite(sum);
 }
 
 export function readPoint16(reader: ByteReader): Point {

@@ -11,11 +11,11 @@ export async function writeImageElement(
   id: string,
   timeSlicer: TimeSlicer,
 ): Promise<string> {
-  const base64Chunks: string[] = [];
+  let base64 = '';
   for (let offset = 0; offset < bytes.length; offset += CHUNK_BYTES) {
     if (timeSlicer.isSliceExpired()) await timeSlicer.startNextSlice();
-    base64Chunks.push(toBase64(bytes.subarray(offset, offset + CHUNK_BYTES)));
+    base64 += toBase64(bytes.subarray(offset, offset + CHUNK_BYTES));
   }
   const attributes = `id="${id}" width="${width}" height="${height}" preserveAspectRatio="none"`;
-  return `<image ${attributes} href="data:${mimeType};base64,${base64Chunks.join('')}"></image>`;
+  return `<image ${attributes} href="data:${mimeType};base64,${base64}"></image>`;
 }

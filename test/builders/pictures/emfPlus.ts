@@ -25,6 +25,7 @@ function buildPath(coordinates: number[], pathFlags = 0) {
   return buildObject(3, encodeInt32s(types.length, pathFlags), encodeFloat32s(...coordinates), Buffer.from(types));
 }
 
+const STROKE_PATH_WITH_PEN = buildEmfPlusRecord(0x4015, 3, encodeInt32s(2));
 const FILL_FRAME_WITH_BRUSH = buildEmfPlusRecord(0x400a, 0, encodeInt32s(1, 1), encodeFloat32s(0, 0, 100, 100));
 
 /** Colors are 0xAARRGGBB, and a `rect` is x, y, width and height. */
@@ -47,8 +48,10 @@ export const emfPlus = {
   drawPath: (color: number, width: number, coordinates: number[]) => [
     buildPen(color, width),
     buildPath(coordinates),
-    buildEmfPlusRecord(0x4015, 3, encodeInt32s(2)),
+    STROKE_PATH_WITH_PEN,
   ],
+  /** Strokes the path of the last `fillPolygonPath`. */
+  strokeLastPath: (color: number, width: number) => [buildPen(color, width), STROKE_PATH_WITH_PEN],
   /** Fills the frame with a gradient that runs from x = 0 to `length`. */
   fillWithGradient: (startColor: number, endColor: number, { length = 100, wrapMode = 0 } = {}) => [
     buildObject(

@@ -6,6 +6,7 @@ import type { DisplayItem } from '../../../src/utils/graphics/displayList';
 import type { RenderWarning } from '../../../src/utils/graphics/RenderWarning';
 import { playMetafile } from '../../../src/utils/metafile/playMetafile';
 import { writeSvg } from '../../../src/utils/svg/writeSvg';
+import { PictureInterner } from '../../../src/utils/visio/render/pictures/PictureInterner';
 import { testFontLibrary } from '../fontLibrary';
 import { testTimeSlicer } from '../testTimeSlicer';
 
@@ -17,6 +18,7 @@ export function createTestContext() {
     fontLibrary: testFontLibrary,
     imageProcessor: nodeImageProcessor,
     streamCompressor: nodeStreamCompressor,
+    pictureInterner: new PictureInterner(),
     timeSlicer: testTimeSlicer,
     warnings,
     addWarning: (warning: RenderWarning) => warnings.push(warning),

@@ -1,19 +1,26 @@
 import type { ByteReader } from '../../binary/ByteReader';
-import { inflateRect, type Point } from '../../graphics/geometry';
-import { createEllipsePath, createPolylinePath, createRectPath, type Path } from '../../graphics/path';
+import { inflateRect } from '../../graphics/geometry';
+import { createEllipsePath, createRectPath, type Path } from '../../graphics/path';
 import { createSweptArcPath } from '../arcPath';
 import type { DeviceContext } from '../gdi/DeviceContext';
 import { createGdiArcPath, drawArc, drawPixel, drawPolygons, drawRoundedRect, type GdiArc } from '../gdi/drawShapes';
 import type { RecordHandlers } from '../Playback';
-import { createBezierPath, createCubicSegments, createLineSegments, createTypedPointPath } from '../pointPaths';
+import {
+  createBezierFigure,
+  createCubicSegments,
+  createLineSegments,
+  createOpenFigure,
+  createTypedPointPath,
+} from '../pointPaths';
 import {
   readArray,
   readColorRef,
+  readCoordinates,
   readCornerRect,
   readFloat,
-  readPoint16,
   readPoint32,
-  type PointReader,
+  type Coordinates,
+  type CoordinateType,
 } from '../readValues';
 import { BOUNDS_BYTES, EMF_RECORDS } from './emfRecordTypes';
 import { fillGradient } from './fillGradient';
@@ -23,15 +30,15 @@ import { readRegionPath } from './stateRecords';
 const POINT_TYPE_BITS = { typeMask: 0x6, moveType: 0x6, curveType: 0x4, closeFlag: 0x1 };
 const REGION_SIZE_BYTES = 4;
 
-function readPoints(reader: ByteReader, readPoint: PointReader): Point[] {
-  return readArray(reader, reader.skip(BOUNDS_BYTES).readUint32(), readPoint);
+function readPoints(reader: ByteReader, coordinateType: CoordinateType): Coordinates {
+  return readCoordinates(reader, reader.skip(BOUNDS_BYTES).readUint32(), coordinateType);
 }
 
-function readPointLists(reader: ByteReader, readPoint: PointReader): Point[][] {
+function readPointLists(reader: ByteReader, coordinateType: CoordinateType): Coordinates[] {
   const listCount = reader.skip(BOUNDS_BYTES).readUint32();
   // The total number of points precedes the number in each list.
   const pointCounts = readArray(reader.skip(4), listCount, () => reader.readUint32());
-  return pointCounts.map(pointCount => readArray(reader, pointCount, readPoint));
+  return pointCounts.map(pointCount => readCoordinates(reader, pointCount, coordinateType));
 }
 
 function readArc(reader: ByteReader): GdiArc {
@@ -44,33 +51,35 @@ function continueWithArc(device: DeviceContext, arc: Path): void {
 }
 
 /** Each record that holds a list of points exists with 32-bit and with 16-bit coordinates. */
-function createPointListHandlers(suffix: '' | '16', readPoint: PointReader): RecordHandlers<DeviceContext> {
+function createPointListHandlers(suffix: '' | '16', coordinateType: CoordinateType): RecordHandlers<DeviceContext> {
   return {
     [EMF_RECORDS[`polyline${suffix}`]]: (reader, device) =>
-      device.drawPath(createPolylinePath(readPoints(reader, readPoint)), 'stroke'),
+      device.drawPath(createOpenFigure(readPoints(reader, coordinateType)), 'stroke'),
     [EMF_RECORDS[`polyBezier${suffix}`]]: (reader, device) =>
-      device.drawPath(createBezierPath(readPoints(reader, readPoint)), 'stroke'),
+      device.drawPath(createBezierFigure(readPoints(reader, coordinateType)), 'stroke'),
     [EMF_RECORDS[`polylineTo${suffix}`]]: (reader, device) =>
-      device.continueFigure(createLineSegments(readPoints(reader, readPoint))),
+      device.continueFigure(createLineSegments(readPoints(reader, coordinateType))),
     [EMF_RECORDS[`polyBezierTo${suffix}`]]: (reader, device) =>
-      device.continueFigure(createCubicSegments(readPoints(reader, readPoint))),
-    [EMF_RECORDS[`polygon${suffix}`]]: (reader, device) => drawPolygons(device, [readPoints(reader, readPoint)]),
-    [EMF_RECORDS[`polyPolygon${suffix}`]]: (reader, device) => drawPolygons(device, readPointLists(reader, readPoint)),
+      device.continueFigure(createCubicSegments(readPoints(reader, coordinateType))),
+    [EMF_RECORDS[`polygon${suffix}`]]: (reader, device) => drawPolygons(device, [readPoints(reader, coordinateType)]),
+    [EMF_RECORDS[`polyPolygon${suffix}`]]: (reader, device) =>
+      drawPolygons(device, readPointLists(reader, coordinateType)),
     [EMF_RECORDS[`polyPolyline${suffix}`]]: (reader, device) =>
-      device.drawPath(readPointLists(reader, readPoint).flatMap(createPolylinePath), 'stroke'),
+      device.drawPath(readPointLists(reader, coordinateType).flatMap(createOpenFigure), 'stroke'),
     [EMF_RECORDS[`polyDraw${suffix}`]]: (reader, device) => {
-      const points = readPoints(reader, readPoint);
-      const types = [POINT_TYPE_BITS.moveType, ...reader.readBytes(points.length)];
-      device.continueFigure(createTypedPointPath([device.state.position, ...points], types, POINT_TYPE_BITS).slice(1));
+      const coordinates = Array.from(readPoints(reader, coordinateType));
+      const types = [POINT_TYPE_BITS.moveType, ...reader.readBytes(coordinates.length / 2)];
+      const { x, y } = device.state.position;
+      device.continueFigure(createTypedPointPath([x, y, ...coordinates], types, POINT_TYPE_BITS).slice(1));
     },
   };
 }
 
 export const DRAWING_RECORD_HANDLERS: RecordHandlers<DeviceContext> = {
-  ...createPointListHandlers('', readPoint32),
-  ...createPointListHandlers('16', readPoint16),
+  ...createPointListHandlers('', Int32Array),
+  ...createPointListHandlers('16', Int16Array),
   [EMF_RECORDS.moveTo]: (reader, device) => device.moveTo(readPoint32(reader)),
-  [EMF_RECORDS.lineTo]: (reader, device) => device.continueFigure(createLineSegments([readPoint32(reader)])),
+  [EMF_RECORDS.lineTo]: (reader, device) => device.continueFigure([{ type: 'line', ...readPoint32(reader) }]),
   [EMF_RECORDS.rectangle]: (reader, device) => device.drawPath(createRectPath(readCornerRect(reader)), 'fillAndStroke'),
   [EMF_RECORDS.ellipse]: (reader, device) =>
     device.drawPath(createEllipsePath(readCornerRect(reader)), 'fillAndStroke'),

@@ -59,7 +59,7 @@ function getRectVertices(start: Vertex, end: Vertex, mode: number): Vertex[] {
 }
 
 /** Plays an EMR_GRADIENTFILL record. */
-export function fillGradient(reader: ByteReader, device: DeviceContext): void {
+export async function fillGradient(reader: ByteReader, device: DeviceContext): Promise<void> {
   const [vertexCount, shapeCount, mode] = readArray(reader.skip(BOUNDS_BYTES), 3, () => reader.readUint32());
   const vertices = readArray(reader, vertexCount, readVertex);
   const readIndexedVertex = (): Vertex => {
@@ -67,13 +67,14 @@ export function fillGradient(reader: ByteReader, device: DeviceContext): void {
     if (index >= vertexCount) throw new ImageFormatError(`vertex index ${index} exceeds vertexCount ${vertexCount}`);
     return vertices[index];
   };
-  const polygons = readArray(reader, shapeCount, () =>
-    mode === GRADIENT_MODES.triangle
-      ? readArray(reader, 3, readIndexedVertex)
-      : getRectVertices(readIndexedVertex(), readIndexedVertex(), mode),
-  );
+  const { timeSlicer } = device.playback.context;
   const { transform } = device.state;
-  for (const polygon of polygons) {
+  for (let shapeIndex = 0; shapeIndex < shapeCount; shapeIndex++) {
+    if (timeSlicer.isSliceExpired()) await timeSlicer.startNextSlice();
+    const polygon =
+      mode === GRADIENT_MODES.triangle
+        ? readArray(reader, 3, readIndexedVertex)
+        : getRectVertices(readIndexedVertex(), readIndexedVertex(), mode);
     const path = transformPath(transform, createPolygonPath(polygon));
     device.addItem({ type: 'path', path, fill: createTrianglePaint(polygon.slice(0, 3), transform) });
   }

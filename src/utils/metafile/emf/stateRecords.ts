@@ -3,10 +3,10 @@ import type { Point } from '../../graphics/geometry';
 import { IDENTITY_MATRIX, multiplyMatrices, type Matrix } from '../../graphics/matrix';
 import { transformPath, type Path } from '../../graphics/path';
 import { createClip, NO_CLIP, offsetClip, type ClipMode } from '../clip';
-import { createRegionPath } from '../createRegionPath';
 import type { DeviceContext } from '../gdi/DeviceContext';
 import type { RecordHandlers } from '../Playback';
-import { readArray, readColorRef, readCornerRect, readMatrix, readPoint32 } from '../readValues';
+import { readColorRef, readCoordinates, readCornerRect, readMatrix, readPoint32 } from '../readValues';
+import { RegionOutline } from '../RegionOutline';
 import { BOUNDS_BYTES, EMF_RECORDS } from './emfRecordTypes';
 
 /** The RegionMode enumeration. */
@@ -17,7 +17,12 @@ const CLOCKWISE_ARC_DIRECTION = 2;
 /** Reads a RegionData object, which is a header and a list of rectangles. */
 export function readRegionPath(reader: ByteReader, transform: Matrix): Path {
   const rectCount = reader.skip(8).readUint32();
-  return createRegionPath(readArray(reader.skip(4 + BOUNDS_BYTES), rectCount, readCornerRect), transform);
+  const edges = readCoordinates(reader.skip(4 + BOUNDS_BYTES), 2 * rectCount, Int32Array);
+  const outline = new RegionOutline(transform);
+  for (let offset = 0; offset < edges.length; offset += 4) {
+    outline.addRect(edges[offset], edges[offset + 1], edges[offset + 2], edges[offset + 3]);
+  }
+  return outline.finishPath();
 }
 
 function selectClipRegion(reader: ByteReader, device: DeviceContext): void {

@@ -171,3 +171,24 @@ it('warns of an image that its attributes would tile', async () => {
 
   expect(warnings).toMatchObject([{ detail: 'EMF+ image tiling is not supported' }]);
 });
+
+describe('a path that is filled and then stroked', () => {
+  const FILL = emfPlus.fillPolygonPath(OPAQUE_RED, [0, 0, 90, 0, 0, 90]);
+  const STROKE = emfPlus.strokeLastPath(OPAQUE_BLUE, 2);
+
+  it('becomes one item', async () => {
+    const { leafItems } = await drawRecords(FILL, STROKE);
+
+    expect(leafItems).toMatchObject([{ fill: { color: 0xff0000 }, stroke: { paint: { color: 0x0000ff } } }]);
+  });
+
+  it.each([
+    ['another drawing', emfPlus.fillRect(OPAQUE_RED)],
+    ['a transform', emfPlus.setWorldTransform(1, 0, 0, 1, 5, 5)],
+    ['a clip', emfPlus.setClipRect(0, [0, 0, 9, 9])],
+  ])('stays two items with %s in between', async (_, record) => {
+    const { leafItems } = await drawRecords(FILL, record, STROKE);
+
+    expect(leafItems[0].stroke).toBeUndefined();
+  });
+});

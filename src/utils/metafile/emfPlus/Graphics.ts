@@ -1,5 +1,5 @@
 import type { ByteReader } from '../../binary/ByteReader';
-import type { DisplayItem, FillRule } from '../../graphics/displayList';
+import type { DisplayItem, FillRule, PathItem } from '../../graphics/displayList';
 import type { Point } from '../../graphics/geometry';
 import { getDashLengths } from '../../graphics/getDashLengths';
 import { createScale, IDENTITY_MATRIX, multiplyMatrices, type Matrix } from '../../graphics/matrix';
@@ -42,6 +42,7 @@ export class Graphics {
   pixelsPerInch: Point = { x: SCREEN_PIXELS_PER_INCH, y: SCREEN_PIXELS_PER_INCH };
   readonly objects: ObjectTable;
   private readonly savedStatesById = new Map<number, GraphicsState>();
+  private lastFill?: { item: PathItem; worldPath: Path; state: GraphicsState; operationCount: number };
 
   constructor(
     readonly playback: Playback,
@@ -102,25 +103,37 @@ export class Graphics {
   fillPath(brush: Brush, worldPath: Path, fillRule: FillRule = 'evenodd'): void {
     const transform = this.getTransform();
     const path = transformPath(transform, worldPath);
-    if (path.length > 1) this.addItem({ type: 'path', path, fill: brush(path, transform), fillRule });
+    if (path.length < 2) return;
+    const item: PathItem = { type: 'path', path, fill: brush(path, transform), fillRule };
+    this.addItem(item);
+    this.lastFill = { item, worldPath, state: this.state, operationCount: this.playback.operations.length };
   }
 
   /** Only the low byte of `penIndex` counts, so it can be the flags of a record. */
   strokePath(penIndex: number, worldPath: Path): void {
     const pen = this.objects.getObject('pen', penIndex);
     const transform = this.getTransform();
-    const path = transformPath(transform, worldPath);
+    const filledItem = this.findPrecedingFill(worldPath);
+    const path = filledItem?.path ?? transformPath(transform, worldPath);
     const width = this.getLineWidth(pen, transform);
     const { brush, cap, join, miterLimit, dashPattern } = pen;
     const dashLengths = dashPattern && getDashLengths(dashPattern, width, cap);
     const stroke = { paint: brush(path, transform), width, cap, join, miterLimit, dashLengths };
-    if (path.length > 1) this.addItem({ type: 'path', path, stroke });
+    if (filledItem) filledItem.stroke = stroke;
+    else if (path.length > 1) this.addItem({ type: 'path', path, stroke });
   }
 
   /** `item` and `itemClip` are in output coordinates. */
   addItem(item: DisplayItem, itemClip: Clip = NO_CLIP): void {
     const clip = this.state.containerClip.concat(this.state.clip, itemClip);
     this.playback.operations.push({ type: 'item', item, mixMode: 'copy', clip });
+  }
+
+  /** GDI+ has no call that both fills and strokes. One item for the two calls has its path written once. */
+  private findPrecedingFill(worldPath: Path): PathItem | undefined {
+    const { lastFill, state, playback } = this;
+    const isSamePath = lastFill?.worldPath === worldPath && lastFill.state === state;
+    return isSamePath && lastFill.operationCount === playback.operations.length ? lastFill.item : undefined;
   }
 
   private getLineWidth({ width, unit }: Pen, transform: Matrix): number {

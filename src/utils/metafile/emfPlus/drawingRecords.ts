@@ -1,20 +1,13 @@
 import type { ByteReader } from '../../binary/ByteReader';
 import { decodeUtf16Text } from '../../binary/windowsText';
-import type { Point } from '../../graphics/geometry';
 import { IDENTITY_MATRIX, multiplyMatrices } from '../../graphics/matrix';
-import {
-  createEllipsePath,
-  createPolygonPath,
-  createPolylinePath,
-  createRectPath,
-  type Path,
-} from '../../graphics/path';
+import { createEllipsePath, createRectPath, type Path } from '../../graphics/path';
 import { layoutTextLine } from '../../text/layoutPlainText';
 import { createSweptArcPath, type ArcClosure } from '../arcPath';
 import { NO_CLIP, transformClip, type Clip } from '../clip';
 import { getMeanScale, validateMatrix } from '../coordinates';
-import { createBezierPath } from '../pointPaths';
-import { readArray, readFloat, readFloatPoint, readMatrix } from '../readValues';
+import { createBezierFigure, createClosedFigure, createOpenFigure } from '../pointPaths';
+import { readArray, readFloat, readFloatPoint, readMatrix, type Coordinates } from '../readValues';
 import { createConstantBrush, readColor, type Brush } from './brushData';
 import { EMF_PLUS_RECORDS } from './emfPlusRecordTypes';
 import type { EmfPlusHandlers, Graphics } from './Graphics';
@@ -30,7 +23,7 @@ function readFillBrush(reader: ByteReader, graphics: Graphics, flags: number): B
   return graphics.objects.getObject('brush', reader.readUint32());
 }
 
-function readPointList(reader: ByteReader, flags: number): Point[] {
+function readPointList(reader: ByteReader, flags: number): Coordinates {
   return readPoints(reader, reader.readUint32(), flags);
 }
 
@@ -92,7 +85,7 @@ export const DRAWING_RECORD_HANDLERS: EmfPlusHandlers = {
   [EMF_PLUS_RECORDS.fillRects]: (reader, graphics, flags) =>
     graphics.fillPath(readFillBrush(reader, graphics, flags), readRectsPath(reader, flags), 'nonzero'),
   [EMF_PLUS_RECORDS.fillPolygon]: (reader, graphics, flags) =>
-    graphics.fillPath(readFillBrush(reader, graphics, flags), createPolygonPath(readPointList(reader, flags))),
+    graphics.fillPath(readFillBrush(reader, graphics, flags), createClosedFigure(readPointList(reader, flags))),
   [EMF_PLUS_RECORDS.fillEllipse]: (reader, graphics, flags) =>
     graphics.fillPath(readFillBrush(reader, graphics, flags), createEllipsePath(readRect(reader, flags))),
   [EMF_PLUS_RECORDS.fillPie]: (reader, graphics, flags) =>
@@ -105,10 +98,10 @@ export const DRAWING_RECORD_HANDLERS: EmfPlusHandlers = {
   [EMF_PLUS_RECORDS.drawRects]: (reader, graphics, flags) => graphics.strokePath(flags, readRectsPath(reader, flags)),
   [EMF_PLUS_RECORDS.drawLines]: (reader, graphics, flags) => {
     const points = readPointList(reader, flags);
-    graphics.strokePath(flags, flags & CLOSED_LINES_FLAG ? createPolygonPath(points) : createPolylinePath(points));
+    graphics.strokePath(flags, flags & CLOSED_LINES_FLAG ? createClosedFigure(points) : createOpenFigure(points));
   },
   [EMF_PLUS_RECORDS.drawBeziers]: (reader, graphics, flags) =>
-    graphics.strokePath(flags, createBezierPath(readPointList(reader, flags))),
+    graphics.strokePath(flags, createBezierFigure(readPointList(reader, flags))),
   [EMF_PLUS_RECORDS.drawEllipse]: (reader, graphics, flags) =>
     graphics.strokePath(flags, createEllipsePath(readRect(reader, flags))),
   [EMF_PLUS_RECORDS.drawPie]: (reader, graphics, flags) =>

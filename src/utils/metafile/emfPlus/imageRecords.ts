@@ -69,7 +69,7 @@ export const IMAGE_RECORD_HANDLERS: EmfPlusHandlers = {
   [EMF_PLUS_RECORDS.drawImage]: createImageHandler((reader, flags) => mapRect(UNIT_SQUARE, readRect(reader, flags))),
   [EMF_PLUS_RECORDS.drawImagePoints]: createImageHandler((reader, flags) => {
     // The number of points, which is always 3, comes first.
-    const [{ x, y }, topRight, bottomLeft] = readPoints(reader.skip(4), 3, flags);
-    return { a: topRight.x - x, b: topRight.y - y, c: bottomLeft.x - x, d: bottomLeft.y - y, e: x, f: y };
+    const [x, y, topRightX, topRightY, bottomLeftX, bottomLeftY] = Array.from(readPoints(reader.skip(4), 3, flags));
+    return { a: topRightX - x, b: topRightY - y, c: bottomLeftX - x, d: bottomLeftY - y, e: x, f: y };
   }),
 };

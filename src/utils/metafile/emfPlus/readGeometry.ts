@@ -1,10 +1,10 @@
 import { ByteReader } from '../../binary/ByteReader';
-import type { Point, Rect } from '../../graphics/geometry';
+import type { Rect } from '../../graphics/geometry';
 import { createRectPath } from '../../graphics/path';
 import { enforceLimit } from '../../limits';
 import { combineClips, createClip, EMPTY_CLIP, NO_CLIP, type Clip, type ClipArea, type ClipMode } from '../clip';
 import { createTypedPointPath } from '../pointPaths';
-import { readArray, readFloatPoint, readPoint16, readSizedRect } from '../readValues';
+import { readCoordinates, readFloatPoint, readPoint16, readSizedRect, type Coordinates } from '../readValues';
 import { UnsupportedFeatureError } from './UnsupportedFeatureError';
 
 /** The CombineMode enumeration, whose values also identify the inner nodes of a region. */
@@ -20,9 +20,9 @@ const REGION_NODE_TYPES = { rect: 0x10000000, path: 0x10000001, empty: 0x1000000
 /** Every object starts with the version of GDI+ that wrote it. */
 export const VERSION_BYTES = 4;
 
-export function readPoints(reader: ByteReader, pointCount: number, flags: number): Point[] {
+export function readPoints(reader: ByteReader, pointCount: number, flags: number): Coordinates {
   if (flags & RELATIVE_POINTS_FLAG) throw new UnsupportedFeatureError('relative coordinates');
-  return readArray(reader, pointCount, flags & INTEGER_POINTS_FLAG ? readPoint16 : readFloatPoint);
+  return readCoordinates(reader, pointCount, flags & INTEGER_POINTS_FLAG ? Int16Array : Float32Array);
 }
 
 export function readRect(reader: ByteReader, flags: number = 0): Rect {

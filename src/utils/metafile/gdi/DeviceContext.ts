@@ -1,3 +1,4 @@
+import { appendAll } from '../../appendAll';
 import { BLACK, WHITE, type Color } from '../../graphics/color';
 import type { DisplayItem, FillRule } from '../../graphics/displayList';
 import type { Point, Rect } from '../../graphics/geometry';
@@ -142,7 +143,7 @@ export class DeviceContext {
   drawPath(path: Path, paintMode: PaintMode): void {
     const outputPath = transformPath(this.state.transform, path);
     if (!this.isRecordingPath) this.paintPath(outputPath, paintMode);
-    else for (const segment of outputPath) this.recordedPath.push(segment);
+    else appendAll(this.recordedPath, outputPath);
   }
 
   fillWithBrush(path: Path, brush: Brush, mixMode: MixMode = 'copy'): void {

@@ -1,9 +1,12 @@
+import { appendAll } from '../../appendAll';
 import type { Color } from '../../graphics/color';
 import { createSolidPaint } from '../../graphics/displayList';
 import { getRectCenter, normalizeRect, type Point, type Rect } from '../../graphics/geometry';
 import { getDeterminant, transformPoint } from '../../graphics/matrix';
-import { createPolygonPath, createRectPath, createRoundedRectPath, type Path } from '../../graphics/path';
+import { createRectPath, createRoundedRectPath, type Path } from '../../graphics/path';
 import { createArcPath, type ArcClosure } from '../arcPath';
+import { createClosedFigure } from '../pointPaths';
+import type { Coordinates } from '../readValues';
 import type { DeviceContext } from './DeviceContext';
 
 /** The arc runs between the rays from the center of `rect` through `start` and `end`. */
@@ -38,8 +41,9 @@ export function drawRoundedRect(device: DeviceContext, rect: Rect, cornerDiamete
   device.drawPath(createRoundedRectPath(bounds, radiusX, radiusY), 'fillAndStroke');
 }
 
-export function drawPolygons(device: DeviceContext, polygons: Point[][]): void {
-  const path = polygons.flatMap(points => (points.length > 0 ? createPolygonPath(points) : []));
+export function drawPolygons(device: DeviceContext, polygons: Coordinates[]): void {
+  const path: Path = [];
+  for (const coordinates of polygons) appendAll(path, createClosedFigure(coordinates));
   device.drawPath(path, 'fillAndStroke');
 }
 

@@ -1,18 +1,17 @@
 import type { ByteReader } from '../../binary/ByteReader';
-import type { Point } from '../../graphics/geometry';
-import { createEllipsePath, createPolylinePath, createRectPath } from '../../graphics/path';
+import { createEllipsePath, createRectPath } from '../../graphics/path';
 import type { DeviceContext } from '../gdi/DeviceContext';
 import { drawArc, drawPixel, drawPolygons, drawRoundedRect, type GdiArc } from '../gdi/drawShapes';
 import { decodeSpacedText, drawText, TEXT_OPTIONS } from '../gdi/drawText';
 import type { GdiObject } from '../gdi/gdiObjects';
 import type { RecordHandlers } from '../Playback';
-import { createLineSegments } from '../pointPaths';
-import { readArray, readColorRef, readCornerRect, readPoint16 } from '../readValues';
+import { createOpenFigure } from '../pointPaths';
+import { readArray, readColorRef, readCoordinates, readCornerRect, readPoint16, type Coordinates } from '../readValues';
 import { readReversedCornerRect, readReversedPoint } from './readWmf';
 import { WMF_RECORDS } from './wmfRecordTypes';
 
-function readPoints(reader: ByteReader): Point[] {
-  return readArray(reader, reader.readUint16(), readPoint16);
+function readPoints(reader: ByteReader): Coordinates {
+  return readCoordinates(reader, reader.readUint16(), Int16Array);
 }
 
 function readArc(reader: ByteReader): GdiArc {
@@ -47,12 +46,12 @@ function drawSpacedText(reader: ByteReader, device: DeviceContext): Promise<void
 
 export const DRAWING_RECORD_HANDLERS: RecordHandlers<DeviceContext> = {
   [WMF_RECORDS.moveTo]: (reader, device) => device.moveTo(readReversedPoint(reader)),
-  [WMF_RECORDS.lineTo]: (reader, device) => device.continueFigure(createLineSegments([readReversedPoint(reader)])),
-  [WMF_RECORDS.polyline]: (reader, device) => device.drawPath(createPolylinePath(readPoints(reader)), 'stroke'),
+  [WMF_RECORDS.lineTo]: (reader, device) => device.continueFigure([{ type: 'line', ...readReversedPoint(reader) }]),
+  [WMF_RECORDS.polyline]: (reader, device) => device.drawPath(createOpenFigure(readPoints(reader)), 'stroke'),
   [WMF_RECORDS.polygon]: (reader, device) => drawPolygons(device, [readPoints(reader)]),
   [WMF_RECORDS.polyPolygon]: (reader, device) => {
     const pointCounts = readArray(reader, reader.readUint16(), () => reader.readUint16());
-    const polygons = pointCounts.map(pointCount => readArray(reader, pointCount, readPoint16));
+    const polygons = pointCounts.map(pointCount => readCoordinates(reader, pointCount, Int16Array));
     drawPolygons(device, polygons);
   },
   [WMF_RECORDS.rectangle]: (reader, device) =>

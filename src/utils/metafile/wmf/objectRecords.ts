@@ -1,14 +1,12 @@
 import type { ByteReader } from '../../binary/ByteReader';
-import type { Rect } from '../../graphics/geometry';
 import { readDib } from '../../images/dib';
-import { createRectBetween } from '../coordinates';
-import { createRegionPath } from '../createRegionPath';
 import type { DeviceContext } from '../gdi/DeviceContext';
 import { checkColorUsage } from '../gdi/drawBitmap';
 import { createBrush, createPen, type Brush, type GdiObject, type Region } from '../gdi/gdiObjects';
 import { readFont } from '../gdi/readFont';
 import type { RecordHandlers } from '../Playback';
-import { readArray, readColorRef, readPoint16 } from '../readValues';
+import { readColorRef, readPoint16 } from '../readValues';
+import { RegionOutline } from '../RegionOutline';
 import { WMF_RECORDS } from './wmfRecordTypes';
 
 const DEVICE_PATTERN_BRUSH_STYLE = 3;
@@ -16,21 +14,22 @@ const REGION_SCAN_COUNT_OFFSET = 16;
 const REGION_SCANS_OFFSET = 28;
 
 /** A scan is a horizontal band and the intervals in it that belong to the region. Its count stands at both ends. */
-function readScan(reader: ByteReader): Rect[] {
+function readScan(reader: ByteReader, outline: RegionOutline): void {
   const coordinateCount = reader.readUint16();
   const top = reader.readInt16();
   const bottom = reader.readInt16();
-  const rects = readArray(reader, coordinateCount >> 1, () =>
-    createRectBetween({ x: reader.readInt16(), y: top }, { x: reader.readInt16(), y: bottom }),
-  );
+  for (let index = 0; index < coordinateCount >> 1; index++) {
+    outline.addRect(reader.readInt16(), top, reader.readInt16(), bottom);
+  }
   reader.skip(2);
-  return rects;
 }
 
 function readRegion(reader: ByteReader, device: DeviceContext): Region {
   const scanCount = reader.seek(REGION_SCAN_COUNT_OFFSET).readUint16();
-  const rects = readArray(reader.seek(REGION_SCANS_OFFSET), scanCount, readScan).flat();
-  return { type: 'region', path: createRegionPath(rects, device.state.transform) };
+  const outline = new RegionOutline(device.state.transform);
+  reader.seek(REGION_SCANS_OFFSET);
+  for (let index = 0; index < scanCount; index++) readScan(reader, outline);
+  return { type: 'region', path: outline.finishPath() };
 }
 
 function readBitmapBrush(reader: ByteReader, device: DeviceContext): Brush {

@@ -2,7 +2,7 @@ import { BLUE, buildBlockDib, GREEN, RED } from '../../../../test/builders/pictu
 import { buildEmf, emf } from '../../../../test/builders/pictures/emf';
 import { drawMetafile } from '../../../../test/builders/pictures/rasterize';
 import { buildPlaceableWmf, buildWmf, wmf } from '../../../../test/builders/pictures/wmf';
-import { getPathBounds } from '../../../../test/builders/shapeSheetRendering';
+import { flattenItems, getPathBounds } from '../../../../test/builders/shapeSheetRendering';
 import { listGlyphs } from '../../../../test/builders/textRendering';
 import { ImageFormatError } from '../../images/ImageFormatError';
 
@@ -75,14 +75,11 @@ it('keeps the steps of a region', async () => {
 it('smooths the steps of a region that are too small to see', async () => {
   const scans = Array.from({ length: 1000 }, (_, y) => [y, y + 1, 0, y + 1]);
 
-  const { leafItems } = await drawRecords(
-    wmf.setWindowExtent(10_000, 10_000),
-    wmf.createRegion(scans),
-    wmf.paintRegion(0),
-  );
+  const { items } = await drawRecords(wmf.setWindowExtent(10_000, 10_000), wmf.createRegion(scans), wmf.paintRegion(0));
 
-  expect(leafItems[0].path.length).toBeLessThan(120);
-  expect(getPathBounds(leafItems[0].path)).toEqual({ left: 0, top: 0, right: 10, bottom: 10 });
+  const { path } = flattenItems(items).find(item => item.type === 'path');
+  expect(path.length).toBeLessThan(120);
+  expect(getPathBounds(path)).toEqual({ left: 0, top: 0, right: 10, bottom: 10 });
 });
 
 it('adds the advances of both bytes of a Shift JIS character', async () => {

@@ -2,11 +2,13 @@ import type { RenderWarning } from '../../graphics/RenderWarning';
 import type { ImageProcessor } from '../../images/ImageProcessor';
 import type { TimeSlicer } from '../../tasks/TimeSlicer';
 import type { FontLibrary } from '../../text/FontLibrary';
+import type { PictureInterner } from './pictures/PictureInterner';
 
 /** What the geometry, text and picture renderers share while one page is drawn. */
 export interface RenderContext {
   fontLibrary: FontLibrary;
   imageProcessor: ImageProcessor;
+  pictureInterner: PictureInterner;
   timeSlicer: TimeSlicer;
   /** The foreground page, also while its background is drawn, because fields on a background refer to it. */
   page: {

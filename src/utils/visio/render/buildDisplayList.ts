@@ -12,6 +12,7 @@ import { hasOffPageContent } from './offPageContent';
 import { getPageRect } from './pageSize';
 import { getPageStack } from './pageStack';
 import { PatternLibrary } from './patterns/PatternLibrary';
+import { PictureInterner } from './pictures/PictureInterner';
 import { createRootPlacement, type Placement } from './placement';
 import { renderShapes } from './renderShapes';
 import { WarningList } from './WarningList';
@@ -30,6 +31,7 @@ export async function buildDisplayList(
   const context: SharedContext = {
     fontLibrary,
     imageProcessor,
+    pictureInterner: new PictureInterner(),
     timeSlicer: new TimeSlicer(yieldToEventLoop, options.signal),
     page: getPageInfo(page, resolver.document),
     addWarning: warning => warningList.addWarning(warning),

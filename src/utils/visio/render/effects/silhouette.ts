@@ -9,7 +9,7 @@ import {
   type SolidPaint,
 } from '../../../graphics/displayList';
 import { getGlyphOutline } from '../../../graphics/glyphTransform';
-import { createTranslation } from '../../../graphics/matrix';
+import { createTranslation, getDeterminant } from '../../../graphics/matrix';
 import { createRectPath, transformPath } from '../../../graphics/path';
 import { readPngInfo } from '../../../images/readPngInfo';
 
@@ -67,7 +67,8 @@ function recolorItems(items: readonly DisplayItem[], style: SilhouetteStyle): Di
     if (item.type === 'image') return recolorImage(item, style);
     if (silhouettes.has(item.items)) return [];
     const { transform, clip, opacity } = item;
-    const children = recolorItems(item.items, style);
+    const scale = transform ? Math.sqrt(Math.abs(getDeterminant(transform))) || 1 : 1;
+    const children = recolorItems(item.items, scale === 1 ? style : { ...style, spread: style.spread / scale });
     return transform || clip || opacity !== undefined
       ? [{ type: 'group', items: children, transform, clip, opacity }]
       : children;

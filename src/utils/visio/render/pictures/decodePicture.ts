@@ -60,7 +60,8 @@ export async function decodePicture(
 ): Promise<Picture> {
   validateMatrix(placement);
   const storedBytes = await foreignData.loadBytes(context.timeSlicer);
-  const bytes = detectPictureFormat(storedBytes) === 'ole' ? await loadOlePreview(storedBytes) : storedBytes;
+  const ownBytes = detectPictureFormat(storedBytes) === 'ole' ? await loadOlePreview(storedBytes) : storedBytes;
+  const bytes = await context.pictureInterner.internBytes(ownBytes, context.timeSlicer);
   const format = detectPictureFormat(bytes);
   if (format === 'emf' || format === 'wmf') return loadMetafile(bytes, getPlaybackSize(placement), context);
   if (format !== undefined || foreignData.type !== 'Ink') return loadBitmap(bytes, cells, context);
