@@ -39,3 +39,24 @@ it('rejects directory entries that are siblings of each other', () => {
 
   expect(() => readCompoundFileStreams(bytes)).toThrow(CompoundFileError);
 });
+
+it('gives a sector to only one of the streams that claim it', () => {
+  const content = new Uint8Array(10 * SECTOR_LENGTH);
+  const bytes = buildCompoundFile({ First: content, Other: content });
+  const view = Buffer.from(bytes.buffer);
+  const firstSector = view.readInt32LE(view.indexOf('First', 0, 'utf16le') + 116);
+  view.writeInt32LE(firstSector + 1, view.indexOf('Other', 0, 'utf16le') + 116);
+
+  const streams = readCompoundFileStreams(bytes);
+
+  expect([streams.get('First').length, streams.get('Other').length]).toEqual([content.length, 0]);
+});
+
+it('rejects a directory of more than 20,000 entries', () => {
+  const bytes = buildCompoundFile({ Entries: new Uint8Array(20_001 * 128) });
+  const view = Buffer.from(bytes.buffer);
+  const directorySectorOffset = 48;
+  view.writeInt32LE(view.readInt32LE(view.indexOf('Entries', 0, 'utf16le') + 116), directorySectorOffset);
+
+  expect(() => readCompoundFileStreams(bytes)).toThrow('Directory is too long');
+});

@@ -14,9 +14,10 @@ export function readCompoundFileStreams(bytes: Uint8Array): Map<string, Uint8Arr
   const { FileIndex: entries, FullPaths: fullPaths } = parseContainer(bytes);
   const streamsByPath = new Map<string, Uint8Array>();
   entries.forEach((entry, index) => {
-    if (entry.type === STREAM_ENTRY_TYPE && ArrayBuffer.isView(entry.content)) {
-      streamsByPath.set(fullPaths[index].slice(fullPaths[0].length), entry.content);
-    }
+    if (entry.type !== STREAM_ENTRY_TYPE || entry.size === 0) return;
+    const path = fullPaths[index].slice(fullPaths[0].length);
+    if (!ArrayBuffer.isView(entry.content)) throw new CompoundFileError(`stream "${path}" has no sectors`);
+    streamsByPath.set(path, entry.content);
   });
   return streamsByPath;
 }
