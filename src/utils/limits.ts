@@ -2,8 +2,11 @@
 export const LIMITS = {
   inflatedPartBytes: 200 * 1024 * 1024,
   inflatedFileBytes: 500 * 1024 * 1024,
+  inflatedDrawingBytes: 40 * 1024 * 1024,
+  partCount: 20_000,
   pageCount: 2_000,
   nestingDepth: 100,
+  elementCount: 1_000_000,
   shapesPerPage: 50_000,
   instancedShapesPerPage: 100_000,
   segmentsPerPage: 1_000_000,

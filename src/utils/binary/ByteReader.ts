@@ -5,13 +5,14 @@ export class OutOfBoundsError extends Error {
 
 /** Reads little-endian values in sequence. Every method throws `OutOfBoundsError` rather than leave `bytes`. */
 export class ByteReader {
-  private readonly view: DataView;
+  /** For a caller that has checked its offsets, because it throws `RangeError`. */
+  readonly view: DataView;
   private readonly byteLength: number;
   private position = 0;
 
   constructor(readonly bytes: Uint8Array) {
-    this.view = new DataView(bytes.buffer, bytes.byteOffset, bytes.byteLength);
     this.byteLength = bytes.byteLength;
+    this.view = new DataView(bytes.buffer, bytes.byteOffset, this.byteLength);
   }
 
   get offset(): number {

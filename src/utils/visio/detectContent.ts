@@ -1,4 +1,5 @@
 import { isomorphicDecode } from '@exodus/bytes/encoding.js';
+import { LimitExceededError } from '../limits';
 import { decodeXml } from '../xml/decodeXml';
 import { parseXml } from '../xml/parseXml';
 import { XmlSyntaxError } from '../xml/XmlSyntaxError';
@@ -20,6 +21,7 @@ const PDF_SIGNATURE = '%PDF-';
 /** PDF readers accept this many bytes before the header. */
 const MAX_PDF_SIGNATURE_OFFSET = 1024;
 const HEAD_BYTES = 32 * 1024;
+const PART_NAME_PATTERN = /visio\/|\[Content_Types]/;
 
 export async function detectContent(bytes: Uint8Array): Promise<DetectedContent> {
   const head = isomorphicDecode(bytes.subarray(0, MAX_PDF_SIGNATURE_OFFSET + PDF_SIGNATURE.length));
@@ -47,9 +49,12 @@ function detectZipContent(bytes: Uint8Array): DetectedContent {
     if (!listZipEntries(bytes).has(DOCUMENT_PART_NAME)) return { type: 'unknown' };
     return { type: isStencilPackage(bytes) ? 'stencil' : 'vsdx' };
   } catch (error) {
+    const head = isomorphicDecode(bytes.subarray(0, HEAD_BYTES));
+    // A package with too many parts is accepted, so that opening it reports the limit.
+    if (error instanceof LimitExceededError) return { type: PART_NAME_PATTERN.test(head) ? 'vsdx' : 'unknown' };
     if (!(error instanceof VisioFormatError)) throw error;
     // A truncated archive has lost its directory, but its first entries still carry their names.
-    return { type: isomorphicDecode(bytes.subarray(0, HEAD_BYTES)).includes('visio/') ? 'vsdx' : 'unknown' };
+    return { type: head.includes('visio/') ? 'vsdx' : 'unknown' };
   }
 }
 

@@ -15,8 +15,7 @@ it.each([
 });
 
 it.each(Object.entries(LIMITS))('has a message that states the limit %s', (limitName, limit) => {
-  const unitSize =
-    { inflatedPartBytes: 1024 * 1024, inflatedFileBytes: 1024 * 1024, imagePixels: 1_000_000 }[limitName] ?? 1;
+  const unitSize = limitName.endsWith('Bytes') ? 1024 * 1024 : ({ imagePixels: 1_000_000 }[limitName] ?? 1);
 
   expect(fileProblems[limitName]).toContain(`more than ${(limit / unitSize).toLocaleString('en-US')} `);
 });

@@ -47,8 +47,8 @@ export async function openDiagram(
       const comments = await loadComments();
       return comments.filter(comment => comment.pageIndex === pageIndex).flatMap(comment => comment.shapeId ?? []);
     } catch (error) {
-      // Damaged comments must not keep a page from being indexed. `loadComments` reports them.
-      if (getFileProblem(error) === 'damaged') return [];
+      // Damaged or oversized comments must not keep a page from being indexed. `loadComments` reports them.
+      if (getFileProblem(error) !== 'unexpectedError') return [];
       throw error;
     }
   }

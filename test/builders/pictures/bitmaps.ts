@@ -74,8 +74,5 @@ export function createSolidImage(background: string, width: number = 4, height: 
 /** Returns each pixel as `#rrggbbaa`, row by row. */
 export async function decodeColors(bytes: Uint8Array) {
   const data = await sharp(bytes).toColorspace('srgb').ensureAlpha().raw().toBuffer();
-  return data
-    .toString('hex')
-    .match(/.{8}/g)
-    .map(color => `#${color}`);
+  return Array.from(data.toString('hex').matchAll(/.{8}/g), ([color]) => `#${color}`);
 }

@@ -1,90 +1,57 @@
-import { randomBytes } from 'node:crypto';
 import { LIMITS, type LimitName } from '../../../src/utils/limits';
-import type { DiagramFormat } from '../../../src/utils/visio/Diagram';
 import { ChunkType } from '../../../src/utils/visio/vsd/chunkTypes';
-import { StreamFlag } from '../../../src/utils/visio/vsd/StreamStore';
 import { buildBmp, buildDib } from '../../builders/pictures/bitmaps';
 import { buildEmf, emf } from '../../builders/pictures/emf';
 import { emfPlus } from '../../builders/pictures/emfPlus';
 import { buildPlaceableWmf, wmf } from '../../builders/pictures/wmf';
-import { buildVdx, buildVdxXml, encodeUtf8 } from '../../builders/vdx/buildVdx';
 import { buildVsd, buildVsdPolyline } from '../../builders/vsd/buildVsd';
 import { encodeChunk } from '../../builders/vsd/encodeStreams';
-import { buildVsdx, buildVsdxParts, zipParts } from '../../builders/vsdx/buildVsdx';
-import { createConnector, createPolylineSection, createRectangle } from '../../builders/vsdx/diagramSpec';
+import {
+  createConnector,
+  createPolylineSection,
+  createRectangle,
+  type DiagramSpec,
+  type ShapeSpec,
+} from '../../builders/vsdx/diagramSpec';
+import {
+  buildVsdWithChunks,
+  buildVsdWithStreamSizes,
+  buildVsdxWithPartSizes,
+  createList,
+  defineEditedXml,
+  defineFiles,
+  defineRepeatedXml,
+  defineXmlFiles,
+  repeatBytes,
+  type FileBuilders,
+} from './fileBuilders';
 
-/** A case has a builder for each format in which it is tested. */
-type FileBuilders = Partial<Record<DiagramFormat, () => Uint8Array>>;
-
-const PAGE_PART_NAME = 'visio/pages/page1.xml';
-const LARGE_PART_BYTES = Math.ceil(LIMITS.inflatedFileBytes / 3);
-
-function createList<Item>(length: number, createItem: (id: number) => Item) {
-  return Array.from({ length }, (_item, index) => createItem(index + 1));
+function createPageWith(shape: ShapeSpec): DiagramSpec {
+  return { pages: [{ shapes: [shape] }] };
 }
 
-function repeatBytes(bytes: Uint8Array, count: number) {
-  return Buffer.alloc(bytes.length * count, bytes);
+function buildVsdWithRows(listType: number, rowType: number, rowCount: number) {
+  return buildVsdWithChunks([
+    encodeChunk({ type: ChunkType.shape, children: [{ type: listType }] }, 1, 1, 11),
+    repeatBytes(encodeChunk({ type: rowType }, 1, 3, 11), rowCount),
+  ]);
 }
 
-function defineXmlFiles(spec): FileBuilders {
-  return { vsdx: () => buildVsdx(spec), vdx: () => buildVdx(spec) };
-}
-
-function defineFiles(spec, vsdSpec = spec): FileBuilders {
-  return { ...defineXmlFiles(spec), vsd: () => buildVsd(vsdSpec) };
-}
-
-/** Repeats the first match of `pattern` in the XML of a page with `shape`. */
-function defineRepeatedXml(shape, pattern: RegExp, count: number): FileBuilders {
-  const spec = { pages: [{ shapes: [shape] }] };
-  const repeatMatch = (xml: string) => xml.replace(pattern, match => match.repeat(count));
+/** Each page is in front of the next one, and expands to 11,111 shapes. */
+function createBackgroundChain(pageCount: number): DiagramSpec {
+  const { masters, pages } = createNestedMasters(4);
   return {
-    vsdx: () => buildVsdx({ parts: { [PAGE_PART_NAME]: repeatMatch(buildVsdxParts(spec)[PAGE_PART_NAME]) } }),
-    vdx: () => encodeUtf8(repeatMatch(buildVdxXml(spec))),
+    masters,
+    pages: createList(pageCount, id => ({ ...pages[0], id, backgroundPageId: id + 1, isBackground: id > 1 })),
   };
 }
 
-function buildVsdWithChunks(chunks: Buffer[]) {
-  return buildVsd({ isCompressed: false, pages: [{ damage: bytes => Buffer.concat([bytes, ...chunks]) }] });
-}
-
-/** The limits apply to the sizes in the ZIP directory. Each part is only large enough for its size to be possible. */
-function buildVsdxWithPartSizes(sizes: number[]) {
-  const sizeOffsetBeforeName = 22;
-  const partNames = sizes.map((_size, index) => `visio/media/image${index}.png`);
-  const bytes = Buffer.from(
-    zipParts({
-      ...buildVsdxParts(),
-      ...Object.fromEntries(partNames.map(name => [name, new Uint8Array(randomBytes(LIMITS.inflatedPartBytes / 512))])),
-    }),
-  );
-  partNames.forEach((name, index) => bytes.writeUInt32LE(sizes[index], bytes.lastIndexOf(name) - sizeOffsetBeforeName));
-  return bytes;
-}
-
-function buildVsdWithStreamSizes(sizes: number[]) {
-  // A flag byte and eight matches of 18 bytes each.
-  const compressedGroup = Buffer.of(0, ...repeatBytes(Buffer.of(0, 0x0f), 8));
-  const masters = sizes.map((size, id) => ({
-    id,
-    shapes: [],
-    flags: StreamFlag.compressed,
-    damage: () => repeatBytes(compressedGroup, Math.ceil(size / (8 * 18))),
-  }));
-  return buildVsd({ isCompressed: false, masters });
-}
-
-function defineInflatedSizes(sizes: number[]): FileBuilders {
-  return { vsdx: () => buildVsdxWithPartSizes(sizes), vsd: () => buildVsdWithStreamSizes(sizes) };
-}
-
-function createInstances(masterShape, instanceCount: number) {
+export function createInstances<Shape>(masterShape: Shape, instanceCount: number) {
   const shapes = createList(instanceCount, id => ({ id, masterId: 1, masterShapeId: 1 }));
   return { masters: [{ id: 1, shapes: [{ ...masterShape, id: 1 }] }], pages: [{ shapes }] };
 }
 
-function createNestedGroup(depth: number) {
+function createNestedGroup(depth: number): ShapeSpec {
   return depth === 1 ? { id: 1 } : { id: depth, children: [createNestedGroup(depth - 1)] };
 }
 
@@ -118,7 +85,7 @@ function createPatternedLines(lineCount: number) {
 }
 
 /** Each level draws the next one 100 times. */
-function buildNestedEmf(levelCount: number) {
+function buildNestedEmf(levelCount: number): Uint8Array {
   if (levelCount === 0) return buildEmf(emf.lineTo(9, 9));
   const records = emfPlus.drawImage(
     emfPlus.encodeMetafileObject(buildNestedEmf(levelCount - 1)),
@@ -131,7 +98,7 @@ function buildNestedEmf(levelCount: number) {
 function definePicture(bytes: Uint8Array): FileBuilders {
   const vsdShape = {
     id: 1,
-    type: 'foreign',
+    type: 'foreign' as const,
     cells: { PinX: 2, PinY: 2, Width: 1, Height: 1, ImgWidth: 1 },
     chunks: [{ type: ChunkType.picture, data: Buffer.from(bytes) }],
   };
@@ -143,6 +110,11 @@ function definePicture(bytes: Uint8Array): FileBuilders {
 
 const POINTS = createList(2000, id => ({ x: 1 + (id % 2), y: id / 1000 }));
 const POLYLINE_FORMULA = `POLYLINE(1, 1, ${POINTS.map(({ x, y }) => `${x}, ${y}`).join(', ')})`;
+
+const DATA_LABELS = createList(1000, id => `Label${id}`);
+const LONG_TEXT = 'a'.repeat(100_000);
+const DATA_ROW_PATTERN = /<(Row N|Prop NameU)=.Tag[^>]*>/;
+const SHAPE_WITH_DATA_ROW = { sections: [{ name: 'Property', rows: [{ name: 'Tag' }] }] };
 
 /** Files that are refused. */
 export const DIAGRAM_CASES: [description: string, limitName: LimitName, FileBuilders][] = [
@@ -165,7 +137,7 @@ export const DIAGRAM_CASES: [description: string, limitName: LimitName, FileBuil
     'segmentsPerPage',
     defineFiles(
       createInstances({ sections: [createPolylineSection(POINTS)] }, 1000),
-      createInstances({ sections: [buildVsdPolyline(...POINTS.map(({ x, y }) => [x, y]))] }, 1000),
+      createInstances({ sections: [buildVsdPolyline(...POINTS.map(({ x, y }): [number, number] => [x, y]))] }, 1000),
     ),
   ],
   [
@@ -183,7 +155,7 @@ export const DIAGRAM_CASES: [description: string, limitName: LimitName, FileBuil
     'too many shapes',
     'shapesPerPage',
     {
-      ...defineRepeatedXml({}, /<Shape [^>]*>/, LIMITS.shapesPerPage + 1),
+      ...defineRepeatedXml(createPageWith({}), /<Shape [^>]*>/, LIMITS.shapesPerPage + 1),
       vsd: () =>
         buildVsdWithChunks(
           createList(LIMITS.shapesPerPage + 1, id => encodeChunk({ type: ChunkType.shape }, id, 1, 11)),
@@ -192,25 +164,124 @@ export const DIAGRAM_CASES: [description: string, limitName: LimitName, FileBuil
   ],
   [
     'too many geometry rows',
-    'segmentsPerPage',
+    'elementCount',
     {
       ...defineRepeatedXml(
-        { sections: [{ name: 'Geometry', rows: [{ type: 'LineTo' }] }] },
+        createPageWith({ sections: [{ name: 'Geometry', rows: [{ type: 'LineTo' }] }] }),
         /<[^<]*LineTo[^>]*>/,
-        LIMITS.segmentsPerPage + 1,
+        LIMITS.elementCount,
       ),
+      vsd: () => buildVsdWithRows(ChunkType.geometryList, ChunkType.lineTo, LIMITS.elementCount / 2),
+    },
+  ],
+  [
+    'too many rows of shape data',
+    'elementCount',
+    {
+      ...defineRepeatedXml(createPageWith(SHAPE_WITH_DATA_ROW), DATA_ROW_PATTERN, LIMITS.elementCount),
+      vsd: () => buildVsdWithRows(ChunkType.propertyList, ChunkType.property, LIMITS.elementCount / 5),
+    },
+  ],
+  [
+    'too many chunks',
+    'elementCount',
+    { vsd: () => buildVsdWithRows(ChunkType.subshapeList, ChunkType.subshape, LIMITS.elementCount) },
+  ],
+  [
+    'too many streams',
+    'elementCount',
+    {
+      vsd() {
+        const chunks = createList(10, () => ({
+          type: ChunkType.valueList,
+          children: createList(10_000, () => ({ type: ChunkType.stringValue })),
+        }));
+        return buildVsd(createInstances({ type: 'foreign' as const, chunks }, 1));
+      },
+    },
+  ],
+  [
+    'too many cells in a style',
+    'elementCount',
+    defineRepeatedXml(
+      { styleSheets: [{ id: 1, cells: { Tag: 1 } }] },
+      /<Cell N=.Tag[^>]*>|<Tag>1<\/Tag>/,
+      LIMITS.elementCount,
+    ),
+  ],
+  [
+    'too many connections',
+    'elementCount',
+    defineEditedXml(createPageWith({ id: 1, beginShapeId: 1 }), xml =>
+      xml.replace(/<Connect /, match => '<Connect/>'.repeat(LIMITS.elementCount) + match),
+    ),
+  ],
+  [
+    'many instances of shape data',
+    'elementCount',
+    defineFiles(
+      createInstances({ data: Object.fromEntries(DATA_LABELS.map(label => [label, '1'])) }, 1000),
+      createInstances(
+        { sections: [{ type: ChunkType.propertyList, rows: DATA_LABELS.map(() => ({ type: ChunkType.property })) }] },
+        1000,
+      ),
+    ),
+  ],
+  [
+    'many instances of a long value of shape data',
+    'elementCount',
+    defineXmlFiles(createInstances({ data: { Tag: LONG_TEXT } }, 1000)),
+  ],
+  [
+    'many fields with a long value',
+    'charactersPerPage',
+    defineXmlFiles(
+      createPageWith({
+        sections: [{ name: 'Field', rows: [{ cells: { Value: LONG_TEXT } }] }],
+        text: createList(1000, () => ({ type: 'field', rowIndex: 0 })),
+      }),
+    ),
+  ],
+  [
+    'both text and geometry near their limits',
+    'elementCount',
+    defineXmlFiles(createInstances({ text: 'a'.repeat(2000), sections: [createPolylineSection(POINTS)] }, 300)),
+  ],
+  ['many large background pages', 'instancedShapesPerPage', defineFiles(createBackgroundChain(20))],
+  [
+    'too many masters',
+    'partCount',
+    defineFiles({ masters: createList(LIMITS.partCount + 1, id => ({ id, shapes: [] })) }),
+  ],
+  ['too many styles', 'partCount', defineFiles({ styleSheets: createList(LIMITS.partCount + 1, id => ({ id })) })],
+  [
+    'a page that inflates too far',
+    'inflatedDrawingBytes',
+    {
+      vsdx: defineRepeatedXml(createPageWith({ text: '~' }), /~/, LIMITS.inflatedDrawingBytes).vsdx,
       vsd: () =>
         buildVsdWithChunks([
-          encodeChunk({ type: ChunkType.shape, children: [{ type: ChunkType.geometryList }] }, 1, 1, 11),
-          repeatBytes(encodeChunk({ type: ChunkType.lineTo }, 1, 3, 11), LIMITS.segmentsPerPage + 1),
+          encodeChunk({ type: ChunkType.stringValue, data: Buffer.alloc(LIMITS.inflatedDrawingBytes) }, 1, 1, 11),
         ]),
     },
   ],
-  ['one part that inflates too far', 'inflatedPartBytes', defineInflatedSizes([LIMITS.inflatedPartBytes + 1])],
+  [
+    'one part that inflates too far',
+    'inflatedPartBytes',
+    {
+      vsdx: () => buildVsdxWithPartSizes([LIMITS.inflatedPartBytes + 1]),
+      vsd: () => buildVsdWithStreamSizes([LIMITS.inflatedPartBytes + 1]),
+    },
+  ],
+  [
+    'masters that inflate too far together',
+    'inflatedPartBytes',
+    { vsd: () => buildVsdWithStreamSizes(createList(21, () => LIMITS.inflatedPartBytes / 20)) },
+  ],
   [
     'parts that inflate too far together',
     'inflatedFileBytes',
-    defineInflatedSizes(createList(3, () => LARGE_PART_BYTES)),
+    { vsdx: () => buildVsdxWithPartSizes(createList(3, () => Math.ceil(LIMITS.inflatedFileBytes / 3))) },
   ],
 ];
 
@@ -238,6 +309,10 @@ const ENTITY_DECLARATIONS = createList(9, id => `<!ENTITY e${id} "${`&e${id - 1}
 const DOCUMENT_TYPE = `<!DOCTYPE root [<!ENTITY e0 "text">${ENTITY_DECLARATIONS}]>`;
 const ENTITY_SPEC = { pages: [{ shapes: [createRectangle({ text: 'ENTITY' })] }] };
 
+function createStyleIds(styleId: number) {
+  return { styleId, lineStyleId: styleId, textStyleId: styleId };
+}
+
 function addEntities(xml: string) {
   return xml.replace('ENTITY', '&e9;').replace('?>', `?>${DOCUMENT_TYPE}`);
 }
@@ -248,21 +323,13 @@ export const RECURSIVE_CASES: [description: string, FileBuilders][] = [
   [
     'styles that inherit from each other',
     defineFiles({
-      styleSheets: createList(2, id => ({ id, styleId: 3 - id, lineStyleId: 3 - id, textStyleId: 3 - id })),
-      pages: [
-        { shapes: [{ id: 1, cells: { PinX: 2, PinY: 2 }, text: 'Pump', styleId: 1, lineStyleId: 1, textStyleId: 1 }] },
-      ],
+      styleSheets: createList(2, id => ({ id, ...createStyleIds(3 - id) })),
+      pages: [{ shapes: [{ id: 1, cells: { PinX: 2, PinY: 2 }, text: 'Pump', ...createStyleIds(1) }] }],
     }),
   ],
   [
     'pages that are each other’s background',
     defineFiles({ pages: [{ backgroundPageId: 1 }, { backgroundPageId: 0 }] }),
   ],
-  [
-    'entities that would expand to gigabytes',
-    {
-      vsdx: () => buildVsdx({ parts: { [PAGE_PART_NAME]: addEntities(buildVsdxParts(ENTITY_SPEC)[PAGE_PART_NAME]) } }),
-      vdx: () => encodeUtf8(addEntities(buildVdxXml(ENTITY_SPEC))),
-    },
-  ],
+  ['entities that would expand to gigabytes', defineEditedXml(ENTITY_SPEC, addEntities)],
 ];

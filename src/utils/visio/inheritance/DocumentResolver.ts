@@ -3,7 +3,7 @@ import { createEmptySheet, type Sheet } from '../model/shapeSheet';
 import type { Connection, Master, Page, VisioDocument } from '../model/VisioDocument';
 import { ThemeResolver } from '../theme/ThemeResolver';
 import { ColorTable } from './ColorTable';
-import { enforceContentLimits, sumContentSizes } from './ContentSize';
+import { enforceContentLimits, sumContentSizes, type ContentSize } from './ContentSize';
 import { InheritedShape } from './InheritedShape';
 import { InheritedSheet } from './InheritedSheet';
 import { MasterLibrary } from './MasterLibrary';
@@ -43,6 +43,7 @@ interface LoadedThemes {
 export function createDocumentResolver(document: VisioDocument): DocumentResolver {
   const styleResolver = new StyleResolver(document.styleSheetsById, new ColorTable(document.colorsByIndex));
   const masterLibrary = new MasterLibrary(document.mastersById, styleResolver);
+  const sharedSizesByKey = new Map<string, { contentSize: ContentSize }>();
   let themesPromise: Promise<LoadedThemes> | undefined;
 
   async function loadThemes(): Promise<LoadedThemes> {
@@ -55,13 +56,20 @@ export function createDocumentResolver(document: VisioDocument): DocumentResolve
     }
   }
 
+  /** Any page can draw all background pages and patterns, so together they count as one page. */
+  function enforceSharedLimits(key: string, shapeChains: readonly ShapeChain[]): void {
+    const drawing = { contentSize: sumContentSizes(shapeChains) };
+    sharedSizesByKey.delete(key);
+    enforceContentLimits(sumContentSizes([...sharedSizesByKey.values(), drawing]));
+    sharedSizesByKey.set(key, drawing);
+  }
+
   async function instantiateDrawing(
     pageSheet: Sheet,
     shapeChains: readonly ShapeChain[],
     timeSlicer: TimeSlicer,
   ): Promise<ResolvedDrawing> {
     const { themeResolver, damageReason } = await (themesPromise ??= loadThemes());
-    enforceContentLimits(sumContentSizes(shapeChains));
     const inheritedPageSheet = new InheritedSheet(new SheetChain(pageSheet, undefined, styleResolver), themeResolver);
     const shapes: ResolvedShape[] = [];
     for (const shapeChain of shapeChains) {
@@ -76,12 +84,15 @@ export function createDocumentResolver(document: VisioDocument): DocumentResolve
     async resolvePage(page, timeSlicer) {
       const contents = await page.loadContents(timeSlicer);
       const linked = await masterLibrary.linkShapes(contents.shapes, timeSlicer);
+      if (page.isBackground) enforceSharedLimits(`page ${page.id}`, linked.shapes);
+      else enforceContentLimits(sumContentSizes(linked.shapes));
       const drawing = await instantiateDrawing(page.pageSheet, linked.shapes, timeSlicer);
       const damageReason = contents.damageReason ?? linked.damageReason ?? drawing.damageReason;
       return { ...drawing, connections: contents.connections, damageReason };
     },
     async resolveMaster(master, timeSlicer) {
       const { topLevelShapes, damageReason } = await masterLibrary.loadMaster(master.id, timeSlicer);
+      enforceSharedLimits(`master ${master.id}`, topLevelShapes);
       const pageSheet = master.pageSheet ?? createEmptySheet();
       return { ...(await instantiateDrawing(pageSheet, topLevelShapes, timeSlicer)), damageReason };
     },

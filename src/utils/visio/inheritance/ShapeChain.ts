@@ -1,6 +1,6 @@
 import { enforceLimit } from '../../limits';
 import type { ForeignData, Shape, ShapeType, TextToken } from '../model/shapeSheet';
-import { sumContentSizes, type ContentSize } from './ContentSize';
+import { measureShape, measureSheet, type ContentSize, type SheetSize } from './ContentSize';
 import { SheetChain } from './SheetChain';
 import type { StyleResolver } from './StyleResolver';
 
@@ -18,8 +18,7 @@ export interface ShapeChain {
   children: readonly ShapeChain[];
   /** True for a subshape that exists only in the master, and so has no id on the page. */
   isInherited: boolean;
-  /** Without the subshapes. */
-  geometryRowCount: number;
+  sheetSize: SheetSize;
   contentSize: ContentSize;
 }
 
@@ -61,14 +60,9 @@ export function linkShape(shape: Shape, context: LinkContext, ancestorInstance?:
   enforceLimit('instancedShapesPerPage', context.subshapeCount);
 
   const text = shape.text ?? masterShape?.text ?? [];
-  // Local rows mostly override inherited ones.
-  const geometryRowCount = Math.max(countGeometryRows(shape), masterShape?.geometryRowCount ?? 0);
-
-  const contentSize = sumContentSizes(children);
-  contentSize.shapeCount++;
-  contentSize.geometryRowCount += geometryRowCount;
-  contentSize.characterCount += countCharacters(text);
-  enforceLimit('nestingDepth', ++contentSize.nestingDepth);
+  const sheetSize = measureSheet(shape, masterShape?.sheetSize);
+  const contentSize = measureShape(sheetSize, text, children);
+  enforceLimit('nestingDepth', contentSize.nestingDepth);
 
   return {
     id: shape.id,
@@ -82,7 +76,7 @@ export function linkShape(shape: Shape, context: LinkContext, ancestorInstance?:
     sheetChain: new SheetChain(shape, masterShape?.sheetChain, context.styleResolver),
     children,
     isInherited: false,
-    geometryRowCount,
+    sheetSize,
     contentSize,
   };
 }
@@ -120,21 +114,6 @@ function collectMasterShapeIds(shape: Shape, masterShapeIds: Set<number>): Set<n
     collectMasterShapeIds(child, masterShapeIds);
   }
   return masterShapeIds;
-}
-
-function countGeometryRows({ sections }: Shape): number {
-  let rowCount = 0;
-  for (const { name, rows } of sections) if (name === 'Geometry') rowCount += rows.length;
-  return rowCount;
-}
-
-function countCharacters(text: readonly TextToken[]): number {
-  let characterCount = 0;
-  for (const token of text) {
-    if (token.type === 'text') characterCount += token.text.length;
-    if (token.type === 'field') characterCount += token.cachedText?.length ?? 1;
-  }
-  return characterCount;
 }
 
 function findMasterShape(shape: Shape, master: LinkedMaster | undefined): ShapeChain | undefined {

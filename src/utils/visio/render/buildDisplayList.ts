@@ -2,7 +2,7 @@ import type { DisplayItem } from '../../graphics/displayList';
 import { throwIfAborted } from '../../tasks/abort';
 import { TimeSlicer } from '../../tasks/TimeSlicer';
 import type { EngineEnvironment, PageDrawing, RenderOptions } from '../Diagram';
-import type { DocumentResolver, ResolvedDrawing } from '../inheritance/DocumentResolver';
+import type { DocumentResolver, ResolvedDrawing, ResolvedPage } from '../inheritance/DocumentResolver';
 import type { Page } from '../model/VisioDocument';
 import { getPageInfo } from '../pageInfo';
 import type { DrawingContext } from './DrawingContext';
@@ -10,7 +10,7 @@ import { HatchCache } from './fills/HatchCache';
 import { getLayers } from './layers';
 import { hasOffPageContent } from './offPageContent';
 import { getPageRect } from './pageSize';
-import { getPageStack } from './pageStack';
+import { getPageStack, type StackedPage } from './pageStack';
 import { PatternLibrary } from './patterns/PatternLibrary';
 import { PictureInterner } from './pictures/PictureInterner';
 import { createRootPlacement, type Placement } from './placement';
@@ -50,9 +50,14 @@ export async function buildDisplayList(
     whitePageRect: options.background === 'white' ? pageRect : undefined,
   };
 
+  // Nothing is drawn until every page of the stack has passed the limits.
+  const stack: (StackedPage & { drawing: ResolvedPage })[] = [];
+  for (const stackedPage of getPageStack(page, resolver.document.pages)) {
+    stack.push({ ...stackedPage, drawing: await resolver.resolvePage(stackedPage.page, context.timeSlicer) });
+  }
+
   const items: DisplayItem[] = [];
-  for (const { page: stackedPage, placement } of getPageStack(page, resolver.document.pages)) {
-    const drawing = await resolver.resolvePage(stackedPage, context.timeSlicer);
+  for (const { page: stackedPage, placement, drawing } of stack) {
     for (const shapeId of drawing.unroutedConnectorIds ?? []) {
       context.addWarning({ type: 'approximatedShape', detail: 'connector route', shapeId });
     }

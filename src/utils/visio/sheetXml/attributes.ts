@@ -84,7 +84,8 @@ export function createPageHeader(attributes: XmlAttributes, pageIndex: number): 
   };
 }
 
-export function createMasterHeader(attributes: XmlAttributes): MasterHeader {
+export function createMasterHeader(attributes: XmlAttributes, masterIndex: number): MasterHeader {
+  enforceLimit('partCount', masterIndex + 1);
   return {
     id: parseInteger(attributes.ID) ?? 0,
     name: attributes.Name ?? attributes.NameU,

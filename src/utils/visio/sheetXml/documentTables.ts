@@ -1,4 +1,5 @@
 import { parseHexColor } from '../../graphics/color';
+import { enforceLimit } from '../../limits';
 import { createListReader, type ElementReader, type XmlAttributes } from '../../xml/ElementReader';
 import type { VisioDocument } from '../model/VisioDocument';
 import { createSheet, createStyleSheet, parseInteger } from './attributes';
@@ -24,6 +25,7 @@ export function createDocumentTablesReader(
   function readStyleSheet(attributes: XmlAttributes): ElementReader {
     const styleSheet = createStyleSheet(attributes);
     tables.styleSheetsById.set(styleSheet.id, styleSheet);
+    enforceLimit('partCount', tables.styleSheetsById.size);
     return createSheetReader(styleSheet, readSheetChild);
   }
 

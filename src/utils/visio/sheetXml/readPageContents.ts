@@ -17,14 +17,7 @@ const CELL_NAMES_BY_PART = new Map<string | undefined, string>([
   ['12', 'EndX'],
 ]);
 
-/** The types of geometry rows end with `To`. They are attribute values in a .vsdx, and element names in a .vdx. */
-const LIMITED_TAG_MARKERS = [
-  { limitName: 'shapesPerPage', marker: '<Shape ' },
-  { limitName: 'shapesPerPage', marker: ':Shape ' },
-  { limitName: 'segmentsPerPage', marker: "To'" },
-  { limitName: 'segmentsPerPage', marker: 'To"' },
-  { limitName: 'segmentsPerPage', marker: 'To IX' },
-] as const;
+const SHAPE_TAG_MARKERS = ['<Shape ', ':Shape '];
 
 /** Reads the `Shapes` and `Connects` children of the root element. Damaged XML yields the shapes before the damage. */
 export async function readPageContents(
@@ -32,7 +25,7 @@ export async function readPageContents(
   syntax: SheetSyntax,
   timeSlicer: TimeSlicer,
 ): Promise<PageContents> {
-  enforceTagLimits(xml);
+  enforceShapeLimit(xml);
   const contents: PageContents = { shapes: [], connections: [] };
   try {
     await parseXml(xml, { readChild: () => new PageContentsReader(contents, syntax) }, timeSlicer);
@@ -44,12 +37,12 @@ export async function readPageContents(
 }
 
 /** Much faster than parsing, so that a page over the limit is refused at once. */
-function enforceTagLimits(xml: string): void {
-  for (const { limitName, marker } of LIMITED_TAG_MARKERS) {
-    if (xml.length <= LIMITS[limitName] * marker.length) continue;
+function enforceShapeLimit(xml: string): void {
+  for (const marker of SHAPE_TAG_MARKERS) {
+    if (xml.length <= LIMITS.shapesPerPage * marker.length) continue;
     let tagCount = 0;
     for (let index = xml.indexOf(marker); index !== -1; index = xml.indexOf(marker, index + 1)) {
-      enforceLimit(limitName, ++tagCount);
+      enforceLimit('shapesPerPage', ++tagCount);
     }
   }
 }

@@ -13,6 +13,7 @@ import {
 import { createDocumentTables, createDocumentTablesReader } from '../sheetXml/documentTables';
 import { createConnectsReader, readPageContents } from '../sheetXml/readPageContents';
 import { createPageSheetReader } from '../sheetXml/SheetSyntax';
+import { createPageTotals, XmlTotals } from '../sheetXml/XmlTotals';
 import { createVdxSyntax } from './createVdxSyntax';
 import { findUnlistedConnections, removePageSize, restoreZeroLocalPins } from './exportRepairs';
 import { readAnnotations } from './readAnnotations';
@@ -25,7 +26,9 @@ const MAJOR_VERSION_SHIFT = 26;
 /** Reads a .vdx file. The shapes of a page or master are parsed when they are first needed. */
 export async function readVdx(bytes: Uint8Array, timeSlicer: TimeSlicer): Promise<VisioDocument> {
   const source = await openVdxSource(bytes, timeSlicer);
-  const outlineReader = new OutlineReader(source, source.outlineXml.includes(DIA_SIGNATURE));
+  const sharedTotals = new XmlTotals();
+  await sharedTotals.addElements(source.outlineXml, timeSlicer);
+  const outlineReader = new OutlineReader(source, sharedTotals, source.outlineXml.includes(DIA_SIGNATURE));
   const documentReader = createListReader('VisioDocument', () => outlineReader);
   try {
     await parseXml(source.outlineXml, documentReader, timeSlicer);
@@ -44,6 +47,7 @@ class OutlineReader implements ElementReader {
   private visioVersion: string | null = null;
   private readonly mastersById = new Map<number, Master>();
   private readonly annotatedPageIdsByPage = new Map<Page, number | undefined>();
+  private readonly usedListIndexes = new Set<number>();
   private readonly fontNamesById = new Map<string, string>();
   private readonly syntax = createVdxSyntax(this.fontNamesById);
   private readonly tables = createDocumentTables();
@@ -51,6 +55,7 @@ class OutlineReader implements ElementReader {
 
   constructor(
     private readonly source: VdxSource,
+    private readonly sharedTotals: XmlTotals,
     private readonly isDiaExport: boolean,
   ) {}
 
@@ -97,7 +102,7 @@ class OutlineReader implements ElementReader {
   }
 
   private readMaster(attributes: XmlAttributes): ElementReader {
-    const { item: master, reader } = this.createItem(createMasterHeader(attributes));
+    const { item: master, reader } = this.createItem(createMasterHeader(attributes, this.mastersById.size));
     this.mastersById.set(master.id, master);
     return reader;
   }
@@ -118,25 +123,34 @@ class OutlineReader implements ElementReader {
 
     const item = {
       ...header,
-      loadContents: (timeSlicer: TimeSlicer) => this.readContents(listIndexes, connections, timeSlicer),
+      loadContents: (timeSlicer: TimeSlicer) =>
+        this.readContents(listIndexes, connections, createPageTotals(header) ?? this.sharedTotals, timeSlicer),
     };
     const readChild: ElementReader['readChild'] = (name, getAttributes) => {
       if (name === 'PageSheet') return createPageSheetReader(item, getAttributes(), this.syntax.readSheetChild);
       if (name === 'Connects') return createConnectsReader(connections);
-      if (name === 'Shapes') listIndexes.push(Number(getAttributes().ListIndex));
+      if (name === 'Shapes') this.addShapeList(listIndexes, Number(getAttributes().ListIndex));
       return undefined;
     };
     return { item, reader: { readChild } };
   }
 
+  /** A file could repeat a list any number of times with `ListIndex` attributes of its own. */
+  private addShapeList(listIndexes: number[], listIndex: number): void {
+    if (!this.usedListIndexes.has(listIndex)) listIndexes.push(listIndex);
+    this.usedListIndexes.add(listIndex);
+  }
+
   private async readContents(
     listIndexes: readonly number[],
     connections: Connection[],
+    totals: XmlTotals,
     timeSlicer: TimeSlicer,
   ): Promise<PageContents> {
     const listXmls: string[] = [];
     for (const listIndex of listIndexes) listXmls.push(await this.source.decodeShapeList(listIndex, timeSlicer));
     const contentsXml = ['<PageContents>', ...listXmls, '</PageContents>'].join('');
+    await totals.addElements(contentsXml, timeSlicer);
     const { shapes, damageReason = this.damageReason } = await readPageContents(contentsXml, this.syntax, timeSlicer);
     if (this.isDiaExport) restoreZeroLocalPins(shapes);
     return { shapes, connections: connections.concat(findUnlistedConnections(shapes, connections)), damageReason };

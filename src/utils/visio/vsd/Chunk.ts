@@ -1,4 +1,5 @@
 import type { ByteReader } from '../../binary/ByteReader';
+import { enforceLimit } from '../../limits';
 import { VisioFormatError } from '../errors';
 
 /** A node of the file's tree. Its data is a range of a decompressed stream, which many chunks share. */
@@ -10,7 +11,7 @@ export interface Chunk {
   dataOffset: number;
   dataLength: number;
   /** Children that the list's order names come first, in that order. */
-  children: Chunk[];
+  children: readonly Chunk[];
 }
 
 /** Positions the chunk's reader at `offset` in its data, where `byteCount` bytes must remain. */
@@ -45,10 +46,17 @@ export function findChild(parent: Chunk | undefined, type: number): Chunk | unde
 
 /** Reads `idCount` ids, and returns the `items` that have them in that order, followed by the other items. */
 export function applyOrder<Item extends { id: number }>(items: Item[], reader: ByteReader, idCount: number): Item[] {
-  const ids: number[] = [];
-  for (let index = 0; index < idCount; index++) ids.push(reader.readInt32());
-  if (ids.every((id, index) => items[index]?.id === id)) return items;
-  const ranksById = new Map(ids.map((id, rank) => [id, rank]));
+  const { view, offset } = reader;
+  reader.skip(4 * idCount);
+  let orderedCount = 0;
+  while (orderedCount < idCount && items[orderedCount]?.id === view.getInt32(offset + 4 * orderedCount, true)) {
+    orderedCount++;
+  }
+  if (orderedCount === idCount) return items;
+
+  enforceLimit('elementCount', idCount);
+  const ranksById = new Map<number, number>();
+  for (let rank = 0; rank < idCount; rank++) ranksById.set(view.getInt32(offset + 4 * rank, true), rank);
   return items
     .map((item, index) => ({ item, rank: ranksById.get(item.id) ?? idCount + index }))
     .sort((a, b) => a.rank - b.rank)

@@ -1,32 +1,33 @@
+import { appendAll } from '../../appendAll';
+import { enforceLimit } from '../../limits';
 import type { TimeSlicer } from '../../tasks/TimeSlicer';
 import { VisioFormatError } from '../errors';
 import type { Chunk } from './Chunk';
+import { ChunkTotals } from './ChunkTotals';
 import { ChunkType, isListType } from './chunkTypes';
-import { getDamageReason } from './damage';
-import { decompressInSlices } from './decompress';
+import { getDamageReason, isDamageError } from './damage';
+import { decompressInSlices, measureOutputLength } from './decompress';
 import { parseChunks, type ChunkTree } from './parseChunks';
-import { createStreamChunk, readPointers, StreamFlag, type StreamPointer, type StreamStore } from './StreamStore';
+import { PointerList, type StreamPointer } from './PointerList';
+import { createStreamChunk, StreamFlag, type StreamStore } from './StreamStore';
 
 // The deepest real path is master, shape, section, row.
 const MAX_STREAM_DEPTH = 8;
-const FIRST_PREFIX_LENGTH = 2048;
+const FIRST_PREFIX_LENGTH = 1024;
 const PREFIX_GROWTH_FACTOR = 4;
 
 /** Loads streams with all their descendants, whether those are stored as chunks or as further streams. */
 export class ChunkLoader {
-  // Streams never overlap, so reading more than the file holds means that pointers form a cycle or repeat.
-  private unreadByteCount: number;
-
   constructor(
     private readonly store: StreamStore,
+    private readonly totals: ChunkTotals,
     private readonly timeSlicer: TimeSlicer,
-  ) {
-    this.unreadByteCount = store.byteLength;
-  }
+  ) {}
 
   async loadTree(pointer: StreamPointer, depth: number = 0): Promise<ChunkTree> {
-    const storedBytes = this.readStoredBytes(pointer, depth);
-    if (pointer.flags & StreamFlag.chunked) return this.parseStream(pointer, storedBytes);
+    if (depth > MAX_STREAM_DEPTH) throw new VisioFormatError(`stream at offset ${pointer.offset} has depth ${depth}`);
+    const storedBytes = this.store.readStoredBytes(pointer);
+    if (pointer.flags & StreamFlag.chunked) return this.parseStream(pointer, storedBytes, this.totals);
     // A master's other streams are its icon and its prompt.
     const isNeeded = ({ type }: StreamPointer): boolean => pointer.type !== ChunkType.master || isListType(type);
     return this.loadStreams(pointer, storedBytes, isNeeded, depth);
@@ -34,32 +35,41 @@ export class ChunkLoader {
 
   /** Loads a page or master up to the end of its page sheet, which precedes its shapes. */
   async loadDrawingHead(pointer: StreamPointer): Promise<Chunk> {
-    const storedBytes = this.readStoredBytes(pointer, 0);
+    const storedBytes = this.store.readStoredBytes(pointer);
     if (!(pointer.flags & StreamFlag.chunked)) {
       return (await this.loadStreams(pointer, storedBytes, ({ type }) => type === ChunkType.pageSheet, 0)).root;
     }
     for (let prefixLength = FIRST_PREFIX_LENGTH; ; prefixLength *= PREFIX_GROWTH_FACTOR) {
-      const { root } = await this.parseStream(pointer, storedBytes.subarray(0, prefixLength));
+      const { root } = await this.parseStream(pointer, storedBytes.subarray(0, prefixLength), new ChunkTotals());
       const isPageSheetComplete = root.children.slice(0, -1).some(({ type }) => type === ChunkType.pageSheet);
       if (isPageSheetComplete || prefixLength >= storedBytes.length) return root;
     }
   }
 
-  private readStoredBytes(pointer: StreamPointer, depth: number): Uint8Array {
-    const storedBytes = this.store.readStoredBytes(pointer);
-    this.unreadByteCount -= storedBytes.length;
-    if (depth > MAX_STREAM_DEPTH || this.unreadByteCount < 0) {
-      throw new VisioFormatError(`stream at offset ${pointer.offset} is referenced repeatedly`);
+  /** Returns `precedingLength` plus what the trees of `rootPointers` decompress to. It decompresses only lists. */
+  async measureTrees(rootPointers: readonly StreamPointer[], precedingLength: number): Promise<number> {
+    let outputLength = precedingLength;
+    const totals = new ChunkTotals();
+    const pointers = [...rootPointers];
+    for (const pointer of pointers) {
+      try {
+        if (pointer.flags & StreamFlag.compressed) {
+          outputLength = await measureOutputLength(this.store.readStoredBytes(pointer), this.timeSlicer, outputLength);
+        }
+        const childPointers = isPointerList(pointer) ? this.store.readPointers(pointer) : [];
+        totals.addStreams(childPointers.length);
+        appendAll(pointers, childPointers);
+      } catch (error) {
+        // `loadTree` reports the damage.
+        if (!isDamageError(error)) throw error;
+      }
     }
-    return storedBytes;
+    return outputLength;
   }
 
-  private async parseStream(pointer: StreamPointer, storedBytes: Uint8Array): Promise<ChunkTree> {
-    const tree = await parseChunks(
-      await this.decompress(pointer, storedBytes),
-      this.store.fileVersion,
-      this.timeSlicer,
-    );
+  private async parseStream(pointer: StreamPointer, storedBytes: Uint8Array, totals: ChunkTotals): Promise<ChunkTree> {
+    const bytes = await this.decompress(pointer, storedBytes);
+    const tree = await parseChunks(bytes, this.store.fileVersion, totals, this.timeSlicer);
     tree.root.id = pointer.id;
     return tree;
   }
@@ -71,24 +81,32 @@ export class ChunkLoader {
     depth: number,
   ): Promise<ChunkTree> {
     const root = createStreamChunk(pointer, await this.decompress(pointer, storedBytes));
+    if (!isPointerList(pointer)) return { root };
+    enforceLimit('inflatedDrawingBytes', root.dataLength);
+    const childPointers = new PointerList(root, pointer.offset).getPointers().filter(isNeeded);
+    this.totals.addStreams(childPointers.length);
+    const children: Chunk[] = [];
     let damageReason: string | undefined;
-    for (const childPointer of isListType(root.type) ? readPointers(root).filter(isNeeded) : []) {
+    for (const childPointer of childPointers) {
       try {
         const child = await this.loadTree(childPointer, depth + 1);
-        root.children.push(child.root);
+        children.push(child.root);
+        this.totals.addChunk(child.root, root.type);
+        this.totals.enforceLimits();
         damageReason ??= child.damageReason;
       } catch (error) {
         damageReason = getDamageReason(error);
       }
     }
+    root.children = children;
     return { root, damageReason };
   }
 
-  private async decompress(pointer: StreamPointer, storedBytes: Uint8Array): Promise<Uint8Array> {
-    if (!(pointer.flags & StreamFlag.compressed)) return storedBytes;
-    const bytes = await decompressInSlices(storedBytes, this.timeSlicer);
-    const isWholeStream = storedBytes.length === pointer.length;
-    if (isWholeStream) this.store.countInflatedStream(pointer, bytes);
-    return bytes;
+  private decompress(pointer: StreamPointer, storedBytes: Uint8Array): Uint8Array | Promise<Uint8Array> {
+    return pointer.flags & StreamFlag.compressed ? decompressInSlices(storedBytes, this.timeSlicer) : storedBytes;
   }
+}
+
+function isPointerList({ type, flags }: StreamPointer): boolean {
+  return isListType(type) && !(flags & StreamFlag.chunked);
 }

@@ -1,9 +1,13 @@
 import { ANSI_CHARSET, decodeCharsetText, decodeUtf16Text, truncateAtNull } from '../../binary/windowsText';
-import { createColor, type Color } from '../../graphics/color';
+import { createColor, formatHexColor, type Color } from '../../graphics/color';
+import { enforceLimit } from '../../limits';
+import type { Cell } from '../model/shapeSheet';
 import { readData, seekData, type Chunk } from './Chunk';
 import { ChunkType } from './chunkTypes';
 import type { FileVersion } from './parseChunks';
-import { findPointer, type StreamPointer, type StreamStore } from './StreamStore';
+import { findPointer, type PointerList, type StreamPointer } from './PointerList';
+import { createRowFormats, type RowFormat } from './rowFormats';
+import type { StreamStore } from './StreamStore';
 
 interface Font {
   family: string;
@@ -28,11 +32,13 @@ const ANSI_FONT_FAMILY_OFFSET = 6;
 /** The colors, fonts and names that sheets refer to by number. Each name and font is a stream, read on first use. */
 export class DocumentTables {
   readonly fileVersion: FileVersion;
+  readonly rowFormatsByType: (RowFormat | undefined)[];
   readonly colorsByIndex: Map<number, Color>;
-  private readonly namePointersById: Map<number, StreamPointer>;
-  private readonly fontPointersById: Map<number, StreamPointer>;
+  private readonly nameList?: PointerList;
+  private readonly fontList?: PointerList;
   private readonly namesById = new Map<number, string>();
-  private readonly fontsById = new Map<number, Font>();
+  private readonly fontsById = new Map<number, Font | null>();
+  private readonly cellsByColor = new Map<Color, Cell>();
 
   constructor(
     private readonly store: StreamStore,
@@ -41,10 +47,13 @@ export class DocumentTables {
     private readonly systemCodePage: number,
   ) {
     this.fileVersion = store.fileVersion;
+    this.rowFormatsByType = createRowFormats(store.fileVersion);
     const colorTablePointer = findPointer(rootPointers, ChunkType.colorTable);
     this.colorsByIndex = colorTablePointer ? readColorTable(store.readStream(colorTablePointer)) : new Map();
-    this.namePointersById = this.indexPointers(findPointer(rootPointers, ChunkType.nameList));
-    this.fontPointersById = this.indexPointers(findPointer(rootPointers, ChunkType.unicodeFontList));
+    const nameListPointer = findPointer(rootPointers, ChunkType.nameList);
+    this.nameList = nameListPointer && store.readPointerList(nameListPointer);
+    const fontListPointer = findPointer(rootPointers, ChunkType.unicodeFontList);
+    this.fontList = fontListPointer && store.readPointerList(fontListPointer);
     for (const font of ansiFonts) {
       const charset = seekData(font, ANSI_FONT_CHARSET_OFFSET, 1).readUint8();
       const family = truncateAtNull(this.decodeText(readData(font, ANSI_FONT_FAMILY_OFFSET), charset));
@@ -62,12 +71,24 @@ export class DocumentTables {
   }
 
   getFont(fontId: number): Font | undefined {
-    const pointer = this.fontPointersById.get(fontId);
-    if (pointer && !this.fontsById.has(fontId)) {
-      const family = this.readStreamText(pointer, UNICODE_FONT_FAMILY_OFFSET);
-      this.fontsById.set(fontId, { family, charset: ANSI_CHARSET });
+    let font = this.fontsById.get(fontId);
+    if (font === undefined) {
+      const pointer = this.fontList?.getPointer(fontId);
+      font = pointer
+        ? { family: this.readStreamText(pointer, UNICODE_FONT_FAMILY_OFFSET), charset: ANSI_CHARSET }
+        : null;
+      this.fontsById.set(fontId, font);
     }
-    return this.fontsById.get(fontId);
+    return font ?? undefined;
+  }
+
+  getColorCell(color: Color): Cell {
+    let cell = this.cellsByColor.get(color);
+    if (!cell) {
+      cell = { value: formatHexColor(color) };
+      this.cellsByColor.set(color, cell);
+    }
+    return cell;
   }
 
   /** `nameIndex` names the pages, masters, shapes or rows beside it. Returns a function that looks one up by its id. */
@@ -75,6 +96,7 @@ export class DocumentTables {
     if (!nameIndex) return () => ({});
     const entryOffsetsByOwnerId = new Map<number, number>();
     const entryCount = seekData(nameIndex, 0, 4).readUint32();
+    enforceLimit('elementCount', entryCount);
     for (let index = 0; index < entryCount; index++) {
       const entryOffset = FIRST_NAME_ENTRY_OFFSET + index * NAME_ENTRY_LENGTH;
       entryOffsetsByOwnerId.set(seekData(nameIndex, entryOffset + NAME_OWNER_OFFSET, 4).readInt32(), entryOffset);
@@ -88,21 +110,13 @@ export class DocumentTables {
   }
 
   private getName(nameId: number): string | undefined {
-    const pointer = this.namePointersById.get(nameId);
-    if (pointer && !this.namesById.has(nameId)) {
-      this.namesById.set(nameId, this.readStreamText(pointer, NAME_TEXT_OFFSET));
-    }
+    const pointer = this.namesById.has(nameId) ? undefined : this.nameList?.getPointer(nameId);
+    if (pointer) this.namesById.set(nameId, this.readStreamText(pointer, NAME_TEXT_OFFSET));
     return this.namesById.get(nameId);
   }
 
   private readStreamText(pointer: StreamPointer, offset: number): string {
     return this.decodeNullTerminatedText(readData(this.store.readStream(pointer), offset));
-  }
-
-  private indexPointers(listPointer: StreamPointer | undefined): Map<number, StreamPointer> {
-    const pointersById = new Map<number, StreamPointer>();
-    for (const pointer of this.store.readPointerList(listPointer)) pointersById.set(pointer.id, pointer);
-    return pointersById;
   }
 }
 

@@ -1,32 +1,24 @@
 import { ByteReader } from '../../binary/ByteReader';
-import { enforceLimit } from '../../limits';
-import { applyOrder, readData, seekData, type Chunk } from './Chunk';
+import { VisioFormatError } from '../errors';
+import type { Chunk } from './Chunk';
 import { decompress } from './decompress';
 import type { FileVersion } from './parseChunks';
-
-/** Locates one of the streams into which Visio divides the `VisioDocument` stream. */
-export interface StreamPointer {
-  type: number;
-  /** The pointer's index in its list. */
-  id: number;
-  offset: number;
-  length: number;
-  flags: number;
-}
+import { PointerList, readPointer, type StreamPointer } from './PointerList';
 
 export const StreamFlag = { foregroundPage: 0x01, compressed: 0x02, chunked: 0x80 } as const;
 
 const ROOT_POINTER_OFFSET = 0x24;
-const POINTER_LENGTH = 18;
-const UNUSED_POINTER_TYPE = 0;
 const DECOMPRESSED_LENGTH_PREFIX_LENGTH = 4;
+// Enough for the pointers to a million names.
+const MAX_TABLE_STREAM_LENGTH = 16 * 1024 * 1024;
 
+/** The streams into which Visio divides the `VisioDocument` stream. */
 export class StreamStore {
   readonly rootPointer: StreamPointer;
   readonly byteLength: number;
   private readonly reader: ByteReader;
-  private readonly inflatedStreamOffsets = new Set<number>();
-  private inflatedByteCount = 0;
+  private readonly usedPointersByOffset = new Map<number, StreamPointer>();
+  private usedByteCount = 0;
 
   constructor(
     documentStream: Uint8Array,
@@ -34,31 +26,45 @@ export class StreamStore {
   ) {
     this.reader = new ByteReader(documentStream);
     this.byteLength = documentStream.length;
-    this.rootPointer = readPointer(this.reader.seek(ROOT_POINTER_OFFSET), 0);
+    this.rootPointer = readPointer(this.reader.seek(ROOT_POINTER_OFFSET), 0, ROOT_POINTER_OFFSET);
   }
 
   readStoredBytes(pointer: StreamPointer): Uint8Array {
-    return this.reader.seek(pointer.offset).readBytes(pointer.length);
+    const storedBytes = this.reader.seek(pointer.offset).readBytes(pointer.length);
+    if (pointer.length > 0) this.registerPointer(pointer);
+    return storedBytes;
   }
 
-  /** Reads a small stream that is not chunked, without the streams that it points to. */
-  readStream(pointer: StreamPointer): Chunk {
-    const storedBytes = this.readStoredBytes(pointer);
-    const bytes = pointer.flags & StreamFlag.compressed ? decompress(storedBytes) : storedBytes;
-    this.countInflatedStream(pointer, bytes);
-    return createStreamChunk(pointer, bytes);
+  /** Reads the first `storedLength` bytes of a small stream that is not chunked, without the streams that it points to. */
+  readStream(pointer: StreamPointer, storedLength: number = pointer.length): Chunk {
+    if (storedLength > MAX_TABLE_STREAM_LENGTH) {
+      throw new VisioFormatError(`length ${storedLength} is too large for stream type 0x${pointer.type.toString(16)}`);
+    }
+    const storedBytes = this.readStoredBytes(pointer).subarray(0, storedLength);
+    return createStreamChunk(pointer, pointer.flags & StreamFlag.compressed ? decompress(storedBytes) : storedBytes);
   }
 
-  /** A stream does not declare its inflated size, so each one counts when it is first read. */
-  countInflatedStream({ offset }: StreamPointer, bytes: Uint8Array): void {
-    if (!this.inflatedStreamOffsets.has(offset)) this.inflatedByteCount += bytes.length;
-    this.inflatedStreamOffsets.add(offset);
-    enforceLimit('inflatedFileBytes', this.inflatedByteCount);
+  readPointerList(pointer: StreamPointer): PointerList {
+    return new PointerList(this.readStream(pointer), pointer.offset);
   }
 
   /** An absent list has no pointers. */
-  readPointerList(pointer: StreamPointer | undefined): StreamPointer[] {
-    return pointer ? readPointers(this.readStream(pointer)) : [];
+  readPointers(listPointer: StreamPointer | undefined): StreamPointer[] {
+    return listPointer ? this.readPointerList(listPointer).getPointers() : [];
+  }
+
+  /**
+   * A stream has one pointer and overlaps no other stream. Enforcing that ends cycles, and keeps a file from
+   * decompressing to more than `MAX_EXPANSION` times its size.
+   */
+  private registerPointer(pointer: StreamPointer): void {
+    const usedPointer = this.usedPointersByOffset.get(pointer.offset);
+    if (usedPointer?.listOffset === pointer.listOffset && usedPointer.id === pointer.id) return;
+    if (usedPointer || this.usedByteCount + pointer.length > this.byteLength) {
+      throw new VisioFormatError(`stream at offset ${pointer.offset} is referenced repeatedly`);
+    }
+    this.usedPointersByOffset.set(pointer.offset, pointer);
+    this.usedByteCount += pointer.length;
   }
 }
 
@@ -66,33 +72,4 @@ export class StreamStore {
 export function createStreamChunk({ type, id, flags }: StreamPointer, bytes: Uint8Array): Chunk {
   const dataOffset = flags & StreamFlag.compressed ? DECOMPRESSED_LENGTH_PREFIX_LENGTH : 0;
   return { type, id, reader: new ByteReader(bytes), dataOffset, dataLength: bytes.length - dataOffset, children: [] };
-}
-
-export function readPointers(list: Chunk): StreamPointer[] {
-  const headerLength = seekData(list, 0, 4).readUint32();
-  // The header ends with the length of the order, the number of pointers and four unused bytes.
-  const reader = new ByteReader(readData(list)).seek(headerLength - 4);
-  const orderCount = reader.readUint32();
-  const pointerCount = reader.readUint32();
-  const pointerReader = new ByteReader(reader.skip(4).readBytes(pointerCount * POINTER_LENGTH));
-  const pointers: StreamPointer[] = [];
-  for (let id = 0; id < pointerCount; id++) {
-    const pointer = readPointer(pointerReader, id);
-    if (pointer.type !== UNUSED_POINTER_TYPE) pointers.push(pointer);
-  }
-  return orderCount > 1 ? applyOrder(pointers, reader, orderCount) : pointers;
-}
-
-export function findPointer(pointers: StreamPointer[], type: number): StreamPointer | undefined {
-  return pointers.find(pointer => pointer.type === type);
-}
-
-function readPointer(reader: ByteReader, id: number): StreamPointer {
-  return {
-    type: reader.readUint32(),
-    id,
-    offset: reader.skip(4).readUint32(),
-    length: reader.readUint32(),
-    flags: reader.readUint16(),
-  };
 }

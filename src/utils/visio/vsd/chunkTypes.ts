@@ -94,3 +94,10 @@ export function isListType(type: number): boolean {
 export function isRowType(type: number): boolean {
   return type >= FIRST_ROW_TYPE && type <= LAST_ROW_TYPE;
 }
+
+/** Returns a table by chunk type. Hermes indexes an array several times faster than an object with numeric keys. */
+export function mapChunkTypes<Value>(getValue: (type: number) => Value): (Value | undefined)[] {
+  const values: Value[] = [];
+  for (let type = 0; type <= LAST_ROW_TYPE; type++) values.push(getValue(type));
+  return values;
+}

@@ -40,6 +40,14 @@ it('leaves out a shape whose position is not finite', async () => {
   expect(contents).toMatchObject({ shapes: [{ id: 2 }], damageReason: 'cell value Infinity is not finite' });
 });
 
+it('leaves out a shape with a row that is too short for its cells', async () => {
+  const chunks = [{ type: ChunkType.geometryList, children: [{ type: ChunkType.lineTo, data: Buffer.alloc(17) }] }];
+
+  const contents = await loadVsdContents([{ id: 1, chunks }, { id: 2 }]);
+
+  expect(contents).toMatchObject({ shapes: [{ id: 2 }], damageReason: 'row of type 0x8b has only dataLength 17' });
+});
+
 it('reads a group that contains itself once', async () => {
   const subshapeList = {
     type: ChunkType.subshapeList,
@@ -66,6 +74,24 @@ it('stops at a stream that points to itself', async () => {
   const contents = await mastersById.get(2).loadContents(testTimeSlicer);
 
   expect(contents.damageReason).toContain('is referenced repeatedly');
+});
+
+it('reads a stream for only one of the masters that point to it', async () => {
+  let firstMasterBytes;
+  const masters = [2, 3].map(id => ({ id, shapes: [{ id: 5 }], damage: bytes => (firstMasterBytes ??= bytes) }));
+  const { mastersById } = await loadVsdDocument({ masters });
+  await mastersById.get(2).loadContents(testTimeSlicer);
+
+  await expect(mastersById.get(3).loadContents(testTimeSlicer)).rejects.toThrow('is referenced repeatedly');
+});
+
+it('fails only the page whose page sheet is past a limit', async () => {
+  const values = [{ type: ChunkType.stringValue, data: Buffer.alloc(LIMITS.inflatedDrawingBytes) }];
+  const { pages } = await loadVsdDocument({ isCompressed: false, pages: [{ values }, { shapes: [{ id: 1 }] }] });
+
+  const results = await Promise.allSettled(pages.map(page => page.loadContents(testTimeSlicer)));
+
+  expect(results).toMatchObject([{ reason: expect.any(LimitExceededError) }, { value: { shapes: [{ id: 1 }] } }]);
 });
 
 it('refuses groups that are nested deeper than the limit', async () => {

@@ -3,7 +3,7 @@ import { CompoundFileError } from '../../binary/compoundFile';
 import { VisioFormatError } from '../errors';
 
 /** Tells an error that the file's bytes caused from a cancellation, an exceeded limit or a programming error. */
-function isDamageError(error: unknown): error is Error {
+export function isDamageError(error: unknown): error is Error {
   return error instanceof VisioFormatError || error instanceof OutOfBoundsError || error instanceof CompoundFileError;
 }
 
@@ -19,7 +19,10 @@ export function getDamageReason(error: unknown): string {
 }
 
 export function readFiniteNumber(reader: ByteReader): number {
-  const value = reader.readFloat64();
+  return requireFinite(reader.readFloat64());
+}
+
+export function requireFinite(value: number): number {
   if (!Number.isFinite(value)) throw new VisioFormatError(`cell value ${value} is not finite`);
   return value;
 }

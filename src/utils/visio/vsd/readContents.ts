@@ -6,9 +6,10 @@ import type { Connection, PageContents } from '../model/VisioDocument';
 import { findChild, readOptionalId, seekData, type Chunk } from './Chunk';
 import { ChunkType } from './chunkTypes';
 import { getDamageReason } from './damage';
-import type { ChunkTree } from './parseChunks';
+import type { ChunkTree, FileVersion } from './parseChunks';
 import { readConnections } from './readConnections';
 import { INSTANCE_ROOT_OFFSET, readShape, SHAPE_TYPES, type ShapeContext } from './readShape';
+import { countCharacters } from './readText';
 
 interface PendingShape {
   shapeId: number;
@@ -19,18 +20,16 @@ interface PendingShape {
 }
 
 /** A page or master stores its shapes side by side, whatever group they belong to. */
-export function indexShapeChunks(drawing: Chunk): Map<number, Chunk> {
+export function indexShapeChunks(drawing: Chunk, fileVersion: FileVersion): Map<number, Chunk> {
   const shapesById = new Map<number, Chunk>();
-  let geometryRowCount = 0;
+  let characterCount = 0;
   for (const child of drawing.children) {
     if (!SHAPE_TYPES[child.type]) continue;
     shapesById.set(child.id, child);
-    for (const list of child.children) {
-      if (list.type === ChunkType.geometryList) geometryRowCount += list.children.length;
-    }
+    characterCount += countCharacters(child, fileVersion);
   }
   enforceLimit('shapesPerPage', shapesById.size);
-  enforceLimit('segmentsPerPage', geometryRowCount);
+  enforceLimit('charactersPerPage', characterCount);
   return shapesById;
 }
 
@@ -43,7 +42,7 @@ export async function readContents(
   const pageSheet = findChild(drawing.root, ChunkType.pageSheet);
   if (!pageSheet) throw new VisioFormatError(drawing.damageReason ?? `drawing ${drawing.root.id} has no page sheet`);
   const getNames = context.tables.readNameIndex(findChild(pageSheet, ChunkType.nameIndex));
-  const unreadShapesById = indexShapeChunks(drawing.root);
+  const unreadShapesById = indexShapeChunks(drawing.root, context.tables.fileVersion);
   const shapes: Shape[] = [];
   const connections: Connection[] = [];
   const queue: PendingShape[] = readSubshapeIds(pageSheet).map(shapeId => ({ shapeId, siblings: shapes, depth: 1 }));

@@ -4,7 +4,7 @@ import { findChild, readOptionalId, seekData, type Chunk } from './Chunk';
 import { ChunkType } from './chunkTypes';
 import { readFiniteNumber } from './damage';
 import type { DocumentTables } from './DocumentTables';
-import { ROW_LAYOUTS } from './rowLayouts';
+import { TAB_STOP_LENGTH } from './rowLayouts';
 
 const FILL_STYLE_OFFSET = 34;
 const LINE_STYLE_OFFSET = 42;
@@ -12,7 +12,6 @@ export const TEXT_STYLE_OFFSET = 50;
 
 const TAB_STOP_COUNT_OFFSET = 4;
 const FIRST_TAB_STOP_OFFSET = 5;
-const TAB_STOP_LENGTH = 11;
 
 interface SectionLayout {
   name: string;
@@ -67,7 +66,7 @@ function readGeometry(list: Chunk, index: number, cellReader: CellReader): Secti
     if (row.type === ChunkType.geometryFlags) {
       cellReader.readRow(row, section.cells);
     } else {
-      const type = ROW_LAYOUTS[row.type]?.geometryType;
+      const type = cellReader.tables.rowFormatsByType[row.type]?.geometryType;
       rows.push({ index: rows.length + 1, type, isDeleted: false, cells: cellReader.readRow(row) });
     }
   }

@@ -25,6 +25,12 @@ const FONT_ID_OFFSET = 4;
 const CODE_UNIT_LENGTHS: Record<FileVersion, number> = { 6: 1, 11: 2 };
 const FIELD_PLACEHOLDERS: Record<FileVersion, string> = { 6: '\x1e', 11: '\ufffc' };
 
+/** Counts the code units of the shape's own text without decoding it. */
+export function countCharacters(shape: Chunk, fileVersion: FileVersion): number {
+  const textChunk = findChild(shape, ChunkType.text);
+  return textChunk ? Math.max(textChunk.dataLength - TEXT_OFFSET, 0) / CODE_UNIT_LENGTHS[fileVersion] : 0;
+}
+
 /**
  * Returns the shape's own text, if it has any. Version 6 text is in the code page of its font, which
  * `inheritedCharacterRow` names for a shape without character rows.

@@ -1,25 +1,29 @@
-import { readCompoundFileStreams } from '../../binary/compoundFile';
-import { enforceLimit } from '../../limits';
+import { enforceLimit, LimitExceededError } from '../../limits';
 import type { TimeSlicer } from '../../tasks/TimeSlicer';
 import { VisioFormatError } from '../errors';
 import { createEmptySheet, type Sheet, type StyleSheet } from '../model/shapeSheet';
 import type { Master, Page, VisioDocument } from '../model/VisioDocument';
 import { findChild, readOptionalId, seekData, type Chunk } from './Chunk';
 import { ChunkLoader } from './ChunkLoader';
+import { ChunkTotals } from './ChunkTotals';
 import { ChunkType } from './chunkTypes';
 import { ContentsLoader } from './ContentsLoader';
-import { convertToFormatError, getDamageReason } from './damage';
+import { convertToFormatError, isDamageError } from './damage';
 import { DocumentTables, type Names } from './DocumentTables';
+import { findPointer, type StreamPointer } from './PointerList';
 import { readSheet } from './readSheet';
-import { DOCUMENT_STREAM_PATH, identifyEdition } from './readVsdEdition';
-import { findPointer, StreamFlag, StreamStore, type StreamPointer } from './StreamStore';
+import { DOCUMENT_STREAM_PATH, identifyEdition, readVsdStreams } from './readVsdEdition';
+import { StreamFlag, StreamStore } from './StreamStore';
 import { readSystemCodePage } from './summaryProperties';
 
 const BACKGROUND_PAGE_OFFSET = 8;
 const PATTERN_FLAGS_OFFSET = 48;
+// These stored bytes include the pattern flags, however poorly they are compressed.
+const MASTER_HEADER_STORED_LENGTH = 64;
 
 interface DocumentContext {
   store: StreamStore;
+  sharedTotals: ChunkTotals;
   tables: DocumentTables;
   chunkLoader: ChunkLoader;
   contentsLoader: ContentsLoader;
@@ -32,7 +36,7 @@ interface NamedPointer extends Names {
 /** Reads a binary drawing of file version 6 or 11. The shapes of pages and masters are read on demand. */
 export async function readVsd(bytes: Uint8Array, timeSlicer: TimeSlicer): Promise<VisioDocument> {
   try {
-    return await readDocument(readCompoundFileStreams(bytes), timeSlicer);
+    return await readDocument(readVsdStreams(bytes), timeSlicer);
   } catch (error) {
     throw convertToFormatError(error);
   }
@@ -51,8 +55,9 @@ function openDrawing(streamsByPath: Map<string, Uint8Array>): { store: StreamSto
 
 async function readDocument(streamsByPath: Map<string, Uint8Array>, timeSlicer: TimeSlicer): Promise<VisioDocument> {
   const { store, visioVersion } = openDrawing(streamsByPath);
-  const chunkLoader = new ChunkLoader(store, timeSlicer);
-  const rootPointers = store.readPointerList(store.rootPointer);
+  const sharedTotals = new ChunkTotals();
+  const chunkLoader = new ChunkLoader(store, sharedTotals, timeSlicer);
+  const rootPointers = store.readPointers(store.rootPointer);
   const ansiFonts = await loadRequiredList(
     findPointer(rootPointers, ChunkType.ansiFontList),
     ChunkType.ansiFont,
@@ -66,7 +71,7 @@ async function readDocument(streamsByPath: Map<string, Uint8Array>, timeSlicer: 
   const tables = new DocumentTables(store, rootPointers, ansiFonts, readSystemCodePage(streamsByPath));
 
   function listDrawings(listType: number, drawingType: number): NamedPointer[] {
-    const pointers = store.readPointerList(findPointer(rootPointers, listType));
+    const pointers = store.readPointers(findPointer(rootPointers, listType));
     const nameIndexPointer = findPointer(pointers, ChunkType.nameIndex);
     const getNames = tables.readNameIndex(nameIndexPointer && store.readStream(nameIndexPointer));
     return pointers.filter(({ type }) => type === drawingType).map(pointer => ({ pointer, ...getNames(pointer.id) }));
@@ -75,11 +80,12 @@ async function readDocument(streamsByPath: Map<string, Uint8Array>, timeSlicer: 
   const masterEntries = listDrawings(ChunkType.masterList, ChunkType.master);
   const contentsLoader = new ContentsLoader(
     store,
+    sharedTotals,
     tables,
     new Map(styleSheets.map(sheet => [sheet.id, sheet])),
     masterEntries.map(({ pointer }) => pointer),
   );
-  const context = { store, tables, chunkLoader, contentsLoader };
+  const context = { store, sharedTotals, tables, chunkLoader, contentsLoader };
   const mastersById = new Map<number, Master>();
   for (const entry of masterEntries) mastersById.set(entry.pointer.id, await readMaster(entry, context));
   const pageEntries = listDrawings(ChunkType.pageList, ChunkType.page);
@@ -109,6 +115,7 @@ async function loadRequiredList(
   if (!pointer) return [];
   const { root, damageReason } = await chunkLoader.loadTree(pointer);
   if (damageReason !== undefined) throw new VisioFormatError(damageReason);
+  enforceLimit('partCount', root.children.length);
   return root.children.filter(({ type }) => type === itemType);
 }
 
@@ -132,39 +139,46 @@ async function readPage(
     return {
       ...identity,
       backgroundPageId: readOptionalId(head, BACKGROUND_PAGE_OFFSET),
-      pageSheet: readPageSheet(head, context.tables),
+      pageSheet: readPageSheet(head, context),
       loadContents: timeSlicer => context.contentsLoader.loadContents(pointer, timeSlicer),
     };
   } catch (error) {
-    return { ...identity, pageSheet: createEmptySheet(), loadContents: deferDamage(error) };
+    return { ...identity, pageSheet: createEmptySheet(), loadContents: deferError(error) };
   }
 }
 
 async function readMaster({ pointer, name, universalName }: NamedPointer, context: DocumentContext): Promise<Master> {
   const identity = { id: pointer.id, name, universalName };
   try {
-    const patternFlags = seekData(context.store.readStream(pointer), PATTERN_FLAGS_OFFSET, 2).readUint16();
+    const header = context.store.readStream(pointer, MASTER_HEADER_STORED_LENGTH);
+    const patternFlags = seekData(header, PATTERN_FLAGS_OFFSET, 2).readUint16();
     // Only a pattern or line end is drawn from its master's page.
     const head = patternFlags === 0 ? undefined : await context.chunkLoader.loadDrawingHead(pointer);
     return {
       ...identity,
       patternFlags,
-      pageSheet: head && readPageSheet(head, context.tables),
+      pageSheet: head && readPageSheet(head, context),
       loadContents: timeSlicer => context.contentsLoader.loadContents(pointer, timeSlicer),
     };
   } catch (error) {
-    return { ...identity, patternFlags: 0, loadContents: deferDamage(error) };
+    return { ...identity, patternFlags: 0, loadContents: deferError(error) };
   }
 }
 
-function readPageSheet(drawing: Chunk, tables: DocumentTables): Sheet {
+function readPageSheet(drawing: Chunk, { tables, sharedTotals }: DocumentContext): Sheet {
   const pageSheet = findChild(drawing, ChunkType.pageSheet);
   if (!pageSheet) throw new VisioFormatError(`drawing ${drawing.id} has no page sheet`);
+  // Every page sheet stays in memory, apart from its list of shapes.
+  for (const list of pageSheet.children) {
+    if (list.type !== ChunkType.nameIndex) sharedTotals.addChunk(list, pageSheet.type);
+    if (list.type !== ChunkType.subshapeList) list.children.forEach(row => sharedTotals.addChunk(row, list.type));
+  }
+  sharedTotals.enforceLimits();
   return readSheet(pageSheet, tables);
 }
 
-/** One damaged page or master does not keep the others from opening, so its error waits until it is loaded. */
-function deferDamage(error: unknown): () => Promise<never> {
-  const damageReason = getDamageReason(error);
-  return () => Promise.reject(new VisioFormatError(damageReason));
+/** One page or master that is damaged or past a limit does not keep the others from opening. It fails when it is loaded. */
+function deferError(error: unknown): () => Promise<never> {
+  if (!isDamageError(error) && !(error instanceof LimitExceededError)) throw error;
+  return () => Promise.reject(convertToFormatError(error));
 }

@@ -19,10 +19,19 @@ const DATA_SPACES_STORAGE_PATH = '\x06DataSpaces/';
 
 const FILE_VERSION_OFFSET = 0x1a;
 
+const streamsByFile = new WeakMap<Uint8Array, Map<string, Uint8Array>>();
+
+/** A file is identified and then opened, and this copies its streams out of the compound file only once. */
+export function readVsdStreams(bytes: Uint8Array): Map<string, Uint8Array> {
+  const streamsByPath = streamsByFile.get(bytes) ?? readCompoundFileStreams(bytes);
+  streamsByFile.set(bytes, streamsByPath);
+  return streamsByPath;
+}
+
 /** Identifies the compound file `bytes`. Throws `VisioFormatError` when it is damaged. */
 export function readVsdEdition(bytes: Uint8Array): VsdEdition {
   try {
-    return identifyEdition(readCompoundFileStreams(bytes));
+    return identifyEdition(readVsdStreams(bytes));
   } catch (error) {
     throw convertToFormatError(error);
   }

@@ -2,7 +2,7 @@ import { ChunkType } from './chunkTypes';
 import type { FileVersion } from './parseChunks';
 
 /** How a cell's value is stored. docs/vsd-format.md describes each encoding. */
-type CellEncoding =
+export type CellEncoding =
   | 'uint8'
   | 'uint16'
   | 'float64'
@@ -41,6 +41,7 @@ interface RowLayout {
   cells: CellLayout[];
 }
 
+export const TAB_STOP_LENGTH = 11;
 const MEASUREMENT_LENGTH = 9;
 
 /** Lays out consecutive cells that each store a display unit, which drawing does not need, and a number. */

@@ -6,6 +6,7 @@ import { decodeXml } from '../../xml/decodeXml';
 import { createListReader, type ElementReader } from '../../xml/ElementReader';
 import { parseXml } from '../../xml/parseXml';
 import { VisioFormatError } from '../errors';
+import { XmlTotals } from '../sheetXml/XmlTotals';
 import { inflateEntry } from './inflateEntry';
 import { RecentPartCache } from './RecentPartCache';
 import { listZipEntries, normalizePartName } from './zipDirectory';
@@ -22,6 +23,7 @@ interface Relationship {
 export class OpcPackage {
   private readonly relationshipsByPartName = new Map<string, Promise<Map<string, Relationship>>>();
   private readonly sharedParts = new RecentPartCache(SHARED_PARTS_CAPACITY_BYTES);
+  private readonly sharedTotals = new XmlTotals();
 
   private constructor(
     private readonly entriesByPartName: Map<string, JSZipObject>,
@@ -52,8 +54,12 @@ export class OpcPackage {
     return this.sharedParts.getOrLoad(partName, () => this.readBytes(partName, timeSlicer));
   }
 
-  async readXml(partName: string, timeSlicer?: TimeSlicer): Promise<string> {
-    return decodeXml(await this.readBytes(partName, timeSlicer), timeSlicer);
+  /** A part whose contents do not stay in memory has its own `totals`. */
+  async readXml(partName: string, timeSlicer?: TimeSlicer, totals: XmlTotals = this.sharedTotals): Promise<string> {
+    totals.addInflatedBytes(this.sizesByPartName.get(partName) ?? 0);
+    const xml = await decodeXml(await this.readBytes(partName, timeSlicer), timeSlicer);
+    await totals.addElements(xml, timeSlicer);
+    return xml;
   }
 
   /** Passes the content of the part's root element to `rootReader`. */

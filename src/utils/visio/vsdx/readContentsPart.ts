@@ -3,6 +3,7 @@ import { createListReader, getLocalName, type XmlAttributes } from '../../xml/El
 import type { PageContents } from '../model/VisioDocument';
 import { readPageContents } from '../sheetXml/readPageContents';
 import type { SheetSyntax } from '../sheetXml/SheetSyntax';
+import type { XmlTotals } from '../sheetXml/XmlTotals';
 import type { OpcPackage } from './OpcPackage';
 import { readSheetChild } from './readSheetChild';
 
@@ -11,6 +12,7 @@ export async function readContentsPart(
   opcPackage: OpcPackage,
   partName: string,
   timeSlicer: TimeSlicer,
+  totals?: XmlTotals,
 ): Promise<PageContents> {
   const syntax: SheetSyntax = {
     readSheetChild,
@@ -21,7 +23,7 @@ export async function readContentsPart(
         ),
       ),
   };
-  return readPageContents(await opcPackage.readXml(partName, timeSlicer), syntax, timeSlicer);
+  return readPageContents(await opcPackage.readXml(partName, timeSlicer, totals), syntax, timeSlicer);
 }
 
 /** Returns the `r:id` attribute of a `Rel` element, whatever its prefix. */

@@ -6,6 +6,7 @@ import type { Page, PageContents, VisioDocument } from '../model/VisioDocument';
 import { createMasterHeader, createPageHeader, type MasterHeader, type PageHeader } from '../sheetXml/attributes';
 import { createDocumentTables, createDocumentTablesReader } from '../sheetXml/documentTables';
 import { createPageSheetReader } from '../sheetXml/SheetSyntax';
+import { createPageTotals } from '../sheetXml/XmlTotals';
 import { DOCUMENT_PART_NAME } from './zipDirectory';
 import { OpcPackage } from './OpcPackage';
 import { readComments } from './readComments';
@@ -49,7 +50,7 @@ async function readListPart<Header extends PageHeader | MasterHeader>(
       // An item without shapes needs no part.
       if (relationshipId === undefined) return { shapes: [], connections: [] };
       const { partName } = await opcPackage.getRelationship(listPartName, relationshipId);
-      return readContentsPart(opcPackage, partName, contentsTimeSlicer);
+      return readContentsPart(opcPackage, partName, contentsTimeSlicer, createPageTotals(item));
     }
 
     const item = { ...createHeader(attributes, items.length), loadContents };

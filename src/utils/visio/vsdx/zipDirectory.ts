@@ -3,6 +3,7 @@
 import { isomorphicDecode } from '@exodus/bytes/encoding.js';
 import { unzipSync, type UnzipFileInfo } from 'fflate';
 import { getErrorMessage } from '../../errors';
+import { enforceLimit, LimitExceededError } from '../../limits';
 import { VisioFormatError } from '../errors';
 
 export const DOCUMENT_PART_NAME = 'visio/document.xml';
@@ -20,7 +21,9 @@ export function normalizePartName(path: string): string {
 /** Returns the inflated size of each part by normalized name. It inflates nothing. */
 export function listZipEntries(bytes: Uint8Array): Map<string, number> {
   const sizesByPartName = new Map<string, number>();
+  let entryCount = 0;
   readEntries(bytes, ({ name, originalSize }) => {
+    enforceLimit('partCount', ++entryCount);
     sizesByPartName.set(normalizePartName(name), originalSize);
     return false;
   });
@@ -39,6 +42,7 @@ function readEntries(bytes: Uint8Array, filter: (entry: UnzipFileInfo) => boolea
   try {
     return Object.values(unzipSync(bytes, { filter }));
   } catch (error) {
+    if (error instanceof LimitExceededError) throw error;
     throw new VisioFormatError(`ZIP archive cannot be read: ${getErrorMessage(error)}`);
   }
 }
