@@ -101,7 +101,16 @@ const BINARY_SHAPE = {
   ],
 };
 
+const BINARY_REVIEWER = { type: ChunkType.reviewer, cells: { Name: 'Reviewer', ReviewerID: 1 } };
+const BINARY_COMMENT = { type: ChunkType.annotation, cells: { ReviewerID: 1, Date: 45000, Comment: 'Check' } };
+
 export const BINARY_SEED: VsdOptions = {
+  documentSheet: { sections: [{ type: ChunkType.reviewerList, rows: [BINARY_REVIEWER] }] },
   masters: [{ id: 2, name: 'Pump', shapes: [BINARY_SHAPE] }],
-  pages: [{ shapes: [{ id: 1, children: [BINARY_SHAPE, { id: 6, masterId: 2, masterShapeId: 5 }] }] }],
+  pages: [
+    {
+      sections: [{ type: ChunkType.annotationList, rows: [BINARY_COMMENT] }],
+      shapes: [{ id: 1, children: [BINARY_SHAPE, { id: 6, masterId: 2, masterShapeId: 5 }] }],
+    },
+  ],
 };

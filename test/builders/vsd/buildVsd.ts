@@ -39,6 +39,7 @@ export interface VsdOptions {
   fonts?: { family: string; charset?: number }[];
   /** Style 0, which has Visio's default formatting, is always present. */
   styleSheets?: VsdShape[];
+  documentSheet?: VsdSheet;
   masters?: VsdMaster[];
   /** One page with one labelled rectangle by default. */
   pages?: VsdPage[];
@@ -103,11 +104,13 @@ function defineRootStream(options: VsdOptions, fileVersion: number): StreamDefin
   const styleChunks = [DEFAULT_STYLE_SHEET, ...styleSheets].map(sheet =>
     encoder.encodeSheet(ChunkType.styleSheet, sheet),
   );
+  const documentSheet = encoder.encodeSheet(ChunkType.documentSheet, { ...options.documentSheet, id: 0 });
   const colorBytes = Buffer.from(colors.map(color => `${color.slice(1)}00`).join(''), 'hex');
   const streams: StreamDefinition[] = [
     { type: ChunkType.colorTable, data: Buffer.of(0, 3, colors.length, 0, ...colorBytes) },
     defineFontList(fonts, fileVersion),
     { type: ChunkType.styleList, chunk: { type: ChunkType.styleList, children: styleChunks } },
+    { type: ChunkType.documentSheetList, chunk: { type: ChunkType.documentSheetList, children: [documentSheet] } },
     {
       type: ChunkType.masterList,
       streams: [...masters.map(master => defineMaster(master, encoder)), encoder.encodeNameIndex(masters)],

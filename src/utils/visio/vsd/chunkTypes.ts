@@ -36,6 +36,8 @@ export const ChunkType = {
   propertyList: 0x6d,
   layerList: 0x6f,
   hyperlinkList: 0x73,
+  reviewerList: 0x74,
+  annotationList: 0x75,
 
   subshape: 0x83,
   line: 0x85,
@@ -67,6 +69,8 @@ export const ChunkType = {
   polylineTo: 0xc1,
   nurbsTo: 0xc3,
   hyperlink: 0xc4,
+  reviewer: 0xc5,
+  annotation: 0xc6,
 
   nameIndex: 0xc9,
   unicodeFontList: 0xd8,

@@ -1,5 +1,5 @@
 import { enforceLimit, LimitExceededError } from '../../limits';
-import type { TimeSlicer } from '../../tasks/TimeSlicer';
+import { TimeSlicer } from '../../tasks/TimeSlicer';
 import { VisioFormatError } from '../errors';
 import { createEmptySheet, type Sheet, type StyleSheet } from '../model/shapeSheet';
 import type { Master, Page, VisioDocument } from '../model/VisioDocument';
@@ -11,6 +11,7 @@ import { ContentsLoader } from './ContentsLoader';
 import { convertToFormatError, isDamageError } from './damage';
 import { DocumentTables, type Names } from './DocumentTables';
 import { findPointer, type StreamPointer } from './PointerList';
+import { readComments } from './readComments';
 import { readSheet } from './readSheet';
 import { DOCUMENT_STREAM_PATH, identifyEdition, readVsdStreams } from './readVsdEdition';
 import { StreamFlag, StreamStore } from './StreamStore';
@@ -27,6 +28,7 @@ interface DocumentContext {
   tables: DocumentTables;
   chunkLoader: ChunkLoader;
   contentsLoader: ContentsLoader;
+  commentedSheetsByPageId: Map<number, Chunk>;
 }
 
 interface NamedPointer extends Names {
@@ -85,7 +87,7 @@ async function readDocument(streamsByPath: Map<string, Uint8Array>, timeSlicer: 
     new Map(styleSheets.map(sheet => [sheet.id, sheet])),
     masterEntries.map(({ pointer }) => pointer),
   );
-  const context = { store, sharedTotals, tables, chunkLoader, contentsLoader };
+  const context = { store, sharedTotals, tables, chunkLoader, contentsLoader, commentedSheetsByPageId: new Map() };
   const mastersById = new Map<number, Master>();
   for (const entry of masterEntries) mastersById.set(entry.pointer.id, await readMaster(entry, context));
   const pageEntries = listDrawings(ChunkType.pageList, ChunkType.page);
@@ -102,11 +104,11 @@ async function readDocument(streamsByPath: Map<string, Uint8Array>, timeSlicer: 
     pages: [...pages.filter(page => !page.isBackground), ...pages.filter(page => page.isBackground)],
     // Visio writes the evaluated theme into the cells of a binary drawing.
     loadThemes: async () => [],
-    loadComments: async () => [],
+    loadComments: () => loadComments(findPointer(rootPointers, ChunkType.documentSheetList), context),
   };
 }
 
-/** Every page depends on the fonts and styles, so damage to them fails the document. */
+/** Any damage to the list is an error, because every page depends on the fonts and styles. */
 async function loadRequiredList(
   pointer: StreamPointer | undefined,
   itemType: number,
@@ -136,10 +138,12 @@ async function readPage(
   };
   try {
     const head = await context.chunkLoader.loadDrawingHead(pointer);
+    const pageSheet = getPageSheet(head);
+    if (findChild(pageSheet, ChunkType.annotationList)) context.commentedSheetsByPageId.set(pointer.id, pageSheet);
     return {
       ...identity,
       backgroundPageId: readOptionalId(head, BACKGROUND_PAGE_OFFSET),
-      pageSheet: readPageSheet(head, context),
+      pageSheet: readPageSheet(pageSheet, context),
       loadContents: timeSlicer => context.contentsLoader.loadContents(pointer, timeSlicer),
     };
   } catch (error) {
@@ -157,7 +161,7 @@ async function readMaster({ pointer, name, universalName }: NamedPointer, contex
     return {
       ...identity,
       patternFlags,
-      pageSheet: head && readPageSheet(head, context),
+      pageSheet: head && readPageSheet(getPageSheet(head), context),
       loadContents: timeSlicer => context.contentsLoader.loadContents(pointer, timeSlicer),
     };
   } catch (error) {
@@ -165,9 +169,13 @@ async function readMaster({ pointer, name, universalName }: NamedPointer, contex
   }
 }
 
-function readPageSheet(drawing: Chunk, { tables, sharedTotals }: DocumentContext): Sheet {
+function getPageSheet(drawing: Chunk): Chunk {
   const pageSheet = findChild(drawing, ChunkType.pageSheet);
   if (!pageSheet) throw new VisioFormatError(`drawing ${drawing.id} has no page sheet`);
+  return pageSheet;
+}
+
+function readPageSheet(pageSheet: Chunk, { tables, sharedTotals }: DocumentContext): Sheet {
   // Every page sheet stays in memory, apart from its list of shapes.
   for (const list of pageSheet.children) {
     if (list.type !== ChunkType.nameIndex) sharedTotals.addChunk(list, pageSheet.type);
@@ -175,6 +183,21 @@ function readPageSheet(drawing: Chunk, { tables, sharedTotals }: DocumentContext
   }
   sharedTotals.enforceLimits();
   return readSheet(pageSheet, tables);
+}
+
+async function loadComments(
+  documentSheetsPointer: StreamPointer | undefined,
+  { store, tables, commentedSheetsByPageId }: DocumentContext,
+): Promise<VisioComment[]> {
+  if (commentedSheetsByPageId.size === 0) return [];
+  try {
+    // The document sheet is small, so it is read in one task.
+    const chunkLoader = new ChunkLoader(store, new ChunkTotals(), new TimeSlicer(async () => {}));
+    const [documentSheet] = await loadRequiredList(documentSheetsPointer, ChunkType.documentSheet, chunkLoader);
+    return readComments(commentedSheetsByPageId, documentSheet, tables);
+  } catch (error) {
+    throw convertToFormatError(error);
+  }
 }
 
 /** One page or master that is damaged or past a limit does not keep the others from opening. It fails when it is loaded. */

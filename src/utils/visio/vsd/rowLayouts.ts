@@ -229,6 +229,21 @@ export const ROW_LAYOUTS: Record<number, RowLayout | undefined> = {
       { name: 'ExtraInfo', offset: 12, encoding: 'string', cellIndex: 3 },
     ],
   },
+  [ChunkType.reviewer]: {
+    formulaOffsets: { 6: 38, 11: 38 },
+    cells: [
+      { name: 'Name', offset: 0, encoding: 'string', cellIndex: 0 },
+      { name: 'ReviewerID', offset: 12, encoding: 'uint16' },
+    ],
+  },
+  [ChunkType.annotation]: {
+    formulaOffsets: { 6: 61, 11: 61 },
+    cells: [
+      { name: 'ReviewerID', offset: 18, encoding: 'uint16' },
+      { name: 'Date', offset: 25, encoding: 'float64' },
+      { name: 'Comment', offset: 33, encoding: 'string', cellIndex: 5 },
+    ],
+  },
 
   [ChunkType.geometryFlags]: {
     cells: [
