@@ -2,7 +2,7 @@ import { enforceLimit, LimitExceededError } from '../../limits';
 import { TimeSlicer } from '../../tasks/TimeSlicer';
 import { VisioFormatError } from '../errors';
 import { createEmptySheet, type Sheet, type StyleSheet } from '../model/shapeSheet';
-import type { Master, Page, VisioDocument } from '../model/VisioDocument';
+import type { Master, Page, VisioComment, VisioDocument } from '../model/VisioDocument';
 import { findChild, readOptionalId, seekData, type Chunk } from './Chunk';
 import { ChunkLoader } from './ChunkLoader';
 import { ChunkTotals } from './ChunkTotals';
