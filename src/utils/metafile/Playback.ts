@@ -1,4 +1,4 @@
-import { OutOfBoundsError, type ByteReader } from '../binary/ByteReader';
+import { ByteReader, OutOfBoundsError } from '../binary/ByteReader';
 import type { Color } from '../graphics/color';
 import type { DisplayItem, DisplayList } from '../graphics/displayList';
 import type { Rect, Size } from '../graphics/geometry';
@@ -61,10 +61,12 @@ export interface MetafileDrawing {
   pixelFrame?: Rect;
 }
 
+/** A record gets its reader only when it is played, because many are skipped. */
 export interface MetafileRecord {
   type: number;
-  /** Covers the whole record, and stands at its first parameter. */
-  reader: ByteReader;
+  fileBytes: Uint8Array;
+  offset: number;
+  byteCount: number;
 }
 
 /** A handler returns a promise only when it has to wait, so that most records allocate none. */
@@ -74,6 +76,11 @@ export type RecordHandlers<Target> = Record<number, (reader: ByteReader, target:
 export const HAIRLINE_WIDTH_PT = 0.25;
 /** Windows draws no line thinner than a pixel, so the lines of a picture that is scaled down must stay visible. */
 export const MIN_LINE_WIDTH_PT = 0.1;
+
+/** The reader covers the whole record, and stands at `startOffset` in it. */
+export function createRecordReader({ fileBytes, offset, byteCount }: MetafileRecord, startOffset: number): ByteReader {
+  return new ByteReader(fileBytes.subarray(offset, offset + byteCount)).seek(startOffset);
+}
 
 export function warnOfOmission({ context }: Playback, feature: string): void {
   context.addWarning({ type: 'undrawableImage', detail: `${feature} is not supported` });

@@ -6,7 +6,7 @@ import { enforceLimit } from '../../limits';
 import { mapRect } from '../coordinates';
 import { EmfPlusPlayer } from '../emfPlus/EmfPlusPlayer';
 import { DeviceContext } from '../gdi/DeviceContext';
-import { playRecords, type MetafileRecord, type Playback, type RecordHandlers } from '../Playback';
+import { createRecordReader, playRecords, type MetafileRecord, type Playback, type RecordHandlers } from '../Playback';
 import { readCornerRect, readPoint32 } from '../readValues';
 import { BITMAP_RECORD_HANDLERS } from './bitmapRecords';
 import { DRAWING_RECORD_HANDLERS } from './drawingRecords';
@@ -71,12 +71,15 @@ function readRecord(reader: ByteReader): MetafileRecord | undefined {
   const byteCount = reader.readUint32();
   if (byteCount < RECORD_HEADER_BYTES)
     throw new ImageFormatError(`byteCount ${byteCount} at offset ${offset} is too small`);
-  return { type, reader: new ByteReader(reader.seek(offset).readBytes(byteCount)).seek(RECORD_HEADER_BYTES) };
+  reader.skip(byteCount - RECORD_HEADER_BYTES);
+  return { type, fileBytes: reader.bytes, offset, byteCount };
 }
 
 /** Returns the EMF+ records that a comment record holds, or undefined for any other record. */
-function getEmfPlusRecords({ type, reader }: MetafileRecord): Uint8Array | undefined {
-  if (type !== EMF_RECORDS.comment || reader.remainingBytes < COMMENT_HEADER_BYTES) return undefined;
+function getEmfPlusRecords(record: MetafileRecord): Uint8Array | undefined {
+  if (record.type !== EMF_RECORDS.comment || record.byteCount < RECORD_HEADER_BYTES + COMMENT_HEADER_BYTES)
+    return undefined;
+  const reader = createRecordReader(record, RECORD_HEADER_BYTES);
   return reader.skip(4).readUint32() === EMF_PLUS_IDENTIFIER ? reader.readBytes(reader.remainingBytes) : undefined;
 }
 
@@ -111,8 +114,8 @@ export async function playEmf(bytes: Uint8Array, playback: Playback): Promise<Re
   const emfPlusPlayer = new EmfPlusPlayer(playback, deviceToOutput);
   const skippedRecords: MetafileRecord[] = [];
 
-  const playGdiRecord = ({ type, reader }: MetafileRecord): void | Promise<void> =>
-    RECORD_HANDLERS[type]?.(reader, device);
+  const playGdiRecord = (record: MetafileRecord): void | Promise<void> =>
+    RECORD_HANDLERS[record.type]?.(createRecordReader(record, RECORD_HEADER_BYTES), device);
   const playEmfPlusRecords = async (recordBytes: Uint8Array): Promise<void> => {
     await emfPlusPlayer.playRecords(recordBytes);
     if (!emfPlusPlayer.needsGdiRecords) return;

@@ -1,6 +1,6 @@
 import { ByteReader } from '../../binary/ByteReader';
 import type { Matrix } from '../../graphics/matrix';
-import { playRecords, warnOfOmission, type MetafileRecord, type Playback } from '../Playback';
+import { playRecords, warnOfOmission, type Playback } from '../Playback';
 import { readPoint32 } from '../readValues';
 import { DRAWING_RECORD_HANDLERS } from './drawingRecords';
 import { EMF_PLUS_RECORDS } from './emfPlusRecordTypes';
@@ -9,8 +9,11 @@ import { IMAGE_RECORD_HANDLERS } from './imageRecords';
 import { STATE_RECORD_HANDLERS } from './stateRecords';
 import { UnsupportedFeatureError } from './UnsupportedFeatureError';
 
-interface EmfPlusRecord extends MetafileRecord {
+interface EmfPlusRecord {
+  type: number;
   flags: number;
+  /** Covers the whole record, and stands at its first parameter. */
+  reader: ByteReader;
 }
 
 const RECORD_HEADER_BYTES = 12;

@@ -1,6 +1,7 @@
 import { concatBytes } from '../../binary/concatBytes';
 import { detectPictureFormat } from '../../images/detectPictureFormat';
-import { peekParameters, type WmfFile } from './readWmf';
+import { createRecordReader } from '../Playback';
+import type { WmfFile } from './readWmf';
 import { WMF_RECORDS } from './wmfRecordTypes';
 
 // The layout of a META_ESCAPE_ENHANCED_METAFILE record ([MS-WMF] 2.3.6.25).
@@ -14,9 +15,9 @@ export function extractEmbeddedEmf({ records }: WmfFile): Uint8Array | undefined
   const parts: Uint8Array[] = [];
   let remainingBytes = 0;
   for (const record of records) {
-    if (record.type !== WMF_RECORDS.escape || record.reader.bytes.length < PART_DATA_OFFSET) continue;
-    const reader = peekParameters(record);
-    if (reader.seek(COMMENT_IDENTIFIER_OFFSET).readUint32() !== COMMENT_IDENTIFIER) continue;
+    if (record.type !== WMF_RECORDS.escape || record.byteCount < PART_DATA_OFFSET) continue;
+    const reader = createRecordReader(record, COMMENT_IDENTIFIER_OFFSET);
+    if (reader.readUint32() !== COMMENT_IDENTIFIER) continue;
     parts.push(reader.bytes.subarray(PART_DATA_OFFSET, PART_DATA_OFFSET + reader.seek(PART_SIZE_OFFSET).readUint32()));
     remainingBytes = reader.readUint32();
   }

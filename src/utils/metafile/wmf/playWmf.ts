@@ -4,11 +4,18 @@ import { ImageFormatError } from '../../images/ImageFormatError';
 import { mapRect } from '../coordinates';
 import { DeviceContext } from '../gdi/DeviceContext';
 import { MAP_MODES } from '../gdi/Mapping';
-import { containDamage, playRecords, type MetafileRecord, type Playback, type RecordHandlers } from '../Playback';
+import {
+  containDamage,
+  createRecordReader,
+  playRecords,
+  type MetafileRecord,
+  type Playback,
+  type RecordHandlers,
+} from '../Playback';
 import { BITMAP_RECORD_HANDLERS } from './bitmapRecords';
 import { DRAWING_RECORD_HANDLERS } from './drawingRecords';
 import { OBJECT_RECORD_HANDLERS } from './objectRecords';
-import { peekParameters, readReversedPoint, type WmfFile } from './readWmf';
+import { readReversedPoint, RECORD_HEADER_BYTES, type WmfFile } from './readWmf';
 import { STATE_RECORD_HANDLERS } from './stateRecords';
 import { WMF_RECORDS } from './wmfRecordTypes';
 
@@ -24,7 +31,7 @@ for (const name of ['floodFill', 'extFloodFill', 'frameRegion', 'invertRegion'] 
 
 function findPoint(records: MetafileRecord[], type: number): Point | undefined {
   const record = records.find(candidate => candidate.type === type);
-  return record && readReversedPoint(peekParameters(record));
+  return record && readReversedPoint(createRecordReader(record, RECORD_HEADER_BYTES));
 }
 
 /** Returns the viewport that the file sets before it saves a state or draws. Most files leave it to the player. */
@@ -59,7 +66,7 @@ export async function playWmf({ bounds, records, isTruncated }: WmfFile, playbac
   await playRecords(
     playback,
     () => records[index++],
-    ({ type, reader }) => RECORD_HANDLERS[type]?.(reader, device),
+    record => RECORD_HANDLERS[record.type]?.(createRecordReader(record, RECORD_HEADER_BYTES), device),
   );
   if (isTruncated) containDamage(playback, new ImageFormatError(`record ${records.length} exceeds the file`));
 }

@@ -37,15 +37,11 @@ export async function readWmf(bytes: Uint8Array, timeSlicer: TimeSlicer): Promis
     const type = reader.readUint16();
     if (type === WMF_RECORDS.endOfFile) break;
     if (byteCount < RECORD_HEADER_BYTES || byteCount > remainingBytes) return { bounds, records, isTruncated: true };
-    records.push({ type, reader: new ByteReader(reader.seek(offset).readBytes(byteCount)).seek(RECORD_HEADER_BYTES) });
+    reader.seek(offset + byteCount);
+    records.push({ type, fileBytes: bytes, offset, byteCount });
     enforceLimit('metafileRecords', records.length);
   }
   return { bounds, records, isTruncated: false };
-}
-
-/** Returns a reader of the record's parameters that leaves the record's own reader where it is. */
-export function peekParameters({ reader }: MetafileRecord): ByteReader {
-  return new ByteReader(reader.bytes).seek(RECORD_HEADER_BYTES);
 }
 
 // Most records store the parameters of their GDI call in reverse order.
