@@ -302,13 +302,37 @@ describe('a PDF that opens but cannot be rewritten', () => {
     expect((await sendTo('Print')).bytes).toEqual(file.bytes);
   });
 
-  it('says why its annotations cannot be sent', async () => {
+  async function shareAnnotatedFile() {
     const file = await createDamagedFile();
     await renderShareSheet(file.name, async store => annotatePdf(store, await importDocument(store, file), ['oval']));
+  }
+
+  it('says before sending that its pages become pictures', async () => {
+    await shareAnnotatedFile();
 
     await pressButton('Email');
 
-    expect(await screen.findByText(/^Part of this PDF is damaged/)).toBeOnTheScreen();
+    expect(await screen.findByText('The pages will be sent as pictures')).toBeOnTheScreen();
+    expect(services.mailer.sentFiles).toEqual([]);
+  });
+
+  it('is sent with its annotations', async () => {
+    await shareAnnotatedFile();
+    await pressButton('Email');
+
+    await pressButton('Continue');
+
+    await waitFor(() => expect(services.mailer.sentFiles).toHaveLength(1));
+    expect(await readSentPdf(services.mailer.sentFiles[0])).toMatchObject({ pageCount: 1, annotationObjectCount: 1 });
+  });
+
+  it('names a page that cannot be drawn', async () => {
+    await shareAnnotatedFile();
+    jest.spyOn(services.pageRasterizer, 'rasterizeRegion').mockRejectedValue(new Error('page is damaged'));
+
+    await pressButton('Email');
+
+    expect(await screen.findByText(/Page 1 couldn't be drawn/)).toBeOnTheScreen();
   });
 });
 

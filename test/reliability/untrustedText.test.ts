@@ -42,7 +42,7 @@ async function exportAnnotations(text: string, mode: 'annotations' | 'flattenedW
   await closePdf(store, openedPdf);
   return {
     services: store.services,
-    bytes: await exportPdf(store, openedPdf.document, { mode, labels: getExportLabels() }),
+    bytes: (await exportPdf(store, openedPdf.document, { mode, labels: getExportLabels(), failedPageText: '' })).bytes,
   };
 }
 

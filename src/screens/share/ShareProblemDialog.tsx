@@ -16,7 +16,7 @@ export function ShareProblemDialog({ problem, onClose }: ShareProblemDialogProps
   const { t } = useTranslation(NAMESPACES);
   const proceedActions: DialogAction[] = [
     { label: t('common:cancel'), variant: 'tonal', onPress: onClose },
-    { label: t(problem?.type === 'failedPages' ? 'continue' : 'common:retry'), onPress: () => problem?.proceed() },
+    { label: t(problem?.type === 'losses' ? 'continue' : 'common:retry'), onPress: () => problem?.proceed() },
   ];
   return (
     <Dialog
@@ -33,8 +33,17 @@ function describeProblem(
   problem: ShareProblem | undefined,
 ): { title: string; message: string } {
   switch (problem?.type) {
-    case 'failedPages':
-      return { title: t('failedPagesTitle'), message: describeFailedPages(problem.pageIndexes) };
+    case 'losses': {
+      const { isRasterized, failedPageIndexes } = problem.losses;
+      const sentences = [
+        isRasterized && t('rasterizedMessage'),
+        failedPageIndexes.length > 0 && describeFailedPages(failedPageIndexes),
+      ];
+      return {
+        title: t(isRasterized ? 'rasterizedTitle' : 'failedPagesTitle'),
+        message: sentences.filter(Boolean).join(' '),
+      };
+    }
     case 'damagedPdf':
       return { title: t('failure.title'), message: t('failure.damagedPdfMessage') };
     case 'storageFull':

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { UnreadablePdfError } from '../../api/rasterizer/PageRasterizer';
-import { exportFile, type ExportResult } from '../../store/share/exportFile';
+import { exportFile, type ExportLosses, type ExportResult } from '../../store/share/exportFile';
 import type { ExportPlan, ShareFormat } from '../../store/share/exportPlan';
 import { describeStoredFile, type ExportedFile } from '../../store/share/outgoingFiles';
 import { emailFile, printFile } from '../../store/share/sendFile';
@@ -24,9 +24,7 @@ export interface ShareAction {
 type FailureType = 'storageFull' | 'damagedPdf' | 'unexpected';
 
 /** What stopped an action. `proceed` repeats the action, or sends the incomplete PDF. */
-export type ShareProblem = { proceed(): void } & (
-  { type: FailureType } | { type: 'failedPages'; pageIndexes: number[] }
-);
+export type ShareProblem = { proceed(): void } & ({ type: FailureType } | { type: 'losses'; losses: ExportLosses });
 
 export interface ShareFlow {
   task: CancelableTask;
@@ -93,12 +91,13 @@ export function useShareFlow(onHandOver: () => void): ShareFlow {
 
     setProblem(undefined);
     task.runTask(async controls => {
-      const { file, failedPageIndexes } = await prepareFile(action, controls);
+      const { file, ...losses } = await prepareFile(action, controls);
       throwIfAborted(controls.signal);
       // The task ends here, because the system's sheet stays open for as long as the user likes.
       const proceed = (): void => void handOverFile(action, file).catch(showFailure);
-      if (failedPageIndexes.length === 0 || action.target === 'preview') proceed();
-      else setProblem({ type: 'failedPages', pageIndexes: failedPageIndexes, proceed });
+      const isComplete = losses.failedPageIndexes.length === 0 && !losses.isRasterized;
+      if (isComplete || action.target === 'preview') proceed();
+      else setProblem({ type: 'losses', losses, proceed });
     }, showFailure);
   }
 

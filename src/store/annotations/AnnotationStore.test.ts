@@ -10,7 +10,11 @@ import { loadImage, storeImage } from './annotationImages';
 import { loadAnnotationSummary } from './annotationSummary';
 import { exportPdf } from './exportPdf';
 
-const EXPORT_OPTIONS = { mode: 'annotations', labels: { title: 'Notes', formatPageNumber: String } } as const;
+const EXPORT_OPTIONS = {
+  mode: 'annotations',
+  labels: { title: 'Notes', formatPageNumber: String },
+  failedPageText: 'Failed',
+} as const;
 
 async function openEditor(preparePages?: PreparePages) {
   const store = await createTestStore();
@@ -161,7 +165,7 @@ describe('an edit that cannot be saved', () => {
   it('is exported', async () => {
     const { store, document } = await addUnsavedNote();
 
-    const { pages } = await inspectPdf(await exportPdf(store, document, EXPORT_OPTIONS));
+    const { pages } = await inspectPdf((await exportPdf(store, document, EXPORT_OPTIONS)).bytes);
 
     expect(pages[0].Annots).toMatchObject([{ Contents: 'Check this' }]);
   });

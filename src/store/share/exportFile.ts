@@ -1,15 +1,17 @@
-import type { ExportOptions } from '../../utils/annotations/export/writeAnnotatedPdf';
 import { throwIfAborted } from '../../utils/tasks/abort';
 import type { AnnotationContext } from '../annotations/AnnotationStore';
-import { exportPdf } from '../annotations/exportPdf';
-import { convertDiagramToBytes, type Conversion, type ConversionOptions } from '../convert/convertDiagram';
+import { exportPdf, type PdfExport, type PdfExportOptions } from '../annotations/exportPdf';
+import { convertDiagramToBytes } from '../convert/convertDiagram';
 import type { LibraryContext } from '../files/LibraryContext';
 import type { ExportPlan } from './exportPlan';
 import { copyOutgoingFile, writeOutgoingPdf, type ExportedFile } from './outgoingFiles';
 
-export type ExportFileOptions = Omit<ExportOptions, 'mode'> & Pick<ConversionOptions, 'failedPageText'>;
+export type ExportFileOptions = Omit<PdfExportOptions, 'mode'>;
 
-export interface ExportResult extends Pick<Conversion, 'failedPageIndexes'> {
+/** How an exported file falls short of its source. The user is told before it is sent. */
+export type ExportLosses = Omit<PdfExport, 'bytes'>;
+
+export interface ExportResult extends ExportLosses {
   file: ExportedFile;
 }
 
@@ -22,10 +24,10 @@ export async function exportFile(
   const { fileSystem } = context.services;
   if (mode === 'stored') return { file: await copyOutgoingFile(fileSystem, source), failedPageIndexes: [] };
 
-  const { bytes, failedPageIndexes } =
+  const { bytes, failedPageIndexes, isRasterized }: PdfExport =
     mode === 'converted'
       ? await convertDiagramToBytes(context, source, options)
-      : { bytes: await exportPdf(context, source, { ...options, mode }), failedPageIndexes: [] };
+      : await exportPdf(context, source, { ...options, mode });
   throwIfAborted(options.signal);
-  return { file: await writeOutgoingPdf(fileSystem, source, bytes), failedPageIndexes };
+  return { file: await writeOutgoingPdf(fileSystem, source, bytes), failedPageIndexes, isRasterized };
 }
