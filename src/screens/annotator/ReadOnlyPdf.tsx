@@ -6,11 +6,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { UnreadablePdfError } from '../../api/rasterizer/PageRasterizer';
 import type { Document } from '../../store/database/documentRepository';
 import { Banner } from '../components/Banner';
-import { ScreenHeader } from '../components/ScreenHeader';
 import { useServices } from '../hooks/useServices';
 import { FloatingPill } from '../pages/FloatingPill';
 import { createThemedStyles } from '../theme/appTheme';
-import { ShareButton } from './chrome/ShareButton';
+import { PdfHeader } from './chrome/PdfHeader';
 import { OpenError } from './OpenError';
 import { PasswordPrompt } from './PasswordPrompt';
 
@@ -61,9 +60,7 @@ export function ReadOnlyPdf({ document, reason }: ReadOnlyPdfProps): ReactElemen
 
   return (
     <>
-      <ScreenHeader title={document.name} subtitle={failure === 'damaged' ? undefined : t('readOnly.subtitle')}>
-        <ShareButton document={document} />
-      </ScreenHeader>
+      <PdfHeader document={document} subtitle={failure === 'damaged' ? undefined : t('readOnly.subtitle')}></PdfHeader>
       {renderContent()}
     </>
   );

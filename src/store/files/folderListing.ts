@@ -31,6 +31,9 @@ export interface DocumentItem extends Document, SearchResultFields {
 
 export type LibraryItem = FolderItem | DocumentItem;
 
+/** A `LibraryItem` without the fields that a listing adds. */
+export type StoredItem = (Folder & { type: 'folder' }) | (Document & { type: 'document' });
+
 export interface ItemListing {
   folders: FolderItem[];
   /** The first of `documentCount` documents, up to the limit that was asked for. */
@@ -55,11 +58,11 @@ export const SORT_TERMS: Record<SortOrder, string> = { name: 'sort_key, rowid', 
 /** SQLite reads a negative LIMIT as none. */
 export const NO_LIMIT = -1;
 
-export function getItemName(item: LibraryItem): string {
+export function getItemName(item: StoredItem): string {
   return item.type === 'folder' ? item.name : getFileName(item);
 }
 
-export function getParentFolderId(item: LibraryItem): string | null {
+export function getParentFolderId(item: StoredItem): string | null {
   return item.type === 'folder' ? item.parentId : item.folderId;
 }
 

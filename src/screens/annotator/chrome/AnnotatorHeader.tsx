@@ -7,11 +7,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { AnnotationEditor } from '../../../store/annotations/AnnotationEditor';
 import type { Document } from '../../../store/database/documentRepository';
 import { IconButton } from '../../components/IconButton';
-import { ScreenHeader } from '../../components/ScreenHeader';
 import type { PdfNavigation } from '../usePdfNavigation';
 import { HistoryButtons } from './HistoryButtons';
+import { PdfHeader } from './PdfHeader';
 import { SaveStatus } from './SaveStatus';
-import { ShareButton } from './ShareButton';
 import { TOOLBAR_WIDTH } from './Toolbar';
 
 /** The width of the toolbar, and twice that of the buttons after it. A wider header has room to center the toolbar. */
@@ -40,13 +39,12 @@ export function AnnotatorHeader({
   const headerWidth = useWindowDimensions().width - insets.left - insets.right;
   const marginRight = Math.max(0, (headerWidth - MIN_WIDTH_FOR_CENTERED_TOOLBAR) / 2);
   return (
-    <ScreenHeader title={document.name} subtitle={<SaveStatus editor={editor} />}>
+    <PdfHeader document={document} subtitle={<SaveStatus editor={editor} />}>
       {/* Without a width, Yoga gives the toolbar's growing scroll view the whole header. */}
       {toolbar && <View style={{ width: TOOLBAR_WIDTH, marginRight }}>{toolbar}</View>}
       <HistoryButtons editor={editor} navigation={navigation} />
       {toolbar && <IconButton icon={SearchIcon} label={t('inspect:find.title')} onPress={onOpenFind} />}
       <IconButton icon={ListIcon} label={t('list.title')} onPress={onOpenList} />
-      <ShareButton document={document} />
-    </ScreenHeader>
+    </PdfHeader>
   );
 }

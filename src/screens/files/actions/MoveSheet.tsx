@@ -11,7 +11,7 @@ import {
   getItemName,
   getParentFolderId,
   type FolderItem,
-  type LibraryItem,
+  type StoredItem,
 } from '../../../store/files/folderListing';
 import { AppText } from '../../components/AppText';
 import { BottomBar } from '../../components/BottomBar';
@@ -27,7 +27,7 @@ import { NewFolderDialog } from './NewFolderDialog';
 
 interface FolderPickerProps {
   /** Empty while the sheet is closed. */
-  items: LibraryItem[];
+  items: StoredItem[];
   /** `destination` is undefined for the root folder. */
   onConfirm(itemIds: string[], destination: Folder | undefined): void;
 }
@@ -48,7 +48,7 @@ export function MoveSheet({ onClose, ...pickerProps }: FolderPickerProps & { onC
 }
 
 /** Starts at the items' common parent, or else at the root. Neither can be inside a folder that is being moved. */
-function getStartFolderId(items: LibraryItem[]): string | null {
+function getStartFolderId(items: StoredItem[]): string | null {
   const parentIds = items.map(getParentFolderId);
   return new Set(parentIds).size === 1 ? parentIds[0] : null;
 }

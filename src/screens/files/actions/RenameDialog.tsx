@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { LibraryItem } from '../../../store/files/folderListing';
+import type { StoredItem } from '../../../store/files/folderListing';
 import { renameDocument, renameFolder } from '../../../store/files/nameItems';
 import { TextPromptDialog } from '../../components/TextPromptDialog';
 import { useAppStore } from '../../hooks/useAppStore';
@@ -8,7 +8,7 @@ import { describeChangeError } from './describeChangeError';
 
 interface RenameDialogProps {
   /** Undefined while the dialog is closed. */
-  item: LibraryItem | undefined;
+  item: StoredItem | undefined;
   onClose(): void;
 }
 

@@ -6,7 +6,8 @@ import TypeIcon from 'lucide-react-native/icons/type';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getCommentsQuery } from '../../../store/pages/contentQueries';
-import { ActionSheet, type SheetAction } from '../../components/ActionSheet';
+import type { SheetAction } from '../../components/ActionSheet';
+import { OpenDocumentMenu } from '../../files/actions/OpenDocumentMenu';
 import { useAppStore } from '../../hooks/useAppStore';
 import { PagePickerSheet } from '../../pages/PagePickerSheet';
 import type { PageListProps } from '../../pages/PageTile';
@@ -45,11 +46,16 @@ export function ViewerSheets(props: ViewerSheetsProps): ReactElement {
   if (navigation.objectIndex) {
     actions.push({ label: t('inspect:pageText.title'), icon: TypeIcon, onPress: () => onChangeSheet('pageText') });
   }
-  actions.push({ label: t('reportProblem'), icon: FlagIcon, onPress: onReport });
 
   return (
     <>
-      <ActionSheet isOpen={openSheetName === 'menu'} onClose={closeSheet} title={document.name} actions={actions} />
+      <OpenDocumentMenu
+        document={document}
+        isOpen={openSheetName === 'menu'}
+        onClose={closeSheet}
+        leadingActions={actions}
+        trailingActions={[{ label: t('reportProblem'), icon: FlagIcon, onPress: onReport }]}
+      />
       <PagePickerSheet {...pageList} isOpen={openSheetName === 'pagePicker'} onClose={closeSheet} />
       <CommentsSheet
         isOpen={openSheetName === 'comments'}
