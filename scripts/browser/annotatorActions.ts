@@ -45,22 +45,14 @@ async function createPhotoFile(): Promise<NamedFile> {
   return { name: 'outlet.jpg', bytes: await sharp(Buffer.from(PHOTO_SVG)).jpeg().toBuffer() };
 }
 
-/** Shrinks the selected image by its bottom-right handle, and moves its center to `pagePoint`. */
-async function arrangeImage(app: PreviewApp, pagePoint: Point): Promise<void> {
+export async function addPhoto(app: PreviewApp): Promise<void> {
+  await app.tapButton('Image');
+  await app.pickFiles('Choose a photo', [await createPhotoFile()]);
   await app.getButton('Duplicate').tap({ trial: true });
-  const { x, y, width, height } = (await app.page.getByTestId('annotation-image').first().boundingBox())!;
-  const factor = (0.2 * (await waitForPageBounds(app)).width) / width;
-  const getPoint = (fraction: number): Point => ({ x: x + width * fraction, y: y + height * fraction });
-  await app.touchScreen.dragFinger(getPoint(1), getPoint(1.2), getPoint(factor));
-  await app.touchScreen.dragFinger(getPoint(factor / 2), ...(await toScreenPoints(app, [pagePoint])));
 }
 
 /** Places the eight annotations of acceptance check 6 on the first page of the sample, by touch. */
 export async function placeAllAnnotations(app: PreviewApp): Promise<void> {
-  await app.tapButton('Image');
-  await app.pickFiles('Choose a photo', [await createPhotoFile()]);
-  await arrangeImage(app, { x: 150, y: 190 });
-
   await app.tapButton('Highlight');
   await dragOnSample(app, { x: 32, y: 26 }, { x: 270, y: 60 });
   await app.tapButton('Freehand');
@@ -73,6 +65,8 @@ export async function placeAllAnnotations(app: PreviewApp): Promise<void> {
   await app.tapButton('Approved');
   await tapSamplePoint(app, ANNOTATION_POINTS.stamp);
   await app.getButton('Duplicate').waitFor();
+
+  await addPhoto(app);
 
   await app.tapButton('Text note');
   await tapSamplePoint(app, ANNOTATION_POINTS.note);

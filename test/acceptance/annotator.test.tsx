@@ -187,6 +187,15 @@ describe('tools', () => {
     expect(services.systemActions.appSettingsOpenCount).toBe(1);
   });
 
+  it('places an image when the page cannot be sampled', async () => {
+    const services = await renderAnnotator();
+    jest.spyOn(services.imageProcessor, 'extractSamples').mockRejectedValue(new Error('web process terminated'));
+
+    await placeImage(services);
+
+    await expectDrawnAnnotations([{ type: 'image' }]);
+  });
+
   it('gives haptic feedback for a placed annotation', async () => {
     const services = await renderAnnotator();
 

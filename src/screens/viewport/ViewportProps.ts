@@ -59,6 +59,8 @@ export interface ViewportHandle {
   setPosition(position: ViewportPosition): void;
   /** Returns the position at which the viewport rests, or is about to. */
   getPosition(): ViewportPosition;
+  /** Returns the part of that position's page that is on screen outside all insets, in the page's points. */
+  getVisibleRect(): Rect;
 }
 
 export interface ViewportProps {

@@ -5,7 +5,7 @@ import { clampPageIndex } from '../../utils/viewport/camera';
 import type { CameraMove, CameraState } from '../../utils/viewport/cameraGestures';
 import { planLayoutTransition, planTargetTransition } from '../../utils/viewport/cameraTransitions';
 import type { ViewportLayout } from '../../utils/viewport/viewportLayout';
-import { getPosition, resolveTarget, type ViewportTarget } from '../../utils/viewport/viewportPosition';
+import { getPosition, getVisibleRect, resolveTarget, type ViewportTarget } from '../../utils/viewport/viewportPosition';
 import { startTransition, type CameraReport, type SharedCamera } from './sharedCamera';
 import type { ViewportHandle } from './ViewportProps';
 
@@ -72,6 +72,10 @@ export function useViewportCamera(layout: ViewportLayout, initialTarget: Viewpor
       getPosition() {
         const state = restingStateRef.current;
         return getPosition(state.layout, state.camera, state.pageIndex);
+      },
+      getVisibleRect() {
+        const state = restingStateRef.current;
+        return getVisibleRect(state.layout, state.camera, state.pageIndex);
       },
     };
   }, [sharedCamera]);

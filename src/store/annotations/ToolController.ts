@@ -8,6 +8,7 @@ import {
   type DrawingType,
   type ShapeType,
 } from '../../utils/annotations/Annotation';
+import type { PageView } from '../../utils/annotations/chooseImageRect';
 import { dragGeometry } from '../../utils/annotations/dragGeometry';
 import { findAnnotationAt } from '../../utils/annotations/findAnnotationAt';
 import { createDuplicateGeometry } from '../../utils/annotations/initialGeometry';
@@ -155,8 +156,11 @@ export class ToolController {
     this.addAnnotation(createDrawing(this.context, this.getPlacement(start), 'ink', points));
   }
 
-  placeImage(center: PageTouch, image: StoredImage): void {
-    this.selectAnnotation(this.addAnnotation(createImage(this.context, this.getPlacement(center), image)).id);
+  placeImage(pageIndex: number, view: Pick<PageView, 'scale' | 'visibleRect' | 'content'>, image: StoredImage): void {
+    const pageSize = this.editor.pages[pageIndex];
+    const annotationRects = this.listPageAnnotations(pageIndex).map(({ rect }) => rect);
+    const draft = createImage(this.context, { ...view, pageIndex, pageSize, annotationRects }, image);
+    this.selectAnnotation(this.addAnnotation(draft).id);
   }
 
   duplicateAnnotation(original: Annotation, scale: number): void {
@@ -178,6 +182,10 @@ export class ToolController {
     return this.editor.findAnnotation(this.state.getState().selectedId);
   }
 
+  private listPageAnnotations(pageIndex: number): Annotation[] {
+    return this.editor.annotations.filter(annotation => annotation.pageIndex === pageIndex);
+  }
+
   private getPlacement(touch: PageTouch): Placement {
     return { ...touch, pageSize: this.editor.pages[touch.pageIndex] };
   }
@@ -197,8 +205,7 @@ export class ToolController {
   /** A second tap on a note opens its text. */
   private selectAt({ pageIndex, pagePoint, scale }: PageTouch): boolean {
     const previousSelection = this.getSelection();
-    const pageAnnotations = this.editor.annotations.filter(annotation => annotation.pageIndex === pageIndex);
-    const annotation = findAnnotationAt(pageAnnotations, pagePoint, scale);
+    const annotation = findAnnotationAt(this.listPageAnnotations(pageIndex), pagePoint, scale);
     this.selectAnnotation(annotation?.id);
     if (annotation?.type === 'note' && annotation === previousSelection) this.startTextEdit(annotation);
     return annotation !== undefined || previousSelection !== undefined;

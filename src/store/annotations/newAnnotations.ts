@@ -6,10 +6,10 @@ import {
   type AnnotationType,
   type DrawingType,
 } from '../../utils/annotations/Annotation';
+import { chooseImageRect, type PageView } from '../../utils/annotations/chooseImageRect';
 import {
   createArtworkGeometry,
   createDrawnGeometry,
-  getInitialImageSizeDp,
   INITIAL_NOTE_SIZE_DP,
   type PageZoom,
 } from '../../utils/annotations/initialGeometry';
@@ -25,7 +25,7 @@ export type Placement = PageTouch & PageZoom;
 
 function createDraft(
   { preferences }: StoreContext,
-  { pageIndex, scale }: Placement,
+  { pageIndex, scale }: Pick<Placement, 'pageIndex' | 'scale'>,
   type: AnnotationType,
   geometry: AnnotationGeometry,
 ): AnnotationDraft {
@@ -69,9 +69,9 @@ export async function createStamp(
 
 export function createImage(
   context: StoreContext,
-  placement: Placement,
+  view: PageView & { pageIndex: number },
   { imagePath, sizePx }: StoredImage,
 ): AnnotationDraft {
-  const geometry = createArtworkGeometry(placement.pagePoint, getInitialImageSizeDp(sizePx), placement);
-  return { ...createDraft(context, placement, 'image', geometry), imagePath };
+  const geometry = { rect: chooseImageRect(sizePx, view), points: null };
+  return { ...createDraft(context, view, 'image', geometry), imagePath };
 }

@@ -1,5 +1,5 @@
 // The geometry of new annotations. `scale` is the zoom in dp per point, so a size in dp is legible on any page.
-import { clamp, getBoundingRect, getFitScale, getRectCenter, type Point, type Size } from '../graphics/geometry';
+import { clamp, getBoundingRect, getRectCenter, type Point, type Size } from '../graphics/geometry';
 import type { AnnotationGeometry, DrawingType } from './Annotation';
 import { centerRectInPage, clampPointToPage, createPointsGeometry, moveGeometry } from './annotationGeometry';
 import { MAX_STROKE_WIDTH, MIN_STROKE_WIDTH, STROKE_WIDTH_STEP } from './annotationLimits';
@@ -7,7 +7,6 @@ import { MAX_STROKE_WIDTH, MIN_STROKE_WIDTH, STROKE_WIDTH_STEP } from './annotat
 /** A drag along a line of text has no height, and still has to cover that line. */
 const MIN_DRAWN_SIDE_DP = 14;
 export const INITIAL_NOTE_SIZE_DP: Size = { width: 24, height: 24 };
-const MAX_IMAGE_SIZE_DP: Size = { width: 140, height: 140 };
 const DUPLICATE_OFFSET_DP = 16;
 /** A stroke width holds while the zoom is within this factor of the zoom at which it was chosen. */
 const STROKE_ZOOM_TOLERANCE = 2;
@@ -48,11 +47,6 @@ export function createDrawnGeometry(
 export function createArtworkGeometry(center: Point, sizeDp: Size, { pageSize, scale }: PageZoom): AnnotationGeometry {
   const size = { width: sizeDp.width / scale, height: sizeDp.height / scale };
   return { rect: centerRectInPage(center, size, pageSize), points: null };
-}
-
-export function getInitialImageSizeDp(sizePx: Size): Size {
-  const dpPerPixel = getFitScale(sizePx, MAX_IMAGE_SIZE_DP);
-  return { width: sizePx.width * dpPerPixel, height: sizePx.height * dpPerPixel };
 }
 
 /** Offsets the copy toward the center of the page, where there is room for it. */

@@ -1,9 +1,11 @@
 import {
   clamp,
   containsPoint,
+  getBoundingRect,
   getFitScale,
   getRectCenter,
   getRectCorners,
+  intersectRects,
   type Point,
   type Rect,
 } from '../graphics/geometry';
@@ -56,6 +58,15 @@ export function getPosition(layout: ViewportLayout, camera: Camera, pageIndex: n
   const transform = getPageTransform(layout, camera, pageIndex);
   const center = toPagePoint(transform, { x: x + width / 2, y: y + height / 2 });
   return { pageIndex, center, scale: transform.scale, isFitted: isFitted(camera) };
+}
+
+/** Returns the part of a page that is in the clear area, in its points, or the whole page when none of it is. */
+export function getVisibleRect(layout: ViewportLayout, camera: Camera, pageIndex: number): Rect {
+  const { width, height, scale } = getPageFrame(layout, pageIndex);
+  const pageRect = { x: 0, y: 0, width: width / scale, height: height / scale };
+  const transform = getPageTransform(layout, camera, pageIndex);
+  const clearRect = getBoundingRect(getRectCorners(layout.clearArea).map(corner => toPagePoint(transform, corner)));
+  return intersectRects(pageRect, clearRect) ?? pageRect;
 }
 
 /** The inverse of `getPageTransform`. The result can be outside the zoom and offset ranges. */

@@ -4,11 +4,14 @@ import { StyleSheet, View } from 'react-native';
 import type { StoredImage } from '../../../store/annotations/annotationImages';
 import type { OpenedPdf } from '../../../store/annotations/openPdf';
 import type { TapTarget } from '../../../store/annotations/pdfContent';
+import { samplePageContent } from '../../../store/annotations/samplePageContent';
 import type { Annotation } from '../../../utils/annotations/Annotation';
 import { getAppearanceBounds } from '../../../utils/annotations/appearance';
+import { throwIfAborted } from '../../../utils/tasks/abort';
 import { AppText } from '../../components/AppText';
 import { LinkDialog } from '../../components/LinkDialog';
 import { ListSheet } from '../../components/ListSheet';
+import { useAppStore } from '../../hooks/useAppStore';
 import { PagePickerSheet } from '../../pages/PagePickerSheet';
 import { PageImage } from '../../viewport/PageImage';
 import type { PdfNavigation } from '../usePdfNavigation';
@@ -39,6 +42,7 @@ export function AnnotatorSheets({
   onClose,
 }: AnnotatorSheetsProps): ReactElement {
   const { t } = useTranslation('annotator');
+  const store = useAppStore();
   const { source, pdf, editor } = openedPdf;
   const { viewportRef, currentPageIndex } = navigation;
   const comments = sheet?.type === 'comments' ? sheet.comments : [];
@@ -51,9 +55,16 @@ export function AnnotatorSheets({
     viewportRef.current?.revealRect({ pageIndex: annotation.pageIndex, rect, readableScale });
   }
 
-  function placeImage(image: StoredImage): void {
-    const position = viewportRef.current?.getPosition();
-    if (position) controller.placeImage({ ...position, pagePoint: position.center }, image);
+  async function placeImage(image: StoredImage, signal: AbortSignal): Promise<void> {
+    if (!viewportRef.current) return;
+    const { pageIndex, scale } = viewportRef.current.getPosition();
+    const visibleRect = viewportRef.current.getVisibleRect();
+    // A page that cannot be drawn still takes the photo.
+    const content = await samplePageContent(store, pdf, { pageIndex, region: visibleRect, signal }).catch(
+      () => undefined,
+    );
+    throwIfAborted(signal);
+    controller.placeImage(pageIndex, { scale, visibleRect, content }, image);
   }
 
   return (

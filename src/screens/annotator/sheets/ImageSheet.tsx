@@ -17,7 +17,7 @@ interface ImageSheetProps {
   isOpen: boolean;
   onClose(): void;
   documentId: string;
-  onChoose(image: StoredImage): void;
+  onChoose(image: StoredImage, signal: AbortSignal): Promise<void>;
 }
 
 /** Gets an image from the photo library or the camera, and stores it with the document. */
@@ -40,7 +40,7 @@ export function ImageSheet({ isOpen, onClose, documentId, onChoose }: ImageSheet
     if (result.status === 'cameraUnavailable') showToast(t('image.cameraUnavailable'));
     if (result.status !== 'picked') return;
     await task.runTask(
-      async ({ signal }) => onChoose(await storeImage(store, documentId, result.bytes, signal)),
+      async ({ signal }) => onChoose(await storeImage(store, documentId, result.bytes, signal), signal),
       showError,
     );
   }
