@@ -1,4 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 import { createConnector, createRectangle, type PageSpec } from '../builders/vsdx/diagramSpec';
 import { pressListedItem, sendFiles } from '../support/libraryActions';
 import { createServicesWithLibrary, importDocument } from '../support/libraryData';
@@ -100,6 +101,36 @@ describe('find', () => {
     await findText('db01');
 
     expect(await screen.findAllByTestId('current-match-outline')).not.toHaveLength(0);
+  });
+
+  it.each([
+    ['the matching word', 'core', 10, 40],
+    ['the whole shape for a match in its data', 'c9300', 144, 160],
+  ])('outlines %s', async (_description, query, minWidthPt, maxWidthPt) => {
+    await renderViewer(NETWORK);
+
+    await findText(query);
+
+    await waitFor(() => {
+      const { width } = screen.getAllByTestId('current-match-outline')[0].props;
+      expect(width).toBeGreaterThan(minWidthPt);
+      expect(width).toBeLessThan(maxWidthPt);
+    });
+  });
+
+  it('brings a word at the end of a long text into view', async () => {
+    const text = `${'Step\n'.repeat(99)}Handover`;
+    const notes = createRectangle({ x: 1, y: 0, height: 21, text, cells: { VerticalAlign: 0 } });
+    await renderViewer({ pages: [{}, { heightIn: 21, shapes: [notes] }] });
+
+    await findText('handover');
+
+    await waitFor(async () => {
+      const { y, scale } = await waitForPageTransform(1);
+      const outline = screen.getAllByTestId('current-match-outline')[0].props;
+      expect(outline.height).toBeLessThan(30);
+      expect(y + outline.y * scale).toBeLessThan(Dimensions.get('window').height);
+    });
   });
 
   it('zooms until the match is readable', async () => {

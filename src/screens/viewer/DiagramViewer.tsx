@@ -23,6 +23,7 @@ import { ViewerSheets, type ViewerSheetName } from './sheets/ViewerSheets';
 import { useDiagramFind } from './useDiagramFind';
 import { useDiagramNavigation } from './useDiagramNavigation';
 import { useMarkup } from './useMarkup';
+import { useMatchRects } from './useMatchRects';
 import type { ViewedDiagram } from './ViewedDiagram';
 
 interface DiagramViewerProps {
@@ -43,6 +44,7 @@ export function DiagramViewer(props: DiagramViewerProps): ReactElement {
   const navigation = useDiagramNavigation(diagram, initialTarget.pageIndex);
   const { currentPageIndex, selection } = navigation;
   const find = useDiagramFind(diagram, searchText);
+  const getMatchRects = useMatchRects(diagram, find, currentPageIndex);
   const markup = useMarkup(document, navigation.getPosition);
   const shareDocument = useShareDocument();
   const reportProblem = useReportProblem();
@@ -106,7 +108,7 @@ export function DiagramViewer(props: DiagramViewerProps): ReactElement {
   };
 
   const header = find.isOpen ? (
-    <DiagramFindBar diagram={diagram} find={find} navigation={navigation} />
+    <DiagramFindBar diagram={diagram} find={find} getMatchRects={getMatchRects} navigation={navigation} />
   ) : (
     <>
       <ViewerHeader
@@ -155,6 +157,7 @@ export function DiagramViewer(props: DiagramViewerProps): ReactElement {
             loadsNeighbors={isFirstPageReady}
             matches={find.matches}
             currentMatch={find.currentMatch}
+            getMatchRects={getMatchRects}
             selection={selection}
             onReport={actions.openReport}
             onTap={handleTap}

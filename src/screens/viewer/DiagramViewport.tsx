@@ -22,8 +22,17 @@ interface DiagramViewportProps extends ForwardedProps, MarkedObjects {
 
 /** The viewport, supplied with the drawings of the current page and its neighbors. */
 export function DiagramViewport(props: DiagramViewportProps): ReactElement {
-  const { diagram, currentPageIndex, loadsNeighbors, matches, currentMatch, selection, onReport, ...viewportProps } =
-    props;
+  const {
+    diagram,
+    currentPageIndex,
+    loadsNeighbors,
+    matches,
+    currentMatch,
+    getMatchRects,
+    selection,
+    onReport,
+    ...viewportProps
+  } = props;
   const { document, pages } = diagram;
   const { t } = useTranslation('viewer');
   const store = useAppStore();
@@ -48,8 +57,8 @@ export function DiagramViewport(props: DiagramViewportProps): ReactElement {
   });
 
   const renderPageOverlay = useCallback(
-    (info: PageOverlayInfo) => renderObjectOutlines({ matches, currentMatch, selection }, info),
-    [matches, currentMatch, selection],
+    (info: PageOverlayInfo) => renderObjectOutlines({ matches, currentMatch, getMatchRects, selection }, info),
+    [matches, currentMatch, getMatchRects, selection],
   );
 
   function renderFailedPage(pageIndex: number, retryDrawing?: () => void): ReactElement {

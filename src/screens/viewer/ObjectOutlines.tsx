@@ -5,6 +5,8 @@ import type { PageObject } from '../../utils/visio/inspect/PageIndex';
 import { CURRENT_MATCH_COLOR, MATCH_COLOR, MatchOutline } from '../find/MatchOutline';
 import { LIGHT_COLORS } from '../theme/colors';
 import type { PageOverlayInfo } from '../viewport/ViewportProps';
+import { getObjectExtent } from './getObjectTarget';
+import type { GetMatchRects } from './useMatchRects';
 import type { LocatedObject } from './ViewedDiagram';
 
 /** Each outline is a native view, and one letter can match thousands of shapes. Zooming in shows the others. */
@@ -15,30 +17,39 @@ const SELECTION_COLOR = LIGHT_COLORS.primary;
 export interface MarkedObjects {
   matches: readonly LocatedObject[];
   currentMatch: LocatedObject | undefined;
+  getMatchRects: GetMatchRects;
   selection: LocatedObject | undefined;
 }
 
 /** Returns the outlines that fall in one tile of a page, or null when there are none. */
 export function renderObjectOutlines(
-  { matches, currentMatch, selection }: MarkedObjects,
+  { matches, currentMatch, getMatchRects, selection }: MarkedObjects,
   { pageIndex, region, scale }: PageOverlayInfo,
 ): ReactNode {
-  // A straight line has bounds without area.
   const isInTile = (located: LocatedObject | undefined): located is LocatedObject =>
-    located?.pageIndex === pageIndex && intersectRects(inflateRect(located.object.bounds, 1), region) !== undefined;
-  const shownMatches = matches.filter(match => match !== currentMatch && isInTile(match)).slice(0, MAX_OUTLINE_COUNT);
-  if (isInTile(currentMatch)) shownMatches.push(currentMatch);
+    located?.pageIndex === pageIndex && intersectRects(getObjectExtent(located.object), region) !== undefined;
 
-  const outlines = shownMatches
-    .filter(match => match.object !== selection?.object)
-    .map(match => (
-      <ObjectMatchOutline
-        key={match.object.id}
-        object={match.object}
-        scale={scale}
-        isCurrent={match === currentMatch}
-      />
-    ));
+  function renderMatch(match: LocatedObject): ReactElement[] {
+    const { object } = match;
+    const outlineProps = { scale, isCurrent: match === currentMatch };
+    const rects = getMatchRects(match);
+    if (rects.length > 0) {
+      return rects
+        .filter(rect => intersectRects(rect, region))
+        .slice(0, MAX_OUTLINE_COUNT)
+        .map((rect, index) => <MatchOutline key={`${object.id}/${index}`} {...outlineProps} rect={rect} />);
+    }
+    return object === selection?.object
+      ? []
+      : [<ObjectMatchOutline key={object.id} {...outlineProps} object={object} />];
+  }
+
+  const outlines: ReactElement[] = [];
+  for (const match of matches) {
+    if (outlines.length >= MAX_OUTLINE_COUNT) break;
+    if (match !== currentMatch && isInTile(match)) outlines.push(...renderMatch(match));
+  }
+  if (isInTile(currentMatch)) outlines.push(...renderMatch(currentMatch));
   if (isInTile(selection)) outlines.push(<SelectionOutline key="selection" object={selection.object} scale={scale} />);
   return outlines.length > 0 ? outlines : null;
 }

@@ -3,7 +3,7 @@ import { useRef, useState, type RefObject } from 'react';
 import { getPageIndexQuery } from '../../store/pages/contentQueries';
 import { getVisibleLayerIds } from '../../store/viewState/layerVisibility';
 import { saveViewPosition } from '../../store/viewState/viewPosition';
-import { getBoundingRect, inflateRect } from '../../utils/graphics/geometry';
+import { getBoundingRect, inflateRect, type Rect } from '../../utils/graphics/geometry';
 import { findTappedObject } from '../../utils/search/findTappedObject';
 import type { ViewportPosition } from '../../utils/viewport/viewportPosition';
 import type { DiagramComment, PageIndex } from '../../utils/visio/inspect/PageIndex';
@@ -32,8 +32,8 @@ export interface DiagramNavigation {
   linkOriginPageIndex: number | undefined;
   getPosition(): ViewportPosition;
   goToPage(pageIndex: number): void;
-  /** Brings an object into view at a readable zoom, and clears the selection. */
-  revealObject(located: LocatedObject): void;
+  /** Brings an object, or its word at `wordRect`, into view at a readable zoom, and clears the selection. */
+  revealObject(located: LocatedObject, wordRect?: Rect): void;
   /** Brings an object into view at a readable zoom, and selects it. */
   selectObject(located: LocatedObject): void;
   /** Returns false, and changes nothing, when no object with details is under the tap. */
@@ -85,9 +85,9 @@ export function useDiagramNavigation(diagram: ViewedDiagram, initialPageIndex: n
     goToPage,
     selectObject,
     clearSelection: () => setSelection(undefined),
-    revealObject(located): void {
+    revealObject(located, wordRect): void {
       setSelection(undefined);
-      getViewport().revealRect(getObjectTarget(located));
+      getViewport().revealRect(getObjectTarget(located, wordRect));
     },
     selectTappedObject({ pageIndex, pagePoint, scale }, currentMatch): boolean {
       if (!objectIndex || pageIndex !== currentPageIndex) return false;

@@ -1,6 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { StoragePath } from '../../api/device/FileSystem';
 import type { RasterSource } from '../../api/rasterizer/PageRasterizer';
+import type { ShapeText } from '../../utils/search/collectShapeTexts';
 import { SerialQueue } from '../../utils/tasks/SerialQueue';
 import type { DiagramComment, PageIndex } from '../../utils/visio/inspect/PageIndex';
 import { getDocument, selectDocuments, type Document } from '../database/documentRepository';
@@ -8,7 +9,14 @@ import { getPage, listPages } from '../database/pageRepository';
 import type { StoreContext } from '../StoreContext';
 import { DiagramTaskQueue, type DiagramTask, type DiagramTaskScope } from './DiagramTaskQueue';
 import { recordFinalStatus, recordPageList, recordPdfPageCount, resetOutdatedFailures } from './documentStatus';
-import { DEFAULT_VARIANT, getCommentsPath, getPageIndexPath, getSvgPath, type PageVariant } from './pageCachePaths';
+import {
+  DEFAULT_VARIANT,
+  getCommentsPath,
+  getPageIndexPath,
+  getShapeTextsPath,
+  getSvgPath,
+  type PageVariant,
+} from './pageCachePaths';
 import { renderPage, throwIfPageFailed, writePageSvg } from './renderPage';
 import { writeComments } from './writeComments';
 
@@ -19,6 +27,10 @@ export interface RenderProgress {
 
 interface TaskOptions {
   signal?: AbortSignal;
+}
+
+interface VariantOptions extends TaskOptions {
+  variant?: PageVariant;
 }
 
 export interface PrepareOptions extends TaskOptions {
@@ -72,16 +84,23 @@ export class PageStore {
   async getRasterSource(
     document: Document,
     pageIndex: number,
-    { variant = DEFAULT_VARIANT, signal }: TaskOptions & { variant?: PageVariant } = {},
+    { variant = DEFAULT_VARIANT, signal }: VariantOptions = {},
   ): Promise<RasterSource> {
     if (document.kind === 'pdf') return { type: 'pdf', path: document.filePath };
     const path = getSvgPath(document.id, pageIndex, variant);
-    const writeFile: DiagramTask<unknown> =
-      path === getSvgPath(document.id, pageIndex, DEFAULT_VARIANT)
-        ? scope => this.renderOnDemand(scope, pageIndex)
-        : scope => writePageSvg(this.context, scope, pageIndex, variant);
-    await this.ensureCacheFile(document, path, writeFile, signal);
+    await this.ensureCacheFile(document, path, scope => this.renderVariant(scope, pageIndex, variant), signal);
     return { type: 'svg', path };
+  }
+
+  /** Rejects with `UndrawableError` for a failed page. */
+  async loadShapeTexts(
+    document: Document,
+    pageIndex: number,
+    { variant = DEFAULT_VARIANT, signal }: VariantOptions = {},
+  ): Promise<ShapeText[]> {
+    const path = getShapeTextsPath(document.id, pageIndex, variant);
+    await this.ensureCacheFile(document, path, scope => this.renderVariant(scope, pageIndex, variant), signal);
+    return JSON.parse(await this.context.services.fileSystem.readText(path));
   }
 
   /** Rejects with `UndrawableError` for a failed page. */
@@ -156,6 +175,12 @@ export class PageStore {
   private async renderIfPending(scope: DiagramTaskScope, pageIndex: number): Promise<void> {
     const { renderStatus } = await getPage(this.context.database, scope.document.id, pageIndex);
     if (renderStatus === 'pending') await renderPage(this.context, scope, pageIndex);
+  }
+
+  private renderVariant(scope: DiagramTaskScope, pageIndex: number, variant: PageVariant): Promise<unknown> {
+    const { id } = scope.document;
+    const isDefault = getSvgPath(id, pageIndex, variant) === getSvgPath(id, pageIndex, DEFAULT_VARIANT);
+    return isDefault ? this.renderOnDemand(scope, pageIndex) : writePageSvg(this.context, scope, pageIndex, variant);
   }
 
   private async renderOnDemand(scope: DiagramTaskScope, pageIndex: number): Promise<void> {

@@ -1,6 +1,7 @@
 // These queries keep nothing after their screen closes: indexes are large, and the files can leave the cache.
 import type { UseQueryOptions } from '@tanstack/react-query';
 import type { RasterSource } from '../../api/rasterizer/PageRasterizer';
+import type { ShapeText } from '../../utils/search/collectShapeTexts';
 import type { DiagramComment, PageIndex } from '../../utils/visio/inspect/PageIndex';
 import type { Document } from '../database/documentRepository';
 import { getLayerOverrides } from '../database/viewStateRepository';
@@ -33,6 +34,23 @@ export function getPageSourceQuery(
       const visibleLayerIds = (await getLayerOverrides(database, document.id)).get(pageIndex);
       return pages.getRasterSource(document, pageIndex, { variant: { ...variant, visibleLayerIds }, signal });
     },
+    gcTime: 0,
+  };
+}
+
+/** The texts of the drawing that `getPageSourceQuery` gives the screen. */
+export function getShapeTextsQuery(
+  { database, pages }: LibraryContext,
+  document: Document,
+  pageIndex: number,
+): UseQueryOptions<ShapeText[]> {
+  return {
+    queryKey: [PAGE_SOURCE_KEY, document.id, pageIndex, 'shapeTexts'],
+    queryFn: async ({ signal }) => {
+      const visibleLayerIds = (await getLayerOverrides(database, document.id)).get(pageIndex);
+      return pages.loadShapeTexts(document, pageIndex, { variant: { ...DEFAULT_VARIANT, visibleLayerIds }, signal });
+    },
+    structuralSharing: false,
     gcTime: 0,
   };
 }

@@ -20,10 +20,18 @@ export function getLayerKey(visibleLayerIds: readonly number[] | undefined): str
   return visibleLayerIds ? (CRC32.str([...visibleLayerIds].sort().join()) >>> 0).toString(16) : 'stored';
 }
 
-export function getSvgPath(documentId: string, pageIndex: number, variant: PageVariant): StoragePath {
+function getVariantPathPrefix(documentId: string, pageIndex: number, variant: PageVariant): string {
   const { target, background = 'asDrawn', visibleLayerIds } = variant;
   const layerKey = getLayerKey(visibleLayerIds);
-  return `${getRenderDirectory(documentId)}/page-${pageIndex}.${target}.${background}.${layerKey}.svg`;
+  return `${getRenderDirectory(documentId)}/page-${pageIndex}.${target}.${background}.${layerKey}`;
+}
+
+export function getSvgPath(documentId: string, pageIndex: number, variant: PageVariant): StoragePath {
+  return `${getVariantPathPrefix(documentId, pageIndex, variant)}.svg`;
+}
+
+export function getShapeTextsPath(documentId: string, pageIndex: number, variant: PageVariant): StoragePath {
+  return `${getVariantPathPrefix(documentId, pageIndex, variant)}.texts.json`;
 }
 
 export function getPageIndexPath(documentId: string, pageIndex: number): StoragePath {

@@ -1,5 +1,5 @@
 import LayersIcon from 'lucide-react-native/icons/layers';
-import type { ReactElement } from 'react';
+import { useEffect, useEffectEvent, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { createObjectSnippet } from '../../../utils/search/snippet';
 import { Banner } from '../../components/Banner';
@@ -7,23 +7,35 @@ import { FindBar } from '../../find/FindBar';
 import type { DiagramFind, ObjectMatch } from '../useDiagramFind';
 import type { DiagramNavigation } from '../useDiagramNavigation';
 import { useLayerActions } from '../useLayerActions';
+import type { GetMatchRects } from '../useMatchRects';
 import type { ViewedDiagram } from '../ViewedDiagram';
 
 interface DiagramFindBarProps {
   diagram: ViewedDiagram;
   find: DiagramFind;
+  getMatchRects: GetMatchRects;
   navigation: DiagramNavigation;
 }
 
-export function DiagramFindBar({ diagram, find, navigation }: DiagramFindBarProps): ReactElement {
+export function DiagramFindBar({ diagram, find, getMatchRects, navigation }: DiagramFindBarProps): ReactElement {
   const { t } = useTranslation('inspect');
   const { setLayerVisibility } = useLayerActions();
   const { query, hiddenMatches } = find;
+  /** The key of a match that was revealed before the words of its page were known. */
+  const unlocatedMatchKeyRef = useRef<string>(undefined);
 
   function selectMatch(match: ObjectMatch): void {
     find.setCurrentMatch(match);
-    navigation.revealObject(match);
+    const [wordRect] = getMatchRects(match);
+    unlocatedMatchKeyRef.current = wordRect ? undefined : match.key;
+    navigation.revealObject(match, wordRect);
   }
+
+  const revealLocatedWord = useEffectEvent(() => {
+    const { currentMatch: match } = find;
+    if (match && match.key === unlocatedMatchKeyRef.current && getMatchRects(match).length > 0) selectMatch(match);
+  });
+  useEffect(() => revealLocatedWord(), [getMatchRects]);
 
   function showHiddenMatches(): void {
     for (const page of diagram.pages) {

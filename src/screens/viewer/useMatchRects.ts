@@ -1,0 +1,25 @@
+import { useQuery } from '@tanstack/react-query';
+import { useCallback, useMemo } from 'react';
+import { getPageIndexQuery, getShapeTextsQuery } from '../../store/pages/contentQueries';
+import type { Rect } from '../../utils/graphics/geometry';
+import { findMatchRects, groupRunsByObject } from '../../utils/search/findMatchRects';
+import { useAppStore } from '../hooks/useAppStore';
+import type { DiagramFind } from './useDiagramFind';
+import type { LocatedObject, ViewedDiagram } from './ViewedDiagram';
+
+/** Returns the rectangles of the words that match, and none when the object's visible text does not have them. */
+export type GetMatchRects = (match: LocatedObject) => Rect[];
+
+/** Locates the matching words on the page `pageIndex`. A match on another page has none until that is shown. */
+export function useMatchRects(
+  { document, pages }: ViewedDiagram,
+  { isOpen, query }: DiagramFind,
+  pageIndex: number,
+): GetMatchRects {
+  const store = useAppStore();
+  const enabled = isOpen && pages[pageIndex].renderStatus === 'ok';
+  const { data: index } = useQuery({ ...getPageIndexQuery(store, document, pageIndex), enabled });
+  const { data: shapeTexts } = useQuery({ ...getShapeTextsQuery(store, document, pageIndex), enabled });
+  const runsByObject = useMemo(() => index && shapeTexts && groupRunsByObject(index, shapeTexts), [index, shapeTexts]);
+  return useCallback(({ object }) => findMatchRects(runsByObject?.get(object) ?? [], query), [runsByObject, query]);
+}
