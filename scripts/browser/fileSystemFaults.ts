@@ -19,3 +19,13 @@ export function failWrites(app: PreviewApp): Promise<void> {
 export async function setFreeBytes(app: PreviewApp, freeBytes: number): Promise<void> {
   await app.page.evaluate(value => (window.devServices.fileSystem.freeBytes = value), freeBytes);
 }
+
+/** Appends a truncated update to the library's only PDF, which then opens but cannot be rewritten. */
+export function damageStoredPdf(app: PreviewApp): Promise<void> {
+  return app.page.evaluate(async () => {
+    const { fileSystem } = window.devServices;
+    const path = [...fileSystem.filesByPath.keys()].find(storedPath => storedPath.endsWith('/original.pdf'))!;
+    const update = new TextEncoder().encode('\ntrailer\n<< /Title (');
+    await fileSystem.writeFile(path, new Uint8Array([...(await fileSystem.readFile(path)), ...update]));
+  });
+}

@@ -1,9 +1,10 @@
-import { markUpSample, placeAllAnnotations, waitForAnnotator } from '../../scripts/browser/annotatorActions';
+import { addPhoto, markUpSample, placeAllAnnotations, waitForAnnotator } from '../../scripts/browser/annotatorActions';
 import { getListedItem } from '../../scripts/browser/libraryActions';
 import type { PreviewApp } from '../../scripts/browser/PreviewApp';
-import { waitForPageBounds } from '../../scripts/browser/viewerActions';
+import { toScreenPoints, waitForPageBounds } from '../../scripts/browser/viewerActions';
 import { getRectCenter, getRectCorners } from '../../src/utils/graphics/geometry';
 import { openApp } from './support/openApp';
+import { waitForAssertion } from './support/waitForAssertion';
 
 const PLACED_TYPES = ['image', 'highlight', 'ink', 'arrow', 'oval', 'rectangle', 'stamp', 'note'];
 
@@ -30,6 +31,34 @@ it('places all eight annotations by touch, and finds them in the same places aft
   await waitForAnnotator(app);
 
   expect(await measureAnnotations(app)).toEqual(expectedCoordinates.map(coordinate => expect.closeTo(coordinate, 0)));
+});
+
+describe('a new photo', () => {
+  async function addPhotoToSample() {
+    const app = await openApp();
+    await markUpSample(app);
+    await addPhoto(app);
+    return { app, measurePhoto: async () => (await app.page.getByTestId('annotation-image').boundingBox())! };
+  }
+
+  it('lands on the empty paper at the top right of the sample', async () => {
+    const { app, measurePhoto } = await addPhotoToSample();
+    const [emptyAreaCorner] = await toScreenPoints(app, [{ x: 480, y: 290 }]);
+
+    const { x, y, height } = await measurePhoto();
+
+    expect(x).toBeGreaterThan(emptyAreaCorner.x);
+    expect(y + height).toBeLessThan(emptyAreaCorner.y);
+  });
+
+  it('is resized by its corner handle', async () => {
+    const { app, measurePhoto } = await addPhotoToSample();
+    const { x, y, width, height } = await measurePhoto();
+
+    await app.touchScreen.dragFinger({ x, y: y + height }, { x: x - width, y: y + 2 * height });
+
+    await waitForAssertion(async () => expect((await measurePhoto()).width / width).toBeCloseTo(2, 1));
+  });
 });
 
 it('draws ink under the finger before it lifts', async () => {

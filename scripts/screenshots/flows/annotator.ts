@@ -1,5 +1,11 @@
 import { buildEncryptedPdf } from '../../../test/builders/encryptedPdf';
-import { ANNOTATION_POINTS, drawShape, markUpSample, placeAllAnnotations } from '../../browser/annotatorActions';
+import {
+  addPhoto,
+  ANNOTATION_POINTS,
+  drawShape,
+  markUpSample,
+  placeAllAnnotations,
+} from '../../browser/annotatorActions';
 import type { PreviewApp } from '../../browser/PreviewApp';
 import { findText, openSampleDiagram, tapSamplePoint } from '../../browser/viewerActions';
 import type { ScreenshotFlow } from '../ScreenshotFlow';
@@ -32,6 +38,11 @@ export const flows: ScreenshotFlow[] = [
       await app.page.getByLabel('Note text').fill('Label both uplinks before handover.');
       await app.page.getByRole('switch', { name: 'Show text on the page' }).tap();
       await captureState('annotator-note-editor');
+      await app.tapButton('Done');
+      await addPhoto(app);
+      await captureState('annotator-new-photo');
+      await app.tapButton(/^Site A network/);
+      await captureState('annotator-menu');
     },
   },
   {

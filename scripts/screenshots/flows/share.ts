@@ -1,12 +1,21 @@
 import { buildEncryptedPdf } from '../../../test/builders/encryptedPdf';
-import { markUpSample, placeAllAnnotations } from '../../browser/annotatorActions';
-import { failWrites, setFreeBytes } from '../../browser/fileSystemFaults';
+import { drawShape, markUpSample, placeAllAnnotations } from '../../browser/annotatorActions';
+import { damageStoredPdf, failWrites, setFreeBytes } from '../../browser/fileSystemFaults';
 import { importFiles, waitForThumbnails } from '../../browser/libraryActions';
+import type { PreviewApp } from '../../browser/PreviewApp';
 import { openShareSheet } from '../../browser/shareActions';
+import { tapInOpeningSheet } from '../../browser/viewerActions';
 import { LIBRARY_FILES } from '../libraryFiles';
 import type { ScreenshotFlow } from '../ScreenshotFlow';
 
 const { sample, floorPlan, longName, visio2013 } = LIBRARY_FILES;
+
+async function openPreview(app: PreviewApp, pageCount: number): Promise<void> {
+  await app.tapButton('Preview');
+  await app.waitForText(new RegExp(`^${pageCount} pages`));
+  // The image of a page that is still blank is far smaller.
+  await app.page.waitForFunction(() => (document.querySelector('canvas')?.toDataURL().length ?? 0) > 80_000);
+}
 
 export const flows: ScreenshotFlow[] = [
   {
@@ -20,10 +29,7 @@ export const flows: ScreenshotFlow[] = [
       await captureState('share-pdf');
       await app.tapRadio(/^Flattened/);
       await captureState('share-flattened');
-      await app.tapButton('Preview');
-      await app.waitForText(/^4 pages/);
-      // The image of a page that is still blank is far smaller.
-      await app.page.waitForFunction(() => document.querySelector('canvas')!.toDataURL().length > 80_000);
+      await openPreview(app, 4);
       await captureState('share-preview');
     },
   },
@@ -56,6 +62,21 @@ export const flows: ScreenshotFlow[] = [
       await app.tapButton('Retry');
       await app.waitForText('Preparing your file');
       await captureState('share-preparing');
+    },
+  },
+  {
+    name: 'share-damaged-pdf',
+    async run(app, captureState): Promise<void> {
+      await markUpSample(app);
+      await drawShape(app, 'Oval', { x: 310, y: 338 }, { x: 482, y: 404 });
+      await damageStoredPdf(app);
+      await app.tapButton('Share');
+      await tapInOpeningSheet(app, app.getButton('Email'));
+      await app.waitForText('The pages will be sent as pictures');
+      await captureState('share-as-pictures');
+      await app.tapButton('Cancel');
+      await openPreview(app, 3);
+      await captureState('share-as-pictures-preview');
     },
   },
   {

@@ -64,7 +64,8 @@ function isAxisAlignedBox({ isLine, outline: [first, second] }: PageObject): boo
 }
 
 function ObjectMatchOutline({ object, scale, isCurrent }: OutlineProps & { isCurrent: boolean }): ReactElement {
-  if (isAxisAlignedBox(object)) return <MatchOutline rect={object.bounds} scale={scale} isCurrent={isCurrent} />;
+  if (isAxisAlignedBox(object))
+    return <MatchOutline rect={object.bounds} scale={scale} isCurrent={isCurrent} isShape />;
   return <PathOutline object={object} scale={scale} color={isCurrent ? CURRENT_MATCH_COLOR : MATCH_COLOR} />;
 }
 
