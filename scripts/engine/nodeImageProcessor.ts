@@ -7,7 +7,7 @@ import { ImageFormatError } from '../../src/utils/images/ImageFormatError';
 import type { ImageProcessor, TranscodeOptions } from '../../src/utils/images/ImageProcessor';
 import {
   adjustColors,
-  getDownscaledSize,
+  getOutputSize,
   splitImageSamples,
   type RgbaPixels,
 } from '../../src/utils/images/pixelOperations';
@@ -31,7 +31,8 @@ async function readPixels(bytes: Uint8Array, options: TranscodeOptions): Promise
   throwIfAborted(options.signal);
   try {
     const image = openImage(bytes, options);
-    const { width, height } = getDownscaledSize((await image.metadata()).autoOrient, options.maxLongSidePx);
+    const uprightSize = (await image.metadata()).autoOrient;
+    const { width, height } = getOutputSize(uprightSize, options.maxLongSidePx, detectPictureFormat(bytes));
     const data = await image.resize(width, height, { fit: 'fill' }).toColorspace('srgb').ensureAlpha().raw().toBuffer();
     adjustColors({ data, width, height }, options);
     return { data, width, height };

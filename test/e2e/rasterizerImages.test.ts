@@ -4,7 +4,16 @@ import sharp, { type Color, type Sharp } from 'sharp';
 import { ALPHA_32_BIT_MASKS, readDib } from '../../src/utils/images/dib';
 import type { TranscodeOptions } from '../../src/utils/images/ImageProcessor';
 import { writeBmpFile } from '../../src/utils/images/writeBmpFile';
-import { BLUE, buildBmp, buildColorDib, buildDib, decodeColors, packDib, RED } from '../builders/pictures/bitmaps';
+import {
+  BLUE,
+  BLUE_SVG,
+  buildBmp,
+  buildColorDib,
+  buildDib,
+  decodeColors,
+  packDib,
+  RED,
+} from '../builders/pictures/bitmaps';
 import { rasterizer } from '../support/rasterizer/browserRasterizer';
 import { decodeImage } from '../support/rasterizer/decodeImage';
 
@@ -128,6 +137,12 @@ it.each([
   const result = await processImage('transcodeImage', buildBmp(buildColorDib([[RED, BLUE]])), options);
 
   expect(await decodeColors(result.bytes)).toEqual(['#ff0000ff', '#00000000']);
+});
+
+it('draws an SVG file at the requested size', async () => {
+  const image = await decodeImage((await processImage('transcodeImage', Buffer.from(BLUE_SVG))).bytes);
+
+  expect(image.findColorBounds([0, 0, 255, 255])).toEqual({ x: 0, y: 0, width: 2048, height: 1024 });
 });
 
 it('rejects bytes that are not an image', async () => {

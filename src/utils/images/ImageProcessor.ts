@@ -16,7 +16,7 @@ export interface ImageSamples extends Size {
 }
 
 export interface TranscodeOptions {
-  /** A larger image is downscaled to this size. A smaller one keeps its size. */
+  /** A larger image is downscaled to this size. A smaller one keeps its size, unless it is an SVG file. */
   maxLongSidePx: number;
   isGrayscale?: boolean;
   /** The new value for each of the 256 values of a color channel. */
@@ -33,7 +33,7 @@ export const MAX_EMBEDDED_LONG_SIDE_PX = 2048;
 
 /**
  * Pixel work that is too slow for Hermes. The app runs it in the rasterizer's WebView.
- * Both methods decode a PNG, JPEG, GIF, BMP, TIFF or WebP file and apply its EXIF orientation. They reject with
+ * Both methods decode a PNG, JPEG, GIF, BMP, TIFF, WebP or SVG file and apply its EXIF orientation. They reject with
  * `ImageFormatError` when they cannot decode it, and with `EnvironmentError` when the processor itself fails.
  */
 export interface ImageProcessor {

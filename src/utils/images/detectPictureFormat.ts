@@ -1,5 +1,5 @@
 export type BitmapFormat = 'png' | 'jpeg' | 'gif' | 'webp' | 'tiff' | 'bmp' | 'dib' | 'ico';
-export type PictureFormat = BitmapFormat | 'emf' | 'wmf' | 'ole';
+export type PictureFormat = BitmapFormat | 'svg' | 'emf' | 'wmf' | 'ole';
 
 /** Each signature is a string of byte values. The weak ones come last. */
 const SIGNATURES: { format: PictureFormat; signature: string; offset?: number }[] = [
@@ -24,10 +24,19 @@ const SIGNATURES: { format: PictureFormat; signature: string; offset?: number }[
   { format: 'dib', signature: '\x7c\x00\x00\x00' },
 ];
 
+const SVG_HEAD_BYTES = 2048;
+/** The declaration, comments and document type before the root. A document type that can declare entities does not match. */
+const SVG_START_PATTERN = /^(?:\xef\xbb\xbf)?\s*(?:<[?!][^>[]*>\s*)*<svg[\s>]/;
+
+function isSvg(bytes: Uint8Array): boolean {
+  return SVG_START_PATTERN.test(String.fromCharCode(...bytes.subarray(0, SVG_HEAD_BYTES)));
+}
+
 /** Identifies a picture by its content, because drawings contain pictures with the wrong name or declared type. */
 export function detectPictureFormat(bytes: Uint8Array): PictureFormat | undefined {
-  return SIGNATURES.find(
+  const match = SIGNATURES.find(
     ({ signature, offset = 0 }) =>
       String.fromCharCode(...bytes.subarray(offset, offset + signature.length)) === signature,
-  )?.format;
+  );
+  return match?.format ?? (isSvg(bytes) ? 'svg' : undefined);
 }

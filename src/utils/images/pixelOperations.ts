@@ -1,6 +1,7 @@
 // The logic that every ImageProcessor implementation shares.
 import type { Size } from '../graphics/geometry';
 import { getLuma } from '../graphics/luma';
+import type { PictureFormat } from './detectPictureFormat';
 import type { ImageSamples, TranscodeOptions } from './ImageProcessor';
 
 /** The layout of a canvas's `ImageData`: red, green, blue and straight alpha, row by row from the top. */
@@ -13,8 +14,8 @@ export type CompressFunction = (bytes: Uint8Array<ArrayBuffer>) => Uint8Array | 
 
 const OPAQUE_ALPHA = 255;
 
-export function getDownscaledSize({ width, height }: Size, maxLongSidePx: number): Size {
-  const scale = Math.min(1, maxLongSidePx / Math.max(width, height));
+export function getOutputSize({ width, height }: Size, maxLongSidePx: number, format: PictureFormat | undefined): Size {
+  const scale = Math.min(format === 'svg' ? Infinity : 1, maxLongSidePx / Math.max(width, height));
   return { width: Math.max(1, Math.round(width * scale)), height: Math.max(1, Math.round(height * scale)) };
 }
 

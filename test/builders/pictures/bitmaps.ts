@@ -4,6 +4,8 @@ import { encodeInt16s, encodeInt32s, joinAligned } from './littleEndian';
 export const RED = 0xff0000;
 export const GREEN = 0x00ff00;
 export const BLUE = 0x0000ff;
+export const BLUE_SVG =
+  '<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 2 1"><path d="M0 0H2V1H0" fill="blue"/></svg>';
 
 interface DibOptions {
   width: number;

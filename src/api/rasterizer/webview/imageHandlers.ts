@@ -3,7 +3,7 @@ import { decodePixels } from '../../../utils/images/decodePixels';
 import { encodePng } from '../../../utils/images/encodePng';
 import { ImageFormatError } from '../../../utils/images/ImageFormatError';
 import type { EncodedImage } from '../../../utils/images/ImageProcessor';
-import { adjustColors, getDownscaledSize, splitImageSamples } from '../../../utils/images/pixelOperations';
+import { adjustColors, getOutputSize, splitImageSamples } from '../../../utils/images/pixelOperations';
 import { LIMITS } from '../../../utils/limits';
 import type { ImageRequest, WebViewMethods } from '../bridge/protocol';
 import type { RpcHandlers } from '../bridge/RpcEndpoint';
@@ -20,10 +20,11 @@ function canBrowserDecode({ format, mask, transparency = {} }: ImageRequest): bo
   );
 }
 
-/** The browser detects the format and applies the EXIF orientation. */
+/** The browser detects a bitmap's format and applies its orientation. An SVG image runs no script and loads no file. */
 function decodeImage(request: ImageRequest): Promise<HTMLImageElement | ImageBitmap> {
   const base64 = takeContent(request.image);
-  if (canBrowserDecode(request)) return loadImage(`data:application/octet-stream;base64,${base64}`);
+  const mimeType = request.format === 'svg' ? 'image/svg+xml' : 'application/octet-stream';
+  if (canBrowserDecode(request)) return loadImage(`data:${mimeType};base64,${base64}`);
   const maskBytes = request.mask && fromBase64(takeContent(request.mask));
   const { data, width, height } = decodePixels(fromBase64(base64), { ...request, maskBytes });
   return createImageBitmap(new ImageData(new Uint8ClampedArray(data.buffer as ArrayBuffer), width, height));
@@ -39,7 +40,7 @@ async function withDrawnImage<Result>(
   if (width * height > LIMITS.imagePixels) {
     throw new ImageFormatError(`image size ${width} x ${height} exceeds the limit of ${LIMITS.imagePixels} pixels`);
   }
-  return withCanvas(getDownscaledSize(image, request.maxLongSidePx), context => {
+  return withCanvas(getOutputSize(image, request.maxLongSidePx, request.format), context => {
     context.imageSmoothingQuality = 'high';
     context.drawImage(image, 0, 0, context.canvas.width, context.canvas.height);
     if (image instanceof ImageBitmap) image.close();

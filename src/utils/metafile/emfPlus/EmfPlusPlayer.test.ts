@@ -158,10 +158,22 @@ describe('drawing', () => {
   });
 });
 
-it('warns of a path gradient whose outline is no ellipse', async () => {
-  const { warnings } = await drawRecords(emfPlus.fillWithPathGradient(OPAQUE_RED, OPAQUE_BLUE, [0, 0, 99, 0, 50, 99]));
+describe('a path gradient', () => {
+  const SQUARE = [0, 0, 100, 0, 100, 100, 0, 100];
 
-  expect(warnings).toMatchObject([{ detail: 'EMF+ path gradient is not supported' }]);
+  it('has one color along a line parallel to a side of its polygon', async () => {
+    const { getColor } = await drawRecords(emfPlus.fillWithPathGradient(OPAQUE_RED, OPAQUE_BLUE, SQUARE));
+
+    expect([getColor(30, 25), getColor(50, 25), getColor(25, 70)]).toEqual(Array(3).fill('#82007d'));
+  });
+
+  it('is approximated with a warning when its polygon has many sides', async () => {
+    const zigzag = Array.from({ length: 9 }, (_, index) => [10 * index, index % 2]).flat();
+
+    const { warnings } = await drawRecords(emfPlus.fillWithPathGradient(OPAQUE_RED, OPAQUE_BLUE, zigzag));
+
+    expect(warnings).toMatchObject([{ detail: 'EMF+ path gradient is not supported' }]);
+  });
 });
 
 it('warns of an image that its attributes would tile', async () => {

@@ -104,7 +104,9 @@ export class Graphics {
     const transform = this.getTransform();
     const path = transformPath(transform, worldPath);
     if (path.length < 2) return;
-    const item: PathItem = { type: 'path', path, fill: brush(path, transform), fillRule };
+    if (brush.getItems)
+      return this.addItem({ type: 'group', items: brush.getItems(transform), clip: { path, fillRule } });
+    const item: PathItem = { type: 'path', path, fill: brush.getPaint(path, transform), fillRule };
     this.addItem(item);
     this.lastFill = { item, worldPath, state: this.state, operationCount: this.playback.operations.length };
   }
@@ -118,7 +120,7 @@ export class Graphics {
     const width = this.getLineWidth(pen, transform);
     const { brush, cap, join, miterLimit, dashPattern } = pen;
     const dashLengths = dashPattern && getDashLengths(dashPattern, width, cap);
-    const stroke = { paint: brush(path, transform), width, cap, join, miterLimit, dashLengths };
+    const stroke = { paint: brush.getPaint(path, transform), width, cap, join, miterLimit, dashLengths };
     if (filledItem) filledItem.stroke = stroke;
     else if (path.length > 1) this.addItem({ type: 'path', path, stroke });
   }

@@ -39,13 +39,13 @@ function readArcPath(reader: ByteReader, flags: number, closure: ArcClosure): Pa
 function fillRegion(graphics: Graphics, brush: Brush, region: Clip): void {
   const path = createRectPath({ x: 0, y: 0, ...graphics.playback.outputSize });
   const transform = graphics.getTransform();
-  graphics.addItem({ type: 'path', path, fill: brush(path, transform) }, transformClip(transform, region));
+  graphics.addItem({ type: 'path', path, fill: brush.getPaint(path, transform) }, transformClip(transform, region));
 }
 
 /** Draws text whose record gives each character's position on the baseline. */
 async function drawDriverString(reader: ByteReader, graphics: Graphics, flags: number): Promise<void> {
   const font = graphics.objects.getObject('font', flags);
-  const paint = readFillBrush(reader, graphics, flags)([], IDENTITY_MATRIX);
+  const paint = readFillBrush(reader, graphics, flags).getPaint([], IDENTITY_MATRIX);
   const [options, hasMatrix, characterCount] = readArray(reader, 3, () => reader.readUint32());
   if (characterCount === 0) return;
   const text = decodeUtf16Text(reader.readBytes(2 * characterCount));

@@ -25,7 +25,9 @@ async function readTextureBrush(reader: ByteReader, playback: Playback): Promise
   const image = await readImage(reader, playback.context);
   if (image.type !== 'bitmap') throw new UnsupportedFeatureError('metafile texture');
   const tile = createImageDisplayList(image.bitmap);
-  return (_path, transform) => ({ type: 'pattern', tile, transform: multiplyMatrices(transform, brushTransform) });
+  return {
+    getPaint: (_path, transform) => ({ type: 'pattern', tile, transform: multiplyMatrices(transform, brushTransform) }),
+  };
 }
 
 export async function readBrush(reader: ByteReader, playback: Playback): Promise<Brush> {

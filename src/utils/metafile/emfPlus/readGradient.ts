@@ -6,9 +6,10 @@ import {
   reverseStops,
   type GradientStop,
   type Paint,
+  type PathItem,
   type SolidPaint,
 } from '../../graphics/displayList';
-import { clamp, getRectCenter } from '../../graphics/geometry';
+import { clamp, getRectCenter, type Point } from '../../graphics/geometry';
 import { getDeterminant, invertMatrix, multiplyMatrices, type Matrix } from '../../graphics/matrix';
 import { createPolygonPath, transformPath, type Path } from '../../graphics/path';
 import { mapRect } from '../coordinates';
@@ -19,12 +20,16 @@ import { readNestedPath, readRect } from './readGeometry';
 
 /** The wrap modes with this bit mirror every second repetition. */
 const MIRROR_WRAP_FLAG = 0x1;
+/** The brush paints nothing outside its boundary. */
+const CLAMP_WRAP_MODE = 4;
 const MAX_REPETITIONS = 16;
 /** Rounding makes a path overhang its gradient a little, which must not start another repetition. */
 const OVERHANG_TOLERANCE = 0.02;
 const RESERVED_COLOR_BYTES = 8;
 /** As a share of the radius. */
 const ELLIPSE_TOLERANCE = 0.05;
+/** Each fill with the brush draws this many gradients. */
+const MAX_POLYGON_SIDE_COUNT = 8;
 
 function interpolateColors(start: SolidPaint, end: SolidPaint, endShare: number): SolidPaint {
   const interpolate = (startValue: number, endValue: number): number => startValue + (endValue - startValue) * endShare;
@@ -66,8 +71,10 @@ export function readLinearGradient(reader: ByteReader): Brush {
   const end = readColor(reader);
   const brushTransform = multiplyMatrices(readBrushTransform(reader.skip(RESERVED_COLOR_BYTES), flags), axisTransform);
   const stops = readStops(reader, flags, start, end);
-  return (path, transform) =>
-    createRepeatedGradient(stops, multiplyMatrices(transform, brushTransform), path, isMirrored);
+  return {
+    getPaint: (path, transform) =>
+      createRepeatedGradient(stops, multiplyMatrices(transform, brushTransform), path, isMirrored),
+  };
 }
 
 function readBoundary(reader: ByteReader, flags: number): Path {
@@ -86,11 +93,32 @@ function isOnEllipse(boundary: Path, ellipseTransform: Matrix): boolean {
   );
 }
 
-/** A path gradient follows any outline. It is approximated by the ellipse around its center that reaches as far. */
+/** Returns undefined unless `boundary` is one polygon with few sides. */
+function findPolygonVertices(boundary: Path): Point[] | undefined {
+  const vertices = boundary.filter(segment => segment.type !== 'close');
+  const isPolygon = vertices.length >= 3 && vertices.slice(1).every(({ type }) => type === 'line');
+  return isPolygon && vertices.length <= MAX_POLYGON_SIDE_COUNT ? vertices : undefined;
+}
+
+/** Fills the triangle between `center` and each side with a gradient whose colors run parallel to that side. */
+function fillPolygonSides(vertices: Point[], center: Point, stops: GradientStop[], transform: Matrix): PathItem[] {
+  const items = vertices.flatMap((start, index): PathItem[] => {
+    const end = vertices[(index + 1) % vertices.length];
+    const axes = { a: start.x - center.x, b: start.y - center.y, c: end.x - start.x, d: end.y - start.y };
+    const gradientTransform = multiplyMatrices(transform, { ...axes, e: center.x, f: center.y });
+    if (getDeterminant(gradientTransform) === 0) return [];
+    const path = transformPath(transform, createPolygonPath([center, start, end]));
+    return [{ type: 'path', path, fill: { type: 'linearGradient', stops, transform: gradientTransform } }];
+  });
+  // Where the colors are opaque, drawing the triangles twice closes the antialiased seams between them.
+  return stops.every(stop => stop.opacity === 1) ? items.concat(items) : items;
+}
+
+/** A path gradient follows any outline. Its paint is the ellipse around its center that reaches as far. */
 export function readPathGradient(reader: ByteReader, playback: Playback): Brush {
   const flags = reader.readUint32();
-  // The wrap mode comes first.
-  const centerColor = readColor(reader.skip(4));
+  const isPlainGradient = reader.readUint32() === CLAMP_WRAP_MODE && (flags & BRUSH_FLAGS.focusScales) === 0;
+  const centerColor = readColor(reader);
   const center = readFloatPoint(reader);
   const [edgeColor = centerColor, ...otherEdgeColors] = readArray(reader, reader.readUint32(), readColor);
   const boundary = readBoundary(reader, flags);
@@ -98,14 +126,18 @@ export function readPathGradient(reader: ByteReader, playback: Playback): Brush 
   const radiusX = bounds.width / 2 + Math.abs(center.x - getRectCenter(bounds).x);
   const radiusY = bounds.height / 2 + Math.abs(center.y - getRectCenter(bounds).y);
   const ellipseTransform = { a: radiusX, b: 0, c: 0, d: radiusY, e: center.x, f: center.y };
-  if (!isOnEllipse(boundary, ellipseTransform) || otherEdgeColors.some(({ color }) => color !== edgeColor.color)) {
-    warnOfOmission(playback, 'EMF+ path gradient');
-  }
-  const brushTransform = multiplyMatrices(readBrushTransform(reader, flags), ellipseTransform);
+  const brushTransform = readBrushTransform(reader, flags);
   const stops = reverseStops(readStops(reader, flags, edgeColor, centerColor));
-  return (_path, transform) => ({
-    type: 'radialGradient',
-    stops,
-    transform: multiplyMatrices(transform, brushTransform),
-  });
+  const hasOneEdgeColor = otherEdgeColors.every(({ color }) => color === edgeColor.color);
+  const isElliptical = hasOneEdgeColor && isOnEllipse(boundary, ellipseTransform);
+  const vertices = hasOneEdgeColor && isPlainGradient ? findPolygonVertices(boundary) : undefined;
+  return {
+    getPaint(_path, transform) {
+      if (!isElliptical) warnOfOmission(playback, 'EMF+ path gradient');
+      const circleToOutput = multiplyMatrices(multiplyMatrices(transform, brushTransform), ellipseTransform);
+      return { type: 'radialGradient', stops, transform: circleToOutput };
+    },
+    getItems:
+      vertices && (transform => fillPolygonSides(vertices, center, stops, multiplyMatrices(transform, brushTransform))),
+  };
 }

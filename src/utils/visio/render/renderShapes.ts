@@ -7,6 +7,7 @@ import { composeShape } from './effects/composeShape';
 import type { ShapeItems } from './effects/ShapeItems';
 import { createGroupBoxProvider, type GroupBoxProvider } from './fills/groupBox';
 import { areLayersShown } from './layers';
+import { needsImageOutlines, traceImageOutlines } from './pictures/imageOutlines';
 import { DISPLAY_MODES, isShapeOmitted, placeShape, type Placement } from './placement';
 import { renderShapeContent } from './renderShapeContent';
 
@@ -36,6 +37,7 @@ export async function renderShapes(
       shapeItems.members = await renderShapes(shape.children, placement, context, getMemberGroupBox);
     }
     if (shapeItems.graphics.length + shapeItems.text.length + shapeItems.members.length === 0) continue;
+    if (needsImageOutlines(shape)) await traceImageOutlines(shapeItems.graphics.concat(shapeItems.members), context);
     const isBehindMembers = displayMode === DISPLAY_MODES.behindMembers;
     const items = composeShape(shape, shapeItems, { shapeToPage, isTopLevel: !getGroupBox, isBehindMembers }, context);
     groups.push({

@@ -1,4 +1,3 @@
-import { UNIT_SQUARE } from '../../../graphics/displayBounds';
 import {
   createSolidPaint,
   type DisplayItem,
@@ -10,8 +9,8 @@ import {
 } from '../../../graphics/displayList';
 import { getGlyphOutline } from '../../../graphics/glyphTransform';
 import { createTranslation, getDeterminant } from '../../../graphics/matrix';
-import { createRectPath, transformPath } from '../../../graphics/path';
-import { readPngInfo } from '../../../images/readPngInfo';
+import { transformPath } from '../../../graphics/path';
+import { findImageOutline } from '../pictures/imageOutlines';
 
 export interface SilhouetteStyle {
   paint: SolidPaint;
@@ -88,11 +87,12 @@ function recolorPath(item: PathItem, { paint, spread }: SilhouetteStyle): PathIt
 }
 
 function recolorImage({ image, transform, opacity }: ImageItem, style: SilhouetteStyle): DisplayItem[] {
-  if (image.mimeType === 'image/png' && readPngInfo(image.bytes).hasTransparency) {
+  const outline = findImageOutline(image);
+  if (!outline) {
     style.onOmittedImage();
     return [];
   }
-  const path = transformPath(transform, createRectPath(UNIT_SQUARE));
+  const path = transformPath(transform, outline);
   return [recolorPath({ type: 'path', path, fill: createSolidPaint(style.paint.color, opacity) }, style)];
 }
 
