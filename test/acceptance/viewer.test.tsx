@@ -1,4 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { Image } from 'react-native';
 import { addDocument } from '../../src/store/storage/addDocument';
 import { buildBmp, buildDib } from '../builders/pictures/bitmaps';
 import { createRectangle } from '../builders/vsdx/diagramSpec';
@@ -200,6 +201,17 @@ describe('a diagram that failed because the app was ended twice', () => {
 });
 
 describe('resume', () => {
+  it('shows the page from the cache before the rasterizer has opened it', async () => {
+    const services = await renderViewer();
+    await expectPageDrawn(services, 0);
+    await restartApp(services);
+    jest.spyOn(services.pageRasterizer, 'openDocument').mockReturnValue(new Promise(() => undefined));
+
+    await openListedDiagram();
+
+    await waitFor(() => expect(screen.getByTestId('viewport-page-0').findAllByType(Image)).toHaveLength(1));
+  });
+
   it('reopens at the same page and zoom after a restart', async () => {
     const services = await renderViewer();
     await swipeToPage('next');

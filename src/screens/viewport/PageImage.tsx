@@ -1,6 +1,7 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { Image, PixelRatio, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import type { PageRasterizer, RasterSource, RequestOptions } from '../../api/rasterizer/PageRasterizer';
+import type { AppServices } from '../../api/AppServices';
+import type { RasterSource, RequestOptions } from '../../api/rasterizer/PageRasterizer';
 import type { PageImageRequest } from '../../api/rasterizer/rasterizePage';
 import type { Size } from '../../utils/graphics/geometry';
 import { useServices } from '../hooks/useServices';
@@ -22,18 +23,18 @@ interface PageImageProps {
   style?: StyleProp<ViewStyle>;
 }
 
-const loaders = new WeakMap<PageRasterizer, ThumbnailLoader>();
+const loaders = new WeakMap<AppServices, ThumbnailLoader>();
 
-function getLoader(pageRasterizer: PageRasterizer): ThumbnailLoader {
-  const loader = loaders.get(pageRasterizer) ?? new ThumbnailLoader(pageRasterizer);
-  loaders.set(pageRasterizer, loader);
+function getLoader(services: AppServices): ThumbnailLoader {
+  const loader = loaders.get(services) ?? new ThumbnailLoader(services);
+  loaders.set(services, loader);
   return loader;
 }
 
 /** A thumbnail of a whole page. It stays blank when the page cannot be drawn. */
 export function PageImage(props: PageImageProps): ReactElement {
   const { source, pageIndex = 0, size, isGrayscale, priority = 'background', keepsPreviousImage, style } = props;
-  const loader = getLoader(useServices().pageRasterizer);
+  const loader = getLoader(useServices());
   const { width, height } = size;
   const maxSizePx = {
     width: PixelRatio.getPixelSizeForLayoutSize(width),
@@ -46,14 +47,14 @@ export function PageImage(props: PageImageProps): ReactElement {
     if (!request) return undefined;
     const controller = new AbortController();
     loader.loadImage({ ...request, signal: controller.signal }).then(
-      ({ uri }) => setResult({ request, uri }),
+      uri => setResult({ request, uri }),
       () => controller.signal.aborted || setResult({ request }),
     );
     return () => controller.abort();
   }, [loader, request]);
 
   const shownResult = result?.request === request || keepsPreviousImage ? result : undefined;
-  const uri = (request && loader.getCachedImage(request)?.uri) ?? shownResult?.uri;
+  const uri = (request && loader.getCachedImage(request)) ?? shownResult?.uri;
   return (
     <View style={[styles.container, { width, height }, style]}>
       {uri !== undefined && (

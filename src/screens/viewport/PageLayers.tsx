@@ -32,11 +32,12 @@ export interface PageLayersProps extends Pick<ViewportProps, 'renderPageOverlay'
 export function PageLayers(props: PageLayersProps): ReactElement {
   const { page, pageIndex, layout, report, isVisible, renderPageOverlay, onPageReady, onError } = props;
   const priority = isVisible ? 'visible' : 'background';
-  const documentPromise = useRasterDocument(page.source, priority);
+  const source = useStableValue(page.source);
+  const documentPromise = useRasterDocument(source, priority);
   const tileProps = {
     documentPromise,
     priority,
-    sourcePageIndex: page.source?.type === 'pdf' ? pageIndex : 0,
+    sourcePageIndex: source?.type === 'pdf' ? pageIndex : 0,
   } as const;
 
   const basePlan = useStableValue(planBaseTile(layout, pageIndex));
@@ -62,6 +63,7 @@ export function PageLayers(props: PageLayersProps): ReactElement {
         <RasterTile
           {...tileProps}
           testID="base-tile"
+          cachedSource={source}
           plan={basePlan}
           onDrawn={() => {
             setIsDrawn(true);

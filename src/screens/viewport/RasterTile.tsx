@@ -1,6 +1,7 @@
 import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
 import { Image, StyleSheet } from 'react-native';
-import type { RasterDocument, RequestOptions } from '../../api/rasterizer/PageRasterizer';
+import type { RasterDocument, RasterSource, RequestOptions } from '../../api/rasterizer/PageRasterizer';
+import { loadPageImage } from '../../store/pages/pageImageCache';
 import type { TilePlan } from '../../utils/viewport/tiles';
 import { useServices } from '../hooks/useServices';
 import { TileFrame } from './TileFrame';
@@ -8,6 +9,8 @@ import { TileFrame } from './TileFrame';
 interface RasterTileProps {
   /** While this or `plan` is undefined, the last image stays. */
   documentPromise?: Promise<RasterDocument>;
+  /** Set for a tile of the whole page, whose images are cached. */
+  cachedSource?: RasterSource;
   sourcePageIndex: number;
   plan?: TilePlan;
   priority: RequestOptions['priority'];
@@ -26,8 +29,9 @@ interface TileImage {
 
 /** Shows a region of a page. A new image loads invisibly, then replaces the previous one in a single update. */
 export function RasterTile(props: RasterTileProps): ReactNode {
-  const { documentPromise, sourcePageIndex, plan, priority, testID, renderOverlay, onDrawn, onError } = props;
-  const { pageRasterizer } = useServices();
+  const { documentPromise, cachedSource, sourcePageIndex, plan, priority, testID, renderOverlay, onDrawn, onError } =
+    props;
+  const { fileSystem, pageRasterizer } = useServices();
   const [images, setImages] = useState<TileImage[]>([]);
   const nextKeyRef = useRef(0);
 
@@ -44,14 +48,16 @@ export function RasterTile(props: RasterTileProps): ReactNode {
     const controller = new AbortController();
     const { signal } = controller;
     const request = { pageIndex: sourcePageIndex, region: plan.region, sizePx: plan.sizePx, signal };
-    documentPromise
-      .then(document => pageRasterizer.rasterizeRegion(document, { ...request, priority: getPriority() }))
-      .then(
-        uri => signal.aborted || addImage(plan, uri),
-        () => signal.aborted || handleError(),
-      );
+    const drawImage = async (): Promise<string> =>
+      pageRasterizer.rasterizeRegion(await documentPromise, { ...request, priority: getPriority() });
+    const imageName = `tile-${plan.sizePx.width}x${plan.sizePx.height}`;
+    const uriPromise = cachedSource ? loadPageImage(fileSystem, cachedSource, imageName, drawImage) : drawImage();
+    uriPromise.then(
+      uri => signal.aborted || addImage(plan, uri),
+      () => signal.aborted || handleError(),
+    );
     return () => controller.abort();
-  }, [pageRasterizer, documentPromise, sourcePageIndex, plan]);
+  }, [fileSystem, pageRasterizer, documentPromise, cachedSource, sourcePageIndex, plan]);
 
   function revealImage(image: TileImage): void {
     setImages(current => (current.includes(image) && !image.isLoaded ? [{ ...image, isLoaded: true }] : current));

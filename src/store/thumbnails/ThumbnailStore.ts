@@ -59,18 +59,25 @@ export class ThumbnailStore {
   getQuery(document: Document): UseQueryOptions<Thumbnail> {
     return {
       queryKey: ['thumbnail', document.id, document.updatedAt],
-      queryFn: ({ signal }) => this.loadThumbnail(document.id, signal),
+      queryFn: ({ signal }) => this.loadThumbnail(document, signal),
       enabled: canOpenDocument(document) && document.pageCount !== null,
       staleTime: 0,
     };
   }
 
-  private async loadThumbnail(documentId: string, signal: AbortSignal): Promise<Thumbnail> {
-    const { database, services } = this.context;
-    const document = await getDocument(database, documentId);
+  private async loadThumbnail(listedDocument: Document, signal: AbortSignal): Promise<Thumbnail> {
+    const listedThumbnail = await this.findCachedThumbnail(listedDocument);
+    if (listedThumbnail) return listedThumbnail;
+    // Making a thumbnail refreshes no list, so the stored row can have one that the listed row lacks.
+    const document = await getDocument(this.context.database, listedDocument.id);
+    const storedThumbnail = await this.findCachedThumbnail(document);
+    return storedThumbnail ?? this.queue.runTask(() => this.createThumbnail(document, signal), signal);
+  }
+
+  private async findCachedThumbnail(document: Document): Promise<Thumbnail | undefined> {
     const thumbnail = getRecordedThumbnail(document);
-    if (thumbnail && (await services.fileSystem.getFileSize(thumbnail.path)) !== undefined) return thumbnail;
-    return this.queue.runTask(() => this.createThumbnail(document, signal), signal);
+    const sizeBytes = thumbnail && (await this.context.services.fileSystem.getFileSize(thumbnail.path));
+    return sizeBytes === undefined ? undefined : thumbnail;
   }
 
   private async createThumbnail(document: Document, signal: AbortSignal): Promise<Thumbnail> {
