@@ -1,7 +1,6 @@
 import sharp from 'sharp';
 import {
   BLUE,
-  BLUE_SVG,
   buildBmp,
   buildColorDib,
   buildDib,
@@ -59,13 +58,6 @@ it.each([1, 200])('gives an opaque bitmap %d pixels wide no alpha channel', asyn
 
   expect((await sharp(bytes).metadata()).hasAlpha).toBe(false);
 });
-
-it.each(['', '\ufeff<?xml version="1.0"?>\n<!-- icon -->\n'])(
-  'enlarges an SVG file that starts with %j',
-  async prolog => {
-    expect(await decodeImage(Buffer.from(prolog + BLUE_SVG))).toMatchObject({ width: 1024, height: 512 });
-  },
-);
 
 it('downscales an image that is larger than a phone can draw', async () => {
   expect(await decodeImage(await createSolidImage('red', 8192, 4).png().toBuffer())).toMatchObject({
@@ -135,7 +127,7 @@ describe('icon', () => {
 describe('bad input', () => {
   it.each([
     ['an empty file', new Uint8Array()],
-    ['an SVG file that declares an entity', Buffer.from(`<!DOCTYPE svg [<!ENTITY a "b">]>${BLUE_SVG}`)],
+    ['a text file', Buffer.from('text')],
     ['a DIB without pixels', buildColorDib([[RED]]).info],
   ])('rejects %s', async (_, bytes) => {
     await expect(decodeImage(bytes)).rejects.toThrow(ImageFormatError);

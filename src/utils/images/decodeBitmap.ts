@@ -23,8 +23,6 @@ export interface BitmapContext {
 const MAX_LONG_SIDE_PX = 4096;
 /** Up to this size, compressing pixels on Hermes is faster than a round trip to the image processor. */
 const MAX_INLINE_PIXELS = 64 * 64;
-/** Lucidchart stores icons as SVG files. This size keeps an icon of one inch sharp in print and at a deep zoom. */
-const SVG_LONG_SIDE_PX = 1024;
 const GIF_SIZE_OFFSET = 6;
 
 export function transcodeImage(
@@ -83,7 +81,7 @@ function convertIcon(bytes: Uint8Array, context: BitmapContext): Promise<Encoded
   return convertDib(readIconDib(imageBytes), context);
 }
 
-/** Converts a bitmap or SVG file to a format that the writers embed. PNG and JPEG data is not decoded. */
+/** Converts a bitmap file of any format to one that the writers embed. PNG and JPEG data is not decoded. */
 export async function decodeBitmap(bytes: Uint8Array, context: BitmapContext): Promise<EncodedImage> {
   switch (detectPictureFormat(bytes)) {
     case 'png':
@@ -97,8 +95,6 @@ export async function decodeBitmap(bytes: Uint8Array, context: BitmapContext): P
       return transcodeImage(bytes, context);
     case 'webp':
       return transcodeImage(bytes, context);
-    case 'svg':
-      return transcodeImage(bytes, context, { maxLongSidePx: SVG_LONG_SIDE_PX });
     case 'bmp':
       return convertDib(await enableAlphaChannel(readBmpFile(bytes), context.timeSlicer), context);
     case 'dib':

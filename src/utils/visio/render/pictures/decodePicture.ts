@@ -4,7 +4,7 @@ import type { Matrix } from '../../../graphics/matrix';
 import type { RenderWarning } from '../../../graphics/RenderWarning';
 import { decodeBitmap, transcodeImage } from '../../../images/decodeBitmap';
 import { detectPictureFormat } from '../../../images/detectPictureFormat';
-import type { EncodedImage } from '../../../images/ImageProcessor';
+import { MAX_EMBEDDED_LONG_SIDE_PX, type EncodedImage } from '../../../images/ImageProcessor';
 import { getPlaybackSize, validateMatrix } from '../../../metafile/coordinates';
 import type { ResolvedCells } from '../../inheritance/ResolvedShape';
 import type { ForeignData } from '../../model/shapeSheet';
@@ -18,6 +18,9 @@ export interface Picture {
   /** Whether other shapes with this picture get the same items. */
   hasSharedItems?: boolean;
 }
+
+/** About 600 dpi. */
+const SVG_PIXELS_PER_POINT = 8;
 
 const previewCache = new PictureCache<Uint8Array>();
 const bitmapCache = new PictureCache<EncodedImage>();
@@ -42,6 +45,15 @@ async function loadBitmap(bytes: Uint8Array, cells: ResolvedCells, context: Rend
   };
 }
 
+/** Lucidchart stores its icons as SVG files. */
+async function rasterizeSvg(bytes: Uint8Array, { width, height }: Size, context: RenderContext): Promise<Uint8Array> {
+  const maxLongSidePx = Math.min(Math.ceil(SVG_PIXELS_PER_POINT * Math.max(width, height)), MAX_EMBEDDED_LONG_SIDE_PX);
+  const image = await bitmapCache.getOrCreate(bytes, `${maxLongSidePx}`, () =>
+    transcodeImage(bytes, context, { maxLongSidePx }),
+  );
+  return image.bytes;
+}
+
 function loadMetafile(bytes: Uint8Array, size: Size, context: RenderContext): Promise<Picture> {
   return metafileCache.getOrCreate(bytes, `${size.width} ${size.height}`, async () => {
     const { playMetafile } = await import('../../../metafile/playMetafile');
@@ -64,6 +76,8 @@ export async function decodePicture(
   const bytes = await context.pictureInterner.internBytes(ownBytes, context.timeSlicer);
   const format = detectPictureFormat(bytes);
   if (format === 'emf' || format === 'wmf') return loadMetafile(bytes, getPlaybackSize(placement), context);
+  if (format === 'svg')
+    return loadBitmap(await rasterizeSvg(bytes, getPlaybackSize(placement), context), cells, context);
   if (format !== undefined || foreignData.type !== 'Ink') return loadBitmap(bytes, cells, context);
   const { decodeInk } = await import('../../../images/ink/decodeInk');
   return { displayList: await decodeInk(bytes, context.timeSlicer), warnings: [] };

@@ -1,4 +1,4 @@
-import { BLUE, buildBlockDib, GREEN, packDib, RED } from '../../../../../test/builders/pictures/bitmaps';
+import { BLUE, BLUE_SVG, buildBlockDib, GREEN, packDib, RED } from '../../../../../test/builders/pictures/bitmaps';
 import { buildInk, buildInkStroke, INK_PEN } from '../../../../../test/builders/pictures/ink';
 import { encodeInt32s } from '../../../../../test/builders/pictures/littleEndian';
 import { createTestContext, listLeafItems, rasterizeItems } from '../../../../../test/builders/pictures/rasterize';
@@ -90,6 +90,14 @@ it('draws the preview of an embedded object', async () => {
   expect(getColor(50, 50)).toBe('#00ff00');
 });
 
+it.each(['', '\ufeff<?xml version="1.0"?>\n<!-- icon -->\n'])('draws an SVG file that starts with %j', async prolog => {
+  expect((await drawPicture(Buffer.from(prolog + BLUE_SVG))).getColor(50, 50)).toBe('#0000ff');
+});
+
+it('rasterizes an SVG file for its size on the page', async () => {
+  expect((await drawPicture(Buffer.from(BLUE_SVG))).leafItems).toMatchObject([{ image: { width: 1024 } }]);
+});
+
 it('draws ink', async () => {
   const { getColor } = await drawPicture(buildInk(INK_PEN, buildInkStroke([0, 100], [0, 100])), { type: 'Ink' });
 
@@ -108,6 +116,7 @@ it.each([
 
 it.each([
   ['an empty picture', new Uint8Array()],
+  ['an SVG file that declares an entity', Buffer.from(`<!DOCTYPE svg [<!ENTITY a "b">]>${BLUE_SVG}`)],
   ['an object without a preview', buildCompoundFile({ Contents: Uint8Array.of(1) })],
 ])('draws %s as its bounding box, with a warning', async (_, bytes) => {
   const { leafItems, warnings } = await drawPicture(bytes);
