@@ -13,7 +13,6 @@ import {
 } from '../../src/utils/images/pixelOperations';
 import { LIMITS } from '../../src/utils/limits';
 import { throwIfAborted } from '../../src/utils/tasks/abort';
-import { nodeStreamCompressor } from './nodeStreamCompressor';
 
 const JPEG_QUALITY = 90;
 
@@ -45,17 +44,13 @@ async function readPixels(bytes: Uint8Array, options: TranscodeOptions): Promise
 export const nodeImageProcessor: ImageProcessor = {
   async transcodeImage(bytes, options) {
     const pixels = await readPixels(bytes, options);
-    if (detectPictureFormat(bytes) !== 'jpeg') return encodePng(pixels, nodeStreamCompressor.compressContent);
+    if (detectPictureFormat(bytes) !== 'jpeg') return encodePng(pixels);
     const { data, width, height } = pixels;
     const image = sharp(data, { raw: { width, height, channels: 4 } }).jpeg({ quality: JPEG_QUALITY });
     return { mimeType: 'image/jpeg', bytes: new Uint8Array(await image.toBuffer()), width, height };
   },
 
   async extractSamples(bytes, options) {
-    return splitImageSamples(
-      await readPixels(bytes, options),
-      nodeStreamCompressor.compressContent,
-      options.isGrayscale,
-    );
+    return splitImageSamples(await readPixels(bytes, options), options.isGrayscale);
   },
 };

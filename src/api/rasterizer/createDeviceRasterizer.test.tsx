@@ -4,6 +4,7 @@ import { MemoryFileSystem } from '../../../dev/fakes/MemoryFileSystem';
 import { EnvironmentError } from '../../utils/errors';
 import { ImageFormatError } from '../../utils/images/ImageFormatError';
 import { AbortError } from '../../utils/tasks/abort';
+import { CHUNK_BYTES } from './bridge/protocol';
 import { REQUEST_TIMEOUT_MS } from './bridge/WebViewConnection';
 import { createDeviceRasterizer } from './createDeviceRasterizer';
 import { UnreadablePdfError, type RequestOptions } from './PageRasterizer';
@@ -297,5 +298,33 @@ describe.each(['transcodeImage', 'extractSamples'])('%s', methodName => {
     await advanceTime();
 
     expect(onError).toHaveBeenCalledWith(expect.any(AbortError));
+  });
+});
+
+describe('a transfer of several chunks', () => {
+  async function startTransfer(signal?: AbortSignal) {
+    const { imageProcessor } = await renderReadyRasterizer();
+    imageProcessor.transcodeImage(new Uint8Array(3 * CHUNK_BYTES), { maxLongSidePx: 1, signal }).catch(jest.fn());
+    await advanceTime();
+  }
+
+  it('frees the chunks in the WebView after a cancellation', async () => {
+    const controller = new AbortController();
+    await startTransfer(controller.signal);
+
+    controller.abort();
+    await answerLastCall();
+
+    expect(getLastMessage().method).toBe('discardChunks');
+  });
+
+  it('starts again in the new WebView after the web process has died', async () => {
+    await startTransfer();
+    await answerLastCall();
+
+    await endWebProcess();
+    await sendHandshake();
+
+    expect(getLastMessage().params.chunkIndex).toBe(1);
   });
 });

@@ -1,4 +1,3 @@
-import { zlibSync } from 'fflate';
 import { ByteReader } from '../binary/ByteReader';
 import type { TimeSlicer } from '../tasks/TimeSlicer';
 import { decodeTransparentDib, type TransparentDib } from './alphaChannel';
@@ -50,9 +49,7 @@ export async function convertDib(dib: TransparentDib, context: BitmapContext): P
   if (dib.compression === DIB_COMPRESSIONS.jpeg) return prepareJpeg(dib.pixelBytes, context);
   if (dib.compression === DIB_COMPRESSIONS.png) return preparePng(dib.pixelBytes, context);
   const { mask, isMaskInverted, hasPremultipliedAlpha, transparentColor } = dib;
-  if (isSmallBitmap(dib) && isSmallBitmap(mask ?? dib)) {
-    return encodePng(decodeTransparentDib(dib), bytes => zlibSync(bytes, { level: 1 }));
-  }
+  if (isSmallBitmap(dib) && isSmallBitmap(mask ?? dib)) return encodePng(decodeTransparentDib(dib));
   return transcodeImage(writeBmpFile(dib), context, {
     transparency: { isMaskInverted, hasPremultipliedAlpha, transparentColor },
     maskBytes: mask && writeBmpFile(mask),

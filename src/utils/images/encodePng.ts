@@ -1,8 +1,9 @@
 import { latin1fromString } from '@exodus/bytes/single-byte.js';
 import crc32 from 'crc-32';
 import { concatBytes } from '../binary/concatBytes';
+import { compressBytes } from '../compressBytes';
 import type { EncodedImage } from './ImageProcessor';
-import { getRgbSamples, isOpaque, type CompressFunction, type RgbaPixels } from './pixelOperations';
+import { getRgbSamples, isOpaque, type RgbaPixels } from './pixelOperations';
 import { PNG_COLOR_TYPES } from './readPngInfo';
 
 const SIGNATURE = '\x89PNG\r\n\x1a\n';
@@ -18,7 +19,7 @@ function encodeChunk(type: string, data: Uint8Array): Uint8Array[] {
 }
 
 /** An opaque image gets no alpha channel, so that a PDF can hold its data unchanged. */
-export async function encodePng(pixels: RgbaPixels, compressBytes: CompressFunction): Promise<EncodedImage> {
+export function encodePng(pixels: RgbaPixels): EncodedImage {
   const { width, height } = pixels;
   const colorType = isOpaque(pixels) ? PNG_COLOR_TYPES.rgb : PNG_COLOR_TYPES.rgba;
   const samples = colorType === PNG_COLOR_TYPES.rgb ? getRgbSamples(pixels) : pixels.data;
@@ -32,7 +33,7 @@ export async function encodePng(pixels: RgbaPixels, compressBytes: CompressFunct
   const bytes = concatBytes([
     latin1fromString(SIGNATURE),
     ...encodeChunk('IHDR', concatBytes(header)),
-    ...encodeChunk('IDAT', await compressBytes(rows)),
+    ...encodeChunk('IDAT', compressBytes(rows)),
     ...encodeChunk('IEND', new Uint8Array()),
   ]);
   return { mimeType: 'image/png', bytes, width, height };

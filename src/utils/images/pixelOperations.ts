@@ -1,4 +1,5 @@
 // The logic that every ImageProcessor implementation shares.
+import { compressBytes } from '../compressBytes';
 import type { Size } from '../graphics/geometry';
 import { getLuma } from '../graphics/luma';
 import type { PictureFormat } from './detectPictureFormat';
@@ -8,9 +9,6 @@ import type { ImageSamples, TranscodeOptions } from './ImageProcessor';
 export interface RgbaPixels extends Size {
   data: Uint8Array | Uint8ClampedArray;
 }
-
-/** Returns a zlib stream. */
-export type CompressFunction = (bytes: Uint8Array<ArrayBuffer>) => Uint8Array | Promise<Uint8Array>;
 
 const OPAQUE_ALPHA = 255;
 
@@ -46,7 +44,7 @@ export function isOpaque({ data }: RgbaPixels): boolean {
   return true;
 }
 
-export function getRgbSamples({ data, width, height }: RgbaPixels): Uint8Array<ArrayBuffer> {
+export function getRgbSamples({ data, width, height }: RgbaPixels): Uint8Array {
   const samples = new Uint8Array(3 * width * height);
   for (let index = 0, offset = 0, endOffset = data.length; offset < endOffset; index += 3, offset += 4) {
     samples[index] = data[offset];
@@ -56,22 +54,18 @@ export function getRgbSamples({ data, width, height }: RgbaPixels): Uint8Array<A
   return samples;
 }
 
-function getChannelSamples({ data, width, height }: RgbaPixels, channelIndex: number): Uint8Array<ArrayBuffer> {
+function getChannelSamples({ data, width, height }: RgbaPixels, channelIndex: number): Uint8Array {
   const samples = new Uint8Array(width * height);
   for (let index = 0; index < samples.length; index++) samples[index] = data[4 * index + channelIndex];
   return samples;
 }
 
 /** With `isGrayscale`, `pixels` must already be gray. */
-export async function splitImageSamples(
-  pixels: RgbaPixels,
-  compressBytes: CompressFunction,
-  isGrayscale?: boolean,
-): Promise<ImageSamples> {
+export function splitImageSamples(pixels: RgbaPixels, isGrayscale?: boolean): ImageSamples {
   return {
     width: pixels.width,
     height: pixels.height,
-    colorBytes: await compressBytes(isGrayscale ? getChannelSamples(pixels, 0) : getRgbSamples(pixels)),
-    alphaBytes: isOpaque(pixels) ? undefined : await compressBytes(getChannelSamples(pixels, 3)),
+    colorBytes: compressBytes(isGrayscale ? getChannelSamples(pixels, 0) : getRgbSamples(pixels)),
+    alphaBytes: isOpaque(pixels) ? undefined : compressBytes(getChannelSamples(pixels, 3)),
   };
 }

@@ -1,6 +1,6 @@
 import { fromBase64, toBase64 } from '@exodus/bytes/base64.js';
 import { concatBytes } from '../../../utils/binary/concatBytes';
-import { throwIfAborted } from '../../../utils/tasks/abort';
+import { AbortError } from '../../../utils/tasks/abort';
 import { CHUNK_BYTES, type BufferName, type ChunkedContent, type WebViewMethods } from './protocol';
 import type { RpcClient } from './RpcEndpoint';
 
@@ -21,7 +21,7 @@ export class ChunkTransfer {
     for (let chunkIndex = 1; chunkIndex < chunkCount; chunkIndex++) {
       const chunk = encodeChunk(chunkIndex * CHUNK_BYTES);
       await this.client.callMethod('writeChunk', { bufferName, chunkIndex, chunk });
-      throwIfAborted(this.signal);
+      await this.stopIfAborted();
     }
     return { bufferName, chunkCount, firstChunk: encodeChunk(0) };
   }
@@ -29,9 +29,15 @@ export class ChunkTransfer {
   async receiveBytes({ bufferName, chunkCount, firstChunk }: ChunkedContent): Promise<Uint8Array> {
     const chunks = [fromBase64(firstChunk)];
     for (let chunkIndex = 1; chunkIndex < chunkCount; chunkIndex++) {
-      throwIfAborted(this.signal);
+      await this.stopIfAborted();
       chunks.push(fromBase64(await this.client.callMethod('readChunk', { bufferName, chunkIndex })));
     }
     return concatBytes(chunks);
+  }
+
+  private async stopIfAborted(): Promise<void> {
+    if (!this.signal?.aborted) return;
+    await this.client.callMethod('discardChunks', null);
+    throw new AbortError();
   }
 }

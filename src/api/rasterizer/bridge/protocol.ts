@@ -58,6 +58,7 @@ export interface WebViewMethods {
   compressContent(params: { content: ChunkedContent; isBase64: boolean }): ChunkedContent;
   writeChunk(params: { bufferName: BufferName; chunkIndex: number; chunk: string }): void;
   readChunk(params: { bufferName: BufferName; chunkIndex: number }): string;
+  discardChunks(params: null): void;
 }
 
 /** The methods that the WebView calls in the app. Bytes are returned as base64. */

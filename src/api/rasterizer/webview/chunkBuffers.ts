@@ -3,17 +3,16 @@ import { toBase64 } from '@exodus/bytes/base64.js';
 import { CHUNK_BYTES, type BufferName, type ChunkedContent, type WebViewMethods } from '../bridge/protocol';
 import type { RpcHandlers } from '../bridge/RpcEndpoint';
 
-const base64ChunksByBufferName = new Map<BufferName, string[]>();
+const chunksByBufferName = new Map<BufferName, string[]>();
 
 function getChunks(bufferName: BufferName): string[] {
-  const chunks = base64ChunksByBufferName.get(bufferName) ?? [];
-  base64ChunksByBufferName.set(bufferName, chunks);
+  const chunks = chunksByBufferName.get(bufferName) ?? [];
+  chunksByBufferName.set(bufferName, chunks);
   return chunks;
 }
 
 /** Returns the text or base64 that the app has sent, and empties its buffer. */
 export function takeContent({ bufferName, chunkCount, firstChunk }: ChunkedContent): string {
-  // A canceled request can have left further chunks.
   return firstChunk + getChunks(bufferName).splice(0).slice(1, chunkCount).join('');
 }
 
@@ -22,18 +21,22 @@ export function storeBytes(bufferName: BufferName, bytes: Uint8Array): ChunkedCo
   const chunks = Array.from({ length: Math.ceil(bytes.length / CHUNK_BYTES) }, (_, index) =>
     toBase64(bytes.subarray(index * CHUNK_BYTES, (index + 1) * CHUNK_BYTES)),
   );
-  base64ChunksByBufferName.set(bufferName, chunks);
+  chunksByBufferName.set(bufferName, chunks);
   return { bufferName, chunkCount: chunks.length, firstChunk: chunks[0] };
 }
 
-export const chunkHandlers: RpcHandlers<Pick<WebViewMethods, 'writeChunk' | 'readChunk'>> = {
+export const chunkHandlers: RpcHandlers<Pick<WebViewMethods, 'writeChunk' | 'readChunk' | 'discardChunks'>> = {
   async writeChunk({ bufferName, chunkIndex, chunk }) {
     getChunks(bufferName)[chunkIndex] = chunk;
   },
 
   async readChunk({ bufferName, chunkIndex }) {
     const chunks = getChunks(bufferName);
-    if (chunkIndex === chunks.length - 1) base64ChunksByBufferName.delete(bufferName);
+    if (chunkIndex === chunks.length - 1) chunksByBufferName.delete(bufferName);
     return chunks[chunkIndex];
+  },
+
+  async discardChunks() {
+    chunksByBufferName.clear();
   },
 };

@@ -9,7 +9,6 @@ import type { ImageRequest, WebViewMethods } from '../bridge/protocol';
 import type { RpcHandlers } from '../bridge/RpcEndpoint';
 import { editPixels, encodeCanvas, loadImage, readPixels, withCanvas } from './canvas';
 import { storeBytes, takeContent } from './chunkBuffers';
-import { compressBytes } from './compression';
 
 const JPEG_QUALITY = 0.9;
 
@@ -33,7 +32,7 @@ function decodeImage(request: ImageRequest): Promise<HTMLImageElement | ImageBit
 /** Draws the image upright and downscaled, with its colors adjusted. */
 async function withDrawnImage<Result>(
   request: ImageRequest,
-  readCanvas: (context: CanvasRenderingContext2D) => Result | Promise<Result>,
+  readCanvas: (context: CanvasRenderingContext2D) => Result,
 ): Promise<Result> {
   const image = await decodeImage(request);
   const { width, height } = image;
@@ -58,14 +57,14 @@ function encodeJpeg(context: CanvasRenderingContext2D): EncodedImage {
 export const imageHandlers: RpcHandlers<Pick<WebViewMethods, 'transcodeImage' | 'extractSamples'>> = {
   async transcodeImage(request) {
     const { bytes, ...fields } = await withDrawnImage(request, context =>
-      request.format === 'jpeg' ? encodeJpeg(context) : encodePng(readPixels(context), compressBytes),
+      request.format === 'jpeg' ? encodeJpeg(context) : encodePng(readPixels(context)),
     );
     return { ...fields, image: storeBytes('image', bytes) };
   },
 
   async extractSamples(request) {
     const { colorBytes, alphaBytes, ...size } = await withDrawnImage(request, context =>
-      splitImageSamples(readPixels(context), compressBytes, request.isGrayscale),
+      splitImageSamples(readPixels(context), request.isGrayscale),
     );
     return { ...size, color: storeBytes('color', colorBytes), alpha: alphaBytes && storeBytes('alpha', alphaBytes) };
   },

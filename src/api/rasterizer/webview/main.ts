@@ -1,7 +1,7 @@
 import type { AppMethods, WebViewMethods } from '../bridge/protocol';
 import { RpcEndpoint, type RpcHandlers } from '../bridge/RpcEndpoint';
 import { chunkHandlers } from './chunkBuffers';
-import { compressionHandlers } from './compression';
+import { compressionHandlers } from './compressionHandlers';
 import { DocumentCache } from './DocumentCache';
 import { imageHandlers } from './imageHandlers';
 import { rasterizeRegion } from './rasterizeRegion';
