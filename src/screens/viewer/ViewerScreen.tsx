@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import { useState, type ReactElement } from 'react';
+import { startTransition, useState, type ReactElement } from 'react';
 import { getViewPositionQuery } from '../../store/viewState/viewPosition';
 import { useAppStore } from '../hooks/useAppStore';
 import { useBackgroundRenderingPause } from '../hooks/useBackgroundRenderingPause';
@@ -16,6 +16,8 @@ export function ViewerScreen({ route }: RootScreenProps<'Viewer'>): ReactElement
   const initialTarget = storedPosition && searchText === undefined ? storedPosition : FIRST_PAGE_TARGET;
   const [isFirstPageReady, setIsFirstPageReady] = useState(false);
   useBackgroundRenderingPause(!isFirstPageReady);
+  // As a transition, this render does not hold back the one that reveals the page's image.
+  const handlePageReady = (): void => startTransition(() => setIsFirstPageReady(true));
   return (
     <DiagramLoader documentId={documentId}>
       {diagram =>
@@ -25,7 +27,7 @@ export function ViewerScreen({ route }: RootScreenProps<'Viewer'>): ReactElement
             initialTarget={initialTarget}
             searchText={searchText}
             isFirstPageReady={isFirstPageReady}
-            onPageReady={() => setIsFirstPageReady(true)}
+            onPageReady={handlePageReady}
           />
         )
       }
