@@ -31,3 +31,15 @@ export class LimitExceededError extends Error {
 export function enforceLimit(limitName: LimitName, value: number): void {
   if (value > LIMITS[limitName]) throw new LimitExceededError(limitName, value);
 }
+
+/** Applies a limit to a running total. */
+export class LimitCounter {
+  private total = 0;
+
+  constructor(private readonly limitName: LimitName) {}
+
+  add(amount: number): void {
+    this.total += amount;
+    enforceLimit(this.limitName, this.total);
+  }
+}

@@ -4,8 +4,8 @@ import { readDocument } from '../../../src/utils/visio/readDocument';
 import { ChunkType } from '../../../src/utils/visio/vsd/chunkTypes';
 import { testTimeSlicer } from '../../builders/testTimeSlicer';
 import { buildVsd } from '../../builders/vsd/buildVsd';
-import { testEnvironment } from '../../builders/vsdx/openTestDiagram';
-import { defineEditedXml } from './fileBuilders';
+import { openTestDiagram, testEnvironment } from '../../builders/vsdx/openTestDiagram';
+import { createList, defineEditedXml } from './fileBuilders';
 
 const LARGE_ELEMENT_COUNT = 0.6 * LIMITS.elementCount;
 const BYTES_PER_TAB_CELL = 5.5;
@@ -52,6 +52,15 @@ it('reads a shape list of a .vdx once, however often the file refers to it', asy
   const { pages } = await readDocument(vdx(), 'vdx', testTimeSlicer);
 
   expect((await pages[0].loadContents(testTimeSlicer)).shapes).toHaveLength(1);
+});
+
+it('refuses to index many instances of a master with a long name', async () => {
+  const diagram = await openTestDiagram({
+    masters: [{ id: 1, name: 'a'.repeat(100_000), shapes: [{}] }],
+    pages: [{ shapes: createList(100, () => ({ masterId: 1 })) }],
+  });
+
+  await expect(diagram.indexPage(0)).rejects.toMatchObject({ limitName: 'elementCount' });
 });
 
 describe('a .vsdx with too many comments', () => {

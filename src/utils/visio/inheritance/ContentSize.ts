@@ -4,6 +4,7 @@ import type { Row, Shape, TextToken } from '../model/shapeSheet';
 /** How much a list of shapes holds, with its subshapes and with all that it inherits from masters. */
 export interface ContentSize {
   shapeCount: number;
+  /** A polyline counts as one row for each point. */
   geometryRowCount: number;
   /** The other sections and rows. A row of shape data counts once more for every `CHARACTERS_PER_ROW`. */
   otherRowCount: number;
@@ -20,7 +21,7 @@ export interface SheetSize extends Pick<ContentSize, 'geometryRowCount' | 'other
 
 // Measured on Hermes: a drawn shape takes 4 KB, and a row, a drawn character or 16 indexed ones up to 500 bytes.
 const ELEMENTS_PER_SHAPE = 10;
-const CHARACTERS_PER_ROW = 16;
+export const CHARACTERS_PER_ROW = 16;
 // User rows are only searched by name.
 const USER_ROW_WEIGHT = 0.05;
 
@@ -35,7 +36,7 @@ export function measureSheet({ sections }: Shape, masterSize: SheetSize | undefi
   let fieldLength = 0;
   for (let index = 0; index < sections.length; index++) {
     const { name, rows } = sections[index];
-    if (name === 'Geometry') geometryRowCount += rows.length;
+    if (name === 'Geometry') geometryRowCount += countGeometryRows(rows);
     else otherRowCount += name === 'User' ? rows.length * USER_ROW_WEIGHT : rows.length;
     if (name === 'Property') otherRowCount += sumTextLengths(rows, PROPERTY_CELL_NAMES) / CHARACTERS_PER_ROW;
     if (name === 'Hyperlink') otherRowCount += sumTextLengths(rows, HYPERLINK_CELL_NAMES) / CHARACTERS_PER_ROW;
@@ -90,6 +91,17 @@ export function enforceContentLimits(size: ContentSize): void {
     'elementCount',
     Math.round(shapeCount * ELEMENTS_PER_SHAPE + geometryRowCount + otherRowCount + characterCount),
   );
+}
+
+function countGeometryRows(rows: readonly Row[]): number {
+  let rowCount = rows.length;
+  for (let index = 0; index < rows.length; index++) {
+    if (rows[index].type !== 'PolylineTo') continue;
+    // The arguments of `POLYLINE` are two types, then x and y for each point.
+    const argumentCount = String(rows[index].cells.get('A')?.value).split(',').length;
+    rowCount += Math.floor((argumentCount - 1) / 2);
+  }
+  return rowCount;
 }
 
 function sumTextLengths(rows: readonly Row[], cellNames: readonly string[]): number {

@@ -1,4 +1,6 @@
+import type { LimitCounter } from '../../limits';
 import type { TimeSlicer } from '../../tasks/TimeSlicer';
+import { CHARACTERS_PER_ROW } from '../inheritance/ContentSize';
 import type { ResolvedShape } from '../inheritance/ResolvedShape';
 import type { Page } from '../model/VisioDocument';
 import type { Layer } from '../render/layers';
@@ -29,6 +31,7 @@ export interface InspectionContext {
   foregroundPages: readonly Page[];
   layers: readonly Layer[];
   referencedShapeIds: ReadonlySet<number | undefined>;
+  elementCounter: LimitCounter;
   timeSlicer: TimeSlicer;
 }
 
@@ -52,6 +55,7 @@ export async function inspectShapes(
       isDataGraphic,
       children: [],
     };
+    context.elementCounter.add(Math.floor(countIndexedCharacters(inspectedShape) / CHARACTERS_PER_ROW));
     if (shape.children.length > 0)
       inspectedShape.children = await inspectShapes(shape.children, inspectedShape, context);
     inspectedShapes.push(inspectedShape);
@@ -64,6 +68,15 @@ export function flattenShape(root: InspectedShape, shapes: InspectedShape[] = []
   shapes.push(root);
   for (const child of root.children) flattenShape(child, shapes);
   return shapes;
+}
+
+/** Names and formatted values are copied into the index for each instance of a master. */
+function countIndexedCharacters({ shape, text, data, links }: InspectedShape): number {
+  let characterCount = text.length;
+  for (const name of [shape.name, shape.masterName, shape.masterUniversalName]) characterCount += name?.length ?? 0;
+  for (const { label, value } of data) characterCount += label.length + value.length;
+  for (const { label } of links) characterCount += label.length;
+  return characterCount;
 }
 
 function isTextShown(shape: ResolvedShape): boolean {

@@ -17,7 +17,7 @@ export function connectObjects(objects: readonly PageObject[], connections: read
       if (!target) continue;
       addNeighbor(source, target);
       // A shape can also be glued straight to another, as a door is to its wall.
-      if (!source.isLine || others.includes(target)) addNeighbor(target, source);
+      if (!source.isLine || others.has(target)) addNeighbor(target, source);
     }
     if (source.isLine && begin && end) {
       addNeighbor(begin, end, source.text || undefined);
@@ -29,7 +29,7 @@ export function connectObjects(objects: readonly PageObject[], connections: read
 interface GlueTargets {
   begin?: PageObject;
   end?: PageObject;
-  others: PageObject[];
+  others: Set<PageObject>;
 }
 
 function groupTargetsBySource(
@@ -42,11 +42,11 @@ function groupTargetsBySource(
     const source = objectsByShapeId.get(fromShapeId);
     const target = objectsByShapeId.get(toShapeId);
     if (!source || !target) continue;
-    const targets = targetsBySource.get(source) ?? { others: [] };
+    const targets = targetsBySource.get(source) ?? { others: new Set() };
     targetsBySource.set(source, targets);
     if (fromCellName.startsWith('Begin') && !targets.begin) targets.begin = target;
     else if (fromCellName.startsWith('End') && !targets.end) targets.end = target;
-    else targets.others.push(target);
+    else targets.others.add(target);
   }
   return targetsBySource;
 }

@@ -1,3 +1,4 @@
+import { LimitCounter } from '../../limits';
 import type { TimeSlicer } from '../../tasks/TimeSlicer';
 import type { DocumentResolver } from '../inheritance/DocumentResolver';
 import { getForegroundPages, type Page } from '../model/VisioDocument';
@@ -26,13 +27,14 @@ export async function indexPage(
   const { shapes: foregroundShapes } = await resolver.resolvePage(page, timeSlicer);
   const overviewTransform = await getOverviewTransform(page, foregroundShapes, timeSlicer);
   const index: PageIndex = { layers: [], objects: [], overviewTransform };
+  const elementCounter = new LimitCounter('elementCount');
 
   async function addStackedPage({ page: stackedPage, placement }: StackedPage): Promise<void> {
     const isForeground = stackedPage === page;
     const { pageSheet, shapes, connections } = await resolver.resolvePage(stackedPage, timeSlicer);
     const gluedShapeIds = connections.flatMap(({ fromShapeId, toShapeId }) => [fromShapeId, toShapeId]);
     const referencedShapeIds = new Set(isForeground ? gluedShapeIds.concat(commentedShapeIds) : []);
-    const context = { ...pageContext, layers: getLayers(pageSheet), referencedShapeIds, timeSlicer };
+    const context = { ...pageContext, layers: getLayers(pageSheet), referencedShapeIds, elementCounter, timeSlicer };
     const usedLayers = new Set<Layer>();
     for (const root of await inspectShapes(shapes, { placement, isDataGraphic: false }, context)) {
       for (const member of flattenShape(root)) for (const layer of member.placement.layers) usedLayers.add(layer);

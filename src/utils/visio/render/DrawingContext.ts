@@ -1,4 +1,5 @@
 import type { Rect } from '../../graphics/geometry';
+import type { LimitCounter } from '../../limits';
 import type { ResolvedSheet } from '../inheritance/ResolvedShape';
 import type { HatchCache } from './fills/HatchCache';
 import type { Layer, VisibilityOptions } from './layers';
@@ -12,7 +13,7 @@ export interface DrawingContext extends RenderContext {
   visibility: VisibilityOptions;
   hatchCache: HatchCache;
   /** Covers the foreground page and its backgrounds. One row or one line pattern can draw thousands of segments. */
-  drawnTotals: { segmentCount: number };
+  segmentCounter: LimitCounter;
   /** Undefined while a pattern master is drawn, because patterns do not nest. */
   patternLibrary?: PatternLibrary;
   /** Set on a background page under the `white` option: a fill that covers this rectangle is omitted. */

@@ -1,4 +1,5 @@
 import type { DisplayItem } from '../../graphics/displayList';
+import { LimitCounter } from '../../limits';
 import { throwIfAborted } from '../../tasks/abort';
 import { TimeSlicer } from '../../tasks/TimeSlicer';
 import type { EngineEnvironment, PageDrawing, RenderOptions } from '../Diagram';
@@ -37,7 +38,8 @@ export async function buildDisplayList(
     addWarning: warning => warningList.addWarning(warning),
     visibility: { target: options.target },
     hatchCache: new HatchCache(),
-    drawnTotals: { segmentCount: 0 },
+    segmentCounter: new LimitCounter('segmentsPerPage'),
+    characterCounter: new LimitCounter('charactersPerPage'),
   };
   const patternLibrary = new PatternLibrary(resolver, context, (drawing, drawingToPattern) =>
     renderDrawing(drawing, createRootPlacement(drawingToPattern), context),

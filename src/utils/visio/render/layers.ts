@@ -33,8 +33,8 @@ export function getLayers(pageSheet: ResolvedSheet): Layer[] {
 export function getMemberLayers(shape: ResolvedCells, layers: readonly Layer[]): Layer[] {
   const membership = layers.length > 0 ? shape.getString('LayerMember') : undefined;
   if (!membership) return [];
-  const layerIds = membership.split(';').map(id => parseInt(id, 10));
-  return layers.filter(layer => layerIds.includes(layer.id));
+  const layerIds = new Set(membership.split(';').map(id => parseInt(id, 10)));
+  return layers.filter(layer => layerIds.has(layer.id));
 }
 
 /** A shape is shown if it is on no layer, or if one of its layers is shown. */

@@ -1,6 +1,5 @@
 import { countSegments } from '../../graphics/countSegments';
 import type { DisplayItem } from '../../graphics/displayList';
-import { enforceLimit } from '../../limits';
 import type { ResolvedShape } from '../inheritance/ResolvedShape';
 import type { DrawingContext } from './DrawingContext';
 import { composeShape } from './effects/composeShape';
@@ -29,8 +28,7 @@ export async function renderShapes(
     const shapeItems: ShapeItems = hasContent
       ? await renderShapeContent(shape, placement, getGroupBox, context)
       : { graphics: [], text: [], members: [] };
-    context.drawnTotals.segmentCount += countSegments(shapeItems.graphics);
-    enforceLimit('segmentsPerPage', context.drawnTotals.segmentCount);
+    context.segmentCounter.add(countSegments(shapeItems.graphics));
     if (shape.children.length > 0) {
       const outerGroupBox = shape.getBoolean('UseGroupGradient') ? getGroupBox : undefined;
       const getMemberGroupBox = outerGroupBox ?? createGroupBoxProvider(shape, shapeToPage);

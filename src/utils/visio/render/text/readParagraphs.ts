@@ -1,3 +1,4 @@
+import type { LimitCounter } from '../../../limits';
 import type { Paragraph, TextSpan } from '../../../text/richText';
 import { composeCharacters } from '../../../text/substitution/clusters';
 import type { ResolvedShape } from '../../inheritance/ResolvedShape';
@@ -7,11 +8,12 @@ import { readParagraphStyle } from './paragraphFormat';
 import type { TextRun } from './shapeText';
 import { splitByScript } from './splitByScript';
 
-/** Applies the shape's Character, Paragraph and Tabs rows to its text. */
+/** Applies the shape's Character, Paragraph and Tabs rows to its text. Bullets and tab stops count as characters. */
 export function readParagraphs(
   shape: ResolvedShape,
   runs: readonly TextRun[],
   sharedStyle: SharedTextStyle,
+  characterCounter: LimitCounter,
 ): Paragraph[] {
   return splitParagraphs(runs).map(paragraphRuns => {
     const spans: TextSpan[] = [];
@@ -26,10 +28,9 @@ export function readParagraphs(
       if (isLastRun && spans[spans.length - 1].style !== style) spans.push({ text: '', style });
       text += run.text;
     }
-    return {
-      spans,
-      style: readParagraphStyle(shape, paragraphRuns[0].rowIndexes, spans[0].style, text.includes('\t')),
-    };
+    const paragraphStyle = readParagraphStyle(shape, paragraphRuns[0].rowIndexes, spans[0].style, text.includes('\t'));
+    characterCounter.add((paragraphStyle.bullet?.text.length ?? 0) + paragraphStyle.tabStops.length);
+    return { spans, style: paragraphStyle };
   });
 }
 

@@ -27,9 +27,10 @@ export async function renderShapeText(
 ): Promise<DisplayItem[]> {
   if (shape.getBoolean('HideText')) return [];
   const runs = getTextRuns(shape, context.page);
+  for (const run of runs) context.characterCounter.add(run.text.length);
   if (runs.every(run => run.text.trim() === '')) return [];
   const { blockToPage, textArea, isVertical } = readTextBlock(shape, shapeToPage, isFlippedY);
-  const paragraphs = readParagraphs(shape, runs, { color: layerColor, isVertical });
+  const paragraphs = readParagraphs(shape, runs, { color: layerColor, isVertical }, context.characterCounter);
   const layout = await layoutTextBlock(paragraphs, textArea, !isVertical && isSizedToText(shape), context);
   for (const warning of layout.warnings) context.addWarning({ ...warning, shapeId: shape.id });
   const alignmentFactor = VERTICAL_ALIGNMENT_FACTORS[shape.getNumber('VerticalAlign', 1)] ?? 0.5;
