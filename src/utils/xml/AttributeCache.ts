@@ -1,7 +1,10 @@
 import { decodeText } from './decodeText';
 import type { XmlAttributes } from './ElementReader';
+import { XmlSyntaxError } from './XmlSyntaxError';
 
 const MAX_TAG_COUNT = 10_000;
+/** easysax accepts a missing quote or `>`, and then reads the elements that follow as part of the tag. */
+const START_TAG_PATTERN = /^<[^\s<]+(?:\s(?:\s*[^\s<"'=]+\s*=\s*(?:"[^"]*"|'[^']*'))*)?\s*\/?>$/;
 
 /** Three quarters of a drawing's tags repeat an earlier one. They share its attributes, which saves time and memory. */
 export class AttributeCache {
@@ -12,6 +15,9 @@ export class AttributeCache {
     const cachedAttributes = this.attributesByTagText.get(tagText);
     if (cachedAttributes) return cachedAttributes;
 
+    if (!START_TAG_PATTERN.test(tagText)) {
+      throw new XmlSyntaxError(`start tag of length ${tagText.length} is not well-formed`);
+    }
     const parsedAttributes = parseAttributes();
     const attributes = parsedAttributes === true ? {} : parsedAttributes;
     if (tagText.includes('&') || tagText.includes('\r')) {

@@ -72,6 +72,24 @@ it.each(['', 'plain text', '<?xml version="1.0"?>', '<a><b></a>', '<a><b c="1', 
   await expect(parseXml(xml, {})).rejects.toThrow(XmlSyntaxError);
 });
 
+it.each([
+  ['a closing quote', '<b c="1/><b c="2" d="3"/>'],
+  ['both quotes', "<b c=1/><b c='2'/>"],
+  ['its end', '<b c="1" <b c="2"/>'],
+  ['an equals sign', '<b c"1" d="2"/>'],
+])('rejects a start tag that lacks %s', async (_, content) => {
+  await expect(parseXmlTree(`<a>${content}</a>`)).rejects.toThrow(XmlSyntaxError);
+});
+
+it('reads a long comment in a number of chunks that grows with the logarithm of its length', async () => {
+  const timeSlicer = new TimeSlicer(async () => {});
+  const chunkEndSpy = jest.spyOn(timeSlicer, 'isSliceExpired');
+
+  await parseXml(`<a><!--${'<b/>'.repeat(1_000_000)}--></a>`, {}, timeSlicer);
+
+  expect(chunkEndSpy.mock.calls.length).toBeLessThan(10);
+});
+
 it('stops when the signal is aborted', async () => {
   const timeSlicer = new TimeSlicer(async () => {}, AbortSignal.abort());
 

@@ -8,32 +8,35 @@ import { XmlSyntaxError } from './XmlSyntaxError';
 /** About 3 ms of parsing on Hermes. */
 const CHUNK_LENGTH = 32 * 1024;
 
+interface ParseProgress {
+  elementCount: number;
+}
+
 /**
  * Parses `xml`, and passes its root element to `documentReader.readChild`. Entities that a DTD declares are never
  * expanded. When this rejects with `XmlSyntaxError`, the readers have received everything before the error.
  */
 export async function parseXml(xml: string, documentReader: ElementReader, timeSlicer?: TimeSlicer): Promise<void> {
-  let hasRootElement = false;
-  const parser = createParser({
-    readChild(name, getAttributes) {
-      hasRootElement = true;
-      return documentReader.readChild?.(name, getAttributes);
-    },
-  });
+  const progress: ParseProgress = { elementCount: 0 };
+  const parser = createParser(documentReader, progress);
+  let chunkLength = CHUNK_LENGTH;
   let startIndex = 0;
   while (startIndex < xml.length) {
     // A chunk ends before a tag, because the parser searches an unfinished text again with every chunk.
-    const nextTagIndex = xml.indexOf('<', startIndex + CHUNK_LENGTH);
+    const nextTagIndex = xml.indexOf('<', startIndex + chunkLength);
     const endIndex = nextTagIndex === -1 ? xml.length : nextTagIndex;
+    const previousElementCount = progress.elementCount;
     parser.write(xml.slice(startIndex, endIndex));
+    // It also searches an unfinished comment, CDATA section or tag again. Doubling keeps the total time linear.
+    chunkLength = progress.elementCount > previousElementCount ? CHUNK_LENGTH : 2 * chunkLength;
     startIndex = endIndex;
     if (timeSlicer?.isSliceExpired()) await timeSlicer.startNextSlice();
   }
   parser.end();
-  if (!hasRootElement) throw new XmlSyntaxError('XML has no root element');
+  if (progress.elementCount === 0) throw new XmlSyntaxError('XML has no root element');
 }
 
-function createParser(documentReader: ElementReader): Parser {
+function createParser(documentReader: ElementReader, progress: ParseProgress): Parser {
   const parser = new Parser({ autoEntity: false });
   const ancestorReaders: ElementReader[] = [];
   let reader = documentReader;
@@ -45,6 +48,7 @@ function createParser(documentReader: ElementReader): Parser {
   const getAttributes = (): XmlAttributes => attributeCache.getAttributes(getTagText(), parseAttributes);
 
   parser.on('startNode', (qualifiedName, parseTagAttributes, _isEmptyElement, getStartTagText) => {
+    progress.elementCount++;
     parseAttributes = parseTagAttributes;
     getTagText = getStartTagText;
     const childReader = skippedDepth === 0 && reader.readChild?.(getLocalName(qualifiedName), getAttributes);
