@@ -194,6 +194,12 @@ describe('a path that is filled and then stroked', () => {
     expect(leafItems).toMatchObject([{ fill: { color: 0xff0000 }, stroke: { paint: { color: 0x0000ff } } }]);
   });
 
+  it('keeps the first stroke under a second one', async () => {
+    const { leafItems } = await drawRecords(FILL, STROKE, emfPlus.strokeLastPath(OPAQUE_RED, 1));
+
+    expect(leafItems.map(item => item.stroke.paint.color)).toEqual([0x0000ff, 0xff0000]);
+  });
+
   it.each([
     ['another drawing', emfPlus.fillRect(OPAQUE_RED)],
     ['a transform', emfPlus.setWorldTransform(1, 0, 0, 1, 5, 5)],

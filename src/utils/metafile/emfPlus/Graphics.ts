@@ -134,8 +134,9 @@ export class Graphics {
   /** GDI+ has no call that both fills and strokes. One item for the two calls has its path written once. */
   private findPrecedingFill(worldPath: Path): PathItem | undefined {
     const { lastFill, state, playback } = this;
-    const isSamePath = lastFill?.worldPath === worldPath && lastFill.state === state;
-    return isSamePath && lastFill.operationCount === playback.operations.length ? lastFill.item : undefined;
+    if (lastFill?.worldPath !== worldPath || lastFill.state !== state) return undefined;
+    const isLastDrawing = lastFill.operationCount === playback.operations.length && !lastFill.item.stroke;
+    return isLastDrawing ? lastFill.item : undefined;
   }
 
   private getLineWidth({ width, unit }: Pen, transform: Matrix): number {
