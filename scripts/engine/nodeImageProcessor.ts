@@ -1,6 +1,6 @@
 import sharp, { type Sharp } from 'sharp';
 import { getErrorMessage } from '../../src/utils/errors';
-import { decodePixels } from '../../src/utils/images/decodePixels';
+import { canDecodePixels, decodePixels } from '../../src/utils/images/decodePixels';
 import { detectPictureFormat } from '../../src/utils/images/detectPictureFormat';
 import { encodePng } from '../../src/utils/images/encodePng';
 import { ImageFormatError } from '../../src/utils/images/ImageFormatError';
@@ -17,9 +17,7 @@ import { throwIfAborted } from '../../src/utils/tasks/abort';
 const JPEG_QUALITY = 90;
 
 function openImage(bytes: Uint8Array, options: TranscodeOptions): Sharp {
-  const format = detectPictureFormat(bytes);
-  // sharp has no BMP decoder, and its TIFF decoder would hide the faults of the app's.
-  if (format !== 'bmp' && format !== 'tiff') {
+  if (!canDecodePixels(detectPictureFormat(bytes))) {
     return sharp(bytes, { autoOrient: true, failOn: 'error', limitInputPixels: LIMITS.imagePixels });
   }
   const { data, width, height } = decodePixels(bytes, options);

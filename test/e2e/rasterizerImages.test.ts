@@ -139,6 +139,27 @@ it.each([
   expect(await decodeColors(result.bytes)).toEqual(['#ff0000ff', '#00000000']);
 });
 
+it('decodes a BMP file whose last row has no padding', async () => {
+  const result = await processImage('transcodeImage', buildBmp(buildColorDib([[RED], [BLUE]])).slice(0, -1));
+
+  expect(await decodeColors(result.bytes)).toEqual(['#ff0000ff', '#0000ffff']);
+});
+
+it.each([
+  ['a BMP file that lacks a row', buildBmp(buildColorDib([[RED], [BLUE]])).slice(0, -4)],
+  ['an SVG file of size 0', Buffer.from(BLUE_SVG.replace('<svg', '<svg width="0" height="0"'))],
+])('rejects %s', async (_, bytes) => {
+  await expect(processImage('transcodeImage', bytes)).rejects.toMatchObject({ name: 'ImageFormatError' });
+});
+
+it('runs no script of an SVG file', async () => {
+  const script = "<script>document.querySelector('path').remove()</script>";
+
+  const result = await processImage('transcodeImage', Buffer.from(BLUE_SVG.replace('</svg>', `${script}</svg>`)));
+
+  expect((await decodeImage(result.bytes)).getPixel(0, 0)).toEqual([0, 0, 255, 255]);
+});
+
 it('draws an SVG file at the requested size', async () => {
   const image = await decodeImage((await processImage('transcodeImage', Buffer.from(BLUE_SVG))).bytes);
 

@@ -1,22 +1,18 @@
 import { ByteReader } from '../binary/ByteReader';
-import type { TimeSlicer } from '../tasks/TimeSlicer';
 import { decodeTransparentDib, type TransparentDib } from './alphaChannel';
+import type { BitmapContext } from './BitmapContext';
 import { detectPictureFormat } from './detectPictureFormat';
 import { DIB_COMPRESSIONS, enableAlphaChannel, readBmpFile, readDib, type Dib } from './dib';
 import { encodePng } from './encodePng';
 import { ImageFormatError } from './ImageFormatError';
-import type { EncodedImage, ImageProcessor, TranscodeOptions } from './ImageProcessor';
+import type { EncodedImage, TranscodeOptions } from './ImageProcessor';
 import { readJpegInfo, removeJpegExif } from './jpegSegments';
+import { processPicture } from './processPicture';
 import { findLargestIconImage, readIconDib } from './readIcon';
 import { readPngInfo } from './readPngInfo';
 import { TiffDirectory } from './TiffDirectory';
 import { validateImageSize } from './validateImageSize';
 import { writeBmpFile } from './writeBmpFile';
-
-export interface BitmapContext {
-  imageProcessor: ImageProcessor;
-  timeSlicer: TimeSlicer;
-}
 
 /** A square of this size is the largest canvas that iOS allows. */
 const MAX_LONG_SIDE_PX = 4096;
@@ -26,14 +22,11 @@ const GIF_SIZE_OFFSET = 6;
 
 export function transcodeImage(
   bytes: Uint8Array,
-  { imageProcessor, timeSlicer }: BitmapContext,
-  options?: Partial<TranscodeOptions>,
+  context: BitmapContext,
+  overrides?: Partial<TranscodeOptions>,
 ): Promise<EncodedImage> {
-  return imageProcessor.transcodeImage(bytes, {
-    maxLongSidePx: MAX_LONG_SIDE_PX,
-    signal: timeSlicer.signal,
-    ...options,
-  });
+  const options = { maxLongSidePx: MAX_LONG_SIDE_PX, signal: context.timeSlicer.signal, ...overrides };
+  return processPicture(context, () => context.imageProcessor.transcodeImage(bytes, options));
 }
 
 async function limitImageSize(image: EncodedImage, context: BitmapContext): Promise<EncodedImage> {

@@ -4,7 +4,7 @@ import type { DisplayItem, DisplayList } from '../graphics/displayList';
 import type { Rect, Size } from '../graphics/geometry';
 import type { Matrix } from '../graphics/matrix';
 import type { RenderWarning } from '../graphics/RenderWarning';
-import type { BitmapContext } from '../images/decodeBitmap';
+import type { BitmapContext } from '../images/BitmapContext';
 import type { Dib } from '../images/dib';
 import { ImageFormatError } from '../images/ImageFormatError';
 import { enforceLimit } from '../limits';

@@ -1,5 +1,5 @@
 import { fromBase64 } from '@exodus/bytes/base64.js';
-import { decodePixels } from '../../../utils/images/decodePixels';
+import { canDecodePixels, decodePixels } from '../../../utils/images/decodePixels';
 import { encodePng } from '../../../utils/images/encodePng';
 import { ImageFormatError } from '../../../utils/images/ImageFormatError';
 import type { EncodedImage } from '../../../utils/images/ImageProcessor';
@@ -12,18 +12,11 @@ import { storeBytes, takeContent } from './chunkBuffers';
 
 const JPEG_QUALITY = 0.9;
 
-/** Chromium has no TIFF decoder, and transparency needs the exact pixels, which a canvas does not keep. */
-function canBrowserDecode({ format, mask, transparency = {} }: ImageRequest): boolean {
-  return (
-    format !== 'tiff' && !mask && !transparency.hasPremultipliedAlpha && transparency.transparentColor === undefined
-  );
-}
-
 /** The browser detects a bitmap's format and applies its orientation. An SVG image runs no script and loads no file. */
 function decodeImage(request: ImageRequest): Promise<HTMLImageElement | ImageBitmap> {
   const base64 = takeContent(request.image);
   const mimeType = request.format === 'svg' ? 'image/svg+xml' : 'application/octet-stream';
-  if (canBrowserDecode(request)) return loadImage(`data:${mimeType};base64,${base64}`);
+  if (!canDecodePixels(request.format)) return loadImage(`data:${mimeType};base64,${base64}`);
   const maskBytes = request.mask && fromBase64(takeContent(request.mask));
   const { data, width, height } = decodePixels(fromBase64(base64), { ...request, maskBytes });
   return createImageBitmap(new ImageData(new Uint8ClampedArray(data.buffer as ArrayBuffer), width, height));
@@ -36,8 +29,8 @@ async function withDrawnImage<Result>(
 ): Promise<Result> {
   const image = await decodeImage(request);
   const { width, height } = image;
-  if (width * height > LIMITS.imagePixels) {
-    throw new ImageFormatError(`image size ${width} x ${height} exceeds the limit of ${LIMITS.imagePixels} pixels`);
+  if (width * height === 0 || width * height > LIMITS.imagePixels) {
+    throw new ImageFormatError(`image size ${width} x ${height} is outside 1 to ${LIMITS.imagePixels} pixels`);
   }
   return withCanvas(getOutputSize(image, request.maxLongSidePx, request.format), context => {
     context.imageSmoothingQuality = 'high';

@@ -1,5 +1,6 @@
 import type { ByteReader } from '../../binary/ByteReader';
-import { convertDib, decodeBitmap, type BitmapContext } from '../../images/decodeBitmap';
+import type { BitmapContext } from '../../images/BitmapContext';
+import { convertDib, decodeBitmap } from '../../images/decodeBitmap';
 import { ALPHA_32_BIT_MASKS, DEFAULT_32_BIT_MASKS, DIB_COMPRESSIONS, getRowByteCount } from '../../images/dib';
 import type { EncodedImage } from '../../images/ImageProcessor';
 import { validateImageSize } from '../../images/validateImageSize';

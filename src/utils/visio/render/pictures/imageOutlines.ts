@@ -3,9 +3,10 @@ import { UNIT_SQUARE } from '../../../graphics/displayBounds';
 import type { DisplayItem } from '../../../graphics/displayList';
 import { createScale } from '../../../graphics/matrix';
 import { createRectPath, transformPath, type Path } from '../../../graphics/path';
-import type { BitmapContext } from '../../../images/decodeBitmap';
+import type { BitmapContext } from '../../../images/BitmapContext';
 import { ImageFormatError } from '../../../images/ImageFormatError';
 import type { EncodedImage } from '../../../images/ImageProcessor';
+import { processPicture } from '../../../images/processPicture';
 import { readPngInfo } from '../../../images/readPngInfo';
 import { RegionOutline } from '../../../metafile/RegionOutline';
 import type { ResolvedShape } from '../../inheritance/ResolvedShape';
@@ -19,9 +20,11 @@ const MIN_OPAQUE_ALPHA = 128;
 const outlinesByImage = new WeakMap<EncodedImage, Path>();
 
 /** Returns the outline of the pixels that are more opaque than transparent, in the unit square. */
-async function traceOpaquePixels(image: EncodedImage, { imageProcessor, timeSlicer }: BitmapContext): Promise<Path> {
-  const options = { maxLongSidePx: TRACED_LONG_SIDE_PX, isGrayscale: true, signal: timeSlicer.signal };
-  const { width, height, alphaBytes } = await imageProcessor.extractSamples(image.bytes, options);
+async function traceOpaquePixels(image: EncodedImage, context: BitmapContext): Promise<Path> {
+  const options = { maxLongSidePx: TRACED_LONG_SIDE_PX, isGrayscale: true, signal: context.timeSlicer.signal };
+  const { width, height, alphaBytes } = await processPicture(context, () =>
+    context.imageProcessor.extractSamples(image.bytes, options),
+  );
   if (!alphaBytes) return createRectPath(UNIT_SQUARE);
 
   const alphaSamples = unzlibSync(alphaBytes);

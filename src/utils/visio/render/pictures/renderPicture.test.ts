@@ -1,3 +1,4 @@
+import { nodeImageProcessor } from '../../../../../scripts/engine/nodeImageProcessor';
 import { BLUE, BLUE_SVG, buildBlockDib, GREEN, packDib, RED } from '../../../../../test/builders/pictures/bitmaps';
 import { buildInk, buildInkStroke, INK_PEN } from '../../../../../test/builders/pictures/ink';
 import { encodeInt32s } from '../../../../../test/builders/pictures/littleEndian';
@@ -6,10 +7,13 @@ import { buildPlaceableWmf, wmf } from '../../../../../test/builders/pictures/wm
 import { buildPolylineGeometry, buildShape, resolveShape } from '../../../../../test/builders/shapeSheet';
 import { getPathBounds } from '../../../../../test/builders/shapeSheetRendering';
 import { buildCompoundFile } from '../../../../../test/builders/vsd/buildVsd';
+import { EnvironmentError } from '../../../errors';
+import { detectPictureFormat } from '../../../images/detectPictureFormat';
 import { renderPicture } from './renderPicture';
 
 const SHAPE_TO_PAGE = { a: 100, b: 0, c: 0, d: -100, e: 0, f: 100 };
 const RED_OVER_BLUE = packDib(buildBlockDib([[RED], [BLUE]]));
+const SVG_WITH_ENTITY = `<!DOCTYPE svg [<!ENTITY a "b">]>${BLUE_SVG}`;
 const GREEN_METAFILE = buildPlaceableWmf(
   wmf.createBrush(GREEN),
   wmf.selectObject(0),
@@ -17,12 +21,12 @@ const GREEN_METAFILE = buildPlaceableWmf(
 );
 
 /** Draws a shape of one inch that fills the raster. */
-async function drawPicture(bytes, { cells, sections, type = 'Bitmap' } = {}) {
+async function drawPicture(bytes, { cells, sections, type = 'Bitmap', imageProcessor = nodeImageProcessor } = {}) {
   const foreignData = { type, loadBytes: async () => bytes };
   const shape = await resolveShape(
     buildShape({ id: 7, cells: { Width: 1, Height: 1, ...cells }, sections: sections ?? [], foreignData }),
   );
-  const context = createTestContext();
+  const context = { ...createTestContext(), imageProcessor };
   const items = await renderPicture(shape, SHAPE_TO_PAGE, context);
   return { leafItems: listLeafItems(items), warnings: context.warnings, getColor: await rasterizeItems(items) };
 }
@@ -90,7 +94,12 @@ it('draws the preview of an embedded object', async () => {
   expect(getColor(50, 50)).toBe('#00ff00');
 });
 
-it.each(['', '\ufeff<?xml version="1.0"?>\n<!-- icon -->\n'])('draws an SVG file that starts with %j', async prolog => {
+it.each([
+  '',
+  '\ufeff<?xml version="1.0"?>\n<!-- icon -->\n',
+  '<!-- [MIT] <a@example.com> -->',
+  '<!DOCTYPE svg PUBLIC "-//W3C//DTD SVG 1.1//EN" "svg11.dtd">',
+])('draws an SVG file that starts with %j', async prolog => {
   expect((await drawPicture(Buffer.from(prolog + BLUE_SVG))).getColor(50, 50)).toBe('#0000ff');
 });
 
@@ -116,11 +125,47 @@ it.each([
 
 it.each([
   ['an empty picture', new Uint8Array()],
-  ['an SVG file that declares an entity', Buffer.from(`<!DOCTYPE svg [<!ENTITY a "b">]>${BLUE_SVG}`)],
+  ['an SVG file that declares an entity', Buffer.from(SVG_WITH_ENTITY)],
+  ['an SVG file that declares an entity after a comment', Buffer.from(`<!-- ><svg -->${SVG_WITH_ENTITY}`)],
+  ['an SVG file that resembles a WebP file', Buffer.from(`<!--    WEBP-->${SVG_WITH_ENTITY}`)],
   ['an object without a preview', buildCompoundFile({ Contents: Uint8Array.of(1) })],
 ])('draws %s as its bounding box, with a warning', async (_, bytes) => {
   const { leafItems, warnings } = await drawPicture(bytes);
 
   expect(getPathBounds(leafItems[0].path)).toEqual({ left: 0, top: 0, right: 100, bottom: 100 });
   expect(warnings).toMatchObject([{ type: 'undrawableImage', shapeId: 7 }]);
+});
+
+describe('a failure of the image processor', () => {
+  /** Fails the first `failureCount` requests for an SVG file, and no other request. */
+  function createFailingProcessor(failureCount) {
+    const transcodeImage = jest.fn(async (bytes, options) => {
+      if (detectPictureFormat(bytes) === 'svg' && failureCount-- > 0) throw new EnvironmentError('timeout');
+      return nodeImageProcessor.transcodeImage(bytes, options);
+    });
+    return { transcodeImage };
+  }
+
+  it('leaves no warning when it occurs once', async () => {
+    const { warnings } = await drawPicture(Buffer.from(BLUE_SVG), { imageProcessor: createFailingProcessor(1) });
+
+    expect(warnings).toEqual([]);
+  });
+
+  it('becomes a warning when one picture always causes it', async () => {
+    const { warnings } = await drawPicture(Buffer.from(BLUE_SVG), { imageProcessor: createFailingProcessor(Infinity) });
+
+    expect(warnings).toMatchObject([{ type: 'undrawableImage', shapeId: 7 }]);
+  });
+
+  it('is not repeated for another shape with that picture', async () => {
+    const bytes = Buffer.from(BLUE_SVG);
+    const imageProcessor = createFailingProcessor(Infinity);
+    await drawPicture(bytes, { imageProcessor });
+    imageProcessor.transcodeImage.mockClear();
+
+    await drawPicture(bytes, { imageProcessor });
+
+    expect(imageProcessor.transcodeImage).not.toHaveBeenCalled();
+  });
 });
