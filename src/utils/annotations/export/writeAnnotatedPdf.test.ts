@@ -1,4 +1,4 @@
-import { degrees, PDFDocument, PDFHexString, PDFName, type PDFPage } from 'pdf-lib';
+import { degrees, PDFDocument, PDFHexString, PDFName, PDFRef, type PDFPage } from 'pdf-lib';
 import { createNodeEnvironment } from '../../../../scripts/engine/createNodeEnvironment';
 import { addPdfAnnotation, createAnnotation, TEST_PAGE } from '../../../../test/builders/annotations';
 import { inspectPdf } from '../../../../test/builders/pdfInspection';
@@ -222,4 +222,18 @@ it('rejects with AbortError when signal is aborted during the export', async () 
 
 it('rejects a file whose pages are not those that the screen showed', async () => {
   await expect(exportBytes({ pages: [TEST_PAGE, TEST_PAGE] })).rejects.toThrow(PdfStructureError);
+});
+
+it('rejects a file whose page tree refers to a missing object', async () => {
+  const exportPromise = exportBytes({}, ({ doc }) => doc.catalog.Pages().Kids().push(PDFRef.of(999)));
+
+  await expect(exportPromise).rejects.toThrow(PdfStructureError);
+});
+
+it('rejects a file whose page has a parent outside the page tree', async () => {
+  const exportPromise = exportBytes({ mode: 'flattened' }, ({ node }) =>
+    node.setParent(node.context.register(node.context.obj({}))),
+  );
+
+  await expect(exportPromise).rejects.toThrow(PdfStructureError);
 });

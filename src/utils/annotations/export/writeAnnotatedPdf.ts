@@ -1,4 +1,4 @@
-import { PDFDocument } from 'pdf-lib';
+import { PDFDocument, PDFPageLeaf, PDFPageTree } from 'pdf-lib';
 import { getErrorMessage } from '../../errors';
 import { createImageDisplayList, type DisplayItem, type DisplayList } from '../../graphics/displayList';
 import type { EncodedImage } from '../../images/ImageProcessor';
@@ -45,9 +45,19 @@ export class PdfStructureError extends Error {
   override readonly name = 'PdfStructureError';
 }
 
+/** pdf-lib skips a missing page and writes its reference out again, and follows `Parent` links without checking them. */
+function checkPageTree(document: PDFDocument): void {
+  document.catalog.Pages().traverse((node, nodeRef) => {
+    if (!(node instanceof PDFPageLeaf || node instanceof PDFPageTree))
+      throw new Error(`nodeRef ${nodeRef} is not a page tree node`);
+    node.ascend(() => undefined);
+  });
+}
+
 async function loadDocument(pdfBytes: Uint8Array, expectedPageCount: number): Promise<PDFDocument> {
   try {
     const document = await PDFDocument.load(pdfBytes, { updateMetadata: false, parseSpeed: PARSED_OBJECTS_PER_TICK });
+    checkPageTree(document);
     const pageCount = document.getPageCount();
     if (pageCount !== expectedPageCount) {
       throw new Error(`pageCount ${pageCount} differs from expectedPageCount ${expectedPageCount}`);
