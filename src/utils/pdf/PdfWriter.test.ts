@@ -151,10 +151,13 @@ describe('text', () => {
     expect((await writePage([run])).listResources('Font')[0].DescendantFonts[0].W).toEqual([1, [500]]);
   });
 
-  it('embeds only the missing-glyph outline and the glyphs in use', async () => {
-    const [font] = (await writePage(await buildGlyphRuns('abba'))).listResources('Font');
+  it.each([
+    ['the prebuilt ASCII subset', 'abba', 96],
+    ['only the missing-glyph outline and the glyphs in use', 'αββα', 3],
+  ])('embeds %s for %j', async (_, text, expectedGlyphCount) => {
+    const [font] = (await writePage(await buildGlyphRuns(text))).listResources('Font');
 
-    expect(createFont(font.DescendantFonts[0].FontDescriptor.FontFile2.content).numGlyphs).toBe(3);
+    expect(createFont(font.DescendantFonts[0].FontDescriptor.FontFile2.content).numGlyphs).toBe(expectedGlyphCount);
   });
 });
 
