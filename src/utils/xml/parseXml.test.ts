@@ -11,6 +11,10 @@ it('reports elements and attributes by local name', async () => {
   expect(root).toMatchObject({ name: 'theme', children: [{ name: 'blip', attributes: { embed: 'rId1' } }] });
 });
 
+it.each(['Größe', 'Данные'])('reads the element name %s', async name => {
+  expect((await parseXmlTree(`<${name}></${name}>`)).name).toBe(name);
+});
+
 it('decodes references in text and attributes, also above U+FFFF', async () => {
   const root = await parseXmlTree('<a b="&lt;&#65;&quot;">&amp;lt; &#x1F600;</a>');
 
