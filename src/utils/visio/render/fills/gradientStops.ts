@@ -4,12 +4,14 @@ import { clamp } from '../../../graphics/geometry';
 import type { ResolvedShape } from '../../inheritance/ResolvedShape';
 import { readCellPaint } from '../cellPaint';
 
+// Visio ignores further rows, as its ShapeSheet reference says for both gradient sections.
+const MAX_STOP_COUNT = 10;
 const DISPLAY_GAMMA = 2.2;
 const EASED_INTERVAL_COUNT = 8;
 
 export function readGradientStops(shape: ResolvedShape, sectionName: 'FillGradient' | 'LineGradient'): GradientStop[] {
   const stops: GradientStop[] = [];
-  for (const row of shape.getRows(sectionName)) {
+  for (const row of shape.getRows(sectionName).slice(0, MAX_STOP_COUNT)) {
     // The Theme style has ten rows, and those past the theme's last stop have no value.
     if (row.getString('GradientStopPosition') === undefined) continue;
     const offset = clamp(row.getNumber('GradientStopPosition', 0), 0, 1);

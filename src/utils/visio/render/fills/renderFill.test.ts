@@ -140,6 +140,12 @@ describe('gradients with stops', () => {
 
     expect(fill.stops.map(stop => stop.offset)).toEqual([0, 0.6]);
   });
+
+  it('ignores the stops after the tenth', async () => {
+    const [{ fill }] = await renderPaths(buildGradientSquare({}, Array(12).fill(0.5)));
+
+    expect(fill.stops).toHaveLength(10);
+  });
 });
 
 it.each([
