@@ -15,6 +15,8 @@ import { createStreamChunk, StreamFlag, type StreamStore } from './StreamStore';
 const MAX_STREAM_DEPTH = 8;
 const FIRST_PREFIX_LENGTH = 1024;
 const PREFIX_GROWTH_FACTOR = 4;
+// Beyond this the whole stream is read, which is measured against the limit before it is decompressed.
+const MAX_PREFIX_LENGTH = 1024 * 1024;
 
 /** Loads streams with all their descendants, whether those are stored as chunks or as further streams. */
 export class ChunkLoader {
@@ -40,9 +42,10 @@ export class ChunkLoader {
       return (await this.loadStreams(pointer, storedBytes, ({ type }) => type === ChunkType.pageSheet, 0)).root;
     }
     for (let prefixLength = FIRST_PREFIX_LENGTH; ; prefixLength *= PREFIX_GROWTH_FACTOR) {
-      const { root } = await this.parseStream(pointer, storedBytes.subarray(0, prefixLength), new ChunkTotals());
+      const prefix = prefixLength > MAX_PREFIX_LENGTH ? storedBytes : storedBytes.subarray(0, prefixLength);
+      const { root } = await this.parseStream(pointer, prefix, new ChunkTotals());
       const isPageSheetComplete = root.children.slice(0, -1).some(({ type }) => type === ChunkType.pageSheet);
-      if (isPageSheetComplete || prefixLength >= storedBytes.length) return root;
+      if (isPageSheetComplete || prefix.length === storedBytes.length) return root;
     }
   }
 

@@ -96,6 +96,8 @@ export class DocumentTables {
     if (!nameIndex) return () => ({});
     const entryOffsetsByOwnerId = new Map<number, number>();
     const entryCount = seekData(nameIndex, 0, 4).readUint32();
+    // A count that exceeds the chunk is damage, whatever the limit.
+    seekData(nameIndex, FIRST_NAME_ENTRY_OFFSET, entryCount * NAME_ENTRY_LENGTH);
     enforceLimit('elementCount', entryCount);
     for (let index = 0; index < entryCount; index++) {
       const entryOffset = FIRST_NAME_ENTRY_OFFSET + index * NAME_ENTRY_LENGTH;

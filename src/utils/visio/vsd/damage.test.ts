@@ -48,6 +48,14 @@ it('leaves out a shape with a row that is too short for its cells', async () => 
   expect(contents).toMatchObject({ shapes: [{ id: 2 }], damageReason: 'row of type 0x8b has only dataLength 17' });
 });
 
+it('reports a name index with an impossible count as damage', async () => {
+  const children = [{ type: ChunkType.property }, { type: ChunkType.nameIndex, data: encodeInt32s(2 ** 30) }];
+
+  const contents = await loadVsdContents([{ id: 1, chunks: [{ type: ChunkType.propertyList, children }] }]);
+
+  expect(contents.damageReason).toContain('of chunk type 0xc9');
+});
+
 it('reads a group that contains itself once', async () => {
   const subshapeList = {
     type: ChunkType.subshapeList,

@@ -85,7 +85,14 @@ function decompressBlock(input: Uint8Array, output: Uint8Array, position: Positi
   let { inputOffset, outputLength } = position;
   const blockEnd = Math.min(inputLength, inputOffset + blockLength);
   while (inputOffset < blockEnd) {
-    for (let flags = input[inputOffset++] | GROUP_END_FLAG; flags > 1 && inputOffset < inputLength; flags >>= 1) {
+    let flags = input[inputOffset++];
+    // Photos are mostly literals.
+    if (flags === ALL_LITERALS_FLAGS && inputOffset + ITEMS_PER_GROUP <= inputLength) {
+      const groupEnd = inputOffset + ITEMS_PER_GROUP;
+      while (inputOffset < groupEnd) output[outputLength++] = input[inputOffset++];
+      continue;
+    }
+    for (flags |= GROUP_END_FLAG; flags > 1 && inputOffset < inputLength; flags >>= 1) {
       const firstByte = input[inputOffset++];
       if (flags & 1) {
         output[outputLength++] = firstByte;
