@@ -10,14 +10,14 @@ import type { LocatedObject, ViewedDiagram } from './ViewedDiagram';
 /** Returns the rectangles of the words that match, and none when the object's visible text does not have them. */
 export type GetMatchRects = (match: LocatedObject) => Rect[];
 
-/** Locates the matching words on the page `pageIndex`. A match on another page has none until that is shown. */
+/** Locates the matching words on the page `pageIndex`. A match has none until its page's texts have loaded. */
 export function useMatchRects(
   { document, pages }: ViewedDiagram,
-  { isOpen, query }: DiagramFind,
+  { matches, query }: DiagramFind,
   pageIndex: number,
 ): GetMatchRects {
   const store = useAppStore();
-  const enabled = isOpen && pages[pageIndex].renderStatus === 'ok';
+  const enabled = matches.some(match => match.pageIndex === pageIndex);
   const { data: index } = useQuery({ ...getPageIndexQuery(store, document, pageIndex), enabled });
   const { data: shapeTexts } = useQuery({ ...getShapeTextsQuery(store, document, pageIndex), enabled });
   const runsByObject = useMemo(() => index && shapeTexts && groupRunsByObject(index, shapeTexts), [index, shapeTexts]);

@@ -41,7 +41,7 @@ export function AnnotatorHeader({
   return (
     <PdfHeader document={document} subtitle={<SaveStatus editor={editor} />}>
       {/* Without a width, Yoga gives the toolbar's growing scroll view the whole header. */}
-      {toolbar && <View style={{ width: TOOLBAR_WIDTH, marginRight }}>{toolbar}</View>}
+      {toolbar && <View style={{ width: TOOLBAR_WIDTH, marginLeft: 8, marginRight }}>{toolbar}</View>}
       <HistoryButtons editor={editor} navigation={navigation} />
       {toolbar && <IconButton icon={SearchIcon} label={t('inspect:find.title')} onPress={onOpenFind} />}
       <IconButton icon={ListIcon} label={t('list.title')} onPress={onOpenList} />
