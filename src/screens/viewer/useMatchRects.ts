@@ -12,7 +12,7 @@ export type GetMatchRects = (match: LocatedObject) => Rect[];
 
 /** Locates the matching words on the page `pageIndex`. A match has none until its page's texts have loaded. */
 export function useMatchRects(
-  { document, pages }: ViewedDiagram,
+  { document }: ViewedDiagram,
   { matches, query }: DiagramFind,
   pageIndex: number,
 ): GetMatchRects {
