@@ -92,7 +92,8 @@ async function writePageSvg(
 ): Promise<PageResult & { errorText?: string }> {
   try {
     const { displayList, warnings } = await diagram.buildDisplayList(pageIndex, { target: 'screen' });
-    const svg = await writeSvg(displayList, new TimeSlicer(job.environment.yieldToEventLoop));
+    const { imageProcessor, yieldToEventLoop } = job.environment;
+    const svg = await writeSvg(displayList, { imageProcessor, timeSlicer: new TimeSlicer(yieldToEventLoop) });
     await writeFile(`${job.outputPathPrefix}.page-${pageIndex + 1}.svg`, svg);
     return { renderStatus: 'ok', warnings };
   } catch (error) {

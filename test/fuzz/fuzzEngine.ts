@@ -50,7 +50,7 @@ async function processPage(diagram: Diagram, pageIndex: number) {
   const page = await diagram.buildDisplayList(pageIndex, { target: 'screen' });
   expect(page.warnings.filter(({ detail }) => SWALLOWED_DEFECT_PATTERN.test(detail))).toEqual([]);
   expect(listNonFiniteKeys([page, await diagram.indexPage(pageIndex)])).toEqual([]);
-  await writeSvg(page.displayList, testTimeSlicer);
+  await writeSvg(page.displayList, { ...testEnvironment, timeSlicer: testTimeSlicer });
 }
 
 function rethrowUntypedError(error: unknown) {

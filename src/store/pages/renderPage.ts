@@ -21,8 +21,9 @@ export async function writePageSvg(
   const diagram = await scope.loadDiagram();
   const { svg, warnings } = await runEngineStep(context.database, document.id, `draw page ${pageIndex}`, async () => {
     const page = await diagram.buildDisplayList(pageIndex, { ...variant, signal });
-    const timeSlicer = new TimeSlicer(context.services.yieldToEventLoop, signal);
-    return { svg: await writeSvg(page.displayList, timeSlicer), warnings: page.warnings };
+    const { imageProcessor, yieldToEventLoop } = context.services;
+    const timeSlicer = new TimeSlicer(yieldToEventLoop, signal);
+    return { svg: await writeSvg(page.displayList, { imageProcessor, timeSlicer }), warnings: page.warnings };
   });
   await writeFileAtomically(context.services.fileSystem, getSvgPath(document.id, pageIndex, variant), svg);
   return warnings;

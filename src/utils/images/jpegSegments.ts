@@ -49,6 +49,8 @@ export function readJpegInfo(bytes: Uint8Array): JpegInfo {
 
 /** Removes the orientation, which browsers apply and PDF readers do not, along with the rest of the EXIF data. */
 export function removeJpegExif(bytes: Uint8Array): Uint8Array {
-  const segments = splitSegments(bytes).filter(segment => segment.marker !== EXIF_MARKER);
+  const allSegments = splitSegments(bytes);
+  const segments = allSegments.filter(segment => segment.marker !== EXIF_MARKER);
+  if (segments.length === allSegments.length) return bytes;
   return concatBytes([bytes.subarray(0, START_OF_IMAGE_BYTES), ...segments.map(segment => segment.bytes)]);
 }

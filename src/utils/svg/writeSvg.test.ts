@@ -1,3 +1,4 @@
+import sharp from 'sharp';
 import { BLUE, buildBlockDib, packDib, RED } from '../../../test/builders/pictures/bitmaps';
 import {
   buildGlyphRuns,
@@ -7,17 +8,27 @@ import {
   buildPattern,
   buildRectItem,
 } from '../../../test/builders/pictures/displayItems';
-import { rasterizeItems, writeTestSvg } from '../../../test/builders/pictures/rasterize';
-import { testTimeSlicer } from '../../../test/builders/testTimeSlicer';
+import { createTestContext, rasterizeItems, writeTestSvg } from '../../../test/builders/pictures/rasterize';
 import { createTranslation } from '../graphics/matrix';
 import { AbortError } from '../tasks/abort';
 import { TimeSlicer } from '../tasks/TimeSlicer';
 import { writeSvg } from './writeSvg';
 
 it('declares the size of the display list as its view box', async () => {
-  const svg = await writeSvg({ width: 792, height: 612, items: [] }, testTimeSlicer);
+  const svg = await writeSvg({ width: 792, height: 612, items: [] }, createTestContext());
 
   expect(svg).toContain('viewBox="0 0 792 612"');
+});
+
+it('embeds the photos of a page with many at a lower resolution, and at their original size', async () => {
+  const photo = sharp({ create: { width: 4000, height: 4000, channels: 3, background: 'gray' } });
+  const bytes = new Uint8Array(await photo.jpeg().toBuffer());
+  const items = await Promise.all(Array.from({ length: 4 }, () => buildImageItem(bytes)));
+
+  const [, width, base64] = /<image [^>]*width="(\d+)"[^>]*base64,([^"]*)/.exec(await writeTestSvg(items));
+
+  const { width: embeddedWidth } = await sharp(Buffer.from(base64, 'base64')).metadata();
+  expect({ width, embeddedWidth }).toEqual({ width: '4000', embeddedWidth: 3535 });
 });
 
 it('leaves the inside of an outline clear', async () => {
@@ -98,5 +109,7 @@ it('rejects a coordinate that is not a number', async () => {
 it('stops when the signal is aborted', async () => {
   const timeSlicer = new TimeSlicer(async () => {}, AbortSignal.abort());
 
-  await expect(writeSvg({ width: 1, height: 1, items: [buildRectItem(RED)] }, timeSlicer)).rejects.toThrow(AbortError);
+  await expect(writeSvg({ width: 1, height: 1, items: [buildRectItem(RED)] }, { timeSlicer })).rejects.toThrow(
+    AbortError,
+  );
 });

@@ -14,8 +14,9 @@ import { formatMatrix, formatNumber } from '../graphics/formatNumber';
 import { getGlyphTransform, isGlyphRunEmpty } from '../graphics/glyphTransform';
 import { createScale, multiplyMatrices, type Matrix } from '../graphics/matrix';
 import { visitDisplayItems, type DisplayItemVisitor } from '../graphics/visitDisplayItems';
-import type { TimeSlicer } from '../tasks/TimeSlicer';
+import type { BitmapContext } from '../images/BitmapContext';
 import { formatPathData } from './formatPathData';
+import { getImageScale, reduceImage } from './imageBudget';
 import { SvgDefinitions } from './SvgDefinitions';
 import { writeImageElement } from './writeImageElement';
 
@@ -108,7 +109,8 @@ class SvgElementWriter implements DisplayItemVisitor {
 }
 
 /** Returns a self-contained SVG file. It holds no text of the drawing, only the outlines of its glyphs. */
-export async function writeSvg(displayList: DisplayList, timeSlicer: TimeSlicer): Promise<string> {
+export async function writeSvg(displayList: DisplayList, context: BitmapContext): Promise<string> {
+  const { timeSlicer } = context;
   const definitions = new SvgDefinitions();
   const writeElements = async (items: DisplayItem[]): Promise<string> => {
     const writer = new SvgElementWriter(definitions);
@@ -122,14 +124,20 @@ export async function writeSvg(displayList: DisplayList, timeSlicer: TimeSlicer)
     const elements = await writeElements(items);
     definitions.elements.push(`<g id="${id}">${elements}</g>`);
   }
+  const imageScale = getImageScale(definitions.idsByImage.keys());
+  // On Hermes, joining megabytes of text is one long task, and appending it is not.
+  let imageElements = '';
   for (const [image, id] of definitions.idsByImage) {
-    definitions.elements.push(await writeImageElement(image, id, timeSlicer));
+    // The element keeps the original size, for which its transforms were written.
+    const { mimeType, bytes } = await reduceImage(image, imageScale, context);
+    imageElements += await writeImageElement({ ...image, mimeType, bytes }, id, timeSlicer);
   }
 
   const width = formatNumber(displayList.width);
   const height = formatNumber(displayList.height);
   return (
     `<svg xmlns="http://www.w3.org/2000/svg" width="${width}" height="${height}" viewBox="0 0 ${width} ${height}"` +
-    ` fill="none" stroke-miterlimit="${DEFAULT_MITER_LIMIT}"><defs>${definitions.elements.join('')}</defs>${body}</svg>`
+    ` fill="none" stroke-miterlimit="${DEFAULT_MITER_LIMIT}">` +
+    `<defs>${definitions.elements.join('')}${imageElements}</defs>${body}</svg>`
   );
 }

@@ -26,7 +26,7 @@ export function createTestContext() {
 }
 
 export function writeTestSvg(items: DisplayItem[]) {
-  return writeSvg({ ...TEST_SIZE, items }, testTimeSlicer);
+  return writeSvg({ ...TEST_SIZE, items }, createTestContext());
 }
 
 /** Returns a function that gives a pixel as `#rrggbb` if it is opaque, `none` if it is clear, and else `#rrggbbaa`. */
