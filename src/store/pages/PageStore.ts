@@ -19,7 +19,6 @@ import {
 } from './pageCachePaths';
 import { renderPage, throwIfPageFailed, writePageSvg } from './renderPage';
 import { writeComments } from './writeComments';
-import { writeShapeTexts } from './writeShapeTexts';
 
 export interface RenderProgress {
   renderedPageCount: number;
@@ -89,27 +88,18 @@ export class PageStore {
   ): Promise<RasterSource> {
     if (document.kind === 'pdf') return { type: 'pdf', path: document.filePath };
     const path = getSvgPath(document.id, pageIndex, variant);
-    const writeFile: DiagramTask<unknown> =
-      path === getSvgPath(document.id, pageIndex, DEFAULT_VARIANT)
-        ? scope => this.renderOnDemand(scope, pageIndex)
-        : scope => writePageSvg(this.context, scope, pageIndex, variant);
-    await this.ensureCacheFile(document, path, writeFile, signal);
+    await this.ensureCacheFile(document, path, scope => this.renderVariant(scope, pageIndex, variant), signal);
     return { type: 'svg', path };
   }
 
-  /** The first call for a page runs the engine. The page must not be a failed one. */
+  /** Rejects with `UndrawableError` for a failed page. */
   async loadShapeTexts(
     document: Document,
     pageIndex: number,
     { variant = DEFAULT_VARIANT, signal }: VariantOptions = {},
   ): Promise<ShapeText[]> {
     const path = getShapeTextsPath(document.id, pageIndex, variant);
-    await this.ensureCacheFile(
-      document,
-      path,
-      scope => writeShapeTexts(this.context, scope, pageIndex, variant),
-      signal,
-    );
+    await this.ensureCacheFile(document, path, scope => this.renderVariant(scope, pageIndex, variant), signal);
     return JSON.parse(await this.context.services.fileSystem.readText(path));
   }
 
@@ -185,6 +175,12 @@ export class PageStore {
   private async renderIfPending(scope: DiagramTaskScope, pageIndex: number): Promise<void> {
     const { renderStatus } = await getPage(this.context.database, scope.document.id, pageIndex);
     if (renderStatus === 'pending') await renderPage(this.context, scope, pageIndex);
+  }
+
+  private renderVariant(scope: DiagramTaskScope, pageIndex: number, variant: PageVariant): Promise<unknown> {
+    const { id } = scope.document;
+    const isDefault = getSvgPath(id, pageIndex, variant) === getSvgPath(id, pageIndex, DEFAULT_VARIANT);
+    return isDefault ? this.renderOnDemand(scope, pageIndex) : writePageSvg(this.context, scope, pageIndex, variant);
   }
 
   private async renderOnDemand(scope: DiagramTaskScope, pageIndex: number): Promise<void> {

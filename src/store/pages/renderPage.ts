@@ -1,15 +1,23 @@
 import type { RenderWarning } from '../../utils/graphics/RenderWarning';
+import { collectShapeTexts } from '../../utils/search/collectShapeTexts';
 import { TimeSlicer } from '../../utils/tasks/TimeSlicer';
 import type { PageIndex } from '../../utils/visio/inspect/PageIndex';
 import { findPage, savePageResult, type PageRenderResult } from '../database/pageRepository';
 import { writeFileAtomically } from '../storage/temporaryFiles';
 import type { StoreContext } from '../StoreContext';
 import type { DiagramTaskScope } from './DiagramTaskQueue';
-import { DEFAULT_VARIANT, getPageIndexPath, getSvgPath, RENDERER_VERSION, type PageVariant } from './pageCachePaths';
+import {
+  DEFAULT_VARIANT,
+  getPageIndexPath,
+  getShapeTextsPath,
+  getSvgPath,
+  RENDERER_VERSION,
+  type PageVariant,
+} from './pageCachePaths';
 import { invalidatePages } from './pageQueries';
 import { runEngineStep, UndrawableError } from './runEngineStep';
 
-/** Draws one variant of a page into the cache. */
+/** Draws one variant of a page into the cache, with the positions of its texts. */
 export async function writePageSvg(
   context: StoreContext,
   scope: DiagramTaskScope,
@@ -19,13 +27,24 @@ export async function writePageSvg(
   const { document, signal } = scope;
   const { writeSvg } = await import('../../utils/svg/writeSvg');
   const diagram = await scope.loadDiagram();
-  const { svg, warnings } = await runEngineStep(context.database, document.id, `draw page ${pageIndex}`, async () => {
-    const page = await diagram.buildDisplayList(pageIndex, { ...variant, signal });
-    const { imageProcessor, yieldToEventLoop } = context.services;
-    const timeSlicer = new TimeSlicer(yieldToEventLoop, signal);
-    return { svg: await writeSvg(page.displayList, { imageProcessor, timeSlicer }), warnings: page.warnings };
-  });
-  await writeFileAtomically(context.services.fileSystem, getSvgPath(document.id, pageIndex, variant), svg);
+  const { svg, shapeTexts, warnings } = await runEngineStep(
+    context.database,
+    document.id,
+    `draw page ${pageIndex}`,
+    async () => {
+      const page = await diagram.buildDisplayList(pageIndex, { ...variant, signal });
+      const { imageProcessor, yieldToEventLoop } = context.services;
+      const timeSlicer = new TimeSlicer(yieldToEventLoop, signal);
+      return {
+        svg: await writeSvg(page.displayList, { imageProcessor, timeSlicer }),
+        shapeTexts: await collectShapeTexts(page.displayList, timeSlicer),
+        warnings: page.warnings,
+      };
+    },
+  );
+  const { fileSystem } = context.services;
+  await writeFileAtomically(fileSystem, getShapeTextsPath(document.id, pageIndex, variant), JSON.stringify(shapeTexts));
+  await writeFileAtomically(fileSystem, getSvgPath(document.id, pageIndex, variant), svg);
   return warnings;
 }
 
