@@ -13,8 +13,12 @@ const { sample, floorPlan, longName, visio2013 } = LIBRARY_FILES;
 async function openPreview(app: PreviewApp, pageCount: number): Promise<void> {
   await app.tapButton('Preview');
   await app.waitForText(new RegExp(`^${pageCount} pages`));
-  // The image of a page that is still blank is far smaller.
-  await app.page.waitForFunction(() => (document.querySelector('canvas')?.toDataURL().length ?? 0) > 80_000);
+  await app.page.waitForFunction(() => {
+    const canvases = Array.from(document.querySelectorAll('canvas'));
+    const upperCanvases = canvases.filter(canvas => canvas.getBoundingClientRect().top < 0.6 * window.innerHeight);
+    // The image of a page that is still blank is far smaller.
+    return upperCanvases.length > 0 && upperCanvases.every(canvas => canvas.toDataURL().length > 80_000);
+  });
 }
 
 export const flows: ScreenshotFlow[] = [
