@@ -6,7 +6,7 @@ import type { ImageItem } from '../../utils/graphics/displayList';
 import { UNIT_SQUARE } from '../../utils/graphics/displayBounds';
 import { POINTS_PER_INCH } from '../../utils/graphics/units';
 import { DEFAULT_CONVERT_SETTINGS } from '../../utils/pdf/convertSettings';
-import type { Diagram } from '../../utils/visio/Diagram';
+import type { PageSource } from '../../utils/pdf/convertToPdf';
 import type { ConversionOptions } from '../convert/convertDiagram';
 import type { Document } from '../database/documentRepository';
 import { withTemporaryPath } from '../storage/temporaryFiles';
@@ -45,7 +45,7 @@ export async function createRasterizedCopy(
         onProgress: (completedPageCount: number) => onProgress?.(completedPageCount / pageIndexes.length),
         onPageError: (pageIndex: number) => failedPageIndexes.push(pageIndex),
       };
-      return convertToPdf(createImageDiagram(context, document), request, environment);
+      return convertToPdf(createImagePageSource(context, document), request, environment);
     },
   );
   const pages = await withTemporaryPath(fileSystem, async temporaryPath => {
@@ -55,10 +55,7 @@ export async function createRasterizedCopy(
   return { bytes, pages, failedPageIndexes };
 }
 
-function createImageDiagram(
-  { services }: StoreContext,
-  document: RasterDocument,
-): Pick<Diagram, 'pages' | 'buildDisplayList'> {
+function createImagePageSource({ services }: StoreContext, document: RasterDocument): PageSource {
   const tilesByPage = planPageTiles(document.pages);
   return {
     pages: document.pages.map(({ width, height }) => ({

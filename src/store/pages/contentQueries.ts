@@ -1,5 +1,6 @@
 // These queries keep nothing after their screen closes: indexes are large, and the files can leave the cache.
 import type { UseQueryOptions } from '@tanstack/react-query';
+import type { SqlDatabase } from '../../api/device/SqlDatabase';
 import type { RasterSource } from '../../api/rasterizer/PageRasterizer';
 import type { ShapeText } from '../../utils/search/collectShapeTexts';
 import type { DiagramComment, PageIndex } from '../../utils/visio/inspect/PageIndex';
@@ -21,6 +22,15 @@ export function getPreparationQuery({ pages }: LibraryContext, documentId: strin
   };
 }
 
+async function applyLayerOverride(
+  database: SqlDatabase,
+  documentId: string,
+  pageIndex: number,
+  variant: PageVariant,
+): Promise<PageVariant> {
+  return { ...variant, visibleLayerIds: (await getLayerOverrides(database, documentId)).get(pageIndex) };
+}
+
 /** The drawing of a page, with its layers as the user has switched them. */
 export function getPageSourceQuery(
   { database, pages }: LibraryContext,
@@ -31,8 +41,8 @@ export function getPageSourceQuery(
   return {
     queryKey: [PAGE_SOURCE_KEY, document.id, pageIndex, variant],
     queryFn: async ({ signal }) => {
-      const visibleLayerIds = (await getLayerOverrides(database, document.id)).get(pageIndex);
-      return pages.getRasterSource(document, pageIndex, { variant: { ...variant, visibleLayerIds }, signal });
+      const shownVariant = await applyLayerOverride(database, document.id, pageIndex, variant);
+      return pages.getRasterSource(document, pageIndex, { variant: shownVariant, signal });
     },
     gcTime: 0,
   };
@@ -47,8 +57,8 @@ export function getShapeTextsQuery(
   return {
     queryKey: [PAGE_SOURCE_KEY, document.id, pageIndex, 'shapeTexts'],
     queryFn: async ({ signal }) => {
-      const visibleLayerIds = (await getLayerOverrides(database, document.id)).get(pageIndex);
-      return pages.loadShapeTexts(document, pageIndex, { variant: { ...DEFAULT_VARIANT, visibleLayerIds }, signal });
+      const variant = await applyLayerOverride(database, document.id, pageIndex, DEFAULT_VARIANT);
+      return pages.loadShapeTexts(document, pageIndex, { variant, signal });
     },
     structuralSharing: false,
     gcTime: 0,

@@ -44,6 +44,10 @@ export function getDeterminant({ a, b, c, d }: Matrix): number {
   return a * d - b * c;
 }
 
+export function getMeanScale(matrix: Matrix): number {
+  return Math.sqrt(Math.abs(getDeterminant(matrix)));
+}
+
 export function invertMatrix(matrix: Matrix): Matrix {
   const determinant = getDeterminant(matrix);
   if (determinant === 0) {

@@ -1,7 +1,6 @@
 import { appendAll } from '../appendAll';
-import type { Matrix } from '../graphics/matrix';
+import { getMeanScale, type Matrix } from '../graphics/matrix';
 import type { Path } from '../graphics/path';
-import { getMeanScale } from './coordinates';
 
 const MIN_STEP_PT = 0.3;
 

@@ -1,5 +1,5 @@
 import { clamp, type Point, type Rect, type Size } from '../graphics/geometry';
-import { getDeterminant, type Matrix } from '../graphics/matrix';
+import type { Matrix } from '../graphics/matrix';
 import { ImageFormatError } from '../images/ImageFormatError';
 
 /** Far above any real scale or offset, and low enough that the product of a few matrices stays finite. */
@@ -20,10 +20,6 @@ export function mapRect(source: Rect, target: Rect): Matrix {
   const a = target.width / source.width;
   const d = target.height / source.height;
   return validateMatrix({ a, b: 0, c: 0, d, e: target.x - a * source.x, f: target.y - d * source.y });
-}
-
-export function getMeanScale(matrix: Matrix): number {
-  return Math.sqrt(Math.abs(getDeterminant(matrix)));
 }
 
 /** The width and height are negative where `end` comes before `start`. */

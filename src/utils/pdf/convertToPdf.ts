@@ -29,7 +29,7 @@ export interface ConvertRequest {
   onPageError?: (pageIndex: number, error: unknown) => void;
 }
 
-type PageSource = Pick<Diagram, 'pages' | 'buildDisplayList'>;
+export type PageSource = Pick<Diagram, 'pages' | 'buildDisplayList'>;
 
 const PRODUCER_NAME = 'Foldout';
 const FAILED_PAGE_TEXT_COLOR = 0x595959;

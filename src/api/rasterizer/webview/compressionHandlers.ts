@@ -7,6 +7,6 @@ import { storeBytes, takeContent } from './chunkBuffers';
 export const compressionHandlers: RpcHandlers<Pick<WebViewMethods, 'compressContent'>> = {
   async compressContent({ content, isBase64 }) {
     const text = takeContent(content);
-    return storeBytes('content', await compressBytes(isBase64 ? fromBase64(text) : new TextEncoder().encode(text)));
+    return storeBytes('content', compressBytes(isBase64 ? fromBase64(text) : new TextEncoder().encode(text)));
   },
 };

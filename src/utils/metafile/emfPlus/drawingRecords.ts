@@ -1,11 +1,11 @@
 import type { ByteReader } from '../../binary/ByteReader';
 import { decodeUtf16Text } from '../../binary/windowsText';
-import { IDENTITY_MATRIX, multiplyMatrices } from '../../graphics/matrix';
+import { getMeanScale, IDENTITY_MATRIX, multiplyMatrices } from '../../graphics/matrix';
 import { createEllipsePath, createRectPath, type Path } from '../../graphics/path';
 import { layoutTextLine } from '../../text/layoutPlainText';
 import { createSweptArcPath, type ArcClosure } from '../arcPath';
 import { NO_CLIP, transformClip, type Clip } from '../clip';
-import { getMeanScale, validateMatrix } from '../coordinates';
+import { validateMatrix } from '../coordinates';
 import { createBezierFigure, createClosedFigure, createOpenFigure } from '../pointPaths';
 import { readArray, readFloat, readFloatPoint, readMatrix, type Coordinates } from '../readValues';
 import { createConstantBrush, readColor, type Brush } from './brushData';

@@ -1,6 +1,6 @@
 import type { ByteReader } from '../../binary/ByteReader';
 import type { Stroke } from '../../graphics/displayList';
-import { getMeanScale } from '../coordinates';
+import { getMeanScale } from '../../graphics/matrix';
 import { DASH_PATTERNS } from '../patterns';
 import type { Playback } from '../Playback';
 import { readArray, readFloat, readMatrix } from '../readValues';

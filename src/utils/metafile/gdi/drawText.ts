@@ -1,12 +1,17 @@
 import { decodeCharsetText } from '../../binary/windowsText';
 import { createSolidPaint, type DisplayItem } from '../../graphics/displayList';
 import { clamp, type Point, type Rect } from '../../graphics/geometry';
-import { createRotation, createTranslation, multiplyMatrices, transformPoint } from '../../graphics/matrix';
+import {
+  createRotation,
+  createTranslation,
+  getMeanScale,
+  multiplyMatrices,
+  transformPoint,
+} from '../../graphics/matrix';
 import { createRectPath } from '../../graphics/path';
 import { layoutTextLine, type TextLineLayout } from '../../text/layoutPlainText';
 import type { TextStyle } from '../../text/richText';
 import { combineClips, NO_CLIP } from '../clip';
-import { getMeanScale } from '../coordinates';
 import type { DeviceContext } from './DeviceContext';
 import { SYSTEM_FONT } from './gdiObjects';
 import { OPAQUE_BACKGROUND_MODE, type GdiState } from './GdiState';

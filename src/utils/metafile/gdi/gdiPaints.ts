@@ -3,7 +3,7 @@ import { createSolidPaint, type Paint, type SolidPaint, type Stroke } from '../.
 import { PIXELS_TO_POINTS } from '../../graphics/hatch';
 import { decodeDib } from '../../images/decodeDib';
 import { limitRowCount, type Dib } from '../../images/dib';
-import { getMeanScale } from '../coordinates';
+import { getMeanScale } from '../../graphics/matrix';
 import { createHatchPaint } from '../patterns';
 import { HAIRLINE_WIDTH_PT, MIN_LINE_WIDTH_PT, type MixMode, type Playback } from '../Playback';
 import type { Brush } from './gdiObjects';

@@ -1,4 +1,5 @@
 import { parseDate } from '../format/formatDate';
+import { createComments } from '../model/createComments';
 import type { Cells } from '../model/shapeSheet';
 import type { VisioComment } from '../model/VisioDocument';
 import { CellReader } from './CellReader';
@@ -13,23 +14,19 @@ export function readComments(
   tables: DocumentTables,
 ): VisioComment[] {
   const reviewers = documentSheet ? readRows(documentSheet, ChunkType.reviewerList, tables) : [];
-  const namesByReviewerId = new Map(reviewers.map(cells => [getText(cells, 'ReviewerID'), getText(cells, 'Name')]));
-  return Array.from(pageSheetsByPageId).flatMap(([pageId, pageSheet]) =>
-    readRows(pageSheet, ChunkType.annotationList, tables).map(cells => ({
-      pageId,
-      authorName: namesByReviewerId.get(getText(cells, 'ReviewerID')),
-      // The date has no time zone.
-      createdAt: parseDate(getText(cells, 'Date'))?.toISOString().replace('.000Z', ''),
-      text: getText(cells, 'Comment'),
-    })),
+  const comments = Array.from(pageSheetsByPageId).flatMap(([pageId, pageSheet]) =>
+    createComments(pageId, readRows(pageSheet, ChunkType.annotationList, tables), reviewers),
   );
+  // The date is a number of days, and has no time zone.
+  return comments.map(comment => ({
+    ...comment,
+    createdAt: parseDate(comment.createdAt ?? '')
+      ?.toISOString()
+      .replace('.000Z', ''),
+  }));
 }
 
 function readRows(sheet: Chunk, listType: number, tables: DocumentTables): Cells[] {
   const cellReader = new CellReader(sheet, tables);
   return findChild(sheet, listType)?.children.map(row => cellReader.readRow(row)) ?? [];
-}
-
-function getText(cells: Cells, cellName: string): string {
-  return String(cells.get(cellName)?.value ?? '');
 }

@@ -8,7 +8,7 @@ import {
   type SolidPaint,
 } from '../../../graphics/displayList';
 import { getGlyphOutline } from '../../../graphics/glyphTransform';
-import { createTranslation, getDeterminant } from '../../../graphics/matrix';
+import { createTranslation, getMeanScale } from '../../../graphics/matrix';
 import { transformPath } from '../../../graphics/path';
 import { findImageOutline } from '../pictures/imageOutlines';
 
@@ -66,7 +66,7 @@ function recolorItems(items: readonly DisplayItem[], style: SilhouetteStyle): Di
     if (item.type === 'image') return recolorImage(item, style);
     if (silhouettes.has(item.items)) return [];
     const { transform, clip, opacity } = item;
-    const scale = transform ? Math.sqrt(Math.abs(getDeterminant(transform))) || 1 : 1;
+    const scale = transform ? getMeanScale(transform) || 1 : 1;
     const children = recolorItems(item.items, scale === 1 ? style : { ...style, spread: style.spread / scale });
     return transform || clip || opacity !== undefined
       ? [{ type: 'group', items: children, transform, clip, opacity }]
